@@ -1,0 +1,33 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const typescript = require('typescript-eslint');
+
+const SOURCE = ['index.ts', 'App.tsx', '{src,contract/src,server/src,fixtures,scripts}/**/*.{ts,tsx}'];
+
+module.exports = defineConfig([
+  { ignores: ['**/dist/', '.expo/', '.cache/', '.stryker-tmp/', 'reports/', 'test-results/', 'ios/', 'android/'] },
+  expo,
+  {
+    rules: {
+      'no-nested-ternary': 'error',
+      // TypeScript checks these, and far faster.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: SOURCE,
+    languageOptions: { parser: typescript.parser, parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/switch-exhaustiveness-check': ['error', { considerDefaultExhaustiveForUnions: true }],
+      'max-lines': ['error', 300],
+    },
+  },
+  // A log line could hold a coordinate.
+  { files: ['src/**'], rules: { 'no-console': 'error' } },
+]);
