@@ -1,0 +1,72 @@
+import * as v from 'valibot';
+
+import {
+  cellEntries,
+  hazardDescriptionSchema,
+  idSchema,
+  instantSchema,
+  latSchema,
+  lonSchema,
+  photoUrlSchema,
+} from './fields';
+import { createEntries, editEntries, SEARCH_RADII_MI } from './posts';
+
+export const HAZARD_TYPES = ['dam', 'strainer', 'current', 'other'] as const;
+export type HazardType = (typeof HAZARD_TYPES)[number];
+
+export const HAZARD_STATUSES = ['active', 'expired', 'hidden'] as const;
+
+/** The radius of the hazard list on a launch's page. */
+export const NEAR_LAUNCH_RADIUS_MI = 1;
+
+/** The Add and Edit Hazard form. */
+export const hazardFormSchema = v.object({
+  lat: latSchema,
+  lon: lonSchema,
+  type: v.picklist(HAZARD_TYPES, 'Choose a hazard type.'),
+  description: hazardDescriptionSchema,
+});
+export type HazardForm = v.InferOutput<typeof hazardFormSchema>;
+
+export const hazardCreateSchema = v.object({ ...hazardFormSchema.entries, ...createEntries });
+export type HazardCreate = v.InferOutput<typeof hazardCreateSchema>;
+
+export const hazardEditSchema = v.object({ ...hazardFormSchema.entries, ...editEntries });
+export type HazardEdit = v.InferOutput<typeof hazardEditSchema>;
+
+export const hazardSchema = v.object({
+  id: idSchema,
+  lat: latSchema,
+  lon: lonSchema,
+  type: v.picklist(HAZARD_TYPES),
+  description: v.string(),
+  photoUrl: v.nullable(photoUrlSchema),
+  /** How many times someone has said "still there". The report itself is not counted. */
+  confirmations: v.number(),
+  /** Equal to `createdAt` until the first confirmation. */
+  lastConfirmedAt: instantSchema,
+  /** Flags that no moderator has reviewed yet. */
+  flags: v.number(),
+  /** Only its owner ever receives an expired or hidden hazard. */
+  status: v.picklist(HAZARD_STATUSES),
+  createdAt: instantSchema,
+});
+export type Hazard = v.InferOutput<typeof hazardSchema>;
+
+export const hazardSearchRequestSchema = v.object({
+  ...cellEntries,
+  radiusMi: v.picklist([NEAR_LAUNCH_RADIUS_MI, ...SEARCH_RADII_MI], 'Choose 1, 5, 10 or 25 miles.'),
+});
+export type HazardSearchRequest = v.InferOutput<typeof hazardSearchRequestSchema>;
+
+export const hazardSearchReplySchema = v.object({
+  /** Active hazards, nearest to the rounded point first, out to the radius plus CELL_MARGIN_MI. */
+  hazards: v.array(hazardSchema),
+  /** True when more than SEARCH_RESULTS_MAX matched and the farthest were left out. Tell the user. */
+  truncated: v.boolean(),
+});
+export type HazardSearchReply = v.InferOutput<typeof hazardSearchReplySchema>;
+
+/** `counted` is false when this user had already confirmed the hazard in the last 24 hours. */
+export const confirmReplySchema = v.object({ hazard: hazardSchema, counted: v.boolean() });
+export type ConfirmReply = v.InferOutput<typeof confirmReplySchema>;

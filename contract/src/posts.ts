@@ -1,0 +1,37 @@
+// What launches and hazards have in common.
+import * as v from 'valibot';
+
+import { deviceIdSchema, idSchema, photoUrlSchema } from './fields';
+
+export const SEARCH_RADII_MI = [5, 10, 25] as const;
+export type SearchRadiusMi = (typeof SEARCH_RADII_MI)[number];
+export const DEFAULT_RADIUS_MI: SearchRadiusMi = 10;
+
+/** A create or edit is multipart/form-data: one text part holding JSON, and one file part for each new photo. */
+export const DATA_PART = 'data';
+export const PHOTO_PART = 'photo';
+
+export const createEntries = {
+  /** A UUID made when the form opens. Sending it again saves over the same item and is not a new post. */
+  idempotencyKey: idSchema,
+  deviceId: deviceIdSchema,
+};
+
+export const editEntries = {
+  deviceId: deviceIdSchema,
+  /** The item's photos to keep, in order. New photos follow them; the rest are deleted. */
+  keepPhotoUrls: v.array(photoUrlSchema),
+};
+
+export const FLAG_REASONS = ['inaccurate', 'gone', 'spam', 'other'] as const;
+export type FlagReason = (typeof FLAG_REASONS)[number];
+
+export const flagRequestSchema = v.object({
+  deviceId: deviceIdSchema,
+  reason: v.optional(v.picklist(FLAG_REASONS, 'Choose a reason.'), 'other'),
+});
+export type FlagRequest = v.InferInput<typeof flagRequestSchema>;
+
+/** `hidden` is true when this flag hid the item. */
+export const flagReplySchema = v.object({ hidden: v.boolean() });
+export type FlagReply = v.InferOutput<typeof flagReplySchema>;
