@@ -28,6 +28,8 @@ module.exports = defineConfig([
       'max-lines': ['error', 300],
     },
   },
+  // Playwright reads a fixture's needs from its first parameter, which may be empty.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   // A log line could hold a coordinate.
   { files: ['src/**'], rules: { 'no-console': 'error' } },
 ]);

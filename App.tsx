@@ -1,0 +1,1 @@
+export { Root as App } from './src/shell/Root';

@@ -1,0 +1,28 @@
+const ES_MODULES =
+  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|p-queue|p-timeout';
+const transformIgnorePatterns = [`/node_modules/(?!(${ES_MODULES}))`];
+
+// Files that end in .phone.test run under both phone presets; the rest are plain logic, and run in Node.
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/__tests__', '<rootDir>/src'],
+  testMatch: ['**/*.phone.test.{ts,tsx}'],
+  setupFiles: ['<rootDir>/__tests__/support/phoneSetup.ts'],
+  transformIgnorePatterns,
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'logic',
+      roots: ['<rootDir>/__tests__', '<rootDir>/src'],
+      testMatch: ['**/*.test.ts', '!**/*.phone.test.ts'],
+      transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', isServer: true } }] },
+      transformIgnorePatterns,
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};

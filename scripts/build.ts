@@ -1,0 +1,3 @@
+import { exportApp } from './lib/exportApp';
+
+void (process.argv[2] === 'phones' ? exportApp(['ios', 'android'], 'dist/phones') : exportApp(['web'], 'dist/web'));

@@ -1,0 +1,13 @@
+import { QUIET_EXPO, run, type Settings } from './run';
+
+export async function exportApp(platforms: string[], folder: string, settings: Settings = {}): Promise<void> {
+  // Hermes ships no compiler for Linux on Arm.
+  const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+  const args = ['export', ...platforms.flatMap((name) => ['--platform', name]), '--output-dir', folder, ...bytecode];
+  await run(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+    ...QUIET_EXPO,
+    CI: '1',
+    EXPO_UNSTABLE_HEADLESS: '1',
+    ...settings,
+  });
+}

@@ -1,0 +1,37 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+
+import { t } from '../../i18n';
+import { locate, usePlace } from '../../store/place';
+import { ActionButton } from '../../ui/ActionButton';
+import { Blank } from '../../ui/Blank';
+import { Panel } from '../../ui/Panel';
+import { Spinner } from '../../ui/Spinner';
+import { showLocationSettings } from './showLocationSettings';
+
+/** What a screen shows while it has no place. Its children are further ways out. */
+export function LocationPrompt({ children }: PropsWithChildren): ReactElement {
+  const problem = usePlace((state) => state.problem);
+  const isLocating = usePlace((state) => state.isLocating);
+  if (problem === null) {
+    return (
+      <Panel tone="neutral" testID="location.finding">
+        <Spinner label={t('location.finding')} />
+        {children}
+      </Panel>
+    );
+  }
+  return (
+    <Panel tone="neutral" testID="location.prompt">
+      <Blank icon="map-marker-off-outline" title={t(`location.${problem}.title`)} body={t(`location.${problem}.body`)}>
+        {problem !== 'noFix' && (
+          <ActionButton
+            label={t('location.openSettings')}
+            onPress={() => showLocationSettings(problem === 'off' ? 'device' : 'app')}
+          />
+        )}
+        <ActionButton look="outlined" label={t('common.retry')} busy={isLocating} onPress={() => void locate(true)} />
+        {children}
+      </Blank>
+    </Panel>
+  );
+}

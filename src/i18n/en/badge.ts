@@ -1,0 +1,3 @@
+export const badgeStrings = {
+  home: { tab: 'Home', title: 'Today' },
+};

@@ -1,0 +1,6 @@
+import { badgeStrings } from './badge';
+import { commonStrings } from './common';
+import { communityStrings } from './community';
+import { referenceStrings } from './reference';
+
+export const en = { ...commonStrings, ...badgeStrings, ...referenceStrings, ...communityStrings };

@@ -1,0 +1,57 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../lib/time/span';
+import { dateLabel, daysBetween, wallClock } from '../lib/time/zone';
+import { type Amount, distanceIn, temperatureIn, type Units, windIn } from '../lib/units/convert';
+import { t } from './index';
+
+export function formatAmount({ value, unit }: Amount): string {
+  const symbol = t(`unit.${unit}`);
+  return `${formatNumber(value)}${symbol.startsWith('°') ? '' : ' '}${symbol}`;
+}
+
+/** With a true minus sign, which a hyphen-sized dash would hide in sunlight. */
+export function formatNumber(value: number): string {
+  return String(value).replace('-', '−');
+}
+
+export const formatWind = (mph: number, units: Units): string => formatAmount(windIn(mph, units));
+export const formatTemperature = (tempF: number, units: Units): string => formatAmount(temperatureIn(tempF, units));
+export const formatDistance = (miles: number, units: Units): string => formatAmount(distanceIn(miles, units));
+
+/** "3 pm" or "3:05 pm". */
+export function formatClock(instant: number, zone: string): string {
+  const { hour, minute } = wallClock(instant, zone);
+  const minutes = minute === 0 ? '' : `:${String(minute).padStart(2, '0')}`;
+  return t(hour < 12 ? 'time.am' : 'time.pm', { time: `${hour % 12 || 12}${minutes}` });
+}
+
+/** As `formatClock`, for the middle of a sentence, where "12 am" is easily misread. */
+export function formatClockInWords(instant: number, zone: string): string {
+  const { hour, minute } = wallClock(instant, zone);
+  if (minute !== 0 || hour % 12 !== 0) return formatClock(instant, zone);
+  return t(hour === 0 ? 'time.midnight' : 'time.noon');
+}
+
+/** "Today", "Tomorrow" or "Fri, Jan 8". */
+export function formatDay(instant: number, now: number, zone: string): string {
+  const ahead = daysBetween(now, instant, zone);
+  if (ahead === 0) return t('time.today');
+  return ahead === 1 ? t('time.tomorrow') : dateLabel(instant, zone);
+}
+
+export function formatDayAndClock(instant: number, now: number, zone: string): string {
+  return t('time.dayAndTime', { day: formatDay(instant, now, zone), time: formatClock(instant, zone) });
+}
+
+export function formatDuration(ms: number): string {
+  const hours = Math.floor(ms / HOUR_MS);
+  const minutes = Math.floor((ms % HOUR_MS) / MINUTE_MS);
+  return t(hours === 0 ? 'time.minutes' : 'time.hoursMinutes', { hours, minutes });
+}
+
+export function formatAge(instant: number, now: number): string {
+  const age = now - instant;
+  if (age < MINUTE_MS) return t('time.justNow');
+  if (age < 2 * HOUR_MS) return t('time.minutesAgo', { count: Math.floor(age / MINUTE_MS) });
+  if (age < DAY_MS) return t('time.hoursAgo', { count: Math.floor(age / HOUR_MS) });
+  return t('time.daysAgo', { count: Math.floor(age / DAY_MS) });
+}

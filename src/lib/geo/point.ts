@@ -1,0 +1,19 @@
+import { destination } from '@turf/destination';
+import { distance } from '@turf/distance';
+
+export type Point = { lat: number; lon: number };
+
+export function milesBetween(a: Point, b: Point): number {
+  return distance([a.lon, a.lat], [b.lon, b.lat], { units: 'miles' });
+}
+
+/** Into -180 to 180, for the Aleutians. */
+export function wrapLongitude(lon: number): number {
+  return ((lon + 540) % 360) - 180;
+}
+
+export function pointAt(from: Point, miles: number, bearingDeg: number): Point {
+  const [lon = NaN, lat = NaN] = destination([from.lon, from.lat], miles, bearingDeg, { units: 'miles' }).geometry
+    .coordinates;
+  return { lat, lon: wrapLongitude(lon) };
+}

@@ -1,0 +1,76 @@
+// The only module that touches Intl. Everything else works with instants.
+import { DAY_MS, MINUTE_MS, type Span } from './span';
+
+export type WallClock = { year: number; month: number; day: number; hour: number; minute: number };
+
+const STYLES = {
+  parts: { year: 'numeric', month: 'numeric', day: 'numeric', hour: 'numeric', minute: 'numeric', hour12: false },
+  date: { weekday: 'short', month: 'short', day: 'numeric' },
+} as const;
+
+// Making a formatter costs about a hundred times as much as using one.
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+function formatter(style: keyof typeof STYLES, timeZone: string): Intl.DateTimeFormat {
+  const key = `${style} ${timeZone}`;
+  const found = formatters.get(key) ?? new Intl.DateTimeFormat('en-US', { ...STYLES[style], timeZone });
+  formatters.set(key, found);
+  return found;
+}
+
+export function phoneZone(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+export function isTimeZone(zone: string): boolean {
+  try {
+    formatter('parts', zone);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export function wallClock(instant: number, zone: string): WallClock {
+  const parts = formatter('parts', zone).formatToParts(instant);
+  const read = (type: string): number => Number(parts.find((part) => part.type === type)?.value);
+  // Some engines call midnight 24.
+  return {
+    year: read('year'),
+    month: read('month'),
+    day: read('day'),
+    hour: read('hour') % 24,
+    minute: read('minute'),
+  };
+}
+
+/** "Fri, Jan 8". */
+export function dateLabel(instant: number, zone: string): string {
+  return formatter('date', zone).format(instant);
+}
+
+function wallAsUtc(instant: number, zone: string): number {
+  const { year, month, day, hour, minute } = wallClock(instant, zone);
+  return Date.UTC(year, month - 1, day, hour, minute);
+}
+
+function dayNumber(instant: number, zone: string): number {
+  return Math.floor(wallAsUtc(instant, zone) / DAY_MS);
+}
+
+function midnight(day: number, zone: string): number {
+  const wall = day * DAY_MS;
+  const offsetAt = (instant: number): number => wallAsUtc(instant, zone) - Math.floor(instant / MINUTE_MS) * MINUTE_MS;
+  // Twice, since the first guess can land on the other side of a clock change.
+  return wall - offsetAt(wall - offsetAt(wall));
+}
+
+/** Midnight to midnight in `zone`: 23 or 25 hours when the clocks change. */
+export function localDay(instant: number, zone: string, daysAhead = 0): Span {
+  const day = dayNumber(instant, zone) + daysAhead;
+  return { start: midnight(day, zone), end: midnight(day + 1, zone) };
+}
+
+export function daysBetween(from: number, to: number, zone: string): number {
+  return dayNumber(to, zone) - dayNumber(from, zone);
+}

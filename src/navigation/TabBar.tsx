@@ -1,0 +1,46 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '../theme/tokens';
+import { usePalette } from '../theme/usePalette';
+import { Tappable } from '../ui/Tappable';
+import { Words } from '../ui/Words';
+
+const ICON_SIZE = 24;
+// Five labels must share the width of a small phone.
+const MAX_LABEL_SCALE = 1.1;
+
+export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
+  const palette = usePalette();
+  const look = { backgroundColor: palette.card, borderTopColor: palette.border, paddingBottom: insets.bottom };
+  return (
+    <View role="tablist" style={[styles.bar, look]}>
+      {state.routes.map((route, index) => {
+        const options = descriptors[route.key]?.options;
+        const focused = index === state.index;
+        const color = focused ? palette.primary : palette.muted;
+        return (
+          <Tappable
+            key={route.key}
+            role="tab"
+            aria-label={options?.title}
+            aria-selected={focused}
+            onPress={() => navigation.navigate(route.name)}
+            style={[styles.tab, focused && { borderTopColor: color }]}
+          >
+            {options?.tabBarIcon?.({ focused, color, size: ICON_SIZE })}
+            <Words kind="tab" color={color} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+              {options?.title}
+            </Words>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  tab: { flex: 1, alignItems: 'center', paddingVertical: SPACE.xs, borderTopWidth: 3, borderTopColor: 'transparent' },
+});

@@ -1,0 +1,3 @@
+export const communityTabs = {};
+
+export const communityScreens = {};

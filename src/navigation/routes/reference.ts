@@ -1,0 +1,3 @@
+export const referenceTabs = {};
+
+export const referenceScreens = {};

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SafetyStatement } from '../features/safety/SafetyStatement';
+import { t } from '../i18n';
+import { setPreferences } from '../store/preferences';
+import { SPACE } from '../theme/tokens';
+import { usePalette } from '../theme/usePalette';
+import { ActionButton } from '../ui/ActionButton';
+import { Icon } from '../ui/Icon';
+import { Page } from '../ui/Page';
+import { Panel } from '../ui/Panel';
+import { Words } from '../ui/Words';
+
+export function OnboardingScreen(): ReactElement {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.fill, { paddingTop: insets.top, backgroundColor: palette.page }]}>
+      <Page testID="onboarding.screen">
+        <View style={styles.heading}>
+          <Icon name="kayaking" size={48} color={palette.primary} />
+          <Words kind="title" role="heading" aria-level={1} centered>
+            {t('common.appName')}
+          </Words>
+        </View>
+        <Panel title={t('safety.title')}>
+          <SafetyStatement />
+          <ActionButton
+            label={t('safety.accept')}
+            onPress={() => setPreferences({ acceptedSafety: true })}
+            testID="onboarding.accept"
+          />
+          <Words kind="caption" muted centered>
+            {t('safety.locationNext')}
+          </Words>
+        </Panel>
+      </Page>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  heading: { alignItems: 'center', gap: SPACE.xs },
+});

@@ -1,0 +1,21 @@
+const OFFICIAL = {
+  nws: 'https://api.weather.gov',
+  tides: 'https://api.tidesandcurrents.noaa.gov',
+  water: 'https://api.waterdata.usgs.gov',
+};
+
+export type SourceUrls = typeof OFFICIAL;
+
+// Expo inlines these at build time, and only when each is spelled out in full.
+export const SOURCE_URLS: SourceUrls = {
+  nws: process.env.EXPO_PUBLIC_NWS_URL || OFFICIAL.nws,
+  tides: process.env.EXPO_PUBLIC_TIDES_URL || OFFICIAL.tides,
+  water: process.env.EXPO_PUBLIC_WATER_URL || OFFICIAL.water,
+};
+
+export const BACKEND_URL: string = process.env.EXPO_PUBLIC_BACKEND_URL || 'http://localhost:8787';
+
+/** NWS asks every client to name itself, and a way to reach its owner. */
+export const USER_AGENT = `PaddlingConditions/0.1 ${process.env.EXPO_PUBLIC_CONTACT ?? ''}`.trim();
+
+export const IS_SAMPLE_DATA: boolean = JSON.stringify(SOURCE_URLS) !== JSON.stringify(OFFICIAL);

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { RADIUS, SPACE } from '../theme/tokens';
+import { usePalette } from '../theme/usePalette';
+import { Tappable } from './Tappable';
+import { Words } from './Words';
+
+type Props = {
+  label: string;
+  onPress: () => void;
+  look?: 'filled' | 'outlined' | 'destructive';
+  busy?: boolean;
+  disabled?: boolean;
+  /** For a screen reader, where several buttons share a label. */
+  spokenLabel?: string;
+  testID?: string;
+};
+
+export function ActionButton({ label, look = 'filled', busy, disabled, spokenLabel, ...rest }: Props): ReactElement {
+  const palette = usePalette();
+  const { fill, edge, ink } = {
+    filled: { fill: palette.primary, edge: palette.primary, ink: palette.onPrimary },
+    outlined: { fill: palette.card, edge: palette.border, ink: palette.text },
+    destructive: { fill: palette.danger.solid, edge: palette.danger.solid, ink: palette.danger.onSolid },
+  }[look];
+  return (
+    <Tappable
+      {...rest}
+      aria-label={spokenLabel ?? label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      style={[styles.button, { backgroundColor: fill, borderColor: edge }]}
+    >
+      {busy && <ActivityIndicator color={ink} aria-hidden />}
+      <Words kind="strong" color={ink} centered>
+        {label}
+      </Words>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+  },
+});

@@ -1,0 +1,89 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { PAGE_MAX_WIDTH, SPACE, TOUCH_SIZE } from '../theme/tokens';
+import { usePalette } from '../theme/usePalette';
+import { useTopOnScreen } from './useTopOnScreen';
+import { Words } from './Words';
+
+type Props = PropsWithChildren<{
+  /** A tab's own title. A pushed screen leaves it out, and has the navigator's header bar instead. */
+  title?: string;
+  subtitle?: string;
+  /** Beside the title. */
+  action?: ReactNode;
+  /** Pinned under the scrolling part. */
+  footer?: ReactNode;
+  /** False for a screen that brings its own list or map. */
+  scrolls?: boolean;
+  pull?: { refreshing: boolean; onRefresh: () => void };
+  testID: string;
+}>;
+
+export function Page({ title, subtitle, action, footer, scrolls = true, pull, testID, children }: Props): ReactElement {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const { top, ...measured } = useTopOnScreen();
+  const isTab = title !== undefined;
+  const frame = {
+    backgroundColor: palette.page,
+    paddingTop: isTab ? insets.top : 0,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  const column = [styles.column, { paddingBottom: SPACE.lg + (isTab ? 0 : insets.bottom) }];
+  const content = (
+    <>
+      {isTab && <PageTitle title={title} subtitle={subtitle} action={action} />}
+      {children}
+    </>
+  );
+  return (
+    <View {...measured} testID={testID} style={[styles.fill, frame]}>
+      {/* Android draws edge to edge, so it no longer shrinks the window for the keyboard. */}
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.fill}>
+        {scrolls ? (
+          <ScrollView
+            contentContainerStyle={column}
+            keyboardShouldPersistTaps="handled"
+            // A keyboard can only scroll what it can focus.
+            tabIndex={Platform.OS === 'web' ? 0 : undefined}
+            refreshControl={pull && <RefreshControl {...pull} tintColor={palette.primary} colors={[palette.primary]} />}
+          >
+            {content}
+          </ScrollView>
+        ) : (
+          <View style={[column, styles.fill]}>{content}</View>
+        )}
+        {footer}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+export function PageTitle({ title, subtitle, action }: Pick<Props, 'title' | 'subtitle' | 'action'>): ReactElement {
+  return (
+    <View>
+      <View style={styles.titleRow}>
+        <Words kind="title" role="heading" aria-level={1}>
+          {title}
+        </Words>
+        {action}
+      </View>
+      {subtitle !== undefined && <Words muted>{subtitle}</Words>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: PAGE_MAX_WIDTH, alignSelf: 'center', padding: SPACE.lg, gap: SPACE.lg },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACE.md,
+    minHeight: TOUCH_SIZE,
+  },
+});

@@ -1,0 +1,59 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { t } from '../i18n';
+import { PAGE_MAX_WIDTH, RADIUS, SPACE } from '../theme/tokens';
+import { usePalette } from '../theme/usePalette';
+import { IconButton } from './IconButton';
+import { Words } from './Words';
+
+type Props = PropsWithChildren<{ title: string; onClose: () => void; testID?: string }>;
+
+/** A bottom sheet, open for as long as it is rendered. */
+export function Sheet({ title, onClose, testID, children }: Props): ReactElement {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose} aria-label={title}>
+      <View style={[styles.scrim, { backgroundColor: palette.scrim, paddingTop: insets.top + SPACE.xxl }]}>
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View testID={testID} style={[styles.sheet, { backgroundColor: palette.card, borderColor: palette.border }]}>
+          <View style={styles.header}>
+            <Words kind="value" role="heading" aria-level={1}>
+              {title}
+            </Words>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </View>
+          <ScrollView
+            tabIndex={Platform.OS === 'web' ? 0 : undefined}
+            contentContainerStyle={[styles.body, { paddingBottom: insets.bottom + SPACE.lg }]}
+          >
+            {children}
+          </ScrollView>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: PAGE_MAX_WIDTH,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACE.md,
+    padding: SPACE.lg,
+  },
+  body: { paddingHorizontal: SPACE.lg, gap: SPACE.md },
+});
