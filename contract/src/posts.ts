@@ -32,6 +32,6 @@ export const flagRequestSchema = v.object({
 });
 export type FlagRequest = v.InferInput<typeof flagRequestSchema>;
 
-/** `hidden` is true when this flag hid the item. */
+/** `hidden` is true when the item is now hidden. */
 export const flagReplySchema = v.object({ hidden: v.boolean() });
 export type FlagReply = v.InferOutput<typeof flagReplySchema>;

@@ -1,0 +1,67 @@
+#!/usr/bin/env node
+import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { WATER_TYPES } from '@paddling/contract';
+import * as v from 'valibot';
+
+import { codeOf, OperatorError } from './failures';
+import { readSettings, readStorageSettings } from './settings';
+
+const USAGE = `Usage:
+  paddling-server serve
+  paddling-server import-osm <file.geojson> [--water-type ${WATER_TYPES.join('|')}]
+
+Settings come from the environment: see docs/server.md.`;
+
+// Each command loads only its own modules, so that an import does not wait for the place data.
+async function serve(): Promise<void> {
+  const settings = readSettings(process.env);
+  const [{ startServer }, { buildGazetteer }, { readPlaceData }] = await Promise.all([
+    import('./server'),
+    import('./places/gazetteer'),
+    import('./places/source'),
+  ]);
+  const { port, stop } = await startServer(settings, {
+    now: () => new Date(),
+    gazetteer: buildGazetteer(readPlaceData()),
+    terminal: process.stdout,
+    log: process.stderr,
+  });
+  // The listeners stay on, since npm and a terminal can each send the same signal.
+  const signalled = new Promise((done) => process.on('SIGINT', done).on('SIGTERM', done));
+  console.log(`Paddling Conditions server listening on port ${port}`);
+  await signalled;
+  await stop();
+}
+
+async function importFile(file: string, waterType: string): Promise<void> {
+  const chosen = waterType.toLowerCase();
+  if (!v.is(v.picklist(WATER_TYPES), chosen)) {
+    throw new OperatorError(`--water-type must be one of ${WATER_TYPES.join(', ')}.`);
+  }
+  const { importOsm } = await import('./osm/command');
+  // npm runs scripts from the package's folder, and says in INIT_CWD where the user was.
+  const path = resolve(process.env.INIT_CWD ?? '', file);
+  console.log(await importOsm(readStorageSettings(process.env), path, chosen, new Date()));
+}
+
+async function run(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: { 'water-type': { type: 'string' }, help: { type: 'boolean', short: 'h' } },
+  });
+  const [command, file, ...extra] = positionals;
+  if (values.help) return console.log(USAGE);
+  if (command === 'serve' && !file) return serve();
+  if (command === 'import-osm' && file && extra.length === 0) return importFile(file, values['water-type'] ?? 'lake');
+  throw new OperatorError(USAGE);
+}
+
+try {
+  await run();
+} catch (error) {
+  const expected = error instanceof OperatorError || codeOf(error)?.startsWith('ERR_PARSE_ARGS');
+  console.error(expected && error instanceof Error ? error.message : error);
+  process.exit(1);
+}

@@ -1,0 +1,56 @@
+import { HAZARD_LIFE_DAYS, type Hazard, type HazardSearchReply, type HazardSearchRequest } from '@paddling/contract';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+
+import { cutToLimit, nearby } from '../db/nearby';
+import type { Db } from '../db/open';
+import { hazards } from '../db/schema';
+import { notFound } from '../failures';
+import { HAZARD, openFlagsOf, photoIdsOf } from '../items/kinds';
+import { photoUrl } from '../photos/urls';
+import { before, DAY_MS } from '../time';
+
+// Public columns are named one by one, so that a new private column cannot leak.
+const { id, lat, lon, type, description, confirmations, createdAt } = hazards;
+const lastConfirmedAt = sql`coalesce(${hazards.confirmedAt}, ${createdAt})`.mapWith(createdAt);
+
+// Expiry is worked out on reading, so it never waits for a job.
+function statusAt(now: Date): SQL<Hazard['status']> {
+  const cutoff = before(now, HAZARD_LIFE_DAYS * DAY_MS).toISOString();
+  return sql`case when ${hazards.hidden} then 'hidden' when ${lastConfirmedAt} <= ${cutoff} then 'expired' else 'active' end`;
+}
+
+async function select(db: Db, where: SQL | undefined, now: Date, order: SQL, limit?: number): Promise<Hazard[]> {
+  const derived = { lastConfirmedAt, status: statusAt(now), photoIds: photoIdsOf(HAZARD), flags: openFlagsOf(HAZARD) };
+  const query = db
+    .select({ id, lat, lon, type, description, confirmations, createdAt, ...derived })
+    .from(hazards)
+    .where(where)
+    .orderBy(order);
+  const rows = await (limit === undefined ? query : query.limit(limit));
+  return rows.map(({ photoIds, ...row }) => ({
+    ...row,
+    photoUrl: photoIds.map(photoUrl)[0] ?? null,
+    flags: row.flags.length,
+    lastConfirmedAt: row.lastConfirmedAt.toISOString(),
+    createdAt: row.createdAt.toISOString(),
+  }));
+}
+
+/** Newest first. */
+export function readHazards(db: Db, where: SQL, now: Date): Promise<Hazard[]> {
+  return select(db, where, now, desc(createdAt));
+}
+
+export async function readHazard(db: Db, hazardId: string, now: Date): Promise<Hazard> {
+  const [hazard] = await readHazards(db, eq(id, hazardId), now);
+  if (!hazard) throw notFound();
+  return hazard;
+}
+
+export async function searchHazards(db: Db, search: HazardSearchRequest, now: Date): Promise<HazardSearchReply> {
+  const { where, nearestFirst, limit } = nearby(search, search.radiusMi);
+  const { rows, truncated } = cutToLimit(
+    await select(db, and(where, eq(statusAt(now), 'active')), now, nearestFirst, limit),
+  );
+  return { hazards: rows, truncated };
+}

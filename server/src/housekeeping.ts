@@ -1,0 +1,35 @@
+import { deleteOldCodes } from './account/codes';
+import { deleteOldSessions } from './account/sessions';
+import type { Context } from './context';
+import { inTurn } from './db/locks';
+import { deleteOldConfirmations } from './hazards/confirm';
+import { deleteOldActions } from './items/allowance';
+import { deleteOldSearches } from './launches/cache';
+import { deleteLoosePhotos } from './photos/store';
+
+const ROW_CHORES = [deleteOldSearches, deleteOldCodes, deleteOldSessions, deleteOldActions, deleteOldConfirmations];
+
+async function sweep(context: Context, intervalMs: number): Promise<void> {
+  try {
+    // In turn, so that these deletes cannot deadlock with a request's.
+    await inTurn(context.db, async (tx) => {
+      for (const chore of ROW_CHORES) await chore({ ...context, db: tx }, intervalMs);
+    });
+    await deleteLoosePhotos(context);
+  } catch (error) {
+    context.log.error({ err: error }, 'housekeeping failed');
+  }
+}
+
+/** Deletes what has outlived its use, now and at every interval. Returns a function that stops it. */
+export async function startHousekeeping(context: Context, intervalMs: number): Promise<() => Promise<void>> {
+  await sweep(context, intervalMs);
+  let running: Promise<void> | undefined;
+  const timer = setInterval(() => {
+    running ??= sweep(context, intervalMs).finally(() => (running = undefined));
+  }, intervalMs);
+  return async () => {
+    clearInterval(timer);
+    await running;
+  };
+}

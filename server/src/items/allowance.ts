@@ -1,0 +1,52 @@
+// Who may post or flag, and how often. These run inside `inTurn`, so parallel requests cannot slip past a count.
+import { FLAGS_PER_DAY, POSTS_PER_DAY } from '@paddling/contract';
+import { and, desc, eq, gt, lte } from 'drizzle-orm';
+
+import type { Context } from '../context';
+import type { Db } from '../db/open';
+import { bannedDevices, recentActions, users } from '../db/schema';
+import { Refusal, signedOut } from '../failures';
+import { before, DAY_MS, HOUR_MS } from '../time';
+
+export type Actor = { userId: string; deviceHash: string };
+
+const DAILY_LIMITS = {
+  post: { max: POSTS_PER_DAY, code: 'post_limit' },
+  flag: { max: FLAGS_PER_DAY, code: 'flag_limit' },
+} as const;
+
+export async function refuseIfBanned(tx: Db, userId: string, deviceHash: string | null): Promise<void> {
+  const [user] = await tx.select().from(users).where(eq(users.id, userId));
+  // The account can be deleted while an upload is under way.
+  if (!user) throw signedOut();
+  const deviceBanned =
+    deviceHash !== null && (await tx.$count(bannedDevices, eq(bannedDevices.deviceHash, deviceHash)));
+  if (user.banned || deviceBanned) throw new Refusal('banned', 'This account or device can no longer contribute.');
+}
+
+/** Records a post or a flag, or refuses it when the account or the device has used up its 24 hours' worth. */
+export async function spendAllowance(tx: Db, action: 'post' | 'flag', actor: Actor, now: Date): Promise<void> {
+  const { max, code } = DAILY_LIMITS[action];
+  const dayAgo = before(now, DAY_MS);
+  let retryAfterMs = 0;
+  for (const byActor of [eq(recentActions.userId, actor.userId), eq(recentActions.deviceHash, actor.deviceHash)]) {
+    const [blocking] = await tx
+      .select()
+      .from(recentActions)
+      .where(and(byActor, eq(recentActions.action, action), gt(recentActions.createdAt, dayAgo)))
+      .orderBy(desc(recentActions.createdAt))
+      .offset(max - 1)
+      .limit(1);
+    if (blocking) retryAfterMs = Math.max(retryAfterMs, blocking.createdAt.getTime() - dayAgo.getTime());
+  }
+  if (retryAfterMs > 0) {
+    const hours = Math.ceil(retryAfterMs / HOUR_MS);
+    const message = `You have reached the limit of ${max} ${action}s in 24 hours. Try again in ${hours} h.`;
+    throw new Refusal(code, message, { retryAfterMs });
+  }
+  await tx.insert(recentActions).values({ action, ...actor, createdAt: now });
+}
+
+export async function deleteOldActions({ db, now }: Context): Promise<void> {
+  await db.delete(recentActions).where(lte(recentActions.createdAt, before(now(), DAY_MS)));
+}
