@@ -21,6 +21,8 @@ const TERRITORIES = {
   CNMI: 'MP',
 };
 const TERRITORY_CODES = Object.values(TERRITORIES);
+// The other old abbreviations, such as Calif and Mass, are the start of a name and match as that.
+const OLD_ABBREVIATIONS = { Fla: 'FL', Penna: 'PA', 'W Va': 'WV' };
 
 // The cities file names two places otherwise than their addresses do.
 const RENAMED = new Map([
@@ -60,6 +62,10 @@ export function readPlaceData(): PlaceData {
     .map((row): PlaceData['zips'][number] => [row.city, row.state, row.latitude, row.longitude, row.zip])
     .sort((one, other) => one[4].localeCompare(other[4], 'en'));
 
-  const names = { ...v.parse(v.record(v.string(), v.string()), zipcodes.states.full), ...TERRITORIES };
+  const names = {
+    ...v.parse(v.record(v.string(), v.string()), zipcodes.states.full),
+    ...TERRITORIES,
+    ...OLD_ABBREVIATIONS,
+  };
   return { states: Object.fromEntries(Object.entries(names).filter(([, code]) => covered.has(code))), cities, zips };
 }

@@ -44,5 +44,6 @@ export function keyOf(words: string[]): string {
 export function keysFor(words: string[]): string[] {
   const typed = words.join('');
   const unfinished = keyOf(words.slice(0, -1)) + (words.at(-1) ?? '');
-  return [...new Set([keyOf(words), unfinished, typed, NICKNAMES.get(typed) ?? typed])];
+  const runTogether = keyOf(typed.split(/^(st|ft|mt)/));
+  return [...new Set([keyOf(words), unfinished, runTogether, typed, NICKNAMES.get(typed) ?? typed])];
 }
