@@ -1,0 +1,122 @@
+import assert from 'node:assert/strict';
+import { after, before, describe, it } from 'node:test';
+
+import { placeSearchReplySchema, ROUTES } from '@paddling/contract';
+import * as v from 'valibot';
+
+import { startTestServer } from './support/server';
+import { assertRefused, countStatus, eventually, jpeg, times } from './support/suite';
+
+describe('over HTTP', () => {
+  let server;
+  before(async () => {
+    server = await startTestServer({
+      RATE_LIMIT_FACTOR: '1',
+      TRUSTED_PROXIES: '127.0.0.0/8',
+      OPERATOR_CONTACT: 'Write to <privacy@example.com>',
+    });
+  });
+  after(() => server.stop());
+
+  it('reports its health', async () => {
+    assert.deepEqual((await server.guest.send(ROUTES.health)).body, { status: 'ok' });
+  });
+
+  it("serves the privacy policy with the operator's contact as text", async () => {
+    const { headers, body } = await server.guest.send(ROUTES.privacy);
+    assert.equal(headers.get('content-type'), 'text/html; charset=utf-8');
+    assert.match(String(body), /Write to &lt;privacy@example.com&gt;/);
+  });
+
+  it('suggests places', async () => {
+    const { headers, body } = await server.guest.send(ROUTES.searchPlaces, { json: { query: ' 02134 ' } });
+    assert.deepEqual(v.parse(placeSearchReplySchema, body).places, [
+      { label: 'Allston, MA 02134', lat: 42.3535, lon: -71.1329, kind: 'zip', state: 'MA' },
+    ]);
+    assert.equal(headers.get('cache-control'), 'no-store');
+    assertRefused(await server.guest.send(ROUTES.searchPlaces, { json: { query: ' a ' } }), 'invalid');
+  });
+
+  it('opens the API and photos to other origins, errors included, and not moderation', async () => {
+    const origin = { origin: 'http://localhost:8081' };
+    const preflight = (path) =>
+      server.guest.send(
+        { method: 'OPTIONS', path },
+        {
+          headers: {
+            ...origin,
+            'access-control-request-method': 'PUT',
+            'access-control-request-headers': 'authorization',
+          },
+        },
+      );
+    const allowed = ({ headers }) => headers.get('access-control-allow-origin');
+    const { photoUrl } = (await (await server.signIn()).hazards.create({}, [await jpeg()])).body;
+    const [api, photo] = [await preflight('/v1/launches/1'), await server.guest.get(photoUrl, origin)];
+
+    assert.deepEqual([api, photo, await server.guest.get(ROUTES.contributions.path, origin)].map(allowed), [
+      '*',
+      '*',
+      '*',
+    ]);
+    assert.match(api.headers.get('access-control-allow-methods'), /PUT, DELETE/);
+    assert.equal(api.headers.get('access-control-allow-headers'), 'authorization');
+    assert.equal(photo.headers.get('cross-origin-resource-policy'), 'cross-origin');
+    assert.deepEqual(
+      [await preflight('/moderation/decisions'), await server.guest.get('/moderation', origin)].map(allowed),
+      [null, null],
+    );
+  });
+
+  it('answers a broken request in the error format', async () => {
+    const headers = { 'content-type': 'application/json' };
+    const bodies = ['{', '', 'null', '[]', '['.repeat(8000) + ']'.repeat(8000), '{"__proto__":{}}'];
+    for (const body of bodies)
+      assertRefused(await server.guest.send(ROUTES.searchHazards, { body, headers }), 'invalid');
+    assertRefused(
+      await server.guest.send(ROUTES.searchHazards, { body: new URLSearchParams({ lat: '1' }) }),
+      'invalid',
+    );
+    assertRefused(await server.guest.get('/v1/launches/%zz'), 'invalid');
+    assertRefused(await server.guest.get('/photos/..%2Fdatabase%2FPG_VERSION.jpg'), 'not_found');
+    assertRefused(await server.guest.get('/nowhere'), 'not_found');
+  });
+
+  it('limits searches and code mails for each address behind the proxy', async () => {
+    const cell = () => ({ lat: 1, lon: 1, radiusMi: 5 });
+    for (const [route, json, limit] of [
+      [ROUTES.searchLaunches, cell, 120],
+      [ROUTES.searchHazards, cell, 120],
+      [ROUTES.searchPlaces, () => ({ query: 'boston' }), 120],
+      [ROUTES.requestCode, (n) => ({ email: `paddler${n}@example.com` }), 30],
+    ]) {
+      const from = (address, n) => server.guest.send(route, { json: json(n), headers: { 'x-forwarded-for': address } });
+      assert.equal(countStatus(await times(limit + 3, (n) => from('192.0.2.1', n)), 429), 3);
+      assert.ok(assertRefused(await from('192.0.2.1', 0), 'rate_limited').retryAfterSeconds > 0);
+      assert.ok((await from('192.0.2.2', 0)).status < 300);
+    }
+  });
+
+  it('logs no position, search text, address, email, code or token, even when the database fails', async () => {
+    const user = await server.signIn('secretive@example.com');
+    const place = { lat: 44.987654, lon: -93.276543, name: 'Whispering Cove' };
+    const { id } = (await user.launches.create(place)).body;
+    await user.launches.get(id);
+    await user.launches.search(place);
+    await user.send(ROUTES.searchPlaces, { json: { query: 'Kalamazoo' }, headers: { 'x-forwarded-for': '192.0.2.9' } });
+    for (const path of ['/nowhere/Kalamazoo?lat=44.99', '/health?lat=44.99', '/%zz?lat=44.99']) await user.get(path);
+
+    await server.query('alter table launches rename to mislaid');
+    const failures = [await user.launches.create(place, [await jpeg()]), await user.launches.search(place, 5)];
+    for (const failure of failures) assert.doesNotMatch(assertRefused(failure, 'server_error').message, /launches/);
+    assert.equal((await server.photoFiles()).length, 1);
+
+    await eventually(() => server.log().includes('"route":"/v1/launches/search","status":500'));
+    const log = server.log().replace(/"(time|pid)":\d+|"hostname":"[^"]*"/g, '');
+    assert.match(log, /"message":"42P01"/);
+    const secrets = ['44.9', '93.2', 'Whispering', 'Kalamazoo', '127.0.0.1', '192.0.2', 'secretive', id];
+    for (const secret of [...secrets, user.token, user.deviceId, server.codeFor(user.email)]) {
+      assert.ok(!log.includes(secret), `The log holds ${secret}`);
+    }
+  });
+});

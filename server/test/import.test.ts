@@ -1,0 +1,196 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { after, describe, it } from 'node:test';
+
+import { launchFormSchema } from '@paddling/contract';
+import { sql } from 'drizzle-orm';
+import fc from 'fast-check';
+import * as v from 'valibot';
+
+import { openDatabase } from '../src/db/open';
+import { readOsmFile } from '../src/osm/file';
+import { loadLaunches } from '../src/osm/load';
+import { planImport } from '../src/osm/plan';
+import { runCli } from './support/cli';
+import { signInAsModerator } from './support/moderator';
+import { startPostgres } from './support/postgres';
+import { makeTempDir, startTestServer } from './support/server';
+import { ENGINES, needsPostgres } from './support/suite';
+
+const dir = await makeTempDir();
+after(() => rm(dir, { recursive: true, force: true }));
+
+async function saved(content) {
+  const path = join(dir, `${randomUUID()} launches.geojson`);
+  await writeFile(path, content);
+  return path;
+}
+
+const RAMP = { leisure: 'slipway' };
+const point = (lon, lat) => ({ type: 'Point', coordinates: [lon, lat] });
+const feature = (properties, geometry = point(-122.33, 47.61), id = undefined) => ({
+  type: 'Feature',
+  id,
+  properties,
+  geometry,
+});
+const node = (id, tags = RAMP) => feature({ '@type': 'node', '@id': id, ...tags }, point(-122.33 + id / 1000, 47.61));
+const collection = (features) => JSON.stringify({ type: 'FeatureCollection', features }, null, 1);
+const planText = async (content) => planImport(await readOsmFile(await saved(content)), 'lake');
+const plan = (features) => planText(collection(features));
+
+describe('reading an OpenStreetMap export', () => {
+  it('takes launches and skips the rest', async () => {
+    const launches = [RAMP, { waterway: 'access_point' }, { canoe: 'portage; put_in' }, { whitewater: 'egress' }];
+    const others = [{ canoe: 'yes' }, { canoe: 'portage' }, { service: 'slipway' }, { barrier: 'gate' }];
+    const closed = [{ access: 'Private' }, { access: 'customers' }, { canoe: 'no' }, { disused: 'yes' }];
+    const tagSets = [...launches, ...others, ...closed.map((tags) => ({ ...RAMP, ...tags }))];
+    const result = await plan([...tagSets.map((tags, at) => node(at + 1, tags)), { ...node(99), geometry: null }]);
+
+    assert.deepEqual(
+      result.launches.map(({ osmId, name, waterType }) => `${osmId} ${name} ${waterType}`),
+      ['node/1 Boat ramp lake', 'node/2 Paddle launch lake', 'node/3 Paddle launch lake', 'node/4 Paddle launch river'],
+    );
+    assert.deepEqual(result.skipped, { notLaunches: 4, closed: 4, duplicates: 0, withoutPosition: 1 });
+  });
+
+  it('maps amenities, taking a null or blank tag as absent', async () => {
+    const all = { ...RAMP, fee: '$5', toilets: 'yes', man_made: 'pier', kayak_rental: 'yes', amenity: 'parking' };
+    const none = [{ fee: 'no', toilets: 'no' }, { fee: null, whitewater: null, name: null }, { fee: '' }];
+    const { launches } = await plan([all, ...none].map((tags, at) => node(at + 1, { canoe: 'put_in', ...tags })));
+    assert.deepEqual(
+      launches.map(({ amenities }) => amenities),
+      [['parking', 'restroom', 'ramp', 'dock', 'rental', 'fee'], [], [], []],
+    );
+  });
+
+  it('makes a valid launch whatever the name', () => {
+    const property = fc.property(fc.string({ unit: 'binary', maxLength: 90, size: 'max' }), (name) => {
+      const tagged = { number: 1, osmId: 'node/1', tags: { ...RAMP, name }, geometry: point(0, 0) };
+      const [launch] = planImport([tagged], 'bay').launches;
+      assert.equal(v.parse(launchFormSchema, launch).name, launch.name);
+    });
+    fc.assert(property, { seed: 7, numRuns: 500, examples: [[`${'a'.repeat(59)}🛶`], ['A1']] });
+  });
+
+  it('reads the same way from every exporter and shape', async () => {
+    const ring = [
+      [-122.331, 47.609],
+      [-122.329, 47.609],
+      [-122.329, 47.611, 12],
+      [-122.331, 47.609],
+    ];
+    const spellings = [
+      feature({ ...RAMP, '@type': 'way', '@id': 7 }, { type: 'LineString', coordinates: ring }),
+      feature(RAMP, { type: 'Polygon', coordinates: [ring] }, 'w7'),
+      feature(RAMP, { type: 'MultiPolygon', coordinates: [[ring]] }, 'a14'),
+      feature({ ...RAMP, '@id': 'way/7', '@geometry': 'center', '@relations': [{ rel: 1 }] }, undefined, 'way/7'),
+    ];
+    for (const features of [...spellings.map((one) => [one]), spellings]) {
+      const { launches } = await plan(features);
+      assert.deepEqual(
+        launches.map(({ osmId, lat, lon }) => [osmId, lat, lon]),
+        [['way/7', 47.61, -122.33]],
+      );
+    }
+  });
+
+  it('merges a ramp mapped twice within 25 m, in either order', async () => {
+    const way = (id, metresNorth, tags) =>
+      feature({ ...RAMP, ...tags }, point(-122.33, 47.6099 + metresNorth / 111_195), id);
+    const features = [way('w1', 24, { name: 'Cedar ramp', fee: 'yes' }), way('n2', 0), way('w3', -26)];
+    const { launches } = await plan(features);
+
+    assert.deepEqual(
+      launches.map(({ osmId, name, amenities }) => [osmId, name, amenities]),
+      [
+        ['node/2', 'Cedar ramp', ['ramp', 'fee']],
+        ['way/3', 'Boat ramp', ['ramp']],
+      ],
+    );
+    assert.deepEqual((await plan(features.toReversed())).launches, launches);
+  });
+
+  it('reads a byte-order mark, Windows line ends, decomposed accents and a text sequence alike', async () => {
+    const features = [node(1, { ...RAMP, name: 'Peña Blanca' }), node(2)];
+    const clean = collection(features);
+    const sequence = features.map((one) => `\u001e${JSON.stringify(one)}\n`).join('');
+    for (const text of [`\ufeff${clean}`, clean.replaceAll('\n', '\r\n'), clean.normalize('NFD'), sequence]) {
+      assert.deepEqual(await planText(text), await planText(clean));
+    }
+  });
+
+  it('names the cause when it cannot read a file', async () => {
+    const good = collection([node(1, { ...RAMP, name: 'Peña' })]);
+    for (const [content, message] of [
+      ['', /is empty/],
+      [good.slice(0, -20), /not JSON, or is cut short/],
+      ['<?xml version="1.0"?><osm/>', /not JSON/],
+      [Buffer.from(`\ufeff${good}`, 'utf16le'), /not UTF-8/],
+      [Buffer.from(good, 'latin1'), /not UTF-8/],
+      ['{"version":0.6,"elements":[]}', /not GeoJSON/],
+      [collection([feature(RAMP)]), /Feature 1 has no OpenStreetMap ID.*-a type,id/],
+      [collection([node(1), feature(RAMP, point(47.61, -122.33), 'n2')]), /Feature 2 .*\[longitude, latitude\]/],
+      [collection([feature({ tags: RAMP }, undefined, 'n1')]), /No feature is tagged as a launch/],
+    ]) {
+      await assert.rejects(planText(content), message);
+    }
+    await assert.rejects(readOsmFile(join(dir, 'missing.geojson')), /Cannot read .*ENOENT/);
+  });
+});
+
+describe('loading it', () => {
+  for (const engine of ENGINES) {
+    it(`changes nothing the second time, then follows the file (${engine.name})`, engine.options, async (t) => {
+      const database = await engine.start();
+      const { db, close } = await openDatabase({ dataDir: join(dir, 'data'), databaseUrl: database.url }, () => {});
+      t.after(() => close().then(database.stop));
+      const load = async (features) => loadLaunches(db, await plan(features), new Date());
+      const rows = async () => (await db.execute(sql`select * from launches order by osm_id`)).rows;
+      const features = Array.from({ length: 2500 }, (_, at) => node(at + 1, { ...RAMP, name: `O'Neil's "${at}" \\` }));
+
+      assert.deepEqual(await load(features), { added: 2500, updated: 0, withdrawn: 0 });
+      const first = await rows();
+      assert.equal(first[0].name, `O'Neil's "0" \\`);
+      assert.deepEqual(await load(features), { added: 0, updated: 0, withdrawn: 0 });
+      assert.deepEqual(await rows(), first);
+
+      const newer = [node(1, { ...RAMP, name: 'Renamed' }), node(2, { ...RAMP, access: 'private' }), node(9000)];
+      assert.deepEqual(await load(newer), { added: 1, updated: 1, withdrawn: 1 });
+      const [renamed, ...rest] = await rows();
+      assert.deepEqual([renamed.id, renamed.name, rest.length], [first[0].id, 'Renamed', 2499]);
+    });
+  }
+
+  it("reaches a running server's next search, and respects its moderators", needsPostgres, async (t) => {
+    const database = await startPostgres();
+    const server = await startTestServer({ DATABASE_URL: database.url });
+    t.after(() => server.stop().then(database.stop));
+    const file = await saved(collection([node(1), node(2)]));
+    const run = () => runCli(['import-osm', file, '--water-type', 'Bay'], { DATABASE_URL: database.url });
+    const found = async () => (await server.guest.launches.search()).body.launches;
+
+    assert.deepEqual(await found(), []);
+    assert.match((await run()).stdout, /Added 2,/);
+    const [first, second] = await found();
+    assert.deepEqual([first.source, first.waterType], ['osm', 'bay']);
+    assert.equal((await (await server.signIn()).launches.delete(first.id)).status, 403);
+
+    await (await signInAsModerator(server)).decide('remove', 'launch', first.id);
+    assert.match((await run()).stdout, /Added 0,/);
+    assert.deepEqual(await found(), [second]);
+  });
+
+  it('exits with 1 and one clear message on bad arguments', async () => {
+    for (const [args, message] of [
+      [['import-osm'], /^Usage/],
+      [['import-osm', 'a.geojson', '--water-type', 'pond'], /^--water-type must be one of river, lake, coast, bay.\n$/],
+    ]) {
+      const { status, stderr } = await runCli(args, { DATA_DIR: join(dir, 'unused') });
+      assert.equal(status, 1);
+      assert.match(stderr, message);
+    }
+  });
+});
