@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import { t } from '../../i18n';
+import { usePalette } from '../../theme/usePalette';
+import { IconLine } from '../../ui/IconLine';
+import { Tappable } from '../../ui/Tappable';
+import { showWebPage } from './showWebPage';
+
+type Props = { label: string; url: string };
+
+export function WebLink({ label, url }: Props): ReactElement {
+  const palette = usePalette();
+  return (
+    <Tappable
+      role="link"
+      aria-label={label}
+      accessibilityHint={t('common.opensBrowser')}
+      onPress={() => showWebPage(url)}
+    >
+      <IconLine icon="open-in-new" kind="captionStrong" color={palette.primary} text={label} />
+    </Tappable>
+  );
+}

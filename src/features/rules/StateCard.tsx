@@ -1,0 +1,49 @@
+import { type ReactElement, useState } from 'react';
+
+import { t } from '../../i18n';
+import { STATE_RULES, type StateCode } from '../../lib/rules/book';
+import type { SettledState } from '../../lib/rules/settleState';
+import { useActivePlace } from '../../store/place';
+import { ActionButton } from '../../ui/ActionButton';
+import { Blank } from '../../ui/Blank';
+import { Panel } from '../../ui/Panel';
+import { Words } from '../../ui/Words';
+import { LocationPrompt } from '../location/LocationPrompt';
+import { StatePicker } from './StatePicker';
+
+type Props = { state: SettledState | null; onPick: (code: StateCode | null) => void };
+
+/** Which state's rules are shown and why, with the way to correct it. */
+export function StateCard({ state, onPick }: Props): ReactElement {
+  const place = useActivePlace();
+  const [isPicking, setPicking] = useState(false);
+  const where = place?.name ?? t('rules.yourLocation');
+  const pickButton = (
+    <ActionButton look="outlined" label={t(state ? 'rules.change' : 'rules.choose')} onPress={() => setPicking(true)} />
+  );
+  return (
+    <>
+      {state === null && place === null && <LocationPrompt>{pickButton}</LocationPrompt>}
+      {state === null && place !== null && (
+        <Panel tone="neutral">
+          <Blank icon="map-marker-question-outline" title={t('rules.abroad.title')} body={t('rules.abroad.body')}>
+            {pickButton}
+          </Blank>
+        </Panel>
+      )}
+      {state !== null && (
+        <Panel tone="neutral">
+          <Words kind="value" testID="rules.state">
+            {STATE_RULES[state.code].name}
+          </Words>
+          <Words testID="rules.how">{t(`rules.how.${state.how}`, { where })}</Words>
+          {pickButton}
+          {state.how === 'byHand' && place !== null && (
+            <ActionButton look="outlined" label={t('rules.undo', { where })} onPress={() => onPick(null)} />
+          )}
+        </Panel>
+      )}
+      {isPicking && <StatePicker current={state?.code} onPick={onPick} onClose={() => setPicking(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { t } from '../../i18n';
+import { STATE_RULES, type StateCode, TOPICS } from '../../lib/rules/book';
+import { Panel } from '../../ui/Panel';
+import { SectionTitle } from '../../ui/SectionTitle';
+import { Words } from '../../ui/Words';
+import { WebLink } from '../links/WebLink';
+import { RuleCard } from './RuleCard';
+
+type Props = { code: StateCode };
+
+export function StateSection({ code }: Props): ReactElement {
+  const state = STATE_RULES[code];
+  const { name, agency, agencyUrl } = state;
+  const whomToAsk = agency ?? t('rules.unnamedAgency', { state: name });
+  return (
+    <>
+      <SectionTitle title={t('rules.stateTitle', { state: name })} />
+      {TOPICS.map((topic) => {
+        const rule = state[topic];
+        const card = { title: t(`rules.topic.${topic}`), testID: `rules.${topic}` };
+        if (rule !== null) return <RuleCard key={topic} {...card} rule={rule} />;
+        return (
+          <Panel key={topic} {...card}>
+            <Words kind="strong">{t('rules.notConfirmed')}</Words>
+            <Words>{t('rules.ask', { agency: whomToAsk })}</Words>
+            {agencyUrl !== null && <WebLink url={agencyUrl} label={whomToAsk} />}
+          </Panel>
+        );
+      })}
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { ROUTES } from '@paddling/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { showWebPage } from '../features/links/showWebPage';
+import { UnitsCard } from '../features/settings/UnitsCard';
+import { t } from '../i18n';
+import { BACKEND_URL } from '../services/addresses';
+import { Page } from '../ui/Page';
+import { LinkRow, RowList } from '../ui/Rows';
+
+export function SettingsScreen(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Page title={t('settings.title')} testID="settings.screen">
+      <UnitsCard />
+      <RowList testID="settings.rows">
+        <LinkRow
+          label={t('settings.safety')}
+          hint={t('settings.safetyHint')}
+          onPress={() => navigation.navigate('Safety')}
+        />
+        <LinkRow
+          label={t('credits.title')}
+          hint={t('settings.creditsHint')}
+          onPress={() => navigation.navigate('Credits')}
+        />
+        <LinkRow
+          label={t('settings.privacy')}
+          hint={t('common.opensBrowser')}
+          trailing="open-in-new"
+          onPress={() => showWebPage(`${BACKEND_URL}${ROUTES.privacy.path}`)}
+        />
+      </RowList>
+    </Page>
+  );
+}
