@@ -8,6 +8,9 @@ import { showWebPage } from './showWebPage';
 
 type Props = { label: string; url: string };
 
+// Lets a long host name wrap at its dots in large text.
+const breakable = (label: string): string => label.replaceAll('.', '.\u200b');
+
 export function WebLink({ label, url }: Props): ReactElement {
   const palette = usePalette();
   return (
@@ -17,7 +20,7 @@ export function WebLink({ label, url }: Props): ReactElement {
       accessibilityHint={t('common.opensBrowser')}
       onPress={() => showWebPage(url)}
     >
-      <IconLine icon="open-in-new" kind="captionStrong" color={palette.primary} text={label} />
+      <IconLine icon="open-in-new" kind="captionStrong" color={palette.primary} text={breakable(label)} />
     </Tappable>
   );
 }

@@ -1,0 +1,246 @@
+import fc from 'fast-check';
+import * as v from 'valibot';
+
+import { pointAt } from '../../src/lib/geo/point';
+import { HOUR_MS, MINUTE_MS } from '../../src/lib/time/span';
+import { coldWater, nearestGauge, waterReportSchema } from '../../src/lib/water/report';
+import { withSourceLimit } from '../../src/services/http';
+import { loadWater } from '../../src/services/water/loadWater';
+import { loopbackSource } from '../support/loopback';
+import { hasShared, sharedText } from '../support/shared';
+
+const NOW = Date.parse('2027-01-06T15:00Z');
+const RAMP = { lat: 39.77, lon: -86.16 };
+const CODES = { temp: '00010', gage: '00065', do: '00300', ph: '00400', turbidity: '63680' };
+
+function sensor(parameter, value, { id = 'USGS-1', miles = 2, bearing = 0, minutesOld = 20, ...properties } = {}) {
+  const { lat, lon } = pointAt(RAMP, miles, bearing);
+  return {
+    geometry: { type: 'Point', coordinates: [lon, lat] },
+    properties: {
+      monitoring_location_id: id,
+      parameter_code: CODES[parameter],
+      time: new Date(NOW - minutesOld * MINUTE_MS).toISOString().replace('.000Z', '+00:00'),
+      value,
+      approval_status: 'Provisional',
+      qualifier: null,
+      ...properties,
+    },
+  };
+}
+
+const site = (id, name, type = 'ST') => ({ id, properties: { monitoring_location_name: name, site_type_code: type } });
+const collection = (features, links = []) => ({ body: { type: 'FeatureCollection', features, links } });
+
+const usgs = loopbackSource();
+const isNames = (url) => url.pathname.includes('monitoring-locations');
+const load = (point = RAMP, now = NOW) => withSourceLimit((signal) => loadWater(usgs.access, point, now, signal));
+const valuesOf = (gauge) => Object.fromEntries(gauge.readings.map(({ parameter, value }) => [parameter, value]));
+
+function serve(readings, names = collection([site('USGS-1', 'WHITE RIVER')])) {
+  usgs.answer = (url) => (isNames(url) ? names : readings);
+}
+
+async function gaugeFrom(...features) {
+  serve(collection(features));
+  return nearestGauge(await load(), NOW);
+}
+
+test('gives the nearest gauge with all five readings, as plain JSON', async () => {
+  const own = [
+    sensor('turbidity', '12.5'),
+    sensor('ph', '7.9'),
+    sensor('do', '9.4'),
+    sensor('gage', '3.20'),
+    sensor('temp', '10.0'),
+  ];
+  serve(collection([sensor('gage', '9', { id: 'USGS-2', miles: 3 }), ...own]));
+  const report = await load();
+  const gauge = nearestGauge(report, NOW);
+  expect(gauge).toMatchObject({ name: 'WHITE RIVER', miles: expect.closeTo(2) });
+  expect(valuesOf(gauge)).toEqual({ temp: 50, gage: 3.2, ph: 7.9, do: 9.4, turbidity: 12.5 });
+  expect(v.parse(waterReportSchema, JSON.parse(JSON.stringify(report)))).toEqual(report);
+});
+
+test('the box asked for holds everything within 25 mi', async () => {
+  serve(collection([]));
+  const place = fc.record({
+    lat: fc.integer({ min: -15_000, max: 71_000 }),
+    lon: fc.integer({ min: -170_000, max: 170_000 }),
+  });
+  await fc.assert(
+    fc.asyncProperty(place, fc.nat(359), async ({ lat, lon }, bearing) => {
+      const point = { lat: lat / 1000, lon: lon / 1000 };
+      await load(point);
+      const [west, south, east, north] = usgs.asked.at(-1).searchParams.get('bbox').split(',').map(Number);
+      const edge = pointAt(point, 25, bearing);
+      return edge.lon > west && edge.lon < east && edge.lat > south && edge.lat < north;
+    }),
+    { seed: 1, numRuns: 50 },
+  );
+});
+
+test('where none reports within 25 mi there is no gauge, and no call for names', async () => {
+  expect(await gaugeFrom()).toBeNull();
+  expect(await gaugeFrom(sensor('gage', '1', { miles: 25.1, bearing: 45 }))).toBeNull();
+  expect(usgs.asked.filter(isNames)).toEqual([]);
+  expect(await gaugeFrom(sensor('gage', '1', { miles: 24.9 }))).not.toBeNull();
+});
+
+test.each([
+  ['-999999', {}],
+  ['-9999', {}],
+  ['Ice', {}],
+  ['Eqp', {}],
+  ['', {}],
+  [null, { qualifier: ['ICE'] }],
+  ['4.2', { qualifier: ['DISCONTINUED'] }],
+  ['4.2', { minutesOld: 6 * 60 + 1 }],
+])('%j with %j is no reading', async (value, extra) => {
+  expect(await gaugeFrom(...Object.keys(CODES).map((parameter) => sensor(parameter, value, extra)))).toBeNull();
+});
+
+test('zero and negative readings are real, beside a no-data marker or an unknown qualifier', async () => {
+  const gauge = await gaugeFrom(
+    sensor('temp', '-999999', { minutesOld: 5 }),
+    sensor('gage', '-0.26', { qualifier: ['NEWWORD'] }),
+    sensor('temp', '0.0'),
+  );
+  expect(valuesOf(gauge)).toEqual({ temp: 32, gage: -0.26 });
+});
+
+test('of two sensors for one parameter, the newer counts', async () => {
+  const sensors = [
+    sensor('gage', '1', { minutesOld: 50 }),
+    sensor('gage', '2', { minutesOld: 5 }),
+    sensor('gage', '3'),
+  ];
+  expect(valuesOf(await gaugeFrom(...sensors))).toEqual({ gage: 2 });
+});
+
+test('two agencies that share a number stay two gauges', async () => {
+  serve(
+    collection([sensor('gage', '1', { id: 'USGS-02054530', miles: 4 }), sensor('temp', '5', { id: 'VA087-02054530' })]),
+    collection([site('USGS-02054530', 'FEDERAL'), site('VA087-02054530', 'STATE')]),
+  );
+  const { gauges } = await load();
+  expect(gauges.map((gauge) => [gauge.name, valuesOf(gauge)])).toEqual([
+    ['STATE', { temp: 41 }],
+    ['FEDERAL', { gage: 1 }],
+  ]);
+});
+
+test('wells and springs are passed over', async () => {
+  const types = ['GW', 'SP', 'GW-TH', 'ST-TS', 'LK', 'ES', 'OC-CO'];
+  serve(
+    collection(types.map((id, index) => sensor('temp', '12', { id, miles: index + 1 }))),
+    collection(types.map((type) => site(type, type, type))),
+  );
+  expect((await load()).gauges.map(({ name }) => name)).toEqual(['ST-TS', 'LK', 'ES', 'OC-CO']);
+});
+
+test("a later page is read from USGS's own host, whatever its link names", async () => {
+  const first = collection(
+    [sensor('gage', '1', { id: 'USGS-2', miles: 9 })],
+    [{ rel: 'next', href: 'http://127.0.0.1:1/x?cursor=2' }],
+  );
+  usgs.answer = (url) => (url.searchParams.has('cursor') ? collection([sensor('gage', '2')]) : first);
+  expect(nearestGauge(await load(), NOW).id).toBe('USGS-1');
+});
+
+test('pages without end are refused', async () => {
+  serve(collection([], [{ rel: 'next', href: '?cursor=again' }]));
+  await expect(load()).rejects.toMatchObject({ failure: 'malformed' });
+  expect(usgs.asked).toHaveLength(5);
+});
+
+test.each([
+  ['a 429', { status: 429, body: {} }, 'refused'],
+  ['a 500', { status: 500, body: '' }, 'refused'],
+  ['a web page', { body: '<html>' }, 'malformed'],
+  ['unreadable features', collection([{ properties: {} }]), 'malformed'],
+])('%s for the readings fails, and is not asked again', async (_name, reply, failure) => {
+  serve(reply);
+  await expect(load()).rejects.toMatchObject({ failure });
+  expect(usgs.asked).toHaveLength(1);
+});
+
+test.each([
+  ['a 429', { status: 429, body: {} }],
+  ['a web page', { body: '<html>' }],
+  ['silence', null],
+])('after %s for the names, the readings stand', async (_name, names) => {
+  serve(collection([sensor('gage', '3.2')]), names);
+  expect(nearestGauge(await load(), NOW)).toMatchObject({ id: 'USGS-1', name: null, readings: [{ value: 3.2 }] });
+  expect(usgs.asked).toHaveLength(2);
+});
+
+test('a saved report loses each reading as it goes stale', async () => {
+  serve(collection([sensor('temp', '5', { minutesOld: 300 }), sensor('gage', '1', { id: 'USGS-2', miles: 5 })]));
+  const report = await load();
+  const later = (hours) => [
+    nearestGauge(report, NOW + hours * HOUR_MS)?.id,
+    coldWater(report, NOW + hours * HOUR_MS)?.tempF,
+  ];
+  expect([later(0), later(2), later(7)]).toEqual([
+    ['USGS-1', 41],
+    ['USGS-2', undefined],
+    [undefined, undefined],
+  ]);
+});
+
+describe('cold water', () => {
+  test.each([
+    ['15.2', 9.9, 59],
+    ['15.3', 9.9, undefined],
+    ['4', 10.1, undefined],
+  ])('%s °C at %d mi gives %s', async (celsius, miles, tempF) => {
+    serve(collection([sensor('temp', celsius, { miles })]));
+    expect(coldWater(await load(), NOW)?.tempF).toBe(tempF);
+  });
+
+  test('is found behind any number of nearer gauges without a thermometer', async () => {
+    const nearer = Array.from({ length: 200 }, (_, index) => sensor('gage', '1', { id: `USGS-9${index}` }));
+    serve(collection([...nearer, sensor('temp', '5', { miles: 8 })]));
+    expect(coldWater(await load(), NOW)).toEqual({ tempF: 41, miles: expect.closeTo(8) });
+  });
+});
+
+(hasShared ? describe : describe.skip)('recorded replies', () => {
+  const recorded = (file, status = 200) => ({ status, body: sharedText(`recordings/water/${file}.json`) });
+  const summary = ({ gauges }) => gauges.map((gauge) => [gauge.name, valuesOf(gauge)]);
+
+  test('Charleston', async () => {
+    serve(recorded('carolina-latest'), recorded('carolina-locations'));
+    expect(summary(await load({ lat: 32.78, lon: -79.93 }, Date.parse('2026-10-03T20:50Z')))).toEqual([
+      ['COOPER R AT FILBIN CREEK AT NORTH CHARLESTON, SC', { gage: 14 }],
+      ['COOPER R AT MOBAY NR N CHARLESTON, SC', { gage: 10.75 }],
+    ]);
+  });
+
+  test('Denver, whose nearest working gauge is on the second page', async () => {
+    usgs.answer = (url) =>
+      recorded(isNames(url) ? 'denver-locations' : `denver-latest-page${url.searchParams.has('cursor') ? 2 : 1}`);
+    expect(summary(await load({ lat: 39.76, lon: -105.03 }, Date.parse('2026-10-13T22:10Z')))).toEqual([
+      ['LITTLE DRY CREEK AT WESTMINSTER, CO', { gage: 7.23 }],
+      ['SAND CREEK AT MOUTH NR COMMERCE CITY,CO', { gage: 8.91 }],
+      ['SAND CRK ABV BURLINGTON DITCH NR COMMERCE CITY, CO', { gage: 3.63 }],
+      ['BIG DRY CREEK BELOW C-470 AT HIGHLANDS RANCH, CO', { gage: 1.63 }],
+    ]);
+  });
+
+  test('Pennsylvania, with a 404 for the names', async () => {
+    const now = Date.parse('2026-10-13T19:45Z');
+    serve(recorded('pennsylvania-latest-temperature'), recorded('error-404', 404));
+    const report = await load({ lat: 41, lon: -77.5 }, now);
+    expect(summary(report)).toEqual([[null, { temp: expect.closeTo(56.84), gage: 2.64 }]]);
+    expect(coldWater(report, now).tempF).toBe(57);
+  });
+
+  test('every field asked for is one that USGS lists', async () => {
+    await gaugeFrom(sensor('gage', '1'));
+    const listed = sharedText('recordings/water/queryable-fields-v0.json');
+    const fields = usgs.asked.flatMap((url) => url.searchParams.get('properties').split(','));
+    expect(fields.filter((field) => !listed.includes(`"${field}"`))).toEqual([]);
+  });
+});
