@@ -1,7 +1,10 @@
+import { sql } from 'drizzle-orm';
+
 import { deleteOldCodes } from './account/codes';
 import { deleteOldSessions } from './account/sessions';
 import type { Context } from './context';
 import { inTurn } from './db/locks';
+import { launchSearchCache } from './db/schema';
 import { deleteOldConfirmations } from './hazards/confirm';
 import { deleteOldActions } from './items/allowance';
 import { deleteOldSearches } from './launches/cache';
@@ -16,6 +19,8 @@ async function sweep(context: Context, intervalMs: number): Promise<void> {
       for (const chore of ROW_CHORES) await chore({ ...context, db: tx }, intervalMs);
     });
     await deleteLoosePhotos(context);
+    // The embedded database has no autovacuum, so deleted searches would stay on disk and pile up.
+    if (!context.settings.databaseUrl) await context.db.execute(sql`vacuum ${launchSearchCache}`);
   } catch (error) {
     context.log.error({ err: error }, 'housekeeping failed');
   }

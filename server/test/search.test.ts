@@ -30,7 +30,7 @@ const degrees = (limit) => fc.integer({ min: -limit * 1e5, max: limit * 1e5 }).m
 
 onEachDatabase(
   'search',
-  (world) => {
+  (world, engine) => {
     const names = async (point, radiusMi) =>
       (await world.b.guest.launches.search(point, radiusMi)).body.launches.map(({ name }) => name);
 
@@ -60,6 +60,9 @@ onEachDatabase(
       assert.equal((await world.b.guest.launches.search()).body.cached, true);
       await world.advanceClock(0.1 * HOUR_MS);
       await eventually(async () => (await world.a.searchCache()).length === 0);
+      const bytesOnDisk = async () => (await world.a.query(`select pg_relation_size('launch_search_cache') n`))[0].n;
+      // PostgreSQL vacuums in its own time.
+      if (engine.name === 'PGlite') await eventually(async () => (await bytesOnDisk()) === 0);
     });
 
     it('refuses an exact position or an unlisted radius, and stores nothing', async () => {

@@ -42,7 +42,6 @@ export function onEachDatabase(title, define, settings = {}) {
         const shared = { ...settings, DATABASE_URL: database.url };
         world.a = await startTestServer(shared);
         world.b = database.url ? await startTestServer({ ...shared, DATA_DIR: world.a.dataDir }) : world.a;
-        world.env = { DATABASE_URL: database.url, DATA_DIR: world.a.dataDir };
       });
       beforeEach(() => world.a.reset());
       after(async () => {
