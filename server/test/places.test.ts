@@ -56,7 +56,7 @@ describe('place suggestions', () => {
   });
 
   it('offer nothing for what is not a US place', () => {
-    for (const query of ['00000', '09001', '96940', 'V6B 1A1', 'zzzz', '...', '東京', 'seattle, fl']) {
+    for (const query of ['00000', '10200', '09001', '96940', 'V6B 1A1', 'zzzz', '...', '東京', 'seattle, fl']) {
       assert.deepEqual(labels(query), [], query);
     }
   });

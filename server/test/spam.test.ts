@@ -21,6 +21,14 @@ onEachDatabase('anti-spam', (world) => {
     assert.equal((await world.a.photoFiles()).length, 10);
   });
 
+  it('takes 10 of 24 posts from many accounts on one device', async () => {
+    const deviceId = randomUUID();
+    const accounts = await times(24, () => world.a.signIn(undefined, deviceId));
+    const replies = await times(24, (n) => accounts[n].on(world.either(n)).hazards.create());
+
+    assert.deepEqual([countStatus(replies, 201), countStatus(replies, 429)], [10, 14]);
+  });
+
   it('refuses the 11th post even after deletions, until the oldest is a day old', async () => {
     const owner = await world.a.signIn();
     const first = { idempotencyKey: randomUUID() };

@@ -53,12 +53,12 @@ export function readPlaceData(): PlaceData {
     return [RENAMED.get(city.name) ?? city.name, state, lat, lon, city.population];
   });
 
-  // This leaves out Canada, military mail and the independent Pacific states that use zip codes.
-  const covered = new Set(cities.map(([, state]) => state));
+  // Leaves out military mail, the independent Pacific states, rows at 0,0 and one that lost its minus sign.
+  const hemispheres = new Map(cities.map(([, state, , lon]) => [state, Math.sign(lon)]));
   const usZips = Object.values(zipcodes.codes).filter(({ country }) => country === 'US');
   const zips = v
     .parse(v.array(zipSchema), usZips)
-    .filter(({ state, latitude }) => covered.has(state) && latitude !== 0)
+    .filter(({ state, longitude }) => hemispheres.get(state) === Math.sign(longitude))
     .map((row): PlaceData['zips'][number] => [row.city, row.state, row.latitude, row.longitude, row.zip])
     .sort((one, other) => one[4].localeCompare(other[4], 'en'));
 
@@ -67,5 +67,9 @@ export function readPlaceData(): PlaceData {
     ...TERRITORIES,
     ...OLD_ABBREVIATIONS,
   };
-  return { states: Object.fromEntries(Object.entries(names).filter(([, code]) => covered.has(code))), cities, zips };
+  return {
+    states: Object.fromEntries(Object.entries(names).filter(([, code]) => hemispheres.has(code))),
+    cities,
+    zips,
+  };
 }

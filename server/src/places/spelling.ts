@@ -17,6 +17,7 @@ const ABBREVIATIONS = new Map(
 
 const NICKNAMES = new Map(
   Object.entries({
+    ny: 'newyork',
     nyc: 'newyork',
     newyorkcity: 'newyork',
     la: 'losangeles',
