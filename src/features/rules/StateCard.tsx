@@ -13,6 +13,9 @@ import { StatePicker } from './StatePicker';
 
 type Props = { state: SettledState | null; onPick: (code: StateCode | null) => void };
 
+// Any larger, and "Massachusetts" breaks in two on a small phone.
+const MAX_NAME_SCALE = 1.5;
+
 /** Which state's rules are shown and why, with the way to correct it. */
 export function StateCard({ state, onPick }: Props): ReactElement {
   const place = useActivePlace();
@@ -33,7 +36,7 @@ export function StateCard({ state, onPick }: Props): ReactElement {
       )}
       {state !== null && (
         <Panel tone="neutral">
-          <Words kind="value" testID="rules.state">
+          <Words kind="value" maxFontSizeMultiplier={MAX_NAME_SCALE} testID="rules.state">
             {STATE_RULES[state.code].name}
           </Words>
           <Words testID="rules.how">{t(`rules.how.${state.how}`, { where })}</Words>

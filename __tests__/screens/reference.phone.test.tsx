@@ -1,0 +1,109 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createStaticNavigation } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { openBrowserAsync } from 'expo-web-browser';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { referenceScreens, referenceTabs } from '../../src/navigation/routes/reference';
+import { usePlace } from '../../src/store/place';
+import { usePreferences } from '../../src/store/preferences';
+import { useKnownStates } from '../../src/store/rulesState';
+import { ToastOutlet } from '../../src/ui/Toast';
+
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({ type: 'opened' })) }));
+jest.mock('expo-intent-launcher', () => ({}));
+jest.useFakeTimers();
+
+const CINCINNATI = { point: { lat: 39.11, lon: -84.51 }, accuracyMi: 0.01 };
+const SEATTLE = { point: { lat: 47.6, lon: -122.3 }, accuracyMi: null, name: 'Seattle, WA' };
+
+const press = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
+const stored = async (key) => JSON.parse(await AsyncStorage.getItem(key))?.value;
+
+async function open(initialRouteName) {
+  const screens = { ...referenceTabs, ...referenceScreens };
+  const Routes = createStaticNavigation(createNativeStackNavigator({ initialRouteName, screens }));
+  render(
+    <SafeAreaProvider>
+      <Routes />
+      <ToastOutlet />
+    </SafeAreaProvider>,
+  );
+  // Lets what is stored be read.
+  await act(async () => {});
+}
+
+async function pickState(name) {
+  await press('button', 'Change state');
+  await press('radio', name);
+}
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  for (const store of [usePlace, usePreferences, useKnownStates]) store.setState(store.getInitialState());
+  usePlace.setState({ fix: CINCINNATI });
+});
+
+describe('Rules', () => {
+  test('a correction is stored without a position, and can be undone', async () => {
+    await open('Rules');
+    await pickState('Kentucky');
+    expect(screen.getByText('Kentucky rules')).toBeOnTheScreen();
+    expect(await stored('rulesState')).toEqual({ code: 'KY', byHand: true });
+    await press('button', 'Use your location');
+    expect(screen.getByText('Ohio rules')).toBeOnTheScreen();
+    expect(await stored('rulesState')).toEqual({ code: 'OH', byHand: false });
+  });
+
+  test("a searched place shows its own state, and leaves the phone's alone", async () => {
+    await open('Rules');
+    await pickState('Kentucky');
+    act(() => usePlace.setState({ chosen: SEATTLE }));
+    expect(screen.getByText('Washington rules')).toBeOnTheScreen();
+    await pickState('Oregon');
+    expect(await stored('rulesState')).toEqual({ code: 'KY', byHand: true });
+    act(() => usePlace.setState({ chosen: null }));
+    expect(screen.getByText('Kentucky rules')).toBeOnTheScreen();
+  });
+
+  test('a stored state that cannot be read is no state', async () => {
+    await AsyncStorage.setItem('rulesState', JSON.stringify({ version: 1, value: { code: 'ZZ', byHand: true } }));
+    usePlace.setState({ fix: null, problem: 'noFix' });
+    await open('Rules');
+    expect(await screen.findByRole('button', { name: 'Choose a state' })).toBeOnTheScreen();
+  });
+
+  test('a source opens in the in-app browser', async () => {
+    await open('Rules');
+    await press('link', 'Source: captainsground.com');
+    expect(openBrowserAsync).toHaveBeenLastCalledWith(expect.stringMatching(/^https:\/\/captainsground\.com\//));
+  });
+});
+
+describe('Settings', () => {
+  test('units are stored', async () => {
+    await open('Settings');
+    await press('radio', 'Metric');
+    await press('radio', 'Knots');
+    expect((await stored('preferences')).units).toEqual({ system: 'metric', windInKnots: true });
+  });
+
+  test('the privacy policy opens in the in-app browser, and says so if it cannot', async () => {
+    await open('Settings');
+    await press('button', /Privacy policy/);
+    expect(openBrowserAsync).toHaveBeenLastCalledWith('http://localhost:8787/privacy');
+    openBrowserAsync.mockRejectedValueOnce(new Error('No browser'));
+    await press('button', /Privacy policy/);
+    expect(await screen.findByText('That link could not be opened.')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [/Safety statement/, /not a navigation aid/],
+    [/Data credits/, /OpenStreetMap contributors/],
+  ])('%s opens', async (row, words) => {
+    await open('Settings');
+    await press('button', row);
+    expect(await screen.findByText(words)).toBeOnTheScreen();
+  });
+});
