@@ -1,0 +1,37 @@
+import { lightAround } from '../sun/daylight';
+import { HOUR_MS, overlaps, type Span } from '../time/span';
+import type { Day } from './day';
+import type { Evidence } from './hour';
+import type { Notice } from './notices';
+
+/** Printed in the card, and never a change to its colour. */
+export type Caution =
+  { kind: 'thunder' | 'fog' | 'dark' } | { kind: 'darkSoon'; at: number } | { kind: 'laterAdvisory'; notice: Notice };
+
+const LOW_VISIBILITY_MI = 1;
+const DARK_SOON_MS = 2 * HOUR_MS;
+const LATER_ADVISORY_MS = 12 * HOUR_MS;
+
+function darkness({ now, point }: Evidence, today: Day): Caution[] {
+  const light = lightAround(today.date, point);
+  const lightAt = (instant: number): Span | undefined =>
+    light.find(({ start, end }) => start <= instant && instant < end);
+  const current = lightAt(now);
+  if (current === undefined) return [{ kind: 'dark' }];
+  const setsSoon = current.end - now <= DARK_SOON_MS && lightAt(current.end) === undefined;
+  return setsSoon ? [{ kind: 'darkSoon', at: current.end }] : [];
+}
+
+export function cautionsFor(evidence: Evidence, today: Day): Caution[] {
+  const { forecast, notices, now } = evidence;
+  const isJudged = (span: Span): boolean => today.hours.some((hour) => overlaps(hour, span));
+  const murk = [...forecast.fog, ...forecast.visibilityMi.filter(({ value }) => value < LOW_VISIBILITY_MI)];
+  const cautions: Caution[] = [];
+  if (forecast.thunder.some(isJudged)) cautions.push({ kind: 'thunder' });
+  if (murk.some(isJudged)) cautions.push({ kind: 'fog' });
+  const later = notices.find(
+    (notice) => notice.level === 'red' && !isJudged(notice) && notice.start <= now + LATER_ADVISORY_MS,
+  );
+  if (later !== undefined) cautions.push({ kind: 'laterAdvisory', notice: later });
+  return [...cautions, ...darkness(evidence, today)];
+}
