@@ -6,9 +6,22 @@ import { type Fix, findFix, type LocationProblem } from '../services/location/fi
 export type ChosenPlace = Fix & { name: string };
 export type Place = Fix & { name?: string };
 
-type PlaceState = { fix: Fix | null; problem: LocationProblem | null; isLocating: boolean; chosen: ChosenPlace | null };
+type PlaceState = {
+  fix: Fix | null;
+  problem: LocationProblem | null;
+  isLocating: boolean;
+  /** The app has been away long enough for the phone to have travelled. */
+  isFixInDoubt: boolean;
+  chosen: ChosenPlace | null;
+};
 
-export const usePlace = create<PlaceState>(() => ({ fix: null, problem: null, isLocating: false, chosen: null }));
+export const usePlace = create<PlaceState>(() => ({
+  fix: null,
+  problem: null,
+  isLocating: false,
+  isFixInDoubt: false,
+  chosen: null,
+}));
 
 export function activePlace({ chosen, fix }: PlaceState): Place | null {
   return chosen ?? fix;
@@ -19,13 +32,23 @@ export function useActivePlace(): Place | null {
   return usePlace(activePlace);
 }
 
-let latestSearch = 0;
+let search: Promise<void> | null = null;
 
-export async function locate(mayAsk: boolean): Promise<void> {
-  const search = ++latestSearch;
-  usePlace.setState({ isLocating: true });
+async function searchForFix(mayAsk: boolean): Promise<void> {
+  // A prompt must not sit behind the system's dialog, saying that permission was refused.
+  usePlace.setState(mayAsk ? { isLocating: true, problem: null } : { isLocating: true });
   const found = await findFix(mayAsk);
-  if (search !== latestSearch) return;
   const outcome = typeof found === 'string' ? { fix: null, problem: found } : { fix: found, problem: null };
-  usePlace.setState({ ...outcome, isLocating: false });
+  search = null;
+  usePlace.setState({ ...outcome, isLocating: false, isFixInDoubt: false });
+}
+
+/** Joins a search that is under way, and asks for permission after it if that is all that it lacked. */
+export async function locate(mayAsk: boolean): Promise<void> {
+  if (search !== null) {
+    await search;
+    if (!mayAsk || usePlace.getState().problem !== 'denied') return;
+  }
+  search ??= searchForFix(mayAsk);
+  await search;
 }

@@ -1,0 +1,15 @@
+import { useStore } from 'zustand';
+
+import { deviceAccess } from '../../services/deviceAccess';
+import { tick } from '../clock';
+import { createLoader } from './loader';
+import type { Conditions } from './state';
+
+export const conditions = createLoader(deviceAccess, () => Date.now());
+
+// A reply is judged at the moment that it arrives.
+conditions.store.subscribe(tick);
+
+export function useConditions<T>(select: (state: Conditions) => T): T {
+  return useStore(conditions.store, select);
+}

@@ -1,0 +1,110 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { isSamePlace } from '../../lib/badge/outlook';
+import type { Point } from '../../lib/geo/point';
+import { DAY_MS, isRecent } from '../../lib/time/span';
+import type { PlaceFacts } from '../../lib/weather/model';
+import { type Access, failureOf, withSourceLimit } from '../../services/http';
+import { loadAdvisories } from '../../services/nws/advisories';
+import { nwsAsker } from '../../services/nws/ask';
+import { loadForecast } from '../../services/nws/forecast';
+import { type NwsPlace, nwsPlace } from '../../services/nws/place';
+import { loadStationWind } from '../../services/nws/stationWind';
+import { type Conditions, isLoading, NO_CONDITIONS, type Source, SOURCES } from './state';
+
+export type Loader = {
+  store: StoreApi<Conditions>;
+  /** Loads every source, afresh if the point is a mile from the last place. Resolves when all have ended. */
+  load: (point: Point) => Promise<void>;
+  retry: (source: Source) => Promise<void>;
+  /** Drops all that is known, and any reply still to come. */
+  forget: () => void;
+};
+
+type Visit = { place: NwsPlace; point: Point };
+type Job = Visit & { now: number; signal: AbortSignal; set: (change: Partial<Conditions>) => void };
+
+/** Runs the sources side by side into one store. It is free of React Native, so that the command line uses it too. */
+export function createLoader(platform: Access, clock: () => number): Loader {
+  const store = createStore<Conditions>(() => NO_CONDITIONS);
+  const latestRun = new Map<Source, object>();
+  let visit: Visit | null = null;
+  let hasHeardBack = false;
+
+  const access: Access = {
+    ...platform,
+    fetch: async (url, init) => {
+      const response = await platform.fetch(url, init);
+      hasHeardBack = true;
+      return response;
+    },
+  };
+  const ask = nwsAsker(access);
+
+  const jobs: { [S in Source]: (job: Job) => Promise<Conditions[S]['value']> } = {
+    forecast: ({ place, set, signal }) => loadForecast(place, (site) => set({ site }), signal),
+    advisories: ({ place, point, now, set, signal }) => {
+      const onProgress = (value: Conditions['advisories']['value'], isWhole: boolean): void => {
+        const slot = store.getState().advisories;
+        // An entry that cannot be read could be anything, so the last good check no longer vouches for the list.
+        set({ advisories: { ...slot, value, loadedAt: isWhole ? slot.loadedAt : null } });
+      };
+      return loadAdvisories({ place, point, now, known: store.getState().advisories.value, onProgress }, signal);
+    },
+    station: ({ place, now, signal }) => loadStationWind(place, now, signal),
+  };
+
+  async function run(source: Source, current: Visit): Promise<void> {
+    const token = {};
+    latestRun.set(source, token);
+    const set = (change: Partial<Conditions>): void => {
+      if (latestRun.get(source) === token) store.setState(change);
+    };
+    // Dated from the asking, since a phone can sleep while a reply waits to be read.
+    const now = clock();
+    const outcome = await withSourceLimit<unknown>((signal) => jobs[source]({ ...current, now, signal, set })).then(
+      (value) => ({ value, loadedAt: now, failure: null }),
+      (error: unknown) => ({ failure: failureOf(error) }),
+    );
+    const before = store.getState();
+    const after = { ...before, [source]: { ...before[source], ...outcome, pending: false } };
+    const hasFailedToConnect = isLoading(after) ? after.isUnreachable : after.forecast.failure === 'unreachable';
+    set({ ...after, isUnreachable: hasFailedToConnect && !hasHeardBack });
+  }
+
+  async function start(sources: readonly Source[]): Promise<void> {
+    const current = visit;
+    if (current === null) return;
+    const state = store.getState();
+    const { forecast, advisories } = state;
+    const beforeReload = forecast.pending || advisories.pending ? state.beforeReload : { forecast, advisories };
+    const waiting = Object.fromEntries(sources.map((source) => [source, { ...state[source], pending: true }]));
+    const running = sources.map((source) => run(source, current));
+    store.setState({ ...waiting, beforeReload });
+    await Promise.all(running);
+  }
+
+  function forget(): void {
+    latestRun.clear();
+    visit = null;
+    store.setState(NO_CONDITIONS);
+  }
+
+  function load(point: Point): Promise<void> {
+    const now = clock();
+    const noFacts: PlaceFacts = { learnedAt: now, site: null, shore: null };
+    let place = visit?.place;
+    if (place === undefined || !isSamePlace(place.anchor, point)) {
+      forget();
+      place = nwsPlace(ask, point, noFacts);
+      store.setState({ anchor: point });
+    }
+    // Grid cells and marine zones are redrawn from time to time.
+    if (!isRecent(place.facts.learnedAt, now, DAY_MS)) place = nwsPlace(ask, place.anchor, noFacts);
+    visit = { place, point };
+    hasHeardBack = false;
+    return start(SOURCES);
+  }
+
+  return { store, load, retry: (source) => start([source]), forget };
+}
