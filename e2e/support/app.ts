@@ -1,9 +1,11 @@
 import { test as base, expect } from '@playwright/test';
 import sirv from 'sirv';
 
+import { INLAND } from '../../fixtures/scenarios';
 import { listen } from '../../scripts/lib/listen';
+import { interceptSources } from './sources';
 
-export const HOME_POINT = { lat: 39.77, lon: -86.16 };
+export const HOME_POINT = { lat: INLAND.place.lat, lon: INLAND.place.lon };
 
 export const test = base.extend({
   site: [
@@ -15,14 +17,21 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
-  app: async ({ page, context, site }, provide) => {
+  sources: async ({ context }, provide) => provide(await interceptSources(context)),
+
+  app: async ({ page, context, site, sources }, provide) => {
     const crashes = [];
     page.on('pageerror', (error) => crashes.push(error.message));
     const moveTo = ({ lat, lon, accuracy = 20 }) => context.setGeolocation({ latitude: lat, longitude: lon, accuracy });
     await provide({
       moveTo,
-      /** Opens a fresh install and accepts the safety statement. `at: null` refuses location. */
-      async open({ at = HOME_POINT, textScale = 1 } = {}) {
+      /** Opens a fresh install and accepts the safety statement. `at: null` refuses location; `time` sets the clock. */
+      async open({ scene = sources.scene, at = scene.place, time = undefined, textScale = 1 } = {}) {
+        sources.scene = scene;
+        if (time !== undefined) {
+          sources.now = new Date(time).getTime();
+          await context.clock.install({ time: sources.now });
+        }
         await context.grantPermissions(at ? ['geolocation'] : []);
         if (at) await moveTo(at);
         const devtools = await context.newCDPSession(page);

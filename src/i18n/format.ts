@@ -3,6 +3,9 @@ import { dateLabel, daysBetween, wallClock } from '../lib/time/zone';
 import { type Amount, distanceIn, temperatureIn, type Units, windIn } from '../lib/units/convert';
 import { t } from './index';
 
+/** What wording needs to know of its reader. */
+export type Local = { now: number; zone: string; units: Units };
+
 export function formatAmount({ value, unit }: Amount): string {
   const symbol = t(`unit.${unit}`);
   return `${formatNumber(value)}${symbol.startsWith('°') ? '' : ' '}${symbol}`;

@@ -1,15 +1,26 @@
 import type { ReactElement } from 'react';
 
+import { ConditionCards } from '../features/home/ConditionCards';
 import { LocationPrompt } from '../features/location/LocationPrompt';
+import { useRefresh } from '../hooks/useRefresh';
 import { t } from '../i18n';
 import { useActivePlace } from '../store/place';
+import { IconButton } from '../ui/IconButton';
 import { Page } from '../ui/Page';
 
 export function HomeScreen(): ReactElement {
   const place = useActivePlace();
+  const { isBusy, isPulled, press, pull } = useRefresh();
   return (
-    <Page title={t('home.title')} testID="home.screen">
-      {place === null && <LocationPrompt />}
+    <Page
+      title={t('home.title')}
+      action={
+        <IconButton icon="refresh" label={t('home.refresh')} busy={isBusy} onPress={press} testID="home.refresh" />
+      }
+      pull={{ refreshing: isPulled, onRefresh: pull }}
+      testID="home.screen"
+    >
+      {place === null ? <LocationPrompt /> : <ConditionCards place={place} />}
     </Page>
   );
 }

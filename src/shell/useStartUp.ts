@@ -6,18 +6,21 @@ import { watchConnection } from '../services/connection';
 import { useConnection } from '../store/connection';
 import { locate } from '../store/place';
 import { restorePreferences, usePreferences } from '../store/preferences';
+import { keepCurrent } from './keepCurrent';
 
 /** True once what is stored on the phone has been read. */
 export function useStartUp(): boolean {
   const [isRestored, setRestored] = useState(false);
   const acceptedSafety = usePreferences((state) => state.acceptedSafety);
+
   useEffect(() => {
+    // Beside fonts and storage. It neither prompts nor sends anything before the safety statement is accepted.
+    void locate(false);
     setLanguage(getLocales()[0].languageTag);
     void restorePreferences().then(() => setRestored(true));
     return watchConnection((isOnline) => useConnection.setState({ isOnline }));
   }, []);
-  useEffect(() => {
-    if (acceptedSafety) void locate(true);
-  }, [acceptedSafety]);
+
+  useEffect(() => (isRestored && acceptedSafety ? keepCurrent() : undefined), [isRestored, acceptedSafety]);
   return isRestored;
 }

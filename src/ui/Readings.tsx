@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { t } from '../i18n';
-import { useTextScale } from '../theme/textScale';
-import { PAGE_MAX_WIDTH, SPACE } from '../theme/tokens';
+import { SPACE } from '../theme/tokens';
+import { useColumnWidth } from './useColumnWidth';
 import { Words } from './Words';
 
 /** A null value shows as a dash. */
@@ -20,9 +20,7 @@ export function spokenReading({ label, value, unit = '' }: Reading): string {
 
 /** Three across, or fewer where large text needs the room. */
 export function Readings({ readings }: Props): ReactElement {
-  const room = Math.min(useWindowDimensions().width, PAGE_MAX_WIDTH) - 4 * SPACE.lg;
-  const fitting = Math.floor(room / (MIN_TILE_WIDTH * useTextScale().wanted));
-  const width = `${Math.floor(100 / Math.max(1, Math.min(MOST_ACROSS, fitting)))}%` as const;
+  const width = useColumnWidth(MIN_TILE_WIDTH, MOST_ACROSS);
   return (
     <View style={styles.grid}>
       {readings.map((reading) => (

@@ -1,8 +1,13 @@
+import { AdvisoryScreen } from '../../screens/AdvisoryScreen';
+import { ForecastScreen } from '../../screens/ForecastScreen';
 import { HomeScreen } from '../../screens/HomeScreen';
-import { tab } from '../options';
+import { tab, titled } from '../options';
 
 export const badgeTabs = {
   Home: { screen: HomeScreen, options: tab('home.tab', 'weather-windy') },
 };
 
-export const badgeScreens = {};
+export const badgeScreens = {
+  Advisory: { screen: AdvisoryScreen, options: titled('advisories.screen') },
+  Forecast: { screen: ForecastScreen, options: titled('forecast.title') },
+};

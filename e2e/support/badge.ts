@@ -1,0 +1,21 @@
+import { expect } from '@playwright/test';
+
+/** 9:10 am in Seattle and 12:10 pm in Indianapolis. */
+export const MORNING = '2027-05-12T16:10:00Z';
+
+export async function expectBadge(page, level, reason) {
+  await expect(page.getByTestId('badge.level')).toHaveText(level);
+  await expect(page.getByTestId('badge.reason')).toHaveText(reason);
+}
+
+/** Records each word that the badge ever shows, however briefly. Call it before opening the app. */
+export async function watchBadge(page) {
+  await page.addInitScript(() => {
+    window.badgeWords = [];
+    new MutationObserver(() => {
+      const word = document.querySelector('[data-testid="badge.level"]')?.textContent;
+      if (word && word !== window.badgeWords.at(-1)) window.badgeWords.push(word);
+    }).observe(document, { subtree: true, childList: true, characterData: true });
+  });
+  return () => page.evaluate(() => window.badgeWords);
+}

@@ -1,0 +1,71 @@
+// Prints the badge for a point, through the app's own clients and rules.
+import * as v from 'valibot';
+
+import { noticeDetail } from '../src/features/advisories/wording';
+import { ruleTexts, uncheckedTexts } from '../src/features/badge/explanation';
+import { summarize } from '../src/features/badge/summary';
+import { t } from '../src/i18n';
+import type { Local } from '../src/i18n/format';
+import { outlookFor } from '../src/lib/badge/outlook';
+import type { Point } from '../src/lib/geo/point';
+import { phoneZone } from '../src/lib/time/zone';
+import { US_UNITS } from '../src/lib/units/convert';
+import { IS_SAMPLE_DATA, SOURCE_URLS, USER_AGENT } from '../src/services/addresses';
+import { createLoader } from '../src/store/conditions/loader';
+import { type Conditions, SOURCES } from '../src/store/conditions/state';
+
+const USAGE = 'Usage: npm run badge -- <lat> <lon>, in decimal degrees with west negative, such as 47.603 -122.33';
+
+const degrees = (limit: number): v.GenericSchema<string, number> =>
+  v.pipe(v.string(), v.decimal(), v.transform(Number), v.minValue(-limit), v.maxValue(limit));
+const Arguments = v.strictTuple([degrees(90), degrees(180)]);
+
+function badgeLines(state: Conditions, point: Point, local: Local): string[] {
+  const viewer = { now: local.now, point, accuracyMi: null, isPointInDoubt: false, isOnline: true, keepsSaved: false };
+  const outlook = outlookFor(state, viewer);
+  if (outlook.state === 'offline' || outlook.state === 'checking') return [t('badge.offline')];
+  const lacksMarineZone = state.advisories.value?.lacksMarineZone === true;
+  const { word, reason, timing, warnings, gaps, cautions } = summarize(outlook, lacksMarineZone, local);
+  const lines = [`${word}: ${reason}`, ...(timing === null ? [] : [timing]), ...warnings, ...gaps, ...cautions];
+  if (state.site !== null) lines.push(`${t('badge.near', { name: state.site.name ?? '?' })} (${state.site.zone})`);
+  lines.push(...outlook.notices.map((notice) => `Advisory: ${notice.event} · ${noticeDetail(notice, local)}`));
+  if (outlook.state === 'noForecast') return lines;
+  return [
+    ...lines,
+    '\nRules',
+    ...ruleTexts(outlook, local).map(
+      ({ level, title, when }) => `  ${(level ?? '-').padEnd(7)}${title}${when ? ` (${when})` : ''}`,
+    ),
+    ...uncheckedTexts(outlook, lacksMarineZone, local).map((line) => `  -      ${line}`),
+  ];
+}
+
+async function main(): Promise<void> {
+  // People paste "47.6, -122.3" from a map, and sometimes with a true minus sign.
+  const words = process.argv
+    .slice(2)
+    .join(' ')
+    .replaceAll('−', '-')
+    .split(/[\s,]+/)
+    .filter(Boolean);
+  const parsed = v.safeParse(Arguments, words);
+  if (!parsed.success) {
+    console.error(USAGE);
+    process.exit(2);
+  }
+  const [lat, lon] = parsed.output;
+  const access = { urls: SOURCE_URLS, fetch, headers: { 'User-Agent': USER_AGENT }, perHost: Infinity };
+  const loader = createLoader(access, Date.now);
+  await loader.load({ lat, lon });
+
+  const state = loader.store.getState();
+  const local = { now: Date.now(), zone: state.site?.zone ?? phoneZone(), units: US_UNITS };
+  if (IS_SAMPLE_DATA) console.log(t('common.sampleData'));
+  console.log(badgeLines(state, { lat, lon }, local).join('\n'));
+  console.log('\nSources');
+  for (const source of SOURCES) console.log(`  ${source.padEnd(12)}${state[source].failure ?? 'ok'}`);
+  console.log(`  ${'feeds'.padEnd(12)}${Object.keys(state.advisories.value?.feeds ?? {}).join(', ') || 'none'}`);
+  if (SOURCES.some((source) => state[source].failure !== null)) process.exitCode = 1;
+}
+
+void main();

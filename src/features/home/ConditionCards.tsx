@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { useOutlook } from '../../hooks/useOutlook';
+import { t } from '../../i18n';
+import type { Place } from '../../store/place';
+import { IconLine } from '../../ui/IconLine';
+import { AdvisoryChips } from '../advisories/AdvisoryChips';
+import { BadgeCard } from '../badge/BadgeCard';
+import { HourStrip } from '../badge/HourStrip';
+import { NoConnection } from '../badge/NoConnection';
+import { SunCard } from '../sun/SunCard';
+import { WeatherCard } from '../weather/WeatherCard';
+
+type Props = { place: Place };
+
+export function ConditionCards({ place }: Props): ReactElement {
+  const outlook = useOutlook(place);
+  if (outlook.state === 'offline') return <NoConnection testID="badge.card" />;
+  const judged = outlook.state === 'judged' ? outlook : null;
+  const isCovered = !(outlook.state === 'noForecast' && outlook.cause === 'outsideCoverage');
+  return (
+    <>
+      <BadgeCard outlook={outlook} placeName={place.name} />
+      {judged && !judged.isEarly && <HourStrip judged={judged} />}
+      <IconLine icon="radio-tower" kind="caption" text={t('home.verify')} testID="home.verify" />
+      {isCovered && <AdvisoryChips notices={outlook.notices} isSaved={judged?.savedBecause === 'offline'} />}
+      {isCovered && <WeatherCard outlook={outlook} />}
+      <SunCard point={place.point} />
+    </>
+  );
+}
