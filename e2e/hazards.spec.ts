@@ -1,0 +1,81 @@
+import { HOME_POINT } from './support/app';
+import { expect, madeUpPhoto, milesAway, test } from './support/paddler';
+
+test('a report shows its type, age and "unverified", and is confirmed once a day', async ({
+  page,
+  app,
+  backend,
+  paddler,
+  stranger,
+}) => {
+  await stranger.hazards.create({ ...milesAway(3), type: 'dam', description: 'Low-head dam, portage left' });
+  await backend.query(`update hazards set created_at = now() - interval '3 days 1 hour'`);
+  await app.open();
+  await app.tab('Hazards');
+  await expect(page.getByText('A missing hazard marker does not mean an area is safe')).toBeVisible();
+  await expect(paddler.button('Dam · Unverified · Reported 3 days ago')).toBeVisible();
+  await paddler.choose('List');
+  await paddler.tap(/^Dam · 3 mi/);
+
+  await paddler.tap('Still there');
+  await paddler.signIn();
+  await paddler.tap('Still there');
+  await expect(page.getByTestId('hazard.screen')).toContainText('Confirmed just now');
+  await paddler.tap('Still there');
+  await expect(page.getByTestId('toast')).toContainText('already confirmed');
+
+  await paddler.tap('Flag this report');
+  await paddler.choose('No longer there');
+  await paddler.tap('Send report');
+  await expect(page.getByTestId('toast')).toContainText('A moderator will see');
+  expect(await backend.query('select reason from flags')).toEqual([{ reason: 'gone' }]);
+  await app.back();
+  await expect(page.getByTestId('hazard.row')).toContainText('Confirmed just now');
+});
+
+test('a hazard is added with a photo, edited and deleted', async ({ page, app, backend, paddler }) => {
+  await app.open();
+  await app.tab('Hazards');
+  await expect(page.getByText('There may be hazards that nobody has reported.')).toBeVisible();
+  await paddler.tap('Add hazard');
+  await paddler.signIn();
+  await paddler.describeHazard('Tree across the left channel');
+  await paddler.addPhotos(await madeUpPhoto());
+  await paddler.tap('Save hazard');
+  await expect(paddler.heading('Strainer')).toBeVisible();
+  expect(await backend.query('select lat, lon from hazards')).toEqual([HOME_POINT]);
+
+  await paddler.tap('Edit');
+  expect(await backend.photoFiles()).toHaveLength(1);
+  await paddler.choose('Dam');
+  await paddler.tap('Remove photo 1');
+  await paddler.tap('Save hazard');
+  await expect(paddler.heading('Dam')).toBeVisible();
+  expect(await backend.photoFiles()).toEqual([]);
+
+  await paddler.tap('Delete');
+  await paddler.confirm();
+  await expect(paddler.heading('No reports within 10 mi')).toBeVisible();
+});
+
+test('with location refused there is no search, and a position can still be typed', async ({
+  page,
+  app,
+  backend,
+  paddler,
+}) => {
+  await app.open({ at: null });
+  await app.tab('Hazards');
+  await expect(paddler.heading('Location permission is off')).toBeVisible();
+  expect(backend.calls()).toEqual([]);
+  await paddler.tap('Add hazard');
+  await paddler.signIn();
+  await paddler.describeHazard('Seen on last weekend’s trip');
+  await paddler.tap('Save hazard');
+  await expect(page.getByText('Enter latitude, then longitude')).toBeVisible();
+  await paddler.field('Coordinates').fill('44.9 -93.2');
+  await paddler.field('Coordinates').blur();
+  await expect(page.getByRole('img', { name: 'Position' })).toBeVisible();
+  await paddler.tap('Save hazard');
+  await expect(paddler.heading('Strainer')).toBeVisible();
+});

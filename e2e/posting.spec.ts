@@ -1,0 +1,205 @@
+import { readFileSync } from 'node:fs';
+
+import { PHOTO_PART, ROUTES } from '@paddling/contract';
+import sharp from 'sharp';
+
+import { hasShared, sharedPath } from '../__tests__/support/shared';
+import { milesBetween } from '../src/lib/geo/point';
+import { HOME_POINT } from './support/app';
+import { EMAIL, expect, madeUpPhoto, test } from './support/paddler';
+
+async function photosIn({ headers, body }) {
+  const form = await new Response(body, { headers: { 'content-type': headers['content-type'] } }).formData();
+  return Promise.all(form.getAll(PHOTO_PART).map(async (file) => Buffer.from(await file.arrayBuffer())));
+}
+
+/** The mean difference of two pictures' grey thumbnails, out of 255. */
+async function difference(...pictures) {
+  const [a, b] = await Promise.all(
+    pictures.map((picture) => picture.resize(24, 24, { fit: 'fill' }).greyscale().raw().toBuffer()),
+  );
+  return a.reduce((sum, value, index) => sum + Math.abs(value - b[index]), 0) / a.length;
+}
+
+test.beforeEach(async ({ app, paddler }) => {
+  await app.open();
+  await app.tab('Launches');
+  await paddler.tap('Add launch');
+  await paddler.signIn();
+});
+
+test('acceptance 8: a launch with photos appears on the map, and deleting it removes them', async ({
+  page,
+  app,
+  backend,
+  paddler,
+}) => {
+  test.skip(!hasShared, 'The recorded photos are not here.');
+  const files = ['iphone-4-gps', 'sony-hx5v-gps', 'canon-sx60-rotated'].map((name) =>
+    sharedPath(`recordings/photos/${name}.jpg`),
+  );
+  await paddler.describeLaunch('Broad Ripple ramp');
+  await paddler.addPhotos(files);
+  await paddler.tap('Save launch');
+  await expect(paddler.heading('Broad Ripple ramp')).toBeVisible();
+  await expect(page.getByTestId('photo')).toHaveCount(3);
+
+  // The bytes as they left the app, before the server could strip them too.
+  const uploaded = await photosIn(backend.calls(ROUTES.createLaunch)[0]);
+  expect(uploaded).toHaveLength(3);
+  for (const [index, bytes] of uploaded.entries()) {
+    const original = readFileSync(files[index]);
+    expect((await sharp(original).metadata()).exif).toBeDefined();
+    const { format, exif, xmp, iptc, orientation } = await sharp(bytes).metadata();
+    expect({ format, exif, xmp, iptc, orientation }).toEqual({ format: 'jpeg' });
+    expect(await difference(sharp(bytes), sharp(original).autoOrient())).toBeLessThan(8);
+  }
+  expect(await sharp(uploaded[2]).metadata()).toMatchObject({ width: 1200, height: 1600 });
+  expect(await backend.photoFiles()).toHaveLength(3);
+
+  await app.back();
+  await page.getByTestId('map.view').getByRole('button', { name: 'Broad Ripple ramp' }).click();
+  await paddler.tap('Delete');
+  await paddler.confirm();
+  await expect(paddler.heading('No launches within 10 mi')).toBeVisible();
+  await expect(paddler.button('Broad Ripple ramp')).toHaveCount(0);
+  expect(await backend.photoFiles()).toEqual([]);
+});
+
+test('acceptance 9: the 11th post in a day is refused with a limit message', async ({
+  page,
+  app,
+  backend,
+  paddler,
+}) => {
+  const samePerson = await backend.signIn(EMAIL);
+  for (let post = 0; post < 10; post++) expect((await samePerson.launches.create()).status).toBe(201);
+  await app.back();
+  await app.tab('Hazards');
+  await paddler.tap('Add hazard');
+  await paddler.describeHazard('Sycamore down below the bridge');
+  await paddler.tap('Save hazard');
+  await expect(page.getByRole('alert')).toContainText('limit of 10 posts in 24 hours');
+  await expect(paddler.field('Description')).toHaveValue('Sycamore down below the bridge');
+  expect(await backend.query('select id from hazards')).toEqual([]);
+});
+
+test('each bad field is named beside it, and nothing is sent', async ({ page, backend, paddler }) => {
+  await paddler.field('Coordinates').fill('139.7, -86.1');
+  await paddler.field('Name').fill(' a ');
+  await paddler.field('Notes').fill('x'.repeat(501));
+  await paddler.tap('Save launch');
+  await expect(page.getByRole('alert')).toHaveText([
+    /Enter latitude, then longitude/,
+    'Use at least 3 characters.',
+    'Choose a water type.',
+    'Use at most 500 characters.',
+    /Not saved yet/,
+  ]);
+  expect(backend.calls(ROUTES.createLaunch)).toEqual([]);
+
+  await paddler.field('Coordinates').fill('39.8° N, 86.2° W');
+  await paddler.describeLaunch('  Café   landing ');
+  await paddler.field('Notes').fill('');
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await paddler.tap('Save launch');
+  await expect(paddler.heading('Café landing')).toBeVisible();
+  expect(await backend.query('select lat, lon from launches')).toEqual([{ lat: 39.8, lon: -86.2 }]);
+});
+
+test('the pin starts at the phone and can be dragged', async ({ page, backend, paddler }) => {
+  await expect(paddler.field('Coordinates')).toHaveValue('39.77000, -86.16000');
+  const pin = page.getByRole('img', { name: 'Position' });
+  const { x, y, width, height } = await pin.boundingBox();
+  await page.mouse.move(x + width / 2, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + 60, y + height / 2 - 40, { steps: 4 });
+  await page.mouse.up();
+  expect((await pin.boundingBox()).x).toBeCloseTo(x + 60, -1);
+  await paddler.describeLaunch('Dragged');
+  await paddler.tap('Save launch');
+  await expect(paddler.heading('Dragged')).toBeVisible();
+  const [saved] = await backend.query('select lat, lon from launches');
+  expect([saved.lat > HOME_POINT.lat, saved.lon > HOME_POINT.lon, milesBetween(saved, HOME_POINT) < 0.2]).toEqual([
+    true,
+    true,
+    true,
+  ]);
+});
+
+test('a lost reply keeps the form, and a retry with a double tap makes one launch', async ({
+  page,
+  backend,
+  paddler,
+}) => {
+  await paddler.describeLaunch('Gravel bar');
+  await paddler.addPhotos([await madeUpPhoto()]);
+  backend.spoil(ROUTES.createLaunch, 'lose-reply');
+  await paddler.tap('Save launch');
+  await expect(page.getByRole('alert')).toContainText('No connection');
+  await expect(paddler.field('Name')).toHaveValue('Gravel bar');
+
+  backend.spoil(ROUTES.createLaunch);
+  await paddler.field('Name').fill('Gravel bar east');
+  await paddler.button('Save launch').evaluate((button) => [button.click(), button.click()]);
+  await expect(paddler.heading('Gravel bar east')).toBeVisible();
+  expect(await backend.query('select name from launches')).toEqual([{ name: 'Gravel bar east' }]);
+  await expect.poll(backend.photoFiles).toHaveLength(1);
+});
+
+test('a session that ends mid-form loses nothing', async ({ page, backend, paddler }) => {
+  await paddler.describeLaunch('Long write-up');
+  await paddler.addPhotos([await madeUpPhoto()]);
+  await backend.query('delete from sessions');
+  await paddler.tap('Save launch');
+  await expect(page.getByTestId('form.problem')).toContainText('Your session has ended');
+  await paddler.tap('Sign in to save');
+  await paddler.signIn();
+  await expect(page.getByTestId('form.problem')).toHaveCount(0);
+  await paddler.tap('Save launch');
+  await expect(paddler.heading('Long write-up')).toBeVisible();
+  expect(await backend.photoFiles()).toHaveLength(1);
+});
+
+test('leaving asks first, but only when something was entered', async ({ page, app, paddler }) => {
+  await app.back();
+  await paddler.tap('Add launch');
+  await paddler.field('Name').fill('Half done');
+  await app.back();
+  await paddler.tap('Cancel');
+  await expect(paddler.field('Name')).toHaveValue('Half done');
+  await app.back();
+  await paddler.tap('Discard');
+  await expect(page.getByTestId('launches.form')).toHaveCount(0);
+});
+
+test('four photos are the most, an unreadable one is named, and an edit swaps them', async ({
+  page,
+  app,
+  backend,
+  paddler,
+}) => {
+  await paddler.describeLaunch('Boathouse');
+  await paddler.addPhotos([{ name: 'broken.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('not a picture') }]);
+  await expect(page.getByRole('alert')).toContainText('A photo could not be read');
+  await paddler.addPhotos(await Promise.all(['red', 'green', 'blue', 'gold', 'grey'].map(madeUpPhoto)));
+  await expect(page.getByRole('alert')).toContainText('no room for all');
+  await expect(paddler.button('Add photo')).toHaveCount(0);
+  await paddler.tap('Save launch');
+
+  await paddler.tap('Edit');
+  const before = await backend.photoFiles();
+  expect(before).toHaveLength(4);
+  await paddler.tap('Remove photo 1');
+  await paddler.tap('Remove photo 1');
+  await paddler.addPhotos([await madeUpPhoto()]);
+  await paddler.field('Name').fill('Boathouse dock');
+  await paddler.tick('Dock');
+  await paddler.tap('Save launch');
+  await expect(paddler.heading('Boathouse dock')).toBeVisible();
+  await expect(page.getByTestId('photo')).toHaveCount(3);
+  expect((await backend.photoFiles()).map((file) => before.includes(file)).sort()).toEqual([false, true, true]);
+  await app.back();
+  await paddler.choose('List');
+  await expect(page.getByTestId('launch.row')).toHaveText([/Boathouse dock.*River · Dock/]);
+});

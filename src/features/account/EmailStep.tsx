@@ -1,0 +1,45 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { codeRequestSchema } from '@paddling/contract';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { t } from '../../i18n';
+import { requestCode } from '../../services/backend/account';
+import { explain } from '../../services/backend/request';
+import { ActionButton } from '../../ui/ActionButton';
+import { Trouble } from '../../ui/Trouble';
+import { Words } from '../../ui/Words';
+import { FormText } from '../forms/FormText';
+
+type Props = { email: string; onSent: (email: string) => void };
+
+export function EmailStep({ email, onSent }: Props): ReactElement {
+  const form = useForm({ resolver: valibotResolver(codeRequestSchema), defaultValues: { email } });
+  const sending = useMutation({ mutationFn: requestCode, onSuccess: (_reply, sent) => onSent(sent.email) });
+  const send = (): void => {
+    // A second code would void the first.
+    if (!sending.isPending) void form.handleSubmit((values) => sending.mutate(values))();
+  };
+  return (
+    <>
+      <Words>{t('account.signInWhy')}</Words>
+      <FormText
+        control={form.control}
+        name="email"
+        label={t('account.email')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={send}
+      />
+      {sending.isError && <Trouble message={explain(sending.error)} />}
+      <ActionButton label={t('account.sendCode')} busy={sending.isPending} onPress={send} />
+      <Words kind="caption" muted>
+        {t('account.stored')}
+      </Words>
+    </>
+  );
+}

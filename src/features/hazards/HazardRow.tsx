@@ -1,0 +1,26 @@
+import type { Hazard } from '@paddling/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { formatDistance } from '../../i18n/format';
+import { useNow } from '../../store/clock';
+import { useUnits } from '../../store/preferences';
+import { LinkRow } from '../../ui/Rows';
+import { factLine } from '../nearby/wording';
+import { hazardName, hazardStanding } from './hazardFacts';
+
+type Props = { hazard: Hazard & { distanceMi?: number } };
+
+export function HazardRow({ hazard }: Props): ReactElement {
+  const navigation = useNavigation();
+  const units = useUnits();
+  const now = useNow();
+  return (
+    <LinkRow
+      label={factLine(hazardName(hazard), hazard.distanceMi !== undefined && formatDistance(hazard.distanceMi, units))}
+      hint={`${hazard.description}\n${hazardStanding(hazard, now)}`}
+      onPress={() => navigation.navigate('HazardDetail', { hazard })}
+      testID="hazard.row"
+    />
+  );
+}

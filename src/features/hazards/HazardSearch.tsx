@@ -1,0 +1,64 @@
+import { DEFAULT_RADIUS_MI, type Hazard } from '@paddling/contract';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+
+import { useNearby } from '../../hooks/useNearby';
+import { t } from '../../i18n';
+import { searchHazards } from '../../services/backend/browse';
+import { useNow } from '../../store/clock';
+import type { Place } from '../../store/place';
+import { useUnits } from '../../store/preferences';
+import { ActionButton } from '../../ui/ActionButton';
+import { Blank } from '../../ui/Blank';
+import { RowList } from '../../ui/Rows';
+import { NearbyResults } from '../nearby/NearbyResults';
+import { Pending } from '../nearby/Pending';
+import { SearchOptions } from '../nearby/SearchOptions';
+import { factLine, withinText } from '../nearby/wording';
+import { HazardCaveat } from './HazardCaveat';
+import { hazardName, hazardStanding } from './hazardFacts';
+import { HazardRow } from './HazardRow';
+
+type Props = { place: Place; onAdd: () => void };
+
+const renderRow = ({ item }: { item: Hazard }): ReactElement => (
+  <RowList>
+    <HazardRow hazard={item} />
+  </RowList>
+);
+
+export function HazardSearch({ place, onAdd }: Props): ReactElement {
+  const navigation = useNavigation();
+  const now = useNow();
+  const [radiusMi, setRadiusMi] = useState(DEFAULT_RADIUS_MI);
+  const { query, found } = useNearby('hazards', searchHazards, place.point, radiusMi);
+  const within = withinText(radiusMi, useUnits(), place.name);
+  return (
+    <NearbyResults<Hazard>
+      center={place.point}
+      radiusMi={radiusMi}
+      found={found}
+      summary={t('hazards.count', { count: found?.items.length ?? 0, within })}
+      notice={<HazardCaveat />}
+      options={<SearchOptions radiusMi={radiusMi} onRadius={setRadiusMi} />}
+      pending={<Pending query={query} loading={t('hazards.loading')} failed={t('hazards.failed')} />}
+      empty={
+        <Blank
+          icon="map-marker-question-outline"
+          title={t('hazards.emptyTitle', { within })}
+          body={t('hazards.emptyBody')}
+        >
+          <ActionButton label={t('hazards.add')} onPress={onAdd} />
+        </Blank>
+      }
+      pinFor={(hazard) => ({
+        id: hazard.id,
+        point: hazard,
+        label: factLine(hazardName(hazard), hazardStanding(hazard, now)),
+        icon: 'map-marker-alert',
+        onPress: () => navigation.navigate('HazardDetail', { hazard }),
+      })}
+      renderRow={renderRow}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { NEAR_LAUNCH_RADIUS_MI } from '@paddling/contract';
+import type { ReactElement } from 'react';
+
+import { useNearby } from '../../hooks/useNearby';
+import { t } from '../../i18n';
+import type { Point } from '../../lib/geo/point';
+import { searchHazards } from '../../services/backend/browse';
+import { useUnits } from '../../store/preferences';
+import { RowList } from '../../ui/Rows';
+import { SectionTitle } from '../../ui/SectionTitle';
+import { Words } from '../../ui/Words';
+import { Pending } from '../nearby/Pending';
+import { withinText } from '../nearby/wording';
+import { HazardCaveat } from './HazardCaveat';
+import { HazardRow } from './HazardRow';
+
+type Props = { launch: Point };
+
+export function HazardsNearLaunch({ launch }: Props): ReactElement {
+  const { query, found } = useNearby('hazards', searchHazards, launch, NEAR_LAUNCH_RADIUS_MI);
+  const within = withinText(NEAR_LAUNCH_RADIUS_MI, useUnits());
+  return (
+    <>
+      <SectionTitle title={t('hazards.nearLaunch', { within })} />
+      {found === null && <Pending query={query} loading={t('hazards.loading')} failed={t('hazards.failed')} />}
+      {found?.items.length === 0 && <Words>{t('hazards.emptyTitle', { within })}</Words>}
+      {found !== null && found.items.length > 0 && (
+        <RowList>
+          {found.items.map((hazard) => (
+            <HazardRow key={hazard.id} hazard={hazard} />
+          ))}
+        </RowList>
+      )}
+      {found?.truncated && <Words kind="captionStrong">{t('nearby.truncated')}</Words>}
+      <HazardCaveat />
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { type PointerEvent, type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { t } from '../../i18n';
+import { movedBy, offsetFrom } from '../../lib/geo/flatMap';
+import { RADIUS, SPACE, TOUCH_SIZE } from '../../theme/tokens';
+import { usePalette } from '../../theme/usePalette';
+import { Icon } from '../../ui/Icon';
+import { Tappable } from '../../ui/Tappable';
+import { Words } from '../../ui/Words';
+import { type MapProps, RADIUS_SHARE } from './mapProps';
+
+/** react-native-maps has no web version, so a browser gets the pins in their places and nothing under them. */
+export function MapSurface({ label, center, radiusMi, look, pins, onMove }: MapProps): ReactElement {
+  const palette = usePalette();
+  const [sidePx, setSidePx] = useState(0);
+  const ringPx = 2 * RADIUS_SHARE * sidePx;
+  const pxPerMi = ringPx / (2 * radiusMi);
+  const drag = ({ buttons, clientX, clientY, currentTarget }: PointerEvent): void => {
+    if (buttons === 0) return;
+    const { x, y, width, height } = currentTarget.getBoundingClientRect();
+    const [east, north] = [clientX - x - width / 2, y + height / 2 - clientY];
+    onMove?.(movedBy(center, { eastMi: east / pxPerMi, northMi: north / pxPerMi }));
+  };
+  return (
+    <View role="group" aria-label={label} style={StyleSheet.absoluteFill} testID="map.view">
+      <View
+        style={styles.area}
+        onLayout={({ nativeEvent: { layout } }) => setSidePx(Math.min(layout.width, layout.height))}
+      >
+        {look === 'search' && (
+          <View style={[styles.ring, { width: ringPx, height: ringPx, borderColor: palette.muted }]} />
+        )}
+        {pins.map(({ id, point, label: name, icon, onPress }) => {
+          const { eastMi, northMi } = offsetFrom(center, point);
+          const style = [
+            styles.pin,
+            { transform: [{ translateX: eastMi * pxPerMi }, { translateY: -northMi * pxPerMi }] },
+          ];
+          const Marker = onPress ? Tappable : View;
+          return (
+            <Marker
+              key={id}
+              role={onPress ? 'button' : 'img'}
+              aria-label={name}
+              {...(onPress && { onPress })}
+              style={style}
+              testID="map.pin"
+            >
+              <Icon name={icon} size={32} color={palette.primary} />
+            </Marker>
+          );
+        })}
+        {onMove && <div style={DRAG_LAYER} onPointerDown={drag} onPointerMove={drag} />}
+      </View>
+      <Words kind="caption" muted centered style={styles.caption}>
+        {t('map.schematic')}
+      </Words>
+    </View>
+  );
+}
+
+const DRAG_LAYER = { position: 'absolute', inset: 0, touchAction: 'none', cursor: 'crosshair' } as const;
+
+const styles = StyleSheet.create({
+  area: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  ring: { borderWidth: 1, borderStyle: 'dashed', borderRadius: RADIUS.pill },
+  pin: { position: 'absolute', width: TOUCH_SIZE, height: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  caption: { padding: SPACE.sm, flexShrink: 0 },
+});

@@ -1,0 +1,19 @@
+import type { Point } from '../../lib/geo/point';
+import type { IconName } from '../../ui/Icon';
+
+export type Pin = { id: string; point: Point; label: string; icon: IconName; onPress?: () => void };
+
+export type MapProps = {
+  label: string;
+  /** The first view shows this much. Give the map a new `key` to move it. */
+  center: Point;
+  radiusMi: number;
+  /** `search` rings the area searched, since nothing is known beyond it. `spot` is a close satellite view. */
+  look: 'search' | 'spot';
+  pins: Pin[];
+  /** Lets the user drag the pin, or tap where it belongs. */
+  onMove?: (point: Point) => void;
+};
+
+/** The share of a map's width that its radius takes, which leaves room for pins at the edge. */
+export const RADIUS_SHARE = 0.42;

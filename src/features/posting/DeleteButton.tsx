@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+
+import { t } from '../../i18n';
+import { deletePost, type PostKind } from '../../services/backend/posts';
+import { explain } from '../../services/backend/request';
+import { asUser } from '../../store/session';
+import { ActionButton } from '../../ui/ActionButton';
+import { AreYouSure } from '../../ui/AreYouSure';
+import { showToast } from '../../ui/Toast';
+import { refreshLists } from './refreshLists';
+
+type Props = { kind: PostKind; id: string };
+
+export function DeleteButton({ kind, id }: Props): ReactElement {
+  const navigation = useNavigation();
+  const [isAsking, setAsking] = useState(false);
+  const deletion = useMutation({
+    mutationFn: () => asUser((token) => deletePost(kind, token, id)),
+    onSuccess: () => {
+      setAsking(false);
+      showToast(t(`${kind.name}.deleted`));
+      if (navigation.isFocused()) navigation.goBack();
+      refreshLists(kind);
+    },
+  });
+  const ask = (): void => {
+    deletion.reset();
+    setAsking(true);
+  };
+  return (
+    <>
+      <ActionButton look="outlined" label={t('posting.delete')} onPress={ask} />
+      {isAsking && (
+        <AreYouSure
+          title={t(`${kind.name}.deleteTitle`)}
+          body={t('posting.deleteBody')}
+          confirmLabel={t('posting.delete')}
+          busy={deletion.isPending}
+          error={deletion.isError ? explain(deletion.error) : undefined}
+          onConfirm={() => deletion.mutate()}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { type ReactElement, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { Platform } from 'react-native';
+
+import { t } from '../../i18n';
+import { readCoordinates, writeCoordinates } from '../../lib/geo/coordinateText';
+import type { Point } from '../../lib/geo/point';
+import { canShowMaps } from '../../services/maps';
+import { usePlace } from '../../store/place';
+import { useTextScale } from '../../theme/textScale';
+import { Field, TextField } from '../../ui/Field';
+import { SpotMap } from '../map/WaterMap';
+
+// The schemas refuse NaN, so a form with no position cannot be saved.
+const NOWHERE: Point = { lat: NaN, lon: NaN };
+
+// Above this, a pair of coordinates no longer fits across a small phone.
+const ONE_LINE_MAX_SCALE = 1.3;
+
+/** Where a new pin starts: at the phone, else at the chosen place. */
+export function startingPoint(): Point {
+  const { fix, chosen } = usePlace.getState();
+  return (fix ?? chosen)?.point ?? NOWHERE;
+}
+
+/** The form's `lat` and `lon`. They can also be typed, for a screen reader, a far-off spot or a phone with no map. */
+export function PinField(): ReactElement {
+  const lat = useController<Point>({ name: 'lat' });
+  const lon = useController<Point>({ name: 'lon' });
+  const start = Number.isNaN(lat.field.value) ? null : { lat: lat.field.value, lon: lon.field.value };
+  const [text, setText] = useState(start ? writeCoordinates(start) : '');
+  const [center, setCenter] = useState(start);
+  const wraps = useTextScale().wanted > ONE_LINE_MAX_SCALE;
+  const point = readCoordinates(text);
+  const hasMap = canShowMaps() && center !== null;
+
+  const change = (written: string): void => {
+    const read = readCoordinates(written) ?? NOWHERE;
+    setText(written);
+    lat.field.onChange(read.lat);
+    lon.field.onChange(read.lon);
+  };
+  return (
+    <>
+      {hasMap && (
+        <Field label={t('posting.pin')} hint={t('posting.pinHint')}>
+          <SpotMap
+            label={t('posting.pin')}
+            icon="map-marker"
+            center={center}
+            point={point ?? center}
+            onMove={(moved) => change(writeCoordinates(moved))}
+          />
+        </Field>
+      )}
+      <TextField
+        label={t('posting.coordinates')}
+        hint={hasMap ? undefined : t('posting.coordinatesHint')}
+        error={lat.fieldState.invalid ? t('posting.coordinatesError') : undefined}
+        value={text}
+        onChangeText={change}
+        onBlur={() => setCenter(point ?? center)}
+        // Android's number pads have no comma or no minus.
+        keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default'}
+        multiline={wraps}
+        autoCorrect={false}
+        autoComplete="off"
+      />
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { type PropsWithChildren, type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { FormProvider, useFormState, type UseFormReturn } from 'react-hook-form';
+
+import { t } from '../../i18n';
+import type { Point } from '../../lib/geo/point';
+import { type PostKind, savePost } from '../../services/backend/posts';
+import { explain, failedWith } from '../../services/backend/request';
+import { asUser, useSession } from '../../store/session';
+import { ActionButton } from '../../ui/ActionButton';
+import { Page } from '../../ui/Page';
+import { showToast } from '../../ui/Toast';
+import { Trouble } from '../../ui/Trouble';
+import { useSignedIn } from '../account/useSignedIn';
+import { LeaveGuard } from './LeaveGuard';
+import { PhotosField } from './PhotosField';
+import { PinField } from './PinField';
+import { refreshLists } from './refreshLists';
+import { usePhotoDraft } from './usePhotoDraft';
+
+type Props<Values extends Point, Item> = PropsWithChildren<{
+  kind: PostKind<Item>;
+  form: UseFormReturn<Values>;
+  /** Set for an edit. */
+  id?: string;
+  photoUrls: string[];
+  onSaved: (item: Item) => void;
+}>;
+
+/** What the launch and hazard forms share: the pin, the photos and saving. Its children are the other fields. */
+export function PostForm<Values extends Point, Item>(props: Props<Values, Item>): ReactElement {
+  const { kind, form, id, photoUrls, onSaved, children } = props;
+  const { isDirty, errors } = useFormState({ control: form.control });
+  const isSignedOut = useSession() === null;
+  const { run } = useSignedIn();
+  const draft = usePhotoDraft(photoUrls, kind.photosMax);
+  const [idempotencyKey] = useState(randomUUID);
+  const saving = useMutation({
+    mutationFn: (fields: Values) =>
+      asUser((token) => savePost(kind, token, { id, idempotencyKey, fields, photos: draft.photos })),
+    onSuccess: () => {
+      showToast(t(`${kind.name}.saved`));
+      refreshLists(kind);
+    },
+  });
+
+  // In an effect, so that the guard has stood down before the screen is left.
+  const leave = useEffectEvent(onSaved);
+  useEffect(() => {
+    if (saving.data !== undefined) leave(saving.data);
+  }, [saving.data]);
+
+  const problem = (): string | null => {
+    if (Object.keys(errors).length > 0) return t('posting.checkFields');
+    const isMended = failedWith(saving.error, 'signed_out') && !isSignedOut;
+    return saving.isError && !isMended ? t('posting.notSaved', { reason: explain(saving.error) }) : null;
+  };
+  const message = problem();
+
+  return (
+    <Page testID={`${kind.name}.form`}>
+      <FormProvider {...form}>
+        <PinField />
+        {children}
+      </FormProvider>
+      <PhotosField draft={draft} />
+      {message !== null && <Trouble message={message} testID="form.problem" />}
+      <ActionButton
+        label={t(isSignedOut ? 'posting.signInToSave' : `${kind.name}.save`)}
+        busy={saving.isPending}
+        disabled={draft.isPicking}
+        onPress={() => run(() => void form.handleSubmit((fields) => saving.mutate(fields))())}
+      />
+      <LeaveGuard hasUnsaved={(isDirty || draft.isChanged) && !saving.isSuccess} />
+    </Page>
+  );
+}

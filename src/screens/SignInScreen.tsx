@@ -1,0 +1,28 @@
+import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+
+import { CodeStep } from '../features/account/CodeStep';
+import { EmailStep } from '../features/account/EmailStep';
+import type { AfterSignIn } from '../features/account/useSignedIn';
+import { Page } from '../ui/Page';
+
+type Props = StaticScreenProps<{ next?: AfterSignIn }>;
+
+export function SignInScreen({ route }: Props): ReactElement {
+  const navigation = useNavigation();
+  const [{ email, isSent }, setStep] = useState({ email: '', isSent: false });
+  const { next } = route.params;
+  return (
+    <Page testID="signIn.screen">
+      {isSent ? (
+        <CodeStep
+          email={email}
+          onSignedIn={() => navigation.dispatch(next ? StackActions.replace(next) : StackActions.pop())}
+          onOtherEmail={() => setStep({ email, isSent: false })}
+        />
+      ) : (
+        <EmailStep email={email} onSent={(sentTo) => setStep({ email: sentTo, isSent: true })} />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,10 @@
+import * as SecureStore from 'expo-secure-store';
+
+// Keeps a token out of backups, and so off any other phone.
+const OPTIONS = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
+
+export const secrets = {
+  getItem: (key: string): Promise<string | null> => SecureStore.getItemAsync(key, OPTIONS),
+  setItem: (key: string, value: string): Promise<void> => SecureStore.setItemAsync(key, value, OPTIONS),
+  removeItem: (key: string): Promise<void> => SecureStore.deleteItemAsync(key, OPTIONS),
+};

@@ -1,0 +1,52 @@
+import type { Session } from '@paddling/contract';
+import { useEffect } from 'react';
+import { create } from 'zustand';
+
+import { t } from '../i18n';
+import { BackendError, failedWith } from '../services/backend/request';
+import { storedSession } from '../services/storedSession';
+import { showToast } from '../ui/Toast';
+
+/** Undefined until the keychain has been read. */
+export const useSessionStore = create<{ session: Session | null | undefined }>(() => ({ session: undefined }));
+
+/** Reads the keychain on first need, so that the badge never waits for it. */
+export async function currentSession(): Promise<Session | null> {
+  if (useSessionStore.getState().session === undefined) {
+    const stored = await storedSession.read();
+    useSessionStore.setState((state) => (state.session === undefined ? { session: stored } : state));
+  }
+  return useSessionStore.getState().session ?? null;
+}
+
+export function useSession(): Session | null | undefined {
+  useEffect(() => void currentSession(), []);
+  return useSessionStore((state) => state.session);
+}
+
+export async function keepSession(session: Session): Promise<void> {
+  useSessionStore.setState({ session });
+  await storedSession.write(session).catch(() => showToast(t('account.notKept')));
+}
+
+export async function forgetSession(): Promise<void> {
+  useSessionStore.setState({ session: null });
+  await storedSession.remove().catch(() => showToast(t('account.notForgotten')));
+}
+
+/** Runs a request with the token, and forgets a token that the server no longer takes. */
+export async function asUser<T>(request: (token: string) => Promise<T>): Promise<T> {
+  const session = await currentSession();
+  const signedOut = new BackendError('signed_out', t('backend.signedOut'));
+  if (session === null) throw signedOut;
+  try {
+    return await request(session.token);
+  } catch (error) {
+    if (!failedWith(error, 'signed_out')) throw error;
+    if (useSessionStore.getState().session === session) {
+      showToast(signedOut.message);
+      await forgetSession();
+    }
+    throw signedOut;
+  }
+}
