@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { BackButton } from './BackButton';
 import { badgeScreens, badgeTabs } from './routes/badge';
 import { communityScreens, communityTabs } from './routes/community';
+import { paidScreens } from './routes/paid';
 import { referenceScreens, referenceTabs } from './routes/reference';
 import { TabBar } from './TabBar';
 
@@ -26,6 +27,7 @@ const stack = createNativeStackNavigator({
     ...badgeScreens,
     ...communityScreens,
     ...referenceScreens,
+    ...paidScreens,
   },
 });
 

@@ -7,6 +7,7 @@ import { conditions } from '../store/conditions';
 import { followPlace, lastRefreshedAt, refresh } from '../store/conditions/refresh';
 import { useConnection } from '../store/connection';
 import { usePlace } from '../store/place';
+import { checkEntitlement } from '../store/tier';
 
 type Stop = () => void;
 
@@ -42,13 +43,14 @@ function onReturn(): Stop {
     if (wasAway && usePlace.getState().chosen === null) usePlace.setState({ isFixInDoubt: true });
     tick();
     void refresh();
+    void checkEntitlement();
   });
   return () => subscription.remove();
 }
 
 function onMove(): Stop {
   let stopWatching: Stop | null = null;
-  const follow = (): void => {
+  const watchIfNeeded = (): void => {
     const { fix, chosen } = usePlace.getState();
     if (fix !== null && chosen === null) {
       stopWatching ??= watchFixes((moved) => usePlace.setState({ fix: moved }));
@@ -56,11 +58,14 @@ function onMove(): Stop {
       stopWatching?.();
       stopWatching = null;
     }
-    followPlace();
   };
   const unsubscribe = usePlace.subscribe((state, before) => {
-    if (state.fix !== before.fix || state.chosen !== before.chosen) follow();
+    if (state.fix === before.fix && state.chosen === before.chosen) return;
+    watchIfNeeded();
+    followPlace();
   });
+  // A fix may be in already; it is loaded by the first refresh.
+  watchIfNeeded();
   return () => {
     unsubscribe();
     stopWatching?.();

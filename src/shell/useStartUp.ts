@@ -6,6 +6,7 @@ import { watchConnection } from '../services/connection';
 import { useConnection } from '../store/connection';
 import { locate } from '../store/place';
 import { restorePreferences, usePreferences } from '../store/preferences';
+import { followTier, restoreSubscriber } from './followTier';
 import { keepCurrent } from './keepCurrent';
 
 /** True once what is stored on the phone has been read. */
@@ -17,10 +18,11 @@ export function useStartUp(): boolean {
     // Beside fonts and storage. It neither prompts nor sends anything before the safety statement is accepted.
     void locate(false);
     setLanguage(getLocales()[0].languageTag);
-    void restorePreferences().then(() => setRestored(true));
+    void Promise.all([restorePreferences(), restoreSubscriber()]).then(() => setRestored(true));
     return watchConnection((isOnline) => useConnection.setState({ isOnline }));
   }, []);
 
   useEffect(() => (isRestored && acceptedSafety ? keepCurrent() : undefined), [isRestored, acceptedSafety]);
+  useEffect(() => (isRestored ? followTier() : undefined), [isRestored]);
   return isRestored;
 }

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 
 import { t } from '../../i18n';
 import { locate, usePlace } from '../../store/place';
+import { useIsSubscriber } from '../../store/tier';
 import { ActionButton } from '../../ui/ActionButton';
 import { Blank } from '../../ui/Blank';
 import { Panel } from '../../ui/Panel';
@@ -10,6 +12,8 @@ import { showLocationSettings } from './showLocationSettings';
 
 /** What a screen shows while it has no place. Its children are further ways out. */
 export function LocationPrompt({ children }: PropsWithChildren): ReactElement {
+  const navigation = useNavigation();
+  const isSubscriber = useIsSubscriber();
   const problem = usePlace((state) => state.problem);
   const isLocating = usePlace((state) => state.isLocating);
   if (problem === null) {
@@ -30,6 +34,9 @@ export function LocationPrompt({ children }: PropsWithChildren): ReactElement {
           />
         )}
         <ActionButton look="outlined" label={t('common.retry')} busy={isLocating} onPress={() => void locate(true)} />
+        {isSubscriber && (
+          <ActionButton look="outlined" label={t('search.open')} onPress={() => navigation.navigate('Search')} />
+        )}
         {children}
       </Blank>
     </Panel>

@@ -6,6 +6,7 @@ export type WallClock = { year: number; month: number; day: number; hour: number
 const STYLES = {
   parts: { year: 'numeric', month: 'numeric', day: 'numeric', hour: 'numeric', minute: 'numeric', hour12: false },
   date: { weekday: 'short', month: 'short', day: 'numeric' },
+  fullDate: { month: 'short', day: 'numeric', year: 'numeric' },
 } as const;
 
 // Making a formatter costs about a hundred times as much as using one.
@@ -47,6 +48,11 @@ export function wallClock(instant: number, zone: string): WallClock {
 /** "Fri, Jan 8". */
 export function dateLabel(instant: number, zone: string): string {
   return formatter('date', zone).format(instant);
+}
+
+/** "Jan 8, 2027". */
+export function fullDateLabel(instant: number, zone: string): string {
+  return formatter('fullDate', zone).format(instant);
 }
 
 function wallAsUtc(instant: number, zone: string): number {

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { t } from '../../i18n';
+import { SPACE } from '../../theme/tokens';
+import { usePalette } from '../../theme/usePalette';
+import { Words } from '../../ui/Words';
+
+// A standard phone banner, which does not grow with the text size.
+const BANNER_HEIGHT = 50;
+const MAX_TEXT_SCALE = 1.2;
+
+/** The local `AdSlot`. It makes no request. */
+export function PlaceholderAd(): ReactElement {
+  const { neutral, border } = usePalette();
+  return (
+    <View
+      accessible
+      testID="ad.banner"
+      style={[styles.banner, { backgroundColor: neutral.tint, borderTopColor: border }]}
+    >
+      <Words kind="label" muted maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        {t('ads.label')}
+      </Words>
+      <Words kind="caption" muted maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        {t('ads.placeholder')}
+      </Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    height: BANNER_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.sm,
+    borderTopWidth: 1,
+  },
+});

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { t } from '../../i18n';
+import { billing, purchase } from '../../store/tier';
+import { ActionButton } from '../../ui/ActionButton';
+import { Panel } from '../../ui/Panel';
+import { Spinner } from '../../ui/Spinner';
+import { showToast } from '../../ui/Toast';
+import { Trouble } from '../../ui/Trouble';
+import { Words } from '../../ui/Words';
+
+export function Plans(): ReactElement {
+  const navigation = useNavigation();
+  const plans = useQuery({ queryKey: ['plans'], queryFn: billing.loadPlans, gcTime: 0 });
+  const buying = useMutation({
+    mutationFn: purchase,
+    onSuccess: (isBought) => {
+      showToast(t(isBought ? 'paywall.purchased' : 'paywall.cancelled'));
+      if (isBought && navigation.isFocused()) navigation.goBack();
+    },
+  });
+  if (plans.isPending) return <Spinner />;
+  if (plans.isError) return <Trouble message={t('paywall.plansFailed')} onRetry={() => void plans.refetch()} />;
+  return (
+    <>
+      {plans.data.map(({ id, price, trialDays: days }) => (
+        <Panel key={id} title={t(`paywall.${id}.name`)}>
+          <Words kind="value">{t(`paywall.${id}.price`, { price })}</Words>
+          {days > 0 && <Words>{t('paywall.trial', { days })}</Words>}
+          {buying.isError && buying.variables === id && <Trouble message={t('paywall.failed')} />}
+          <ActionButton
+            look={id === 'annual' ? 'filled' : 'outlined'}
+            label={days > 0 ? t('paywall.startTrial', { days }) : t(`paywall.${id}.action`)}
+            disabled={buying.isPending}
+            onPress={() => buying.mutate(id)}
+            testID={`paywall.${id}`}
+          />
+        </Panel>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { GEONAMES_CREDIT, placeSearchReplySchema, ROUTES } from '@paddling/contract';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { t } from '../../i18n';
+import { askBackend, explain } from '../../services/backend/request';
+import type { NamedPoint } from '../../store/chosenPlace';
+import { Blank } from '../../ui/Blank';
+import { LinkRow, RowList } from '../../ui/Rows';
+import { Spinner } from '../../ui/Spinner';
+import { Trouble } from '../../ui/Trouble';
+import { Words } from '../../ui/Words';
+
+type Props = { query: string; onChoose: (place: NamedPoint) => void };
+
+const TYPING_PAUSE_MS = 120;
+
+export function Suggestions({ query, onChoose }: Props): ReactElement {
+  const found = useQuery({
+    queryKey: ['places', query],
+    queryFn: async ({ signal }) => {
+      // The next key press cancels this query, so a word is not sent letter by letter.
+      await new Promise((resolve) => {
+        const timer = setTimeout(resolve, TYPING_PAUSE_MS);
+        signal.addEventListener('abort', () => clearTimeout(timer));
+      });
+      return askBackend(ROUTES.searchPlaces, placeSearchReplySchema, { json: { query } });
+    },
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+  if (found.isPending) return <Spinner />;
+  if (found.isError) return <Trouble message={explain(found.error)} onRetry={() => void found.refetch()} />;
+  if (found.data.places.length === 0)
+    return <Blank icon="map-search-outline" title={t('search.none')} body={t('search.noneBody')} />;
+  return (
+    <>
+      <RowList>
+        {found.data.places.map(({ label, lat, lon }) => (
+          <LinkRow
+            key={label}
+            label={label}
+            onPress={() => onChoose({ name: label, point: { lat, lon } })}
+            testID="search.suggestion"
+          />
+        ))}
+      </RowList>
+      <Words kind="caption" muted>
+        {GEONAMES_CREDIT.text}
+      </Words>
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { create } from 'zustand';
+
+import { t } from '../i18n';
+import { DAY_MS } from '../lib/time/span';
+import { type Billing, type Entitlement, EntitlementSchema, type PlanId } from '../services/billing/billing';
+import { storedValue } from '../services/storedValue';
+import { showToast } from '../ui/Toast';
+import { localBilling } from './checkout';
+
+export const billing: Billing = localBilling;
+
+/**
+ * `unknown`: no subscription on the phone, and billing not yet asked, so neither ads nor paid features show.
+ * `locked`: run out or absent by the phone's own record, which billing has not confirmed.
+ * `free`: billing says that there is none.
+ */
+export type Standing = 'unknown' | 'subscriber' | 'locked' | 'free';
+
+export const useTier = create<{ standing: Standing; entitlement: Entitlement | null }>(() => ({
+  standing: 'unknown',
+  entitlement: null,
+}));
+
+export function isSubscriber(): boolean {
+  return useTier.getState().standing === 'subscriber';
+}
+
+export function useIsSubscriber(): boolean {
+  return useTier((state) => state.standing === 'subscriber');
+}
+
+const stored = storedValue('entitlement', 1, EntitlementSchema);
+let expiryTimer: ReturnType<typeof setTimeout> | undefined;
+let changes = 0;
+
+/** Reverts to free the moment that the entitlement runs out, with or without a connection. */
+export function watchExpiry(): void {
+  clearTimeout(expiryTimer);
+  const { standing, entitlement } = useTier.getState();
+  if (standing !== 'subscriber' || entitlement === null) return;
+  const leftMs = entitlement.expiresAt - Date.now();
+  if (leftMs > 0) {
+    // A timer of over 24 days would fire at once.
+    expiryTimer = setTimeout(watchExpiry, Math.min(leftMs, DAY_MS));
+  } else {
+    useTier.setState({ standing: 'locked' });
+    void checkEntitlement();
+  }
+}
+
+function take(entitlement: Entitlement | null): void {
+  changes += 1;
+  const isLive = entitlement !== null && entitlement.expiresAt > Date.now();
+  useTier.setState({ entitlement, standing: isLive ? 'subscriber' : 'free' });
+  watchExpiry();
+  (isLive ? stored.write(entitlement) : stored.remove()).catch(() => showToast(t('common.saveFailed')));
+}
+
+export async function restoreTier(): Promise<void> {
+  const entitlement = await stored.read();
+  if (entitlement !== null && entitlement.expiresAt > Date.now())
+    useTier.setState({ entitlement, standing: 'subscriber' });
+  watchExpiry();
+}
+
+/** Asks billing. If it cannot answer, the phone's own record stands. */
+export async function checkEntitlement(): Promise<void> {
+  const asked = changes;
+  try {
+    const entitlement = await billing.readEntitlement();
+    // A purchase made meanwhile is newer than this answer.
+    if (asked === changes) take(entitlement);
+  } catch {
+    if (useTier.getState().standing === 'unknown') useTier.setState({ standing: 'locked' });
+  }
+}
+
+/** False if the user cancelled. */
+export async function purchase(plan: PlanId): Promise<boolean> {
+  const outcome = await billing.purchase(plan);
+  if (outcome !== 'cancelled') take(outcome);
+  return outcome !== 'cancelled';
+}
+
+/** False if there was nothing to restore. */
+export async function restorePurchases(): Promise<boolean> {
+  take(await billing.restore());
+  return isSubscriber();
+}
