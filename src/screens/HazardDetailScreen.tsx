@@ -30,9 +30,9 @@ export function HazardDetailScreen({ route }: Props): ReactElement {
         <Words>{hazard.description}</Words>
       </Panel>
       <SpotMap label={t('map.satellite')} icon="map-marker-alert" point={hazard} />
-      <PostPhotos photoUrls={hazardPhotoUrls(hazard)} isHidden={isHidden} />
       <HazardCaveat />
       {!isHidden && <ConfirmButton id={hazard.id} onConfirmed={show} />}
+      <PostPhotos photoUrls={hazardPhotoUrls(hazard)} isHidden={isHidden} />
       <PostActions kind={HAZARDS} id={hazard.id} onEdit={() => navigation.navigate('HazardForm', { hazard })} />
     </Page>
   );

@@ -12,6 +12,7 @@ import { LAUNCHES } from '../services/backend/posts';
 import { ActionButton } from '../ui/ActionButton';
 import { Blank } from '../ui/Blank';
 import { Page } from '../ui/Page';
+import { SectionTitle } from '../ui/SectionTitle';
 
 type Props = StaticScreenProps<{ id: string }>;
 
@@ -30,6 +31,7 @@ export function LaunchDetailScreen({ route }: Props): ReactElement {
         <>
           <LaunchFacts launch={launch} />
           <HazardsNearLaunch launch={launch} />
+          {launch.status === 'active' && launch.photoUrls.length > 0 && <SectionTitle title={t('photos.title')} />}
           <PostPhotos photoUrls={launch.photoUrls} isHidden={launch.status === 'hidden'} />
           <PostActions kind={LAUNCHES} id={launch.id} onEdit={() => navigation.navigate('LaunchForm', { launch })} />
         </>

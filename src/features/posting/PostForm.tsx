@@ -2,12 +2,14 @@ import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { type PropsWithChildren, type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { FormProvider, useFormState, type UseFormReturn } from 'react-hook-form';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { t } from '../../i18n';
 import type { Point } from '../../lib/geo/point';
 import { type PostKind, savePost } from '../../services/backend/posts';
 import { explain, failedWith } from '../../services/backend/request';
 import { asUser, useSession } from '../../store/session';
+import { SPACE } from '../../theme/tokens';
 import { ActionButton } from '../../ui/ActionButton';
 import { Page } from '../../ui/Page';
 import { showToast } from '../../ui/Toast';
@@ -45,6 +47,11 @@ export function PostForm<Values extends Point, Item>(props: Props<Values, Item>)
     },
   });
 
+  const save = form.handleSubmit((fields) => {
+    Keyboard.dismiss();
+    saving.mutate(fields);
+  });
+
   // In an effect, so that the guard has stood down before the screen is left.
   const leave = useEffectEvent(onSaved);
   useEffect(() => {
@@ -60,19 +67,27 @@ export function PostForm<Values extends Point, Item>(props: Props<Values, Item>)
 
   return (
     <Page testID={`${kind.name}.form`}>
-      <FormProvider {...form}>
-        <PinField />
-        {children}
-      </FormProvider>
-      <PhotosField draft={draft} />
+      <View style={[styles.fields, saving.isPending && styles.frozen]}>
+        <FormProvider {...form}>
+          <PinField />
+          {children}
+        </FormProvider>
+        <PhotosField draft={draft} />
+      </View>
       {message !== null && <Trouble message={message} testID="form.problem" />}
       <ActionButton
         label={t(isSignedOut ? 'posting.signInToSave' : `${kind.name}.save`)}
         busy={saving.isPending}
         disabled={draft.isPicking}
-        onPress={() => run(() => void form.handleSubmit((fields) => saving.mutate(fields))())}
+        onPress={() => run(() => void save())}
       />
       <LeaveGuard hasUnsaved={(isDirty || draft.isChanged) && !saving.isSuccess} />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: SPACE.lg },
+  // A change made during a slow upload would be lost when it ends.
+  frozen: { pointerEvents: 'none' },
+});

@@ -74,6 +74,7 @@ export const communityStrings = {
     reason: { inaccurate: 'Wrong details', gone: 'No longer there', spam: 'Spam or abuse', other: 'Something else' },
   },
   photos: {
+    title: 'Photos',
     label: { one: 'Photo (optional)', other: 'Photos (up to %{count})' },
     hint: 'Location data is removed from photos before they leave your phone.',
     add: 'Add photo',
