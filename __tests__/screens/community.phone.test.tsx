@@ -1,0 +1,251 @@
+import { ROUTES } from '@paddling/contract';
+import { createStaticNavigation } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import { startActivityAsync } from 'expo-intent-launcher';
+import * as SecureStore from 'expo-secure-store';
+import { AppState, Linking, Platform } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { communityScreens, communityTabs } from '../../src/navigation/routes/community';
+import { queryClient } from '../../src/services/backend/queryClient';
+import { usePlace } from '../../src/store/place';
+import { useSessionStore } from '../../src/store/session';
+import { ToastOutlet } from '../../src/ui/Toast';
+import { phoneBackend } from '../support/phoneBackend';
+
+jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker', Circle: 'Circle' }));
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({})) }));
+jest.mock('expo-application', () => ({ getAndroidId: () => 'raw-id', getIosIdForVendorAsync: async () => 'raw-id' }));
+jest.mock('expo-crypto', () => ({
+  randomUUID: require('node:crypto').randomUUID,
+  digestStringAsync: async () => 'hashed-id',
+  CryptoDigestAlgorithm: {},
+}));
+jest.mock('expo-secure-store', () => ({
+  setItemAsync: jest.fn(async () => {}),
+  deleteItemAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+jest.mock('expo-image-picker', () => ({
+  PermissionStatus: { DENIED: 'denied' },
+  getMediaLibraryPermissionsAsync: jest.fn(),
+  requestMediaLibraryPermissionsAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
+jest.useFakeTimers();
+
+const HERE = { lat: 39.77491, lon: -86.15511 };
+const SESSION = { token: 'secret', email: 'pat@example.com' };
+const ID = '0b1f6c52-7d0e-4c55-9a53-2f6f1f0c9d11';
+const WHEN = '2026-01-05T12:00:00.000Z';
+const POST = { id: ID, lat: 39.8, lon: -86.2, status: 'active', createdAt: WHEN };
+const LAUNCH = {
+  ...POST,
+  name: 'Mill race',
+  waterType: 'river',
+  amenities: ['ramp'],
+  source: 'community',
+  notes: '',
+  photoUrls: [`/photos/${ID}.jpg`],
+  updatedAt: WHEN,
+};
+const HAZARD = {
+  ...POST,
+  type: 'dam',
+  description: 'Portage river left',
+  photoUrl: null,
+  confirmations: 0,
+  lastConfirmedAt: WHEN,
+  flags: 0,
+};
+
+const backend = phoneBackend();
+const onIos = Platform.OS === 'ios';
+const press = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+async function open(initialRouteName, initialParams) {
+  const screens = { ...communityTabs, ...communityScreens };
+  screens[initialRouteName] = { ...screens[initialRouteName], initialParams };
+  const Routes = createStaticNavigation(createNativeStackNavigator({ initialRouteName, screens }));
+  render(
+    <SafeAreaProvider>
+      <QueryClientProvider client={queryClient}>
+        <Routes />
+        <ToastOutlet />
+      </QueryClientProvider>
+    </SafeAreaProvider>,
+  );
+  await act(() => jest.advanceTimersByTimeAsync(100));
+}
+
+function setPhotoAccess(status) {
+  ImagePicker.getMediaLibraryPermissionsAsync.mockResolvedValue({ status });
+  ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ status, granted: status === 'granted' });
+}
+
+function cachedFile(name, contents) {
+  const file = new File(Paths.cache, name);
+  file.write(contents);
+  return file;
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  queryClient.clear();
+  process.env.EXPO_PUBLIC_ANDROID_MAPS_KEY = 'key';
+  usePlace.setState({ fix: { point: HERE, accuracyMi: 0.01 }, chosen: null });
+  useSessionStore.setState({ session: SESSION });
+  setPhotoAccess('granted');
+  backend.answer(ROUTES.searchLaunches, { launches: [LAUNCH], truncated: false, cached: false });
+  backend.answer(ROUTES.searchHazards, { hazards: [HAZARD], truncated: false });
+  backend.answer(ROUTES.getLaunch, LAUNCH);
+  backend.answer(ROUTES.contributions, { launches: [LAUNCH], hazards: [] });
+});
+
+describe('the maps', () => {
+  test('Launch Points frames its radius, and a pin opens a satellite view', async () => {
+    await open('Launches');
+    const { initialRegion, children } = screen.getByTestId('map.view').props;
+    expect(initialRegion).toMatchObject({ latitude: HERE.lat, longitude: HERE.lon });
+    expect(initialRegion.latitudeDelta * 69).toBeGreaterThan(20);
+    expect(children[0].props.radius).toBeCloseTo(16_093, 0);
+    expect(backend.sent(ROUTES.searchLaunches)).toMatchObject([{ body: '{"lat":39.77,"lon":-86.16,"radiusMi":10}' }]);
+
+    fireEvent.press(screen.getByTestId('map.pin'));
+    await screen.findByRole('heading', { name: 'Mill race' });
+    expect(screen.getByTestId('map.view').props).toMatchObject({ mapType: 'hybrid', scrollEnabled: false });
+    expect(screen.getByLabelText('Photo 1').props.source).toEqual({ uri: `http://localhost:8787/photos/${ID}.jpg` });
+    expect(await screen.findByRole('button', { name: /^Dam · 0 mi/ })).toBeOnTheScreen();
+  });
+
+  test('a hazard pin opens its report, which can be confirmed', async () => {
+    backend.answer(ROUTES.confirmHazard, { hazard: { ...HAZARD, confirmations: 2 }, counted: true });
+    await open('Hazards');
+    fireEvent.press(screen.getByLabelText(/^Dam · Unverified · Reported/));
+    await press('button', 'Still there');
+    expect(await screen.findByText(/Confirmed 2 times/)).toBeOnTheScreen();
+  });
+
+  test('without a maps key, Android has the list and no map view anywhere', async () => {
+    delete process.env.EXPO_PUBLIC_ANDROID_MAPS_KEY;
+    await open('Launches');
+    const maps = () => screen.queryAllByTestId('map.view').length;
+    expect([maps(), screen.queryAllByRole('radio').length]).toEqual(onIos ? [1, 2] : [0, 0]);
+    if (onIos) await press('radio', 'List');
+    await press('button', /^Mill race/);
+    await press('button', 'Edit');
+    expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue('39.80000, -86.20000');
+    expect(maps()).toBe(onIos ? 1 : 0);
+  });
+
+  test('a chosen place is searched and named, and a cut-off result says so', async () => {
+    usePlace.setState({ chosen: { point: POST, accuracyMi: null, name: 'Speedway, IN' } });
+    backend.answer(ROUTES.searchHazards, { hazards: [HAZARD], truncated: true });
+    await open('Hazards');
+    expect(JSON.parse(backend.calls[0].body)).toMatchObject({ lat: 39.8, lon: -86.2 });
+    expect(screen.getByText('1 unverified report within 10 mi of Speedway, IN')).toBeOnTheScreen();
+    expect(screen.getByText(/the farthest are left out/)).toBeOnTheScreen();
+  });
+
+  test('hazards are loaded again on return to the app, and go if that fails', async () => {
+    await open('Hazards');
+    backend.replies.delete(ROUTES.searchHazards);
+    const report = (state) =>
+      AppState.addEventListener.mock.calls.forEach(([event, listener]) => event === 'change' && listener(state));
+    act(() => ['background', 'active'].forEach(report));
+    expect(await screen.findByText(/Hazards could not be loaded/)).toBeOnTheScreen();
+    expect(screen.queryByTestId('map.pin')).toBeNull();
+  });
+});
+
+test("Directions opens the phone's maps app, and says so if there is none", async () => {
+  const [opener, expected] = onIos
+    ? [Linking.openURL, ['maps://?daddr=39.80000,-86.20000']]
+    : [startActivityAsync, ['android.intent.action.VIEW', { data: 'geo:39.80000,-86.20000?q=39.80000,-86.20000' }]];
+  await open('LaunchDetail', { id: ID });
+  await press('button', 'Directions');
+  expect(opener.mock.calls).toEqual([expected]);
+  opener.mockRejectedValueOnce(new Error('No activity'));
+  await press('button', 'Directions');
+  expect(await screen.findByText('No maps app could be opened.')).toBeOnTheScreen();
+});
+
+describe('the forms', () => {
+  test("a launch is sent with the dragged pin and the re-encoded photo, never the picker's", async () => {
+    const original = cachedFile('picked.jpg', 'pixels with GPS');
+    const saveAsync = jest.fn(async () => ({ uri: cachedFile('clean.jpg', 'pixels alone').uri }));
+    const context = { resize: jest.fn(), renderAsync: async () => ({ saveAsync, release() {} }), release: jest.fn() };
+    ImageManipulator.manipulate.mockReturnValue(context);
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue({
+      assets: [{ uri: original.uri, width: 3024, height: 4032 }],
+    });
+    backend.answer(ROUTES.createLaunch, LAUNCH, 201);
+    await open('LaunchForm');
+
+    const pin = screen.getByTestId('map.pin');
+    expect(pin.props).toMatchObject({ draggable: true, coordinate: { latitude: HERE.lat, longitude: HERE.lon } });
+    fireEvent(pin, 'dragEnd', { nativeEvent: { coordinate: { latitude: 39.8, longitude: -86.2 } } });
+    await type('Name', 'Mill race');
+    await press('radio', 'River');
+    await press('button', 'Add photo');
+    await screen.findByLabelText('Photo 1');
+    expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalledWith(expect.objectContaining({ selectionLimit: 4 }));
+    expect(ImagePicker.requestMediaLibraryPermissionsAsync).toHaveBeenCalledTimes(onIos ? 1 : 0);
+    expect(context.resize).toHaveBeenCalledWith({ height: 1600 });
+    expect(context.release).toHaveBeenCalled();
+    expect(original.exists).toBe(false);
+
+    await press('button', 'Save launch');
+    await screen.findByRole('heading', { name: 'Mill race' });
+    const [{ headers, body }] = backend.sent(ROUTES.createLaunch);
+    expect(headers.Authorization).toBe('Bearer secret');
+    expect(JSON.parse(/\{.*\}/.exec(body)[0])).toMatchObject({ lat: 39.8, lon: -86.2, deviceId: 'hashed-id' });
+    expect(body).toMatch(/name="photo"; filename="clean.jpg"\r\n.*\r\npixels alone\r\n/s);
+    expect(body).not.toMatch(/GPS|raw-id/);
+  });
+
+  test('the picker is hidden once photo permission is refused, and a hazard saves without it', async () => {
+    backend.answer(ROUTES.createHazard, HAZARD, 201);
+    if (!onIos) setPhotoAccess('denied');
+    await open('HazardForm');
+    if (onIos) {
+      setPhotoAccess('denied');
+      await press('button', 'Add photo');
+    }
+    await screen.findByText(/Photo access is off/);
+    expect(screen.queryByRole('button', { name: 'Add photo' })).toBeNull();
+    expect(ImagePicker.launchImageLibraryAsync).not.toHaveBeenCalled();
+
+    await press('radio', 'Dam');
+    await type('Description', 'Portage river left');
+    await press('button', 'Save hazard');
+    expect(await screen.findByRole('heading', { name: 'Dam' })).toBeOnTheScreen();
+  });
+});
+
+test('signing in leads to My Contributions, and signing out with no signal still empties the keychain', async () => {
+  useSessionStore.setState({ session: null });
+  backend.answer(ROUTES.requestCode, undefined, 204);
+  backend.answer(ROUTES.signIn, SESSION);
+  await open('Hazards');
+  await press('button', /^Sign in/);
+  await type('Email', SESSION.email);
+  await press('button', 'Email me a code');
+  await type('Code', '123456');
+  await press('button', 'Sign in');
+  expect(await screen.findByRole('button', { name: /^Mill race/ })).toBeOnTheScreen();
+  expect(JSON.parse(SecureStore.setItemAsync.mock.lastCall[1])).toEqual(SESSION);
+
+  await press('button', /^Sign out/);
+  await waitFor(() => expect(SecureStore.deleteItemAsync).toHaveBeenCalled());
+  expect(await screen.findByText(/The server could not be told/)).toBeOnTheScreen();
+});
