@@ -4,12 +4,16 @@ import * as v from 'valibot';
 import { noticeDetail } from '../src/features/advisories/wording';
 import { ruleTexts, uncheckedTexts } from '../src/features/badge/explanation';
 import { summarize } from '../src/features/badge/summary';
+import { comingTideText, stationText, tideHeightText } from '../src/features/tides/wording';
+import { gaugeText, readingWords } from '../src/features/water/wording';
 import { t } from '../src/i18n';
 import type { Local } from '../src/i18n/format';
 import { outlookFor } from '../src/lib/badge/outlook';
 import type { Point } from '../src/lib/geo/point';
+import { nextTides } from '../src/lib/tides/report';
 import { phoneZone } from '../src/lib/time/zone';
 import { US_UNITS } from '../src/lib/units/convert';
+import { nearestGauge } from '../src/lib/water/report';
 import { IS_SAMPLE_DATA, SOURCE_URLS, USER_AGENT } from '../src/services/addresses';
 import { createLoader } from '../src/store/conditions/loader';
 import { type Conditions, SOURCES } from '../src/store/conditions/state';
@@ -40,6 +44,27 @@ function badgeLines(state: Conditions, point: Point, local: Local): string[] {
   ];
 }
 
+function tideLines({ tides, site }: Conditions, local: Local): string[] {
+  if (tides.value === null) return ['Unavailable'];
+  const coming = nextTides(tides.value, local.now);
+  return [
+    stationText(tides.value, local.units),
+    ...coming.map((tide) => `${comingTideText(tide, local)}, ${tideHeightText(tide, local.units)}`),
+    ...(site === null && coming.length > 0 ? [`Times are in ${local.zone}.`] : []),
+  ];
+}
+
+function waterLines({ water }: Conditions, local: Local): string[] {
+  if (water.value === null) return ['Unavailable'];
+  const gauge = nearestGauge(water.value, local.now);
+  if (gauge === null) return ['No gauge reports nearby'];
+  const readings = gauge.readings.map((reading) => readingWords(reading, local.units));
+  return [
+    gaugeText(gauge, local),
+    ...readings.map(({ label, value, unit = '' }) => `${label} ${value} ${unit}`.trim()),
+  ];
+}
+
 async function main(): Promise<void> {
   // People paste "47.6, -122.3" from a map, and sometimes with a true minus sign.
   const words = process.argv
@@ -62,6 +87,8 @@ async function main(): Promise<void> {
   const local = { now: Date.now(), zone: state.site?.zone ?? phoneZone(), units: US_UNITS };
   if (IS_SAMPLE_DATA) console.log(t('common.sampleData'));
   console.log(badgeLines(state, { lat, lon }, local).join('\n'));
+  console.log(['\nTides', ...tideLines(state, local)].join('\n  '));
+  console.log(['\nWater', ...waterLines(state, local)].join('\n  '));
   console.log('\nSources');
   for (const source of SOURCES) console.log(`  ${source.padEnd(12)}${state[source].failure ?? 'ok'}`);
   console.log(`  ${'feeds'.padEnd(12)}${Object.keys(state.advisories.value?.feeds ?? {}).join(', ') || 'none'}`);

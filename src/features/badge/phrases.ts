@@ -1,6 +1,13 @@
 // The badge's parts in words. Free of React Native, so that the command line says the same.
 import { t } from '../../i18n';
-import { formatAge, formatClockInWords, formatTemperature, formatWind, type Local } from '../../i18n/format';
+import {
+  formatAge,
+  formatClockInWords,
+  formatDistance,
+  formatTemperature,
+  formatWind,
+  type Local,
+} from '../../i18n/format';
 import type { Caution } from '../../lib/badge/cautions';
 import type { Day } from '../../lib/badge/day';
 import type { Finding } from '../../lib/badge/hour';
@@ -55,8 +62,13 @@ export function betterText(stretch: BetterStretch, zone: string): string {
   return t('timing.better', { level, when: stretchText(stretch, zone, false) });
 }
 
-export function cautionText(caution: Caution, { zone }: Local): string {
+export function cautionText(caution: Caution, { zone, units }: Local): string {
   switch (caution.kind) {
+    case 'coldWater':
+      return t('caution.coldWater', {
+        temp: formatTemperature(caution.tempF, units),
+        distance: formatDistance(caution.miles, units),
+      });
     case 'darkSoon':
       return t('caution.darkSoon', { time: formatClockInWords(caution.at, zone) });
     case 'laterAdvisory':

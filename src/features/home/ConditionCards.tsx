@@ -9,6 +9,8 @@ import { BadgeCard } from '../badge/BadgeCard';
 import { HourStrip } from '../badge/HourStrip';
 import { NoConnection } from '../badge/NoConnection';
 import { SunCard } from '../sun/SunCard';
+import { TideCard } from '../tides/TideCard';
+import { WaterCard } from '../water/WaterCard';
 import { WeatherCard } from '../weather/WeatherCard';
 
 type Props = { place: Place };
@@ -25,6 +27,8 @@ export function ConditionCards({ place }: Props): ReactElement {
       <IconLine icon="radio-tower" kind="caption" text={t('home.verify')} testID="home.verify" />
       {isCovered && <AdvisoryChips notices={outlook.notices} isSaved={judged?.savedBecause === 'offline'} />}
       {isCovered && <WeatherCard outlook={outlook} />}
+      <TideCard place={place} />
+      <WaterCard place={place} />
       <SunCard point={place.point} />
     </>
   );

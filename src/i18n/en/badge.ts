@@ -60,6 +60,7 @@ export const badgeStrings = {
   caution: {
     thunder: 'Thunderstorms in the forecast',
     fog: 'Fog or low visibility in the forecast',
+    coldWater: 'Cold water: %{temp} at a gauge %{distance} away',
     dark: 'It is dark: you need a white light',
     darkSoon: 'Dark after %{time}: you need a white light',
     laterAdvisory: '%{event} from %{time}',

@@ -1,5 +1,6 @@
 import type { Point } from '../geo/point';
 import { overlaps, type Span } from '../time/span';
+import type { ColdWater } from '../water/report';
 import type { Forecast, StationWind } from '../weather/model';
 import { type Readings, readingsFor } from '../weather/readings';
 import { type Level, worstLevel } from './level';
@@ -22,6 +23,8 @@ export type Evidence = {
   forecast: Forecast;
   notices: Notice[];
   station: StationWind | null;
+  /** For a caution only. */
+  coldWater: ColdWater | null;
   /** Those that hold for every hour. */
   gaps: Gap[];
 };

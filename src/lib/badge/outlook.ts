@@ -1,6 +1,7 @@
 import { milesBetween, type Point } from '../geo/point';
 import type { Failure, Slot } from '../loading/slot';
 import { HOUR_MS, isRecent, MINUTE_MS } from '../time/span';
+import { coldWater, type WaterReport } from '../water/report';
 import type { Advisories, Forecast, Site, StationWind } from '../weather/model';
 import { isCurrentWind } from '../weather/readings';
 import { type Day, judgeDay } from './day';
@@ -15,6 +16,7 @@ export type BadgeSources = BadgeSlots & {
   anchor: Point | null;
   site: Site | null;
   station: Slot<StationWind | null>;
+  water: Slot<WaterReport>;
   /** The slots as they stood when the reload now running began. */
   beforeReload: BadgeSlots | null;
   /** Every request failed to connect. */
@@ -113,7 +115,8 @@ export function outlookFor(sources: BadgeSources, viewer: Viewer): Outlook {
 
   const station = isCurrentWind(sources.station.value, now) ? sources.station.value : null;
   const gaps = gapsIn(sources, viewer, isSaved);
-  const evidence = { now, point, zone: site.zone, forecast: forecast.value, notices, station, gaps };
+  const cold = sources.water.value && coldWater(sources.water.value, now);
+  const evidence = { now, point, zone: site.zone, forecast: forecast.value, notices, station, coldWater: cold, gaps };
   const savedBecause = isOffline ? 'offline' : 'sourceDown';
   const latest: Outlook = {
     state: 'judged',

@@ -2,6 +2,7 @@ import { CreditsScreen } from '../../screens/CreditsScreen';
 import { RulesScreen } from '../../screens/RulesScreen';
 import { SafetyScreen } from '../../screens/SafetyScreen';
 import { SettingsScreen } from '../../screens/SettingsScreen';
+import { TidesScreen } from '../../screens/TidesScreen';
 import { tab, titled } from '../options';
 
 export const referenceTabs = {
@@ -10,6 +11,7 @@ export const referenceTabs = {
 };
 
 export const referenceScreens = {
+  Tides: { screen: TidesScreen, options: titled('tides.title') },
   Safety: { screen: SafetyScreen, options: titled('settings.safety') },
   Credits: { screen: CreditsScreen, options: titled('credits.title') },
 };

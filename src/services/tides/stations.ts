@@ -8,6 +8,13 @@ import type { StoredValue } from '../storedValue';
 
 const LISTING_FRESH_MS = 30 * DAY_MS;
 
+/** For a program with nowhere to keep the listing. */
+export const UNSTORED_LISTING: StoredValue<TideListing> = {
+  read: async () => null,
+  write: async () => {},
+  remove: async () => {},
+};
+
 const replySchema = v.object({ stations: v.pipe(v.array(v.unknown()), v.nonEmpty()) });
 const rowSchema = v.object({ id: v.string(), name: v.string(), lat: latitude, lng: longitude });
 

@@ -1,11 +1,12 @@
 import { useStore } from 'zustand';
 
 import { deviceAccess } from '../../services/deviceAccess';
+import { storedListing } from '../../services/tides/storedListing';
 import { tick } from '../clock';
 import { createLoader } from './loader';
 import type { Conditions } from './state';
 
-export const conditions = createLoader(deviceAccess, () => Date.now());
+export const conditions = createLoader(deviceAccess, () => Date.now(), storedListing);
 
 // A reply is judged at the moment that it arrives.
 conditions.store.subscribe(tick);

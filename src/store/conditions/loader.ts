@@ -2,14 +2,19 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { isSamePlace } from '../../lib/badge/outlook';
 import type { Point } from '../../lib/geo/point';
-import { DAY_MS, isRecent } from '../../lib/time/span';
+import { DAY_MS, isRecent, SECOND_MS } from '../../lib/time/span';
 import type { PlaceFacts } from '../../lib/weather/model';
+import { withDeadline } from '../../services/deadline';
 import { type Access, failureOf, withSourceLimit } from '../../services/http';
 import { loadAdvisories } from '../../services/nws/advisories';
 import { nwsAsker } from '../../services/nws/ask';
 import { loadForecast } from '../../services/nws/forecast';
 import { type NwsPlace, nwsPlace } from '../../services/nws/place';
 import { loadStationWind } from '../../services/nws/stationWind';
+import { loadTides } from '../../services/tides/loadTides';
+import { UNSTORED_LISTING } from '../../services/tides/stations';
+import { loadWater } from '../../services/water/loadWater';
+import { canReuseWater, waterQuota } from '../../services/water/quota';
 import { type Conditions, isLoading, NO_CONDITIONS, type Source, SOURCES } from './state';
 
 export type Loader = {
@@ -24,8 +29,18 @@ export type Loader = {
 type Visit = { place: NwsPlace; point: Point };
 type Job = Visit & { now: number; signal: AbortSignal; set: (change: Partial<Conditions>) => void };
 
+const HEAD_START_MS = 3 * SECOND_MS;
+
+const decidesBadge = (source: Source): boolean => source === 'forecast' || source === 'advisories';
+
+/** Resolves when the badge's requests have ended, or have had their head start. */
+function afterHeadStart(running: Promise<void>[]): Promise<unknown> {
+  const allEnded = (): Promise<unknown> => Promise.all(running);
+  return withDeadline(HEAD_START_MS, () => new Error('Head start over'), allEnded).catch(() => null);
+}
+
 /** Runs the sources side by side into one store. It is free of React Native, so that the command line uses it too. */
-export function createLoader(platform: Access, clock: () => number): Loader {
+export function createLoader(platform: Access, clock: () => number, tideListing = UNSTORED_LISTING): Loader {
   const store = createStore<Conditions>(() => NO_CONDITIONS);
   const latestRun = new Map<Source, object>();
   let visit: Visit | null = null;
@@ -40,6 +55,7 @@ export function createLoader(platform: Access, clock: () => number): Loader {
     },
   };
   const ask = nwsAsker(access);
+  const quota = waterQuota();
 
   const jobs: { [S in Source]: (job: Job) => Promise<Conditions[S]['value']> } = {
     forecast: ({ place, set, signal }) => loadForecast(place, (site) => set({ site }), signal),
@@ -52,11 +68,15 @@ export function createLoader(platform: Access, clock: () => number): Loader {
       return loadAdvisories({ place, point, now, known: store.getState().advisories.value, onProgress }, signal);
     },
     station: ({ place, now, signal }) => loadStationWind(place, now, signal),
+    water: ({ point, now, signal }) => quota.spend(now, () => loadWater(access, point, now, signal)),
+    tides: ({ point, now, signal }) => loadTides(access, point, now, signal, tideListing),
   };
 
-  async function run(source: Source, current: Visit): Promise<void> {
+  async function run(source: Source, current: Visit, turn?: Promise<unknown>): Promise<void> {
     const token = {};
     latestRun.set(source, token);
+    if (turn !== undefined) await turn;
+    if (latestRun.get(source) !== token) return;
     const set = (change: Partial<Conditions>): void => {
       if (latestRun.get(source) === token) store.setState(change);
     };
@@ -79,9 +99,13 @@ export function createLoader(platform: Access, clock: () => number): Loader {
     const { forecast, advisories } = state;
     const beforeReload = forecast.pending || advisories.pending ? state.beforeReload : { forecast, advisories };
     const waiting = Object.fromEntries(sources.map((source) => [source, { ...state[source], pending: true }]));
-    const running = sources.map((source) => run(source, current));
+    const forBadge = sources.filter(decidesBadge).map((source) => run(source, current));
+    const others = sources
+      .filter((source) => !decidesBadge(source))
+      // NOAA's listing is 2 MB, and would take the connection and the processor from the badge.
+      .map((source) => run(source, current, source === 'tides' ? afterHeadStart(forBadge) : undefined));
     store.setState({ ...waiting, beforeReload });
-    await Promise.all(running);
+    await Promise.all([...forBadge, ...others]);
   }
 
   function forget(): void {
@@ -103,8 +127,14 @@ export function createLoader(platform: Access, clock: () => number): Loader {
     if (!isRecent(place.facts.learnedAt, now, DAY_MS)) place = nwsPlace(ask, place.anchor, noFacts);
     visit = { place, point };
     hasHeardBack = false;
-    return start(SOURCES);
+    const keepsWater = canReuseWater(store.getState().water, now);
+    return start(SOURCES.filter((source) => source !== 'water' || !keepsWater));
   }
 
-  return { store, load, retry: (source) => start([source]), forget };
+  function retry(source: Source): Promise<void> {
+    if (source === 'water') quota.release();
+    return start([source]);
+  }
+
+  return { store, load, retry, forget };
 }

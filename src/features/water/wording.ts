@@ -1,0 +1,31 @@
+// Free of React Native, so that the command line says the same.
+import { t } from '../../i18n';
+import { formatAge, formatDistance, formatNumber, type Local } from '../../i18n/format';
+import { heightIn, roundTo, temperatureIn, type Units } from '../../lib/units/convert';
+import type { Gauge, WaterReading } from '../../lib/water/report';
+
+const GAGE_FEET_DECIMALS = 2;
+
+export function readingWords(
+  { parameter, value }: WaterReading,
+  units: Units,
+): { label: string; value: string; unit?: string } {
+  const label = t(`water.parameter.${parameter}`);
+  if (parameter === 'temp' || parameter === 'gage') {
+    const amount = parameter === 'temp' ? temperatureIn(value, units) : heightIn(value, units, GAGE_FEET_DECIMALS);
+    return { label, value: formatNumber(amount.value), unit: t(`unit.${amount.unit}`) };
+  }
+  const unit = parameter === 'ph' ? undefined : t(`water.unit.${parameter}`);
+  return { label, value: formatNumber(roundTo(value, 1)), unit };
+}
+
+export function gaugeText({ id, name, miles, readings }: Gauge, { now, units }: Local): string {
+  // The oldest, so that no reading looks fresher than it is.
+  const age = formatAge(Math.min(...readings.map(({ time }) => time)), now);
+  const sentences = [
+    t('water.gauge', { name: name ?? t('water.unnamed', { id }), distance: formatDistance(miles, units), age }),
+    readings.some(({ isProvisional }) => isProvisional) && t('water.provisional'),
+    readings.some(({ parameter }) => parameter === 'gage') && t('water.notDepth'),
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
