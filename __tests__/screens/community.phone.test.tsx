@@ -22,7 +22,7 @@ jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Ma
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({})) }));
 jest.mock('expo-application', () => ({ getAndroidId: () => 'raw-id', getIosIdForVendorAsync: async () => 'raw-id' }));
 jest.mock('expo-crypto', () => ({
-  randomUUID: require('node:crypto').randomUUID,
+  randomUUID: jest.requireActual('node:crypto').randomUUID,
   digestStringAsync: async () => 'hashed-id',
   CryptoDigestAlgorithm: {},
 }));

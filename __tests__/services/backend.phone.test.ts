@@ -18,7 +18,7 @@ jest.mock('expo-secure-store', () => ({
   deleteItemAsync: jest.fn(),
 }));
 jest.mock('expo-crypto', () => {
-  const { createHash: hash, randomUUID } = require('node:crypto');
+  const { createHash: hash, randomUUID } = jest.requireActual('node:crypto');
   const digestStringAsync = async (algorithm, text) => hash(algorithm).update(text).digest('hex');
   return { randomUUID, digestStringAsync, CryptoDigestAlgorithm: { SHA256: 'sha256' } };
 });
