@@ -6,7 +6,7 @@ import { inspect } from './support/inspect';
 test('the gauge shows its name, distance, age and readings', async ({ page, app }) => {
   await app.open({ scene: RAMP, time: MORNING });
   const card = page.getByTestId('water.card');
-  await expect(card).toContainText('Temp65°FGage height4.37ftpH7.8Oxygen9.4mg/LTurbidity3.1FNU');
+  await expect(card).toContainText('Temp65°FGage4.37ftpH7.8Oxygen9.4mg/LTurbidity3.1FNU');
   await expect(card).toContainText('SAMPLE RIVER AT SEATTLE, WA, 2 mi away, 25 min ago. Provisional');
   await expect(page.getByTestId('badge.card')).not.toContainText('Cold water');
 });
@@ -47,7 +47,7 @@ test('metric units and knots reach the badge, the weather, tides and water', asy
   await app.tab('Home');
   await expectBadge(page, 'Red', 'Gusts 19 kn');
   await expect(page.getByTestId('badge.card')).toContainText('Cold water: 9°C at a gauge 3.2 km away');
-  await expect(page.getByTestId('water.card')).toContainText('Temp9°CGage height1.33m');
+  await expect(page.getByTestId('water.card')).toContainText('Temp9°CGage1.33m');
   await expect(page.getByTestId('tides.row').first()).toContainText('3.42 m');
   await expect(page.getByTestId('home.screen')).not.toContainText(/mph|°F|\d ?(ft|mi\b)/);
   await page.getByTestId('tides.card').click();

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tide } from '../../lib/tides/report';
 import { useUnits } from '../../store/preferences';
+import { useTextScale } from '../../theme/textScale';
 import { SPACE } from '../../theme/tokens';
 import { IconLine } from '../../ui/IconLine';
 import { Words } from '../../ui/Words';
@@ -10,11 +11,15 @@ import { tideHeightText } from './wording';
 
 type Props = { tide: Tide; text: string };
 
+// With less room than this for the words, the height moves to a line of its own.
+const MIN_WORDS_WIDTH = 120;
+
 export function TideRow({ tide, text }: Props): ReactElement {
   const units = useUnits();
+  const flexBasis = MIN_WORDS_WIDTH * useTextScale().wanted;
   return (
     <View accessible style={styles.row} testID="tides.row">
-      <View style={styles.words}>
+      <View style={[styles.words, { flexBasis }]}>
         <IconLine icon={tide.type === 'H' ? 'arrow-up' : 'arrow-down'} kind="strong" text={text} />
       </View>
       <Words kind="value">{tideHeightText(tide, units)}</Words>
@@ -27,8 +32,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: SPACE.md,
   },
-  words: { maxWidth: '100%' },
+  words: { flexGrow: 1, maxWidth: '100%' },
 });

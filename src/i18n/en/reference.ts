@@ -12,7 +12,7 @@ export const referenceStrings = {
     away: '%{distance} away',
     from: '%{distance} from %{place}',
     none: 'No tide station nearby',
-    noneBody: 'NOAA predicts no tides within %{distance} of here.',
+    noneBody: 'NOAA lists no station within %{distance} of here.',
     emptyDay: 'No high or low falls on this day.',
     partDay: 'Later tides for this day have not been loaded.',
     datum: 'NOAA predictions, as heights above mean lower low water. Wind and river flow can change the real level.',
@@ -24,7 +24,7 @@ export const referenceStrings = {
     gauge: '%{name}, %{distance} away, %{age}.',
     provisional: 'Provisional USGS data.',
     notDepth: 'Gage height is not a depth.',
-    parameter: { temp: 'Temp', gage: 'Gage height', ph: 'pH', do: 'Oxygen', turbidity: 'Turbidity' },
+    parameter: { temp: 'Temp', gage: 'Gage', ph: 'pH', do: 'Oxygen', turbidity: 'Turbidity' },
     unit: { do: 'mg/L', turbidity: 'FNU' },
   },
   rules: {
