@@ -23,8 +23,19 @@ export const test = base.extend({
     const crashes = [];
     page.on('pageerror', (error) => crashes.push(error.message));
     const moveTo = ({ lat, lon, accuracy = 20 }) => context.setGeolocation({ latitude: lat, longitude: lon, accuracy });
+    const setOffline = (isOffline) => {
+      sources.override = isOffline ? () => 'abort' : undefined;
+      return context.setOffline(isOffline);
+    };
     await provide({
       moveTo,
+      setOffline,
+      /** Starts the app again with no connection. A phone has its code on board, so the page is served by hand. */
+      async reopenOffline() {
+        await context.route(`${site.url}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
+        await setOffline(true);
+        await page.reload();
+      },
       /** Opens a fresh install and accepts the safety statement. `at: null` refuses location; `time` sets the clock. */
       async open({ scene = sources.scene, at = scene.place, time = undefined, textScale = 1 } = {}) {
         sources.scene = scene;

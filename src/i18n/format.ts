@@ -45,6 +45,13 @@ export function formatDayAndClock(instant: number, now: number, zone: string): s
   return t('time.dayAndTime', { day: formatDay(instant, now, zone), time: formatClock(instant, zone) });
 }
 
+/** "14:05", after the date when it is not today. */
+export function formatStamp(instant: number, now: number, zone: string): string {
+  const { hour, minute } = wallClock(instant, zone);
+  const time = [hour, minute].map((part) => String(part).padStart(2, '0')).join(':');
+  return daysBetween(instant, now, zone) === 0 ? time : t('time.dayAndTime', { day: dateLabel(instant, zone), time });
+}
+
 export function formatDuration(ms: number): string {
   const hours = Math.floor(ms / HOUR_MS);
   const minutes = Math.floor((ms % HOUR_MS) / MINUTE_MS);

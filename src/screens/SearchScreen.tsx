@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import * as v from 'valibot';
 
 import { SubscriptionRow } from '../features/paywall/PaywallRows';
+import { SavedPlaces } from '../features/saved/SavedPlaces';
 import { Suggestions } from '../features/search/Suggestions';
 import { t } from '../i18n';
 import { choosePlace, type NamedPoint, resetToGps } from '../store/chosenPlace';
@@ -47,6 +48,7 @@ export function SearchScreen(): ReactElement {
       />
       {request.success && <Suggestions query={request.output.query} onChoose={choose} />}
       <ActionButton look="outlined" label={t('search.useGps')} onPress={() => choose(null)} />
+      <SavedPlaces onChoose={choose} />
     </Page>
   );
 }

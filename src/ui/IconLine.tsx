@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTextScale } from '../theme/textScale';
 import { SPACE, TYPE } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 import { Icon, type IconName } from './Icon';
@@ -10,9 +11,13 @@ type Props = { icon: IconName; text: string; kind?: keyof typeof TYPE; color?: s
 
 export function IconLine({ icon, text, kind = 'body', color, testID }: Props): ReactElement {
   const palette = usePalette();
+  const { lineHeight } = TYPE[kind];
+  const scale = useTextScale().wanted;
   return (
     <View style={styles.line}>
-      <Icon name={icon} size={TYPE[kind].lineHeight} color={color ?? palette.muted} />
+      <View style={[styles.icon, { height: lineHeight * scale }]}>
+        <Icon name={icon} size={lineHeight} color={color ?? palette.muted} />
+      </View>
       <Words kind={kind} color={color} testID={testID}>
         {text}
       </Words>
@@ -22,4 +27,5 @@ export function IconLine({ icon, text, kind = 'body', color, testID }: Props): R
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.sm },
+  icon: { justifyContent: 'center' },
 });

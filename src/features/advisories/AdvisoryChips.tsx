@@ -41,12 +41,12 @@ function Chip({ notice }: { notice: Notice }): ReactElement {
   );
 }
 
-type Props = { notices: Notice[]; isSaved: boolean };
+type Props = { notices: Notice[]; isOffline: boolean };
 
-export function AdvisoryChips({ notices, isSaved }: Props): ReactElement {
-  const { pending, failure } = useConditions((state) => state.advisories);
-  const isChecking = pending && !isSaved;
-  const hasFailed = !isChecking && (failure !== null || pending);
+export function AdvisoryChips({ notices, isOffline }: Props): ReactElement {
+  const { pending, failure, loadedAt } = useConditions((state) => state.advisories);
+  const isChecking = pending && !isOffline;
+  const hasFailed = isOffline ? loadedAt === null : !pending && failure !== null;
   return (
     <Panel title={t('advisories.title')} testID="advisories.card">
       {notices.map((notice) => (
@@ -60,7 +60,9 @@ export function AdvisoryChips({ notices, isSaved }: Props): ReactElement {
           testID="advisories.retry"
         />
       )}
-      {!isChecking && !hasFailed && notices.length === 0 && <Words>{t('advisories.none')}</Words>}
+      {!isChecking && !hasFailed && notices.length === 0 && (
+        <Words>{t(isOffline ? 'advisories.noneSaved' : 'advisories.none')}</Words>
+      )}
     </Panel>
   );
 }

@@ -11,6 +11,7 @@ import { Unavailable } from '../../ui/Trouble';
 import { Words } from '../../ui/Words';
 import { NoConnection } from '../badge/NoConnection';
 import { causeText, levelWord } from '../badge/phrases';
+import { StaleBanner } from '../saved/StaleBanner';
 import { DayRow } from './DayRow';
 
 type Props = { place: Place; days: number };
@@ -34,6 +35,7 @@ export function DayList({ place, days }: Props): ReactElement {
   }
   return (
     <>
+      <StaleBanner source="forecast" />
       {Array.from({ length: days }, (_, daysAhead) => (
         <DayRow key={daysAhead} judged={outlook} daysAhead={daysAhead} />
       ))}

@@ -104,6 +104,7 @@ export const badgeStrings = {
     title: 'Advisories',
     screen: 'Advisory',
     none: 'None in force or announced.',
+    noneSaved: 'None when last checked. New ones may have been issued since.',
     checking: 'Checking advisories',
     from: 'From %{time}',
     until: 'Until %{time}',

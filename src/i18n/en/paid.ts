@@ -45,7 +45,7 @@ export const paidStrings = {
   saved: {
     offline: 'Showing data from %{when} (offline)',
     sourceDown: 'Showing data from %{when} (source unavailable)',
-    writeFailed: 'These conditions could not be saved for offline use.',
+    failed: "Saved places could not be read or written. Check your phone's free space.",
   },
   ads: { label: 'Advertisement', placeholder: 'Space for a non-personalized ad' },
 };

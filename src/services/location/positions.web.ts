@@ -1,11 +1,25 @@
 // In a browser, expo-location repeats its first fix, and its watcher mixes its own ids up with the browser's.
 import type { LocationObject } from 'expo-location';
 
+const WATCHED_WAIT_MS = 1000;
+
+let watched: LocationObject | null = null;
+
 export function recentPosition(maximumAge: number): Promise<LocationObject> {
-  return new Promise((resolve, reject) => navigator.geolocation.getCurrentPosition(resolve, reject, { maximumAge }));
+  // While it is being watched, a browser has nothing new to say until it moves.
+  const options = { maximumAge, timeout: watched === null ? undefined : WATCHED_WAIT_MS };
+  return new Promise((resolve, reject) =>
+    navigator.geolocation.getCurrentPosition(resolve, (error) => (watched ? resolve(watched) : reject(error)), options),
+  );
 }
 
 export function watchPositions(onMove: (position: LocationObject) => void): () => void {
-  const id = navigator.geolocation.watchPosition(onMove);
-  return () => navigator.geolocation.clearWatch(id);
+  const id = navigator.geolocation.watchPosition(
+    (position) => onMove((watched = position)),
+    () => (watched = null),
+  );
+  return () => {
+    navigator.geolocation.clearWatch(id);
+    watched = null;
+  };
 }

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { isSamePlace } from '../../lib/badge/outlook';
 import type { Point } from '../../lib/geo/point';
+import type { Snapshot } from '../../lib/saved/snapshot';
 import { DAY_MS, isRecent, SECOND_MS } from '../../lib/time/span';
 import type { PlaceFacts } from '../../lib/weather/model';
 import { withDeadline } from '../../services/deadline';
@@ -15,21 +16,24 @@ import { loadTides } from '../../services/tides/loadTides';
 import { UNSTORED_LISTING } from '../../services/tides/stations';
 import { loadWater } from '../../services/water/loadWater';
 import { canReuseWater, waterQuota } from '../../services/water/quota';
-import { type Conditions, isLoading, NO_CONDITIONS, type Source, SOURCES } from './state';
+import { type Conditions, fromSnapshot, isLoading, NO_CONDITIONS, type Source, SOURCES } from './state';
 
 export type Loader = {
   store: StoreApi<Conditions>;
   /** Loads every source, afresh if the point is a mile from the last place. Resolves when all have ended. */
   load: (point: Point) => Promise<void>;
   retry: (source: Source) => Promise<void>;
-  /** Drops all that is known, and any reply still to come. */
-  forget: () => void;
+  /** Drops all that is known and any reply still to come, and starts on a place from what was saved of it. */
+  begin: (point: Point, saved?: Snapshot) => void;
+  facts: () => PlaceFacts | null;
 };
 
 type Visit = { place: NwsPlace; point: Point };
 type Job = Visit & { now: number; signal: AbortSignal; set: (change: Partial<Conditions>) => void };
 
 const HEAD_START_MS = 3 * SECOND_MS;
+
+const noFacts = (now: number): PlaceFacts => ({ learnedAt: now, site: null, shore: null });
 
 const decidesBadge = (source: Source): boolean => source === 'forecast' || source === 'advisories';
 
@@ -108,26 +112,23 @@ export function createLoader(platform: Access, clock: () => number, tideListing 
     await Promise.all([...forBadge, ...others]);
   }
 
-  function forget(): void {
+  function begin(point: Point, saved?: Snapshot): NwsPlace {
     latestRun.clear();
-    visit = null;
-    store.setState(NO_CONDITIONS);
+    const place = nwsPlace(ask, saved?.anchor ?? point, saved?.facts ?? noFacts(clock()));
+    visit = { place, point };
+    store.setState(saved === undefined ? { ...NO_CONDITIONS, anchor: point } : fromSnapshot(saved));
+    return place;
   }
 
   function load(point: Point): Promise<void> {
     const now = clock();
-    const noFacts: PlaceFacts = { learnedAt: now, site: null, shore: null };
-    let place = visit?.place;
-    if (place === undefined || !isSamePlace(place.anchor, point)) {
-      forget();
-      place = nwsPlace(ask, point, noFacts);
-      store.setState({ anchor: point });
-    }
+    let place = visit !== null && isSamePlace(visit.place.anchor, point) ? visit.place : begin(point);
     // Grid cells and marine zones are redrawn from time to time.
-    if (!isRecent(place.facts.learnedAt, now, DAY_MS)) place = nwsPlace(ask, place.anchor, noFacts);
+    if (!isRecent(place.facts.learnedAt, now, DAY_MS)) place = nwsPlace(ask, place.anchor, noFacts(now));
     visit = { place, point };
     hasHeardBack = false;
-    const keepsWater = canReuseWater(store.getState().water, now);
+    const { water } = store.getState();
+    const keepsWater = !water.pending && canReuseWater(water, now);
     return start(SOURCES.filter((source) => source !== 'water' || !keepsWater));
   }
 
@@ -136,5 +137,5 @@ export function createLoader(platform: Access, clock: () => number, tideListing 
     return start([source]);
   }
 
-  return { store, load, retry, forget };
+  return { store, load, retry, begin, facts: () => visit?.place.facts ?? null };
 }

@@ -1,5 +1,6 @@
-import { isSamePlace } from '../../lib/badge/outlook';
-import { activePlace, locate, usePlace } from '../place';
+import { isMadeFor } from '../../lib/saved/snapshot';
+import { activePlace, locate, type Place, usePlace } from '../place';
+import { savedFor } from '../savedPlaces';
 import { conditions } from './index';
 
 let refreshedAt = 0;
@@ -8,16 +9,22 @@ export function lastRefreshedAt(): number {
   return refreshedAt;
 }
 
+function isOnShow(place: Place): boolean {
+  return isMadeFor(conditions.store.getState().anchor, place);
+}
+
 function loadActivePlace(): void {
   const place = activePlace(usePlace.getState());
   refreshedAt = Date.now();
-  if (place !== null) void conditions.load(place.point);
+  if (place === null) return;
+  if (!isOnShow(place)) conditions.begin(place.point, savedFor(place));
+  void conditions.load(place.point);
 }
 
-/** Loads the active place if it is a mile or more from the one on show. */
+/** Loads the active place if it is not the one on show. */
 export function followPlace(): void {
   const place = activePlace(usePlace.getState());
-  if (place !== null && !isSamePlace(conditions.store.getState().anchor, place.point)) loadActivePlace();
+  if (place !== null && !isOnShow(place)) loadActivePlace();
 }
 
 /** Finds the phone again, then reloads every source. */

@@ -1,0 +1,116 @@
+import { nwsPart } from '../fixtures/nws';
+import { INLAND, RAMP, SCENARIOS } from '../fixtures/scenarios';
+import { expect, test } from './support/app';
+import { expectBadge, MORNING, watchBadge } from './support/badge';
+import { gate } from './support/sources';
+
+const GUSTY = { ...INLAND, weather: () => ({ gustMph: 24 }) };
+const CALM = ['Green', 'Wind up to 6 mph'];
+
+const settled = (page) => expect(page.getByTestId('home.refresh')).toHaveAttribute('aria-busy', 'false');
+
+const setVisibility = (page, state) =>
+  page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, state);
+
+test('the badge is judged again when an hour ends, with no request', async ({ page, app, sources }) => {
+  const weather = (ahead) => (ahead <= 0 ? { gustMph: 24 } : {});
+  await app.open({ scene: { ...INLAND, weather }, time: '2027-05-12T16:55:00Z' });
+  await expectBadge(page, 'Red', 'Gusts 24 mph');
+  await expect(page.getByTestId('weather.measured')).toBeVisible();
+  await settled(page);
+  sources.requests.length = 0;
+  await page.clock.runFor('05:00');
+  await expectBadge(page, ...CALM);
+  expect(sources.requests.filter(nwsPart)).toEqual([]);
+});
+
+test('it reloads within ten minutes while open', async ({ page, app, sources }) => {
+  await app.open({ time: MORNING });
+  await expectBadge(page, ...CALM);
+  sources.scene = GUSTY;
+  await page.clock.fastForward('10:00');
+  await expectBadge(page, 'Red', 'Gusts 24 mph');
+});
+
+test('on return, an old Green is hidden until the reload is in', async ({ page, app, sources }) => {
+  await app.open({ time: MORNING });
+  await expectBadge(page, ...CALM);
+  await setVisibility(page, 'hidden');
+  const held = gate();
+  Object.assign(sources, { scene: GUSTY, override: () => held.opened });
+  await page.clock.fastForward('16:00');
+  await setVisibility(page, 'visible');
+  await expect(page.getByTestId('badge.card')).toHaveText('Checking conditions');
+  held.open();
+  await expectBadge(page, 'Red', 'Gusts 24 mph');
+});
+
+test('a move of a mile drops the Green at once, and a late reply for the old place is ignored', async ({
+  page,
+  app,
+  sources,
+}) => {
+  await app.open({ time: MORNING });
+  await expectBadge(page, ...CALM);
+  const [oldPlace, newPlace] = [gate(), gate()];
+  sources.override = () => oldPlace.opened;
+  sources.requests.length = 0;
+  await page.getByTestId('home.refresh').click();
+  await expect.poll(() => sources.requests.map(nwsPart)).toContain('grid');
+
+  Object.assign(sources, { scene: GUSTY, override: () => newPlace.opened });
+  await app.moveTo({ ...INLAND.place, lat: INLAND.place.lat + 0.02 });
+  await expect(page.getByTestId('badge.card')).toHaveText('Checking conditions');
+  newPlace.open();
+  await expectBadge(page, 'Red', 'Gusts 24 mph');
+
+  const late = page.waitForResponse(/gridpoints\/TST\/10,20$/);
+  oldPlace.open();
+  await (await late).finished();
+  await page.clock.runFor(1000);
+  await expectBadge(page, 'Red', 'Gusts 24 mph');
+});
+
+test('a reload that calms the wind and brings an advisory never flashes Green', async ({ page, app, sources }) => {
+  const words = await watchBadge(page);
+  await app.open({ scene: SCENARIOS.gust, time: MORNING });
+  await expect(page.getByTestId('hours.card')).toBeVisible();
+  const held = gate();
+  sources.scene = SCENARIOS['small-craft'];
+  sources.override = (url) => (nwsPart(url) === 'marineAlerts' ? held.opened : undefined);
+  const calmGrid = page.waitForResponse(/gridpoints\/TST\/10,20$/);
+  await page.getByTestId('home.refresh').click();
+  await (await calmGrid).finished();
+  await page.clock.runFor(1000);
+  held.open();
+  await expectBadge(page, 'Red', 'Small Craft Advisory');
+  expect(await words()).toEqual(['Red']);
+});
+
+test('an advisory outlasts a failed reload and one absence, but not two', async ({ page, app, sources }) => {
+  await app.open({ scene: SCENARIOS['small-craft'], time: MORNING });
+  await expect(page.getByTestId('hours.card')).toBeVisible();
+  for (const [scene, level] of [
+    [SCENARIOS['advisories-down'], 'Red'],
+    [RAMP, 'Red'],
+    [RAMP, 'Green'],
+  ]) {
+    sources.scene = scene;
+    await Promise.all([page.waitForResponse(/zone=PZZ135/), page.getByTestId('home.refresh').click()]);
+    await settled(page);
+    await expect(page.getByTestId('badge.level')).toHaveText(level);
+  }
+});
+
+test('a permission given in Settings is picked up on return', async ({ page, context, app }) => {
+  await app.open({ at: null });
+  await expect(page.getByText('Location permission is off')).toBeVisible();
+  await setVisibility(page, 'hidden');
+  await context.grantPermissions(['geolocation']);
+  await app.moveTo(INLAND.place);
+  await setVisibility(page, 'visible');
+  await expectBadge(page, ...CALM);
+});
