@@ -6,7 +6,7 @@ import { queryClient } from '../services/backend/queryClient';
 import { failedWith } from '../services/backend/request';
 import { useContributions } from './useContributions';
 
-type LaunchState = { query: UseQueryResult<Launch>; launch: Launch | undefined; isGone: boolean };
+type LaunchState = { query: UseQueryResult<unknown>; launch: Launch | undefined; isGone: boolean };
 
 const keyOf = (id: string): string[] => ['launch', id];
 
@@ -16,7 +16,8 @@ export function useLaunch(id: string): LaunchState {
   if (!failedWith(query.error, 'not_found')) return { query, launch: query.data, isGone: false };
   // A hidden launch reaches its owner only among their contributions.
   const own = contributions.data?.launches.find((launch) => launch.id === id);
-  return { query, launch: own, isGone: own === undefined };
+  const isSettled = !contributions.isFetching && !contributions.isError;
+  return { query: contributions, launch: own, isGone: own === undefined && isSettled };
 }
 
 export function showSavedLaunch(launch: Launch): void {
