@@ -25,12 +25,24 @@ function within({ window }: Day, { start, end }: Span): Stretch {
   return { from: start > window.start ? start : null, until: end < window.end ? end : null };
 }
 
+/** To the minute, and joined where one takes over from another, so that no end is given while the colour goes on. */
+function advisorySpans(level: Level, { findings }: Day): Span[] {
+  const notices = findings.flatMap((each) => (each.factor === 'advisory' && each.level === level ? each.notice : []));
+  const spans: Span[] = [];
+  for (const { start, end } of notices.sort((a, b) => a.start - b.start)) {
+    const last = spans.at(-1);
+    if (last !== undefined && start <= last.end) last.end = Math.max(last.end, end);
+    else spans.push({ start, end });
+  }
+  return spans;
+}
+
 /** When a finding's factor has its colour. */
 export function timingOf(finding: Finding, day: Day): Stretch[] {
-  if (finding.factor === 'advisory') return [within(day, finding.notice)];
   const holds = ({ findings }: Hour): boolean =>
     findings.some(({ factor, level }) => factor === finding.factor && level === finding.level);
-  return runs(day, holds).map((run) => within(day, run));
+  const spans = finding.factor === 'advisory' ? advisorySpans(finding.level, day) : runs(day, holds);
+  return spans.map((span) => within(day, span));
 }
 
 /** The longest run that is better than the day; of equals, the earliest. */

@@ -40,6 +40,7 @@ export function readingsFor(hour: Span, forecast: Forecast, point: Point, solarN
   };
 }
 
+/** A reading dated far ahead would otherwise never grow old. */
 export function isCurrentWind(station: StationWind | null, now: number): station is StationWind {
-  return station !== null && now - station.measuredAt < STATION_MAX_AGE_MS;
+  return station !== null && Math.abs(now - station.measuredAt) < STATION_MAX_AGE_MS;
 }
