@@ -90,7 +90,7 @@ describe('tides and water', () => {
   let scene;
 
   beforeEach(() => {
-    conditions.forget();
+    conditions.begin(fix.point);
     usePlace.setState({ fix });
     global.fetch = jest.fn(async (url) => {
       const { status, body } = answer(scene, new URL(url), Date.now());
