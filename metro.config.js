@@ -1,9 +1,20 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+const { GLYPH_MAP, writeUsedGlyphs } = require('./plugins/usedGlyphs');
+
 const config = getDefaultConfig(process.cwd());
 
 // Metro inlines EXPO_PUBLIC_* values but leaves them out of its cache key, so a release could keep the demo's addresses.
 const inlined = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
 config.cacheVersion = JSON.stringify(inlined.sort());
+
+// @hookform/resolvers asks for the CommonJS builds of these, which would put a second copy of each in the bundle.
+const ONE_COPY = ['valibot', 'react-hook-form'];
+const usedGlyphs = writeUsedGlyphs(process.cwd());
+
+config.resolver.resolveRequest = (context, name, platform) => {
+  if (!context.dev && name.endsWith(GLYPH_MAP)) return { type: 'sourceFile', filePath: usedGlyphs };
+  return context.resolveRequest(ONE_COPY.includes(name) ? { ...context, isESMImport: true } : context, name, platform);
+};
 
 module.exports = config;

@@ -7,7 +7,7 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
-import { ThemeProvider } from 'react-native-paper';
+import { ThemeProvider, useTheme } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { t } from '../i18n';
@@ -27,7 +27,11 @@ const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...MaterialC
 
 export function Root(): ReactElement {
   const palette = usePalette();
-  const themes = useMemo(() => ({ paper: paperTheme(palette), navigation: navigationTheme(palette) }), [palette]);
+  const base = useTheme();
+  const themes = useMemo(
+    () => ({ paper: paperTheme(palette, base), navigation: navigationTheme(palette) }),
+    [palette, base],
+  );
   const isRestored = useStartUp();
   const [fontsLoaded, fontError] = useFonts(FONTS);
   const acceptedSafety = usePreferences((state) => state.acceptedSafety);

@@ -1,12 +1,13 @@
 import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type MD3Theme } from 'react-native-paper';
 
 import { FONT, type Palette } from './tokens';
 
-export function paperTheme(palette: Palette): MD3Theme {
-  const base = palette.isDark ? MD3DarkTheme : MD3LightTheme;
+/** `base` is passed in, since importing one of Paper's themes by name bundles all of Paper. */
+export function paperTheme(palette: Palette, base: MD3Theme): MD3Theme {
   return {
     ...base,
+    dark: palette.isDark,
     fonts: configureFonts({ config: { fontFamily: FONT.regular } }),
     colors: {
       ...base.colors,
