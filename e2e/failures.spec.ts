@@ -183,7 +183,7 @@ test('a connection that carries nothing is offline too, and recovers by itself',
   await expect(page.getByTestId('badge.card')).toContainText('No connection');
   await expect(page.getByTestId('badge.level')).toHaveCount(0);
   sources.override = undefined;
-  await page.clock.fastForward('01:00');
+  await page.clock.fastForward('00:12');
   await expectBadge(page, 'Green', 'Wind up to 6 mph');
 });
 

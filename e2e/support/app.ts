@@ -35,6 +35,9 @@ export const test = base.extend({
         await context.route(`${site.url}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
         await setOffline(true);
         await page.reload();
+        // Chromium forgets that it is offline when a page loads.
+        await context.setOffline(false);
+        await context.setOffline(true);
       },
       /** Opens a fresh install and accepts the safety statement. `at: null` refuses location; `time` sets the clock. */
       async open({ scene = sources.scene, at = scene.place, time = undefined, textScale = 1 } = {}) {

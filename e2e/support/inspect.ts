@@ -17,7 +17,13 @@ function layoutFaults([controls, touchSize]) {
     const offScreen = element.getBoundingClientRect().right > innerWidth + 1 && !scrollsSideways(element);
     return offScreen || element.scrollWidth > element.clientWidth + 1;
   });
-  return [...small.map((e) => `too small: ${name(e)}`), ...clipped.map((e) => `clipped: ${name(e)}`)];
+  // What the icon font draws for a name that it does not have.
+  const unknown = [...document.querySelectorAll('[dir=auto][aria-hidden]')].filter((icon) => icon.textContent === '?');
+  return [
+    ...unknown.map(() => 'unknown icon'),
+    ...small.map((e) => `too small: ${name(e)}`),
+    ...clipped.map((e) => `clipped: ${name(e)}`),
+  ];
 }
 
 /** Checks the screen as it stands, light and dark, and leaves both pictures in reports/screens. */

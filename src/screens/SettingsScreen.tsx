@@ -2,7 +2,10 @@ import { ROUTES } from '@paddling/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { AccountRow } from '../features/account/AccountRow';
+import { DeleteAccountRow } from '../features/account/DeleteAccountRow';
 import { showWebPage } from '../features/links/showWebPage';
+import { SubscriptionRow } from '../features/paywall/PaywallRows';
 import { UnitsCard } from '../features/settings/UnitsCard';
 import { t } from '../i18n';
 import { BACKEND_URL } from '../services/addresses';
@@ -14,6 +17,11 @@ export function SettingsScreen(): ReactElement {
   return (
     <Page title={t('settings.title')} testID="settings.screen">
       <UnitsCard />
+      <RowList>
+        <SubscriptionRow />
+        <AccountRow />
+        <DeleteAccountRow />
+      </RowList>
       <RowList testID="settings.rows">
         <LinkRow
           label={t('settings.safety')}

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import { isRecent, MINUTE_MS } from '../lib/time/span';
+import { isRecent, MINUTE_MS, SECOND_MS } from '../lib/time/span';
 import { RECENT_FIX_MS, watchFixes } from '../services/location/fix';
 import { tick } from '../store/clock';
 import { conditions } from '../store/conditions';
@@ -12,6 +12,7 @@ import { checkEntitlement } from '../store/tier';
 type Stop = () => void;
 
 const RELOAD_EVERY_MS = 10 * MINUTE_MS;
+const STUCK_RETRY_MS = 12 * SECOND_MS;
 
 const isInBackground = (): boolean => AppState.currentState === 'background';
 
@@ -25,12 +26,20 @@ function everyMinute(): Stop {
     wait();
     tick();
     const isDue = !isRecent(lastRefreshedAt(), Date.now(), RELOAD_EVERY_MS - MINUTE_MS);
-    // Nothing tells us when a dead connection or a lost fix comes back.
-    const isStuck = conditions.store.getState().isUnreachable || usePlace.getState().problem === 'noFix';
-    if ((isDue || isStuck) && !isInBackground()) void refresh();
+    if (isDue && !isInBackground()) void refresh();
   };
   wait();
   return () => clearTimeout(timer);
+}
+
+/** Nothing tells us when a connection that carries nothing, or a lost fix, comes back. */
+function whileStuck(): Stop {
+  const timer = setInterval(() => {
+    const isCutOff = conditions.store.getState().isUnreachable && useConnection.getState().isOnline;
+    const { problem, chosen } = usePlace.getState();
+    if ((isCutOff || (problem === 'noFix' && chosen === null)) && !isInBackground()) void refresh();
+  }, STUCK_RETRY_MS);
+  return () => clearInterval(timer);
 }
 
 function onReturn(): Stop {
@@ -80,7 +89,7 @@ function onReconnect(): Stop {
 
 /** Loads the conditions, and keeps them true until the returned function is called. */
 export function keepCurrent(): Stop {
-  const stops = [everyMinute(), onReturn(), onMove(), onReconnect()];
+  const stops = [everyMinute(), whileStuck(), onReturn(), onMove(), onReconnect()];
   void refresh(true);
   return () => stops.forEach((stop) => stop());
 }

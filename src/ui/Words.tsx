@@ -34,7 +34,7 @@ export function Words({ kind = 'body', muted, color, centered, style, ...rest }:
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   figures: { fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
 });

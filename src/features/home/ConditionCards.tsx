@@ -9,6 +9,7 @@ import { AdvisoryChips } from '../advisories/AdvisoryChips';
 import { BadgeCard } from '../badge/BadgeCard';
 import { HourStrip } from '../badge/HourStrip';
 import { NoConnection } from '../badge/NoConnection';
+import { SourceDownNote } from '../saved/SourceDownNote';
 import { StaleBanner } from '../saved/StaleBanner';
 import { SunCard } from '../sun/SunCard';
 import { TideCard } from '../tides/TideCard';
@@ -31,7 +32,9 @@ export function ConditionCards({ place }: Props): ReactElement {
       <IconLine icon="radio-tower" kind="caption" text={t('home.verify')} testID="home.verify" />
       {isCovered && <AdvisoryChips notices={outlook.notices} isOffline={isOffline} />}
       {isCovered && <WeatherCard outlook={outlook} />}
+      <SourceDownNote source="tides" />
       <TideCard place={place} />
+      <SourceDownNote source="water" />
       <WaterCard place={place} />
       <SunCard point={place.point} />
     </>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useLocalTime } from '../../hooks/useLocalTime';
 import { useOutlook } from '../../hooks/useOutlook';
+import { useIsOffline } from '../../hooks/useSavedSource';
 import { useTides } from '../../hooks/useTides';
 import { t } from '../../i18n';
 import { formatDay, formatDistance } from '../../i18n/format';
@@ -12,6 +13,8 @@ import { Panel } from '../../ui/Panel';
 import { Words } from '../../ui/Words';
 import { NoConnection } from '../badge/NoConnection';
 import { WaitingCard } from '../home/WaitingCard';
+import { SourceDownNote } from '../saved/SourceDownNote';
+import { StaleBanner } from '../saved/StaleBanner';
 import { TideRow } from './TideRow';
 import { tideText } from './wording';
 
@@ -19,6 +22,7 @@ type Props = { place: Place };
 
 export function TideTable({ place }: Props): ReactElement {
   const outlook = useOutlook(place);
+  const isOffline = useIsOffline();
   const shown = useTides(place);
   const { now, zone, units, isPhoneZone } = useLocalTime();
   if (outlook.state === 'offline') return <NoConnection testID="tides.offline" />;
@@ -31,6 +35,7 @@ export function TideTable({ place }: Props): ReactElement {
   const distance = formatDistance(station.miles, units);
   return (
     <>
+      {isOffline ? <StaleBanner source="tides" /> : <SourceDownNote source="tides" />}
       <Panel tone="neutral" title={t('tides.station')} testID="tides.station">
         <Words kind="heading">{station.name}</Words>
         <Words>
