@@ -1,0 +1,92 @@
+// The whole app under a phone preset. A test file that uses it mocks expo-location and calls `jest.useFakeTimers()`.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
+import * as Location from 'expo-location';
+import { AppState } from 'react-native';
+
+import { App } from '../../App';
+import { answer } from '../../fixtures/answer';
+import { RAMP } from '../../fixtures/scenarios';
+import { keepOnly } from '../../src/services/saved/snapshotFiles';
+import { conditions } from '../../src/store/conditions';
+import { useConnection } from '../../src/store/connection';
+import { usePlace } from '../../src/store/place';
+import { usePreferences } from '../../src/store/preferences';
+import { useSavedPlaces } from '../../src/store/savedPlaces';
+import { useTier } from '../../src/store/tier';
+
+export const MORNING = Date.parse('2027-05-12T16:10:00Z');
+
+export const pass = (ms = 200) => act(() => jest.advanceTimersByTimeAsync(ms));
+export const position = ({ lat, lon }) => ({ coords: { latitude: lat, longitude: lon, accuracy: 30 } });
+
+export async function press(role, name) {
+  await userEvent.press(screen.getByRole(role, { name }));
+  await pass();
+}
+
+export function phoneApp() {
+  const phone = {
+    /** Starts the app as a new process would: with nothing in memory. */
+    async start() {
+      for (const store of [usePlace, usePreferences, useTier, useSavedPlaces, useConnection, conditions.store]) {
+        store.setState(store.getInitialState());
+      }
+      render(<App />);
+      await pass();
+    },
+    async install() {
+      await phone.start();
+      await press('button', 'I understand');
+    },
+    async restart() {
+      screen.unmount();
+      await phone.start();
+    },
+    async become(state) {
+      AppState.currentState = state;
+      act(() => [...phone.appStateListeners].forEach((listener) => listener(state)));
+      await pass();
+    },
+  };
+
+  beforeEach(async () => {
+    jest.clearAllMocks();
+    jest.setSystemTime(MORNING);
+    jest.spyOn(console, 'info').mockImplementation(() => {});
+    await AsyncStorage.clear();
+    keepOnly([]);
+    Object.assign(phone, {
+      scene: RAMP,
+      requests: [],
+      isCutOff: false,
+      permission: 'undetermined',
+      answers: 'granted',
+    });
+    phone.appStateListeners = new Set();
+    AppState.currentState = 'active';
+    AppState.addEventListener = (_event, listener) => {
+      phone.appStateListeners.add(listener);
+      return { remove: () => phone.appStateListeners.delete(listener) };
+    };
+
+    const permission = () => ({ status: phone.permission, granted: phone.permission === 'granted' });
+    Location.hasServicesEnabledAsync.mockResolvedValue(true);
+    Location.getForegroundPermissionsAsync.mockImplementation(async () => permission());
+    Location.requestForegroundPermissionsAsync.mockImplementation(async () => {
+      phone.permission = phone.answers;
+      return permission();
+    });
+    Location.getLastKnownPositionAsync.mockResolvedValue(null);
+    Location.getCurrentPositionAsync.mockImplementation(async () => position(phone.scene.place));
+    Location.watchPositionAsync.mockResolvedValue({ remove: jest.fn() });
+
+    globalThis.fetch = async (url, init) => {
+      phone.requests.push({ url, ...init });
+      if (phone.isCutOff) throw new TypeError('Network request failed');
+      const { status, body } = answer(phone.scene, new URL(url), Date.now());
+      return { ok: status < 300, status, text: async () => body };
+    };
+  });
+  return phone;
+}
