@@ -90,6 +90,7 @@ function onReconnect(): Stop {
 /** Loads the conditions, and keeps them true until the returned function is called. */
 export function keepCurrent(): Stop {
   const stops = [everyMinute(), whileStuck(), onReturn(), onMove(), onReconnect()];
+  tick();
   void refresh(true);
   return () => stops.forEach((stop) => stop());
 }

@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { useLocalTime } from '../../hooks/useLocalTime';
 import { t } from '../../i18n';
 import type { Notice } from '../../lib/badge/notices';
-import { conditions, useConditions } from '../../store/conditions';
+import type { Slot } from '../../lib/loading/slot';
+import { conditions } from '../../store/conditions';
 import { RADIUS, SPACE } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { Icon } from '../../ui/Icon';
@@ -41,10 +42,10 @@ function Chip({ notice }: { notice: Notice }): ReactElement {
   );
 }
 
-type Props = { notices: Notice[]; isOffline: boolean };
+type Props = { notices: Notice[]; check: Slot<unknown>; isOffline: boolean };
 
-export function AdvisoryChips({ notices, isOffline }: Props): ReactElement {
-  const { pending, failure, loadedAt } = useConditions((state) => state.advisories);
+export function AdvisoryChips({ notices, check, isOffline }: Props): ReactElement {
+  const { pending, failure, loadedAt } = check;
   const isChecking = pending && !isOffline;
   const hasFailed = isOffline ? loadedAt === null : !pending && failure !== null;
   return (

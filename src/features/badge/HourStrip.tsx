@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLocalTime } from '../../hooks/useLocalTime';
 import { t } from '../../i18n';
 import { formatClock, formatWind, type Local } from '../../i18n/format';
 import { judgeDay } from '../../lib/badge/day';
@@ -11,6 +10,7 @@ import { worstOf } from '../../lib/badge/reason';
 import { bestStretch } from '../../lib/badge/timing';
 import { isAfterSunset } from '../../lib/sun/daylight';
 import { windIn } from '../../lib/units/convert';
+import { useUnits } from '../../store/preferences';
 import { RADIUS, SPACE } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { Panel } from '../../ui/Panel';
@@ -51,7 +51,7 @@ function HourCell({ hour, local }: { hour: Hour; local: Local }): ReactElement {
 
 /** The judged hours. They wrap rather than scroll, so that the worst is never off the screen. */
 export function HourStrip({ judged: { today, evidence } }: Props): ReactElement {
-  const local = useLocalTime();
+  const local = { now: evidence.now, zone: evidence.zone, units: useUnits() };
   const better = bestStretch(today);
   const tomorrow = isAfterSunset(today.date, evidence.point, evidence.now) ? judgeDay(evidence, 1) : null;
   return (

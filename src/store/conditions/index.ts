@@ -8,7 +8,7 @@ import type { Conditions } from './state';
 
 export const conditions = createLoader(deviceAccess, () => Date.now(), storedListing);
 
-// A reply is judged at the moment that it arrives.
+// A reply is judged at the time that it arrives, even if the phone has slept since it was asked for.
 conditions.store.subscribe(tick);
 
 export function useConditions<T>(select: (state: Conditions) => T): T {

@@ -106,8 +106,8 @@ export function createLoader(platform: Access, clock: () => number, tideListing 
     const forBadge = sources.filter(decidesBadge).map((source) => run(source, current));
     const others = sources
       .filter((source) => !decidesBadge(source))
-      // NOAA's listing is 2 MB, and would take the connection and the processor from the badge.
-      .map((source) => run(source, current, source === 'tides' ? afterHeadStart(forBadge) : undefined));
+      // Tides and water, NOAA's 2 MB listing above all, would take the connection and the processor from the badge.
+      .map((source) => run(source, current, source === 'station' ? undefined : afterHeadStart(forBadge)));
     store.setState({ ...waiting, beforeReload });
     await Promise.all([...forBadge, ...others]);
   }
