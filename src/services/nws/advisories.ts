@@ -19,6 +19,7 @@ type Request = {
 
 const HERE = 'here';
 const ASHORE = 'ashore';
+const ANCHOR = 'anchor';
 
 /** Both sides of the shoreline: a point on land gets no marine alerts, and one on water none for land. */
 export async function loadAdvisories(request: Request, signal: AbortSignal): Promise<Advisories> {
@@ -68,6 +69,10 @@ export async function loadAdvisories(request: Request, signal: AbortSignal): Pro
     signal,
   );
   const { zones, land, isClose } = survey.shore;
+  // All that is known of land and water is known of the anchor, and the user may have launched or landed since.
+  const anchor = pointText(place.anchor);
+  const mayHaveCrossed = anchor !== pointText(point) && zones.length + land.length > 0;
+  if (mayHaveCrossed) once(ANCHOR, () => read(ANCHOR, { query: `point=${anchor}`, water: null }));
   const isAfloat = land.length > 0 && (await afloat);
   if (isAfloat) once(ASHORE, () => readAshore(land));
 

@@ -38,10 +38,11 @@ type Message = v.InferOutput<typeof MessageSchema>;
 /** "/O.CAN.KOKX.SC.Y.0100.…/" is an action, CAN, on the hazard KOKX.SC.Y.0100. */
 function codesIn({ parameters, start, ends }: Message): { isEnded: boolean; hazardId: string }[] {
   // Word that a hazard has expired can be sent after its end, and must not start it afresh.
-  const endings = ends !== null && ends <= start ? ['CAN', 'UPG', 'EXP'] : ['CAN', 'UPG'];
+  const isOver = ends !== null && ends <= start;
   return (parameters?.VTEC ?? []).flatMap((code) => {
     const [, action, hazardId] = /\.([A-Z]{3})\.(\w{4}\.\w\w\.\w\.\d{4})\./.exec(code) ?? [];
-    return hazardId === undefined ? [] : [{ isEnded: endings.some((ending) => ending === action), hazardId }];
+    const isEnded = action === 'CAN' || action === 'UPG' || (action === 'EXP' && isOver);
+    return hazardId === undefined ? [] : [{ isEnded, hazardId }];
   });
 }
 
