@@ -337,6 +337,13 @@ describe('requests in sequence', () => {
     expect([...world.asked('points'), ...world.asked('zones')]).toEqual([]);
   });
 
+  test('at five to a host, probes that hang do not keep the grid from showing Red', async () => {
+    const latency = ({ part }) => (part === 'alerts' ? TRIP_MS / 2 : TRIP_MS);
+    const world = worldOf({ ...SCENARIOS.gust, faults: { zones: 'slow' } }, { latency, perHost: 5 });
+    await world.load();
+    expect([world.shown, world.shownAt - NOW]).toEqual([['checking', 'Red: Gusts 22 mph'], 2 * TRIP_MS]);
+  });
+
   test('at five to a host, the point, its advisories and the grid go ahead of the probes, and stations last', async () => {
     const world = worldOf(RAMP, { latency: () => TRIP_MS, perHost: 5 });
     expect(await tripsToBadge(world)).toBe(4);

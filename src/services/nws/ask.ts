@@ -26,9 +26,13 @@ export function isOutOfBounds(error: unknown): boolean {
 
 export function nwsAsker(access: Access): AskNws {
   const queue = new PQueue({ concurrency: access.perHost });
+  // One place is kept from probes and stations, or a few that hang would hold up the grid and the advisories.
+  const extras = new PQueue({ concurrency: Math.max(1, access.perHost - 1) });
   return async (path, signal, purpose = 'badge') => {
     const request = (): Promise<unknown> => getJson(access, access.urls.nws + path, signal, 'application/geo+json');
-    const attempt = (): Promise<unknown> => queue.add(request, { priority: PRIORITY[purpose] });
+    const turn = { priority: PRIORITY[purpose] };
+    const send = (): Promise<unknown> => queue.add(request, turn);
+    const attempt = purpose === 'badge' ? send : (): Promise<unknown> => extras.add(send, turn);
     for (const pauseMs of RETRY_PAUSES_MS) {
       try {
         return await attempt();
