@@ -71,7 +71,7 @@ describe('by time', () => {
     [[window(6, 11), advisory('Heat Advisory')], 'Now until 11 am'],
     [[window(6, 17), window(12, 14, { event: 'Gale Warning', severity: 'Severe' })], 'Now until 5 pm'],
     [
-      [window(10.5, 10.75, { event: 'Tornado Warning' }), window(10, 10.25)],
+      [window(10.5, 10.75, { event: 'Tornado Warning', severity: 'Extreme' }), window(10, 10.25)],
       'From 10 am until 10:15 am, and from 10:30 am until 10:45 am',
     ],
   ])('the timing line covers every advisory of the leading colour in the judged hours: %#', (listed, timing) => {

@@ -350,6 +350,13 @@ describe('cautions', () => {
     expect(card(given)).toMatchObject({ word: 'Green', cautions });
   });
 
+  test('a more severe advisory later in the night does not hide one that starts sooner', () => {
+    const gale = advisory('Gale Warning', { start: at(28), severity: 'Moderate' });
+    expect(card({ now: at(17), listed: [advisory('Small Craft Advisory', { start: at(21) }), gale] }).cautions).toEqual(
+      ['Gale Warning from 4 am', 'Small Craft Advisory from 9 pm'],
+    );
+  });
+
   test('an advisory in the judged hours is the reason, and not a caution as well', () => {
     expect(card(later('Gale Warning', at(20)))).toMatchObject({ word: 'Red', cautions: [] });
   });

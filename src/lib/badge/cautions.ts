@@ -34,9 +34,9 @@ export function cautionsFor(evidence: Evidence, today: Day): Caution[] {
   if (forecast.thunder.some(isJudged)) cautions.push({ kind: 'thunder' });
   if (murk.some(isJudged)) cautions.push({ kind: 'fog' });
   if (coldWater) cautions.push({ kind: 'coldWater', ...coldWater });
-  const later = notices.find(
+  const later = notices.filter(
     (notice) => notice.level === 'red' && !isJudged(notice) && notice.start <= now + LATER_ADVISORY_MS,
   );
-  if (later !== undefined) cautions.push({ kind: 'laterAdvisory', notice: later });
+  for (const notice of later) cautions.push({ kind: 'laterAdvisory', notice });
   return [...cautions, ...darkness(evidence, today)];
 }

@@ -5,7 +5,8 @@ import { isOutOfBounds, pointText } from './ask';
 import { parseZones } from './parse/places';
 import type { NwsPlace } from './place';
 
-const SURELY_INLAND_MI = 60;
+// Lake Okeechobee is a marine zone, and the outlines put its west shore 60 mi from the sea.
+const SURELY_INLAND_MI = 65;
 const CLOSE_MI = 5;
 // From here out the first probes will probably miss, so the second go with them and save a round trip.
 const LIKELY_MISS_MI = 2.5;
