@@ -6,7 +6,7 @@ const testMatch = ['**/__tests__/lib/badge/*.test.ts', '**/__tests__/services/nw
 module.exports = {
   mutate: ['src/lib/badge/*.ts', 'src/lib/weather/readings.ts', 'src/services/nws/parse/*.ts'],
   testRunner: 'jest',
-  jest: { config: { ...projects.find(({ displayName }) => displayName === 'logic'), projects: undefined, testMatch } },
+  jest: { config: { ...projects.find(({ displayName }) => displayName === 'logic'), projects: [], testMatch } },
   coverageAnalysis: 'perTest',
   concurrency: 3,
   timeoutMS: 30_000,

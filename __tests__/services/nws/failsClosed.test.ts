@@ -1,0 +1,220 @@
+import fc from 'fast-check';
+
+import { answer } from '../../../fixtures/answer';
+import { json } from '../../../fixtures/reply';
+import { INLAND, RAMP } from '../../../fixtures/scenarios';
+import { standIn } from '../../../fixtures/standIn';
+import { listen } from '../../../scripts/lib/listen';
+import { noticeDetail } from '../../../src/features/advisories/wording';
+import { ruleTexts } from '../../../src/features/badge/explanation';
+import { summarize } from '../../../src/features/badge/summary';
+import { outlookFor } from '../../../src/lib/badge/outlook';
+import { HOUR_MS, MINUTE_MS } from '../../../src/lib/time/span';
+import { createLoader } from '../../../src/store/conditions/loader';
+import { GREEN, headline, localOf, NOW, UNCHECKED, viewerAt } from '../../support/badge';
+import { RECORDED, recording, replay, repliesOf } from '../../support/recordings';
+import { hasShared } from '../../support/shared';
+import { onFakeClock, worldOf } from '../../support/world';
+
+const whole = (min, max) => fc.noBias(fc.integer({ min, max }));
+
+describe('a bad reply over HTTP', () => {
+  const UNREADABLE = 'Insufficient data: The National Weather Service sent a forecast that cannot be read';
+  const PARTS = { points: UNREADABLE, grid: UNREADABLE, alerts: UNCHECKED, marineAlerts: UNCHECKED, zones: UNCHECKED };
+
+  async function loadFrom(handler) {
+    const server = await listen(handler);
+    const urls = { nws: server.url, tides: server.url, water: server.url };
+    const loader = createLoader({ urls, fetch, headers: {}, perHost: Infinity }, () => NOW);
+    await loader.load(RAMP.place).finally(server.close);
+    return headline(outlookFor(loader.store.getState(), viewerAt(RAMP.place, NOW)), localOf());
+  }
+
+  const serving = (faults) => standIn((url) => answer({ ...RAMP, faults }, url, NOW));
+
+  describe.each(['html', 'truncated', 'empty', 'wrongShape'])('%s', (fault) => {
+    test.each([...Object.entries(PARTS), ['stations', GREEN]])('from %s gives %s', async (part, expected) => {
+      expect(await loadFrom(serving({ [part]: fault }))).toBe(expected);
+    });
+  });
+
+  test('alerts that are cut off by a dropped connection are not an empty list', async () => {
+    const dropping = (request, response) => {
+      if (!request.url.startsWith('/alerts')) return serving({})(request, response);
+      response.writeHead(200, { 'Content-Length': 999 }).write('{"features":[]}', () => response.destroy());
+    };
+    expect(await loadFrom(dropping)).toBe(UNCHECKED);
+  });
+
+  test('every NWS request asks for GeoJSON', async () => {
+    const accepted = new Set();
+    const noting = (request, response) => {
+      if (/^\/(points|gridpoints|alerts|zones|stations)\b/.test(request.url)) accepted.add(request.headers.accept);
+      serving({})(request, response);
+    };
+    expect([await loadFrom(noting), ...accepted]).toEqual([GREEN, 'application/geo+json']);
+  });
+});
+
+describe('the order in which replies arrive', () => {
+  onFakeClock();
+
+  const rarely = (arbitrary) => fc.oneof({ weight: 2, arbitrary: fc.constant(undefined) }, { weight: 1, arbitrary });
+  const alert = fc.record({
+    event: fc.constantFrom('Gale Warning', 'Small Craft Advisory', 'Heat Advisory'),
+    on: fc.constantFrom('land', 'water'),
+  });
+  const fault = fc.tuple(
+    fc.constantFrom('points', 'grid', 'alerts', 'marineAlerts', 'zones'),
+    fc.constantFrom('down', 'html', 'slow'),
+  );
+  const weather = fc.constantFrom({ windMph: 12 }, { gustMph: 25 }, { windMph: null }, { tempF: null });
+  const scene = fc
+    .tuple(rarely(weather), rarely(fc.array(alert, { minLength: 1, maxLength: 2 })), rarely(fault))
+    .map(([values, alerts, spoiled]) => ({
+      weather: () => values ?? {},
+      alerts,
+      faults: Object.fromEntries(spoiled ? [spoiled] : []),
+    }));
+  const setting = fc.record({
+    lon: fc.constantFrom(RAMP.place.lon, -122.345),
+    perHost: fc.constantFrom(5, Infinity),
+    delays: fc.array(whole(1, 500), { minLength: 23, maxLength: 23 }),
+  });
+
+  /** Every badge shown during the last of some loads, which ends as it does when all replies come at once. */
+  async function shownDuring(scenes, { lon, perHost, delays }, minutesApart = 0) {
+    const play = async (latency) => {
+      jest.setSystemTime(NOW);
+      const world = worldOf({ ...RAMP, place: { ...RAMP.place, lon } }, { perHost, latency });
+      for (const each of scenes) {
+        jest.advanceTimersByTime(minutesApart * MINUTE_MS);
+        await world.load(each);
+      }
+      return world;
+    };
+    let sent = 0;
+    const [prompt, shuffled] = [await play(() => 0), await play(() => delays[sent++ % delays.length])];
+    const chips = (world) => world.outlook().notices.map(({ event, waters }) => [event, waters]);
+    expect([shuffled.badge(), chips(shuffled)]).toEqual([prompt.badge(), chips(prompt)]);
+    expect(shuffled.badge()).not.toBe('checking');
+    return shuffled.shown;
+  }
+
+  const check = (...property) => fc.assert(fc.asyncProperty(...property), { seed: 5, numRuns: 50 });
+  const mild = (shown) => shown.filter((badge) => /^(Green|Yellow)/.test(badge));
+
+  test('never changes a first load, in which Green and Yellow come only as the last word', async () => {
+    await check(scene, setting, async (drawn, how) => {
+      const shown = await shownDuring([drawn], how);
+      expect(mild(shown.slice(0, -1))).toEqual([]);
+    });
+  });
+
+  test('never changes a reload, and never brings back a Green that is old or has gone', async () => {
+    await check(scene, scene, setting, fc.constantFrom(1, 16), async (before, after, how, minutes) => {
+      const shown = await shownDuring([before, after], how, minutes);
+      const stillFresh = minutes < 15 ? 1 : 0;
+      expect(mild(shown.slice(stillFresh, -1))).toEqual([]);
+    });
+  });
+
+  test('after any muddle of moves, retries and loads cut short, a warning is Red and a calm is Green', async () => {
+    // The shoreline is at -122.34, and these are up to 1.4 mi apart.
+    const point = fc.constantFrom(-122.325, -122.335, -122.345, -122.355).map((lon) => ({ ...RAMP.place, lon }));
+    const retry = rarely(fc.constantFrom('forecast', 'advisories'));
+    const step = fc.record({ scene, point, retry, waitMs: fc.constantFrom(0, 250, 700, 11_000, 16 * MINUTE_MS) });
+    // A load joins a `/points` request that is under way, and so would rightly share its failure.
+    const isFair = (each) => each.scene.faults.points === undefined || each.waitMs > 10_000;
+    const history = fc.array(step.filter(isFair), { minLength: 1, maxLength: 4 });
+    const ending = fc.record({ point, on: fc.constantFrom('land', 'water'), keepsSaved: fc.boolean() });
+    await check(history, ending, setting, async (steps, end, { perHost, delays }) => {
+      jest.setSystemTime(NOW);
+      let sent = 0;
+      const latency = () => delays[sent++ % delays.length];
+      const world = worldOf(RAMP, { perHost, latency, viewer: { keepsSaved: end.keepsSaved }, watches: false });
+      for (const each of steps) {
+        world.start(each.scene, each.point);
+        await jest.advanceTimersByTimeAsync(each.waitMs);
+        if (each.retry && each.scene.faults.points === undefined) void world.loader.retry(each.retry);
+      }
+      const calm = { weather: undefined, faults: {}, alerts: [] };
+      const warned = {
+        ...calm,
+        alerts: [{ event: 'Extreme Wind Warning', on: end.on, wire: { severity: 'Extreme' } }],
+      };
+      expect(await world.load(warned, end.point)).toBe('Red: Extreme Wind Warning');
+      expect([await world.load(calm), await world.load(calm)]).toEqual(['Red: Extreme Wind Warning', GREEN]);
+    });
+  });
+});
+
+(hasShared ? describe : describe.skip)('damaged copies of the recordings', () => {
+  onFakeClock();
+
+  const DAMAGE = [undefined, null, '', 'text', '12', true, [], {}, [null]];
+  const READ = /^(properties|features|geometry|values?|validTime|uom|\d+|wind|temperature|sky|weather|updateTime|elev)/;
+
+  /** Drops, nulls or retypes one field, reached by a walk that favours the parts that the app reads. */
+  function damage(reply, { turns, value }) {
+    let [holder, key] = [{ reply }, 'reply'];
+    for (const turn of turns) {
+      const inner = holder[key];
+      const keys = typeof inner === 'object' && inner !== null ? Object.keys(inner) : [];
+      const favoured = keys.filter((each) => READ.test(each)).slice(0, 20);
+      const choices = favoured.length > 0 && turn % 5 > 0 ? favoured : keys;
+      if (choices.length === 0) break;
+      [holder, key] = [inner, choices[Math.floor(turn / 5) % choices.length]];
+    }
+    holder[key] = structuredClone(value);
+  }
+
+  const wound = fc.record({
+    part: fc.constantFrom('points', 'grid', 'grid', 'grid', 'alerts', 'stations'),
+    turns: fc.array(whole(0, 9999), { minLength: 1, maxLength: 6 }),
+    value: fc.constantFrom(...DAMAGE),
+  });
+
+  test('no damage to one field of a lone Small Craft Advisory leaves a calm day Green', async () => {
+    const [{ properties }] = recording('marine-2026-11-08/alerts-zone-ANZ338.json').features;
+    const badges = new Set();
+    for (const field of Object.keys(properties)) {
+      for (const value of DAMAGE) {
+        jest.setSystemTime(Date.parse('2026-11-08T14:22:15Z'));
+        const reply = json({ features: [{ properties: { ...properties, [field]: value } }] });
+        const override = ({ part }) => (part === 'alerts' ? reply : undefined);
+        badges.add(await worldOf(INLAND, { override, watches: false }).load());
+      }
+    }
+    expect([...badges].sort()).toEqual(['Red: Small Craft Advisory', 'Yellow: 12', UNCHECKED, 'Yellow: text']);
+  });
+
+  // Each is Yellow or Red for something other than precipitation; Taunton six hours on, only for its advisory.
+  test.each([...Object.keys(RECORDED).map((folder) => [folder, 0]), ['taunton-2026-07-15', 6]])(
+    '%s, %i hours on, never crashes and is never Green',
+    async (folder, hours) => {
+      const { time, place } = RECORDED[folder];
+      const { observation, ...intact } = repliesOf(folder);
+      const text = JSON.stringify(intact);
+      await fc.assert(
+        fc.asyncProperty(fc.array(wound, { minLength: 1, maxLength: 6 }), async (wounds) => {
+          const replies = { ...JSON.parse(text), observation };
+          for (const each of wounds) damage(replies[each.part], each);
+          // A list that is emptied is a good reply with nothing in force.
+          fc.pre(hours === 0 || replies.alerts.features?.length !== 0);
+          jest.setSystemTime(time + hours * HOUR_MS);
+          const world = worldOf({ place }, { override: ({ url }) => replay(replies, url), watches: false });
+          expect(await world.load()).toMatch(/^(Yellow|Red|Insufficient data)/);
+          const [shown, local] = [world.outlook(), localOf({ now: Date.now(), place })];
+          const words = [
+            summarize(shown, false, local),
+            shown.state === 'judged' && ruleTexts(shown, local),
+            shown.notices.map((notice) => noticeDetail(notice, local)),
+          ];
+          expect(JSON.stringify(words)).not.toMatch(/NaN|undefined|Invalid|\[missing/);
+        }),
+        { seed: 7, numRuns: 25 },
+      );
+    },
+  );
+});
