@@ -157,6 +157,9 @@ describe('loading it', () => {
       assert.deepEqual(await load(features), { added: 0, updated: 0, withdrawn: 0 });
       assert.deepEqual(await rows(), first);
 
+      const withoutGeometry = features.map((each) => ({ ...each, geometry: null }));
+      assert.deepEqual(await load(withoutGeometry), { added: 0, updated: 0, withdrawn: 0 });
+
       const newer = [node(1, { ...RAMP, name: 'Renamed' }), node(2, { ...RAMP, access: 'private' }), node(9000)];
       assert.deepEqual(await load(newer), { added: 1, updated: 1, withdrawn: 1 });
       const [renamed, ...rest] = await rows();

@@ -65,8 +65,13 @@ export function planImport(features: OsmFeature[], defaultWaterType: WaterType):
       skipped.duplicates += 1;
     } else {
       const point = pointOf(feature);
-      if (point) candidates.set(osmId, { osmId, ...point, ...describe(tags) });
-      else skipped.withoutPosition += 1;
+      if (point) {
+        candidates.set(osmId, { osmId, ...point, ...describe(tags) });
+      } else {
+        skipped.withoutPosition += 1;
+        // An export that left out the geometry says nothing against a launch that was imported before.
+        seenIds.delete(osmId);
+      }
     }
   }
   if (features.length > 0 && skipped.notLaunches === features.length) {
