@@ -1,7 +1,16 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 export function watchConnection(onChange: (isOnline: boolean) => void): () => void {
   // NetInfo would otherwise ping a host of Google's.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  return NetInfo.addEventListener(({ isConnected }) => onChange(isConnected !== false));
+  const unsubscribe = NetInfo.addEventListener(({ isConnected }) => onChange(isConnected !== false));
+  // iOS sends no event in the background, so NetInfo asks to be read again on return.
+  const returns = AppState.addEventListener('change', (state) => {
+    if (state === 'active') void NetInfo.refresh();
+  });
+  return () => {
+    unsubscribe();
+    returns.remove();
+  };
 }

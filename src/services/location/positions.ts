@@ -1,8 +1,16 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
-const ACCURACY = { accuracy: Location.Accuracy.Balanced, mayShowUserSettingsDialog: false };
+import { SECOND_MS } from '../../lib/time/span';
+
+const ACCURACY = {
+  // Android's Balanced goes by masts and Wi-Fi, so it finds nothing on water that has neither.
+  accuracy: Platform.OS === 'android' ? Location.Accuracy.High : Location.Accuracy.Balanced,
+  mayShowUserSettingsDialog: false,
+};
 const RECENT_FIX_ACCURACY_M = 1000;
-const REPORT_EVERY_M = 200;
+// Only Android reads the time, which lets its receiver rest between fixes.
+const REPORT_PACE = { distanceInterval: 200, timeInterval: 30 * SECOND_MS };
 
 export async function recentPosition(maxAge: number): Promise<Location.LocationObject> {
   const recent = await Location.getLastKnownPositionAsync({ maxAge, requiredAccuracy: RECENT_FIX_ACCURACY_M });
@@ -12,8 +20,6 @@ export async function recentPosition(maxAge: number): Promise<Location.LocationO
 /** Reports each move until the returned function is called. */
 export function watchPositions(onMove: (position: Location.LocationObject) => void): () => void {
   // A failure is left to the timed reload, which asks for a fix too and tells the user if it gets none.
-  const watching = Location.watchPositionAsync({ ...ACCURACY, distanceInterval: REPORT_EVERY_M }, onMove).catch(
-    () => null,
-  );
+  const watching = Location.watchPositionAsync({ ...ACCURACY, ...REPORT_PACE }, onMove).catch(() => null);
   return () => void watching.then((subscription) => subscription?.remove());
 }
