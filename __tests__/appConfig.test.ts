@@ -1,5 +1,7 @@
 import { execFileSync } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
 
+import { dependencies } from '../package.json';
 import withoutUrlCache from '../plugins/withoutUrlCache';
 import { QUIET_EXPO } from '../scripts/lib/run';
 
@@ -20,16 +22,33 @@ test('iOS asks for location while in use and for photos, each with its reason, a
   expect(infoPlist.UIBackgroundModes).toBeUndefined();
 });
 
-test('Android asks for the network, foreground location and photos alone, and keeps no backup', () => {
+test('Android asks for the network and foreground location alone, with its libraries too, and keeps no backup', () => {
   const { manifest } = config._internal.modResults.android.manifest;
-  const asked = manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove');
-  expect(asked.map(({ $ }) => $['android:name'].replace('android.permission.', '')).sort()).toEqual([
+  const listed = (isBlocked) =>
+    manifest['uses-permission']
+      .filter(({ $ }) => ($['tools:node'] === 'remove') === isBlocked)
+      .map(({ $ }) => $['android:name']);
+  // A build merges these in, and introspection does not.
+  const ofLibraries = Object.keys(dependencies)
+    .map((name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
+    .filter((file) => existsSync(file))
+    .flatMap((file) => readFileSync(file, 'utf8').match(/android\.permission\.\w+/g) ?? []);
+
+  const asked = [...new Set([...listed(false), ...ofLibraries])].filter((name) => !listed(true).includes(name));
+  expect(asked.map((name) => name.replace('android.permission.', '')).sort()).toEqual([
     'ACCESS_COARSE_LOCATION',
     'ACCESS_FINE_LOCATION',
+    'ACCESS_NETWORK_STATE',
+    'ACCESS_WIFI_STATE',
     'INTERNET',
-    'READ_EXTERNAL_STORAGE',
   ]);
   expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+});
+
+test('neither phone sends plain HTTP to the internet in a release', () => {
+  const { ios, android } = config._internal.modResults;
+  expect(ios.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
+  expect(android.manifest.manifest.application[0].$['android:usesCleartextTraffic']).toBeUndefined();
 });
 
 describe("iOS's URL cache", () => {

@@ -13,7 +13,7 @@ export async function isPhotoAccessRefused(): Promise<boolean> {
 }
 
 async function choose(room: number): Promise<ImagePicker.ImagePickerAsset[]> {
-  // Android's picker needs no permission, and before Android 13 asking would include one that this app leaves out.
+  // Android's picker needs no permission, and before Android 13 asking would be for two that this app leaves out.
   if (Platform.OS === 'ios' && !(await ImagePicker.requestMediaLibraryPermissionsAsync()).granted) return [];
   const { assets } = await ImagePicker.launchImageLibraryAsync({
     mediaTypes: 'images',
