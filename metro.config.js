@@ -1,5 +1,6 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+const { refuseOnPhone } = require('./plugins/phoneModules');
 const { GLYPH_MAP, writeUsedGlyphs } = require('./plugins/usedGlyphs');
 
 const config = getDefaultConfig(process.cwd());
@@ -14,7 +15,11 @@ const usedGlyphs = writeUsedGlyphs(process.cwd());
 
 config.resolver.resolveRequest = (context, name, platform) => {
   if (!context.dev && name.endsWith(GLYPH_MAP)) return { type: 'sourceFile', filePath: usedGlyphs };
-  return context.resolveRequest(ONE_COPY.includes(name) ? { ...context, isESMImport: true } : context, name, platform);
+  const asking = ONE_COPY.includes(name) ? { ...context, isESMImport: true } : context;
+  const found = context.resolveRequest(asking, name, platform);
+  const isForPhone = !context.dev && platform !== 'web';
+  if (isForPhone && found.type === 'sourceFile') refuseOnPhone(process.cwd(), context.originModulePath, found.filePath);
+  return found;
 };
 
 module.exports = config;
