@@ -26,7 +26,7 @@ export const ERROR_STATUS = {
   mail_failed: 503,
 } as const;
 export type ErrorCode = keyof typeof ERROR_STATUS;
-export const ERROR_CODES = Object.keys(ERROR_STATUS) as ErrorCode[];
+const ERROR_CODES = Object.keys(ERROR_STATUS) as ErrorCode[];
 
 /** The body of every API reply that is not 2xx. */
 export const errorReplySchema = v.object({

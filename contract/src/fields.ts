@@ -15,7 +15,7 @@ import {
 // Control characters other than tab and line feed, a byte-order mark, and halves of a split emoji.
 const UNPRINTABLE = /[\u0000-\u0008\u000b-\u001f\u007f-\u009f\ufeff\ud800-\udfff]/gu;
 
-export function tidyText(text: string): string {
+function tidyText(text: string): string {
   return text.replace(UNPRINTABLE, '').normalize('NFC').trim();
 }
 

@@ -14,7 +14,7 @@ import { createEntries, editEntries, SEARCH_RADII_MI } from './posts';
 export const HAZARD_TYPES = ['dam', 'strainer', 'current', 'other'] as const;
 export type HazardType = (typeof HAZARD_TYPES)[number];
 
-export const HAZARD_STATUSES = ['active', 'expired', 'hidden'] as const;
+const HAZARD_STATUSES = ['active', 'expired', 'hidden'] as const;
 
 /** The radius of the hazard list on a launch's page. */
 export const NEAR_LAUNCH_RADIUS_MI = 1;
@@ -29,10 +29,8 @@ export const hazardFormSchema = v.object({
 export type HazardForm = v.InferOutput<typeof hazardFormSchema>;
 
 export const hazardCreateSchema = v.object({ ...hazardFormSchema.entries, ...createEntries });
-export type HazardCreate = v.InferOutput<typeof hazardCreateSchema>;
 
 export const hazardEditSchema = v.object({ ...hazardFormSchema.entries, ...editEntries });
-export type HazardEdit = v.InferOutput<typeof hazardEditSchema>;
 
 export const hazardSchema = v.object({
   id: idSchema,

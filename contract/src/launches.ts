@@ -18,11 +18,11 @@ export type WaterType = (typeof WATER_TYPES)[number];
 export const AMENITIES = ['parking', 'restroom', 'ramp', 'dock', 'rental', 'fee'] as const;
 export type Amenity = (typeof AMENITIES)[number];
 
+const LAUNCH_SOURCES = ['community', 'osm'] as const;
 /** Wherever an `osm` launch is shown, so is this credit. */
-export const LAUNCH_SOURCES = ['community', 'osm'] as const;
 export const OSM_CREDIT = { text: '© OpenStreetMap contributors', url: 'https://www.openstreetmap.org/copyright' };
 
-export const LAUNCH_STATUSES = ['active', 'hidden'] as const;
+const LAUNCH_STATUSES = ['active', 'hidden'] as const;
 
 /** The Add and Edit Launch form. */
 export const launchFormSchema = v.object({
@@ -39,10 +39,8 @@ export const launchFormSchema = v.object({
 export type LaunchForm = v.InferOutput<typeof launchFormSchema>;
 
 export const launchCreateSchema = v.object({ ...launchFormSchema.entries, ...createEntries });
-export type LaunchCreate = v.InferOutput<typeof launchCreateSchema>;
 
 export const launchEditSchema = v.object({ ...launchFormSchema.entries, ...editEntries });
-export type LaunchEdit = v.InferOutput<typeof launchEditSchema>;
 
 /** What a map pin or list row needs. */
 export const launchSummarySchema = v.object({

@@ -15,7 +15,6 @@ export const placeSearchRequestSchema = v.object({
     v.maxLength(PLACE_QUERY_MAX, `Use at most ${PLACE_QUERY_MAX} characters.`),
   ),
 });
-export type PlaceSearchRequest = v.InferOutput<typeof placeSearchRequestSchema>;
 
 export const placeSuggestionSchema = v.object({
   /** "Seattle, WA" for a city, "Seattle, WA 98101" for a zip code. Unique within a reply. */

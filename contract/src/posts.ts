@@ -30,7 +30,6 @@ export const flagRequestSchema = v.object({
   deviceId: deviceIdSchema,
   reason: v.optional(v.picklist(FLAG_REASONS, 'Choose a reason.'), 'other'),
 });
-export type FlagRequest = v.InferInput<typeof flagRequestSchema>;
 
 /** `hidden` is true when the item is now hidden. */
 export const flagReplySchema = v.object({ hidden: v.boolean() });

@@ -21,7 +21,7 @@ const STOP_GRACE_MS = 8 * SECOND_MS;
 const IDLE_CHECK_MS = 50;
 
 type Surroundings = { now: Clock; gazetteer: Gazetteer; terminal: Output; log: Output; sweepIntervalMs?: number };
-export type Server = { port: number; db: Db; stop: () => Promise<void> };
+type Server = { port: number; db: Db; stop: () => Promise<void> };
 
 async function preparePhotoFolder(photoDir: string): Promise<void> {
   try {

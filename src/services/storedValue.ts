@@ -8,15 +8,26 @@ export type StoredValue<T> = {
   remove: () => Promise<void>;
 };
 
-/** A small value on the phone, kept as `{version, value}`. A new version needs a migration from the old. */
-export function storedValue<T>(key: string, version: number, schema: v.GenericSchema<unknown, T>): StoredValue<T> {
-  const envelope = v.pipe(v.string(), v.parseJson(), v.object({ version: v.literal(version), value: schema }));
+type Storage = Pick<typeof AsyncStorage, 'getItem' | 'setItem' | 'removeItem'>;
+
+export function storedJson<T>(storage: Storage, key: string, schema: v.GenericSchema<unknown, T>): StoredValue<T> {
+  const text = v.pipe(v.string(), v.parseJson(), schema);
   return {
     read: async () => {
-      const parsed = v.safeParse(envelope, await AsyncStorage.getItem(key).catch(() => null));
-      return parsed.success ? parsed.output.value : null;
+      const parsed = v.safeParse(text, await storage.getItem(key).catch(() => null));
+      return parsed.success ? parsed.output : null;
     },
-    write: (value) => AsyncStorage.setItem(key, JSON.stringify({ version, value })),
-    remove: () => AsyncStorage.removeItem(key),
+    write: (value) => storage.setItem(key, JSON.stringify(value)),
+    remove: () => storage.removeItem(key),
+  };
+}
+
+/** A small value on the phone, kept as `{version, value}`. A new version needs a migration from the old. */
+export function storedValue<T>(key: string, version: number, schema: v.GenericSchema<unknown, T>): StoredValue<T> {
+  const stored = storedJson(AsyncStorage, key, v.object({ version: v.literal(version), value: schema }));
+  return {
+    read: async () => (await stored.read())?.value ?? null,
+    write: (value) => stored.write({ version, value }),
+    remove: stored.remove,
   };
 }

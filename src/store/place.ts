@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { type Fix, findFix, type LocationProblem } from '../services/location/fix';
 
 /** A place that a subscriber picked by name. */
-export type ChosenPlace = Fix & { name: string };
+type ChosenPlace = Fix & { name: string };
 export type Place = Fix & { name?: string };
 
 type PlaceState = {

@@ -8,7 +8,7 @@ import { storedValue } from '../services/storedValue';
 import { showToast } from '../ui/Toast';
 
 /** The phone's own state is stored. That of a searched place is not, since no lookup history is kept. */
-export type StateOwner = 'phone' | 'searched';
+type StateOwner = 'phone' | 'searched';
 
 type KnownStates = Record<StateOwner, KnownState | null> & { isRestored: boolean };
 

@@ -1,7 +1,7 @@
 import { CELL_MARGIN_MI, SEARCH_RESULTS_MAX, type Point } from '@paddling/contract';
 import { sql, type SQL } from 'drizzle-orm';
 
-export const EARTH_RADIUS_MI = 3958.8;
+const EARTH_RADIUS_MI = 3958.8;
 
 const radians = (degrees: number): number => (degrees * Math.PI) / 180;
 const degrees = (angle: number): number => (angle * 180) / Math.PI;

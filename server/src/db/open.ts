@@ -15,7 +15,7 @@ import { SECOND_MS } from '../time';
 
 /** The database, or a transaction in it. */
 export type Db = PgDatabase<PgQueryResultHKT>;
-export type Database = { db: Db; close: () => Promise<void> };
+type Database = { db: Db; close: () => Promise<void> };
 
 export const ADVISORY_LOCKS = { migration: 71_001, community: 71_002 };
 

@@ -7,7 +7,7 @@ import type { Db } from '../db/open';
 import { launchSearchCache as cache } from '../db/schema';
 import { after, DAY_MS } from '../time';
 
-export type Results = typeof cache.$inferSelect.results;
+type Results = typeof cache.$inferSelect.results;
 
 const CACHE_LIFE_MS = DAY_MS;
 const CACHED_SEARCHES_MAX = 50_000;

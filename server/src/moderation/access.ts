@@ -7,7 +7,7 @@ import { Refusal, signedOut } from '../failures';
 
 export const SESSION_COOKIE = 'moderation';
 
-export type Moderator = { token: string; formToken: string };
+type Moderator = { token: string; formToken: string };
 
 const crossSite = (): Refusal => new Refusal('forbidden', 'That request did not come from this page.');
 

@@ -2,7 +2,7 @@ import { CODE_DIGITS } from '@paddling/contract';
 
 import { html, type Html } from '../http/html';
 import { MODERATION } from './paths';
-import { QUEUE_PAGE_SIZE, type QueueEntry } from './queue';
+import { QUEUE_PAGE_SIZE, type FlaggedItem } from './queue';
 
 const hiddenField = (name: string, value: string): Html =>
   html`<input type="hidden" name="${name}" value="${value}" />`;
@@ -47,7 +47,7 @@ function photo(id: string, index: number): Html {
   return html`<a href="${path}"><img src="${path}" alt="Photo ${index + 1}" loading="lazy" /></a>`;
 }
 
-function card(entry: QueueEntry, formToken: string): Html {
+function card(entry: FlaggedItem, formToken: string): Html {
   const { kind, ownerEmail, reasons } = entry;
   return html`<section>
     <h2>${kind === 'hazard' ? 'Hazard' : 'Launch'}: ${entry.title}</h2>
@@ -66,7 +66,7 @@ function card(entry: QueueEntry, formToken: string): Html {
   </section>`;
 }
 
-export function queuePage(queue: { entries: QueueEntry[]; more: boolean }, formToken: string): Html {
+export function queuePage(queue: { entries: FlaggedItem[]; more: boolean }, formToken: string): Html {
   const summary =
     queue.entries.length === 0
       ? 'Nothing is flagged.'

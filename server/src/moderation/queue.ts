@@ -6,7 +6,7 @@ import { HAZARD, LAUNCH, openFlagsOf, photoIdsOf, type Kind } from '../items/kin
 
 export const QUEUE_PAGE_SIZE = 100;
 
-export type QueueEntry = {
+export type FlaggedItem = {
   kind: Kind['name'];
   id: string;
   title: string;
@@ -25,7 +25,7 @@ const WORDS = {
   launch: { title: launches.name, text: launches.notes },
 };
 
-function waiting(db: Db, kind: Kind): Promise<QueueEntry[]> {
+function waiting(db: Db, kind: Kind): Promise<FlaggedItem[]> {
   const { id, lat, lon, hidden, ownerId, createdAt } = kind.table;
   const flagged = db.select({ id: flags[kind.link] }).from(flags).where(not(flags.reviewed));
   const about = { kind: sql<Kind['name']>`${kind.name}::text`, ownerEmail: users.email, ...WORDS[kind.name] };
@@ -42,7 +42,7 @@ function waiting(db: Db, kind: Kind): Promise<QueueEntry[]> {
 }
 
 /** Hazards come first, and hidden ones before the rest: a true warning that is hidden can get someone hurt. */
-export async function readQueue(db: Db): Promise<{ entries: QueueEntry[]; more: boolean }> {
+export async function readQueue(db: Db): Promise<{ entries: FlaggedItem[]; more: boolean }> {
   const entries = [...(await waiting(db, HAZARD)), ...(await waiting(db, LAUNCH))];
   return { entries: entries.slice(0, QUEUE_PAGE_SIZE), more: entries.length > QUEUE_PAGE_SIZE };
 }

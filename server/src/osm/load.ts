@@ -9,7 +9,7 @@ import type { OsmLaunch, Plan } from './plan';
 // Small enough that a running server's requests wait only briefly for their turn.
 const BATCH_SIZE = 2000;
 
-export type Loaded = { added: number; updated: number; withdrawn: number };
+type Loaded = { added: number; updated: number; withdrawn: number };
 
 /** One JSON parameter, since building a placeholder for each value takes longer than the insert. */
 async function upsert(tx: Db, batch: OsmLaunch[], now: Date): Promise<number> {

@@ -1,9 +1,7 @@
 // Over the few miles that a map shows, the earth is flat enough.
-import { milesBetween, type Point, wrapLongitude } from './point';
+import { MILES_PER_DEGREE, type Point, wrapLongitude } from './point';
 
-export type Offset = { eastMi: number; northMi: number };
-
-const MILES_PER_DEGREE = milesBetween({ lat: 0, lon: 0 }, { lat: 1, lon: 0 });
+type Offset = { eastMi: number; northMi: number };
 
 export function degreesAcross(center: Point, miles: number): { latDeg: number; lonDeg: number } {
   const latDeg = miles / MILES_PER_DEGREE;

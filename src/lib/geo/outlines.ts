@@ -2,15 +2,13 @@ import type { Position } from 'geojson';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 import atlas from 'us-atlas/states-10m.json';
 
-import { type Point, wrapLongitude } from './point';
+import { MILES_PER_DEGREE, type Point, wrapLongitude } from './point';
 
 // Bundled data, whose literal types TypeScript widens.
 export const US_OUTLINES = atlas as unknown as Topology<{
   states: GeometryCollection<{ name: string }>;
   nation: GeometryCollection;
 }>;
-
-const MILES_PER_DEGREE = 69.09;
 
 /**
  * Miles to the nearest of some lines, on a flat map centred on the point: within 1% up to 100 mi.

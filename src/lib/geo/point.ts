@@ -7,6 +7,8 @@ export function milesBetween(a: Point, b: Point): number {
   return distance([a.lon, a.lat], [b.lon, b.lat], { units: 'miles' });
 }
 
+export const MILES_PER_DEGREE = milesBetween({ lat: 0, lon: 0 }, { lat: 1, lon: 0 });
+
 /** Into -180 to 180, for the Aleutians. */
 export function wrapLongitude(lon: number): number {
   return ((lon + 540) % 360) - 180;

@@ -2,19 +2,19 @@ import data from '../../../data/boating-rules.json';
 
 export const TOPICS = ['pfd', 'lights', 'registration'] as const;
 
-export type Topic = (typeof TOPICS)[number];
+type Topic = (typeof TOPICS)[number];
 export type StateCode = keyof typeof data.states;
 
 /** `basis` says what kind of page `source` is: `law`, `agency` or `secondary`. */
 export type Rule = { text: string; source: string; basis: string; moreSources?: string[]; citation?: string };
 
 /** A null rule means that no page was found to confirm one, never that there is none. */
-export type StateRules = Record<Topic, Rule | null> & { name: string; agency: string | null; agencyUrl: string | null };
+type StateRules = Record<Topic, Rule | null> & { name: string; agency: string | null; agencyUrl: string | null };
 
 export const FEDERAL_RULES: (Rule & { topic: string })[] = data.federal;
 export const STATE_RULES: Record<StateCode, StateRules> = data.states;
 
-export function isStateCode(code: unknown): code is StateCode {
+function isStateCode(code: unknown): code is StateCode {
   return typeof code === 'string' && Object.hasOwn(STATE_RULES, code);
 }
 

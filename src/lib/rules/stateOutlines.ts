@@ -9,7 +9,7 @@ import { STATE_CODES, STATE_RULES, type StateCode } from './book';
 type Outline = { code: StateCode; polygons: Position[][][] };
 
 /** `miles` is 0 inside the state's outline, which leaves out bays, the sea and the Great Lakes. */
-export type StateDistance = { code: StateCode; miles: number };
+type StateDistance = { code: StateCode; miles: number };
 
 const CENSUS_NAMES: Partial<Record<StateCode, string>> = {
   VI: 'United States Virgin Islands',

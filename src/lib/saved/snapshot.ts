@@ -15,7 +15,7 @@ import {
   StationWindSchema,
 } from '../weather/model';
 
-export const MOST_PLACES = 10;
+const MOST_PLACES = 10;
 
 type Kept<T> = Pick<Slot<T>, 'value' | 'loadedAt'>;
 

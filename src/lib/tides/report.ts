@@ -15,7 +15,7 @@ export const tideReportSchema = v.object({
 
 export type Tide = v.InferOutput<typeof tideSchema>;
 export type TideReport = v.InferOutput<typeof tideReportSchema>;
-export type TideDay = { start: number; tides: Tide[]; isWhole: boolean };
+type TideDay = { start: number; tides: Tide[]; isWhole: boolean };
 
 /** The next high and the next low, the sooner first. A saved report may have run out of either. */
 export function nextTides({ tides }: TideReport, now: number): Tide[] {

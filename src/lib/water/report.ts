@@ -4,7 +4,7 @@ import { HOUR_MS, isRecent } from '../time/span';
 
 export const GAUGE_REACH_MI = 25;
 export const READING_FRESH_HOURS = 6;
-export const COLD_WATER_REACH_MI = 10;
+const COLD_WATER_REACH_MI = 10;
 const COLD_WATER_BELOW_F = 60;
 
 /** In °F, feet, pH, mg/L and FNU. */

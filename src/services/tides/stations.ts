@@ -1,9 +1,10 @@
+import { latSchema, lonSchema } from '@paddling/contract';
 import * as v from 'valibot';
 
 import type { TideListing, TideStation } from '../../lib/tides/listing';
 import { DAY_MS, isRecent } from '../../lib/time/span';
 import { type Access, getJson, readReply, withSourceLimit } from '../http';
-import { latitude, longitude, readRows } from '../replyParts';
+import { readRows } from '../replyParts';
 import type { StoredValue } from '../storedValue';
 
 const LISTING_FRESH_MS = 30 * DAY_MS;
@@ -16,7 +17,7 @@ export const UNSTORED_LISTING: StoredValue<TideListing> = {
 };
 
 const replySchema = v.object({ stations: v.pipe(v.array(v.unknown()), v.nonEmpty()) });
-const rowSchema = v.object({ id: v.string(), name: v.string(), lat: latitude, lng: longitude });
+const rowSchema = v.object({ id: v.string(), name: v.string(), lat: latSchema, lng: lonSchema });
 
 async function download(
   access: Access,

@@ -7,7 +7,7 @@ const REUSE_MS = 15 * MINUTE_MS;
 const HOLD_MS = HOUR_MS;
 const TOO_MANY_REQUESTS = 429;
 
-export type WaterQuota = {
+type WaterQuota = {
   /** Runs `ask`, unless USGS has said within the hour that it has had too many requests. */
   spend: <T>(now: number, ask: () => Promise<T>) => Promise<T>;
   /** For the user's own retry. */

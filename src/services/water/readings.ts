@@ -1,10 +1,11 @@
+import { latSchema, lonSchema } from '@paddling/contract';
 import * as v from 'valibot';
 
 import { type Point, pointAt } from '../../lib/geo/point';
 import { celsiusToFahrenheit } from '../../lib/units/convert';
 import { GAUGE_REACH_MI, type Parameter, READING_FRESH_HOURS, type WaterReading } from '../../lib/water/report';
 import { type Access, getJson, readReply, SourceError } from '../http';
-import { decimalText, latitude, longitude, readRows } from '../replyParts';
+import { decimalText, readRows } from '../replyParts';
 
 export type SensorReading = Point & { siteId: string; reading: WaterReading };
 
@@ -32,7 +33,7 @@ const propertiesSchema = v.object({
   qualifier: v.nullish(v.array(v.string()), []),
 });
 const featureSchema = v.object({
-  geometry: v.object({ coordinates: v.tuple([longitude, latitude]) }),
+  geometry: v.object({ coordinates: v.tuple([lonSchema, latSchema]) }),
   properties: propertiesSchema,
 });
 const pageSchema = v.object({
