@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStaticNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -9,6 +10,7 @@ import { answer } from '../../fixtures/answer';
 import { RAMP, SCENARIOS } from '../../fixtures/scenarios';
 import { WaterCard } from '../../src/features/water/WaterCard';
 import { referenceScreens, referenceTabs } from '../../src/navigation/routes/reference';
+import { queryClient } from '../../src/services/backend/queryClient';
 import { conditions } from '../../src/store/conditions';
 import { usePlace } from '../../src/store/place';
 import { usePreferences } from '../../src/store/preferences';
@@ -30,7 +32,9 @@ async function open(initialRouteName) {
   const Routes = createStaticNavigation(createNativeStackNavigator({ initialRouteName, screens }));
   render(
     <SafeAreaProvider>
-      <Routes />
+      <QueryClientProvider client={queryClient}>
+        <Routes />
+      </QueryClientProvider>
       <ToastOutlet />
     </SafeAreaProvider>,
   );

@@ -167,6 +167,13 @@ test("NetInfo's word that the phone is offline clears a free user's Home", async
   expect(badge()[0]).toBe('Red');
 });
 
+test("a good reply outranks NetInfo's word that the phone is offline", async () => {
+  await phone.install();
+  act(() => NetInfo.addEventListener.mock.calls[0][0]({ isConnected: false }));
+  await press('button', 'Retry');
+  expect(badge()).toEqual(GREEN);
+});
+
 describe('saved places', () => {
   test("a free user's place is written to no file or setting", async () => {
     await phone.install();

@@ -5,7 +5,7 @@ import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useMemo } from 'react';
+import { Fragment, type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { ThemeProvider, useTheme } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -24,6 +24,7 @@ import { SampleDataMark } from './SampleDataMark';
 import { useStartUp } from './useStartUp';
 
 const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...MaterialCommunityIcons.font };
+const Frame = IS_SAMPLE_DATA ? SampleDataMark : Fragment;
 
 export function Root(): ReactElement {
   const palette = usePalette();
@@ -43,13 +44,17 @@ export function Root(): ReactElement {
         <QueryClientProvider client={queryClient}>
           <View role="main" style={{ flex: 1, backgroundColor: palette.page }}>
             <StatusBar style="auto" />
-            {isReady && IS_SAMPLE_DATA && <SampleDataMark />}
-            <CrashGuard>
-              {isReady && !acceptedSafety && <OnboardingScreen />}
-              {isReady && acceptedSafety && (
-                <Routes theme={themes.navigation} documentTitle={{ formatter: () => t('common.appName') }} />
-              )}
-            </CrashGuard>
+            {isReady && (
+              <Frame>
+                <CrashGuard>
+                  {acceptedSafety ? (
+                    <Routes theme={themes.navigation} documentTitle={{ formatter: () => t('common.appName') }} />
+                  ) : (
+                    <OnboardingScreen />
+                  )}
+                </CrashGuard>
+              </Frame>
+            )}
             <ToastOutlet />
           </View>
         </QueryClientProvider>
