@@ -39,6 +39,7 @@ test('Cedar Rapids shows its Tornado Watch, its thunder and the next two days', 
   await openRecording({ app, sources }, 'cedar-rapids-2024-05-21');
   await expect(page.getByTestId('advisory.chip')).toContainText(['Tornado Watch', 'Flood Watch', 'Flood Watch']);
   await expect(page.getByTestId('badge.caution')).toContainText(['Thunderstorms in the forecast']);
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
   await inspect(page, 'home-recorded-cedar-rapids');
   await page.getByTestId('weather.card').click();
   await expect(page.getByTestId('forecast.level')).toHaveText(['Red', 'Red', 'Yellow']);
@@ -54,6 +55,7 @@ test("Taunton's evening is Green on its grid alone, with a Red tomorrow", async 
 test("Seattle's impossible 200 °C is a missing temperature", async ({ page, app, sources }) => {
   await openRecording({ app, sources }, 'seattle-2026-03-04');
   await expect(page.getByTestId('badge.card')).toContainText('Temperature unavailable');
-  await expect(page.getByTestId('weather.card')).not.toContainText('392');
+  await expect(page.getByTestId('weather.card')).toContainText(/Wind6mph.*Air[–—]/);
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
   await inspect(page, 'home-recorded-seattle');
 });
