@@ -214,7 +214,12 @@ describe.each([
     expect(outlook(saved(ago(60)))).toMatchObject({ savedBecause, checkedAt: ago(60), today: { level: 'green' } });
   });
 
-  test('is Yellow after that', () => {
+  test('is Yellow if its advisories had failed when its forecast last loaded', () => {
+    const given = saved(ago(10), { slots: { advisories: { loadedAt: ago(20) } } });
+    expect(card(given)).toMatchObject({ level: 'yellow', reason: 'Advisories unavailable' });
+  });
+
+  test('is Yellow after 60 minutes', () => {
     expect(card(saved(ago(60, 1)))).toMatchObject({ reason: 'Advisories unavailable', gaps: ['Forecast not updated'] });
     expect(badge(saved(ago(61), { slots: { advisories: { loadedAt: NOW } } }))).toBe('Yellow: Forecast not updated');
   });

@@ -23,7 +23,7 @@ export type BadgeSources = BadgeSlots & {
   isUnreachable: boolean;
 };
 
-export type Viewer = {
+type Viewer = {
   now: number;
   point: Point;
   accuracyMi: number | null;
@@ -48,7 +48,7 @@ export type NoForecast = { state: 'noForecast' } & ({ cause: Failure } | { cause
 
 export type Outlook = { notices: Notice[] } & ({ state: 'offline' } | { state: 'checking' } | NoForecast | Judged);
 
-export const SAME_PLACE_MI = 1;
+const SAME_PLACE_MI = 1;
 const VAGUE_FIX_MI = 3;
 const FRESH_MS = 15 * MINUTE_MS;
 const SAVED_TRUSTED_MS = 60 * MINUTE_MS;
@@ -66,8 +66,9 @@ export function isCurrentForecast({ issuedAt }: Forecast, now: number): boolean 
 
 function gapsIn({ forecast, advisories }: BadgeSlots, { now, accuracyMi }: Viewer, isSaved: boolean): Gap[] {
   const gaps: Gap[] = [];
-  const areChecked = isRecent(advisories.loadedAt, now, SAVED_TRUSTED_MS) && (isSaved || advisories.failure === null);
-  if (!areChecked) gaps.push('noAdvisories');
+  // Saved advisories older than their forecast had failed by then. Losing the forecast too must not lift that Yellow.
+  const hadLoaded = isSaved ? Number(advisories.loadedAt) >= Number(forecast.loadedAt) : advisories.failure === null;
+  if (!hadLoaded || !isRecent(advisories.loadedAt, now, SAVED_TRUSTED_MS)) gaps.push('noAdvisories');
   if (isSaved && !isRecent(forecast.loadedAt, now, SAVED_TRUSTED_MS)) gaps.push('oldForecast');
   if ((accuracyMi ?? 0) > VAGUE_FIX_MI) gaps.push('vagueLocation');
   return gaps;
