@@ -17,6 +17,8 @@ module.exports = {
   projects: [
     {
       displayName: 'logic',
+      // Looked up through the sandbox, Math makes the geometry tests three times as slow.
+      sandboxInjectedGlobals: ['Math'],
       roots: ['<rootDir>/__tests__', '<rootDir>/src'],
       testMatch: ['**/*.test.ts', '!**/*.phone.test.ts'],
       transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', isServer: true } }] },

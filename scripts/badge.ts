@@ -1,6 +1,4 @@
 // Prints the badge for a point, through the app's own clients and rules.
-import * as v from 'valibot';
-
 import { noticeDetail } from '../src/features/advisories/wording';
 import { ruleTexts, uncheckedTexts } from '../src/features/badge/explanation';
 import { summarize } from '../src/features/badge/summary';
@@ -9,6 +7,7 @@ import { gaugeText, readingWords } from '../src/features/water/wording';
 import { t } from '../src/i18n';
 import type { Local } from '../src/i18n/format';
 import { outlookFor } from '../src/lib/badge/outlook';
+import { readCoordinates } from '../src/lib/geo/coordinateText';
 import type { Point } from '../src/lib/geo/point';
 import { nextTides } from '../src/lib/tides/report';
 import { phoneZone } from '../src/lib/time/zone';
@@ -19,10 +18,6 @@ import { createLoader } from '../src/store/conditions/loader';
 import { type Conditions, SOURCES } from '../src/store/conditions/state';
 
 const USAGE = 'Usage: npm run badge -- <lat> <lon>, in decimal degrees with west negative, such as 47.603 -122.33';
-
-const degrees = (limit: number): v.GenericSchema<string, number> =>
-  v.pipe(v.string(), v.decimal(), v.transform(Number), v.minValue(-limit), v.maxValue(limit));
-const Arguments = v.strictTuple([degrees(90), degrees(180)]);
 
 function badgeLines(state: Conditions, point: Point, local: Local): string[] {
   const viewer = { now: local.now, point, accuracyMi: null, isPointInDoubt: false, isOnline: true, keepsSaved: false };
@@ -66,27 +61,19 @@ function waterLines({ water }: Conditions, local: Local): string[] {
 }
 
 async function main(): Promise<void> {
-  // People paste "47.6, -122.3" from a map, and sometimes with a true minus sign.
-  const words = process.argv
-    .slice(2)
-    .join(' ')
-    .replaceAll('−', '-')
-    .split(/[\s,]+/)
-    .filter(Boolean);
-  const parsed = v.safeParse(Arguments, words);
-  if (!parsed.success) {
+  const point = readCoordinates(process.argv.slice(2).join(' '));
+  if (point === null) {
     console.error(USAGE);
     process.exit(2);
   }
-  const [lat, lon] = parsed.output;
   const access = { urls: SOURCE_URLS, fetch, headers: { 'User-Agent': USER_AGENT }, perHost: Infinity };
   const loader = createLoader(access, Date.now);
-  await loader.load({ lat, lon });
+  await loader.load(point);
 
   const state = loader.store.getState();
   const local = { now: Date.now(), zone: state.site?.zone ?? phoneZone(), units: US_UNITS };
   if (IS_SAMPLE_DATA) console.log(t('common.sampleData'));
-  console.log(badgeLines(state, { lat, lon }, local).join('\n'));
+  console.log(badgeLines(state, point, local).join('\n'));
   console.log(['\nTides', ...tideLines(state, local)].join('\n  '));
   console.log(['\nWater', ...waterLines(state, local)].join('\n  '));
   console.log('\nSources');

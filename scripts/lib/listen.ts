@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 
-export type Listening = { url: string; close: () => Promise<void> };
+type Listening = { url: string; close: () => Promise<void> };
 
 /** Serves on loopback; port 0 takes a free one. */
 export async function listen(handler: RequestListener, port = 0): Promise<Listening> {

@@ -3,7 +3,7 @@ import { getTimes } from 'suncalc';
 import type { Point } from '../geo/point';
 import { DAY_MS, HOUR_MS, MINUTE_MS, type Span } from '../time/span';
 
-export type SunDay = {
+type SunDay = {
   /** Null in polar day and night. A sunset can fall after midnight. */
   sunrise: number | null;
   sunset: number | null;

@@ -1,7 +1,7 @@
 // The only module that touches Intl. Everything else works with instants.
 import { DAY_MS, MINUTE_MS, type Span } from './span';
 
-export type WallClock = { year: number; month: number; day: number; hour: number; minute: number };
+type WallClock = { year: number; month: number; day: number; hour: number; minute: number };
 
 const STYLES = {
   parts: { year: 'numeric', month: 'numeric', day: 'numeric', hour: 'numeric', minute: 'numeric', hour12: false },

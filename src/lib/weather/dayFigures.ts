@@ -4,7 +4,7 @@ import { worstOf } from '../badge/reason';
 import type { Forecast } from './model';
 import { valuesDuring } from './readings';
 
-export type DayFigures = Record<'highF' | 'lowF' | 'windMph' | 'gustMph' | 'precipPct', number | null>;
+type DayFigures = Record<'highF' | 'lowF' | 'windMph' | 'gustMph' | 'precipPct', number | null>;
 
 /** High and low are for the whole date. The rest are the worst of the judged hours, as the badge saw them. */
 export function figuresFor(day: Day, forecast: Forecast): DayFigures {

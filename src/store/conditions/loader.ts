@@ -18,7 +18,7 @@ import { loadWater } from '../../services/water/loadWater';
 import { canReuseWater, waterQuota } from '../../services/water/quota';
 import { type Conditions, fromSnapshot, isLoading, NO_CONDITIONS, type Source, SOURCES } from './state';
 
-export type Loader = {
+type Loader = {
   store: StoreApi<Conditions>;
   /** Loads every source, afresh if the point is a mile from the last place. Resolves when all have ended. */
   load: (point: Point) => Promise<void>;

@@ -3,7 +3,8 @@ import * as v from 'valibot';
 import type { FeedReply } from '../../../lib/badge/feed';
 import type { Advisory } from '../../../lib/weather/model';
 import { readReply } from '../../http';
-import { Features, Instant, Name, orNull, readable } from './values';
+import { readable } from '../../replyParts';
+import { Features, Instant, Name, orNull } from './values';
 
 const Drill = v.object({ properties: v.object({ status: v.picklist(['Exercise', 'System', 'Test', 'Draft']) }) });
 

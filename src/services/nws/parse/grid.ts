@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { DAY_MS, HOUR_MS, type Span } from '../../../lib/time/span';
 import type { Forecast, Layer } from '../../../lib/weather/model';
 import { readReply } from '../../http';
+import { readable } from '../../replyParts';
 import {
   BEARING,
   convert,
@@ -13,7 +14,6 @@ import {
   orNull,
   PERCENT,
   type Quantity,
-  readable,
   VISIBILITY_MI,
 } from './values';
 

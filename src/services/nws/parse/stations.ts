@@ -3,7 +3,8 @@ import * as v from 'valibot';
 import { milesBetween, type Point } from '../../../lib/geo/point';
 import type { StationWind } from '../../../lib/weather/model';
 import { readReply } from '../../http';
-import { convert, Features, Instant, MPH, Name, orNull, readable } from './values';
+import { readable } from '../../replyParts';
+import { convert, Features, Instant, MPH, Name, orNull } from './values';
 
 export type Station = { id: string; name: string; miles: number };
 

@@ -21,14 +21,6 @@ export function orNull<T>(schema: v.GenericSchema<unknown, T>): v.GenericSchema<
   return v.fallback(v.nullish(schema, null), null);
 }
 
-/** The entries that can be read. */
-export function readable<T>(schema: v.GenericSchema<unknown, T>, entries: unknown[]): T[] {
-  return entries.flatMap((entry) => {
-    const parsed = v.safeParse(schema, entry);
-    return parsed.success ? [parsed.output] : [];
-  });
-}
-
 export const Features = v.object({ features: v.array(v.unknown()) });
 
 export type Quantity = { from: Map<string, (value: number) => number>; min: number; max: number; decimals: number };
