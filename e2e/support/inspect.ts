@@ -1,8 +1,11 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
-const TOUCH_SIZE = 48;
+import { DARK, LIGHT, TOUCH_SIZE } from '../../src/theme/tokens';
+
 const CONTROLS = 'button, a, input, textarea, [role=button], [role=link], [role=tab], [role=radio], [role=checkbox]';
+
+const rgb = (hex) => `rgb(${[...Buffer.from(hex.slice(1), 'hex')].join(', ')})`;
 
 function layoutFaults([controls, touchSize]) {
   const shown = (element) => element.checkVisibility() && !element.closest('[aria-hidden=true], [inert]');
@@ -28,8 +31,9 @@ function layoutFaults([controls, touchSize]) {
 
 /** Checks the screen as it stands, light and dark, and leaves both pictures in reports/screens. */
 export async function inspect(page, name) {
-  for (const colorScheme of ['dark', 'light']) {
+  for (const [colorScheme, palette] of Object.entries({ dark: DARK, light: LIGHT })) {
     await page.emulateMedia({ colorScheme });
+    await expect(page.locator('main')).toHaveCSS('background-color', rgb(palette.page));
     await page.screenshot({ path: `reports/screens/${name}.${colorScheme}.png` });
     const { violations } = await new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).analyze();
     expect(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`))).toEqual([]);

@@ -1,5 +1,4 @@
-import { useColorScheme } from 'react-native';
-
+import { useColorScheme } from './colorScheme';
 import { DARK, LIGHT, type Palette } from './tokens';
 
 export function usePalette(): Palette {
