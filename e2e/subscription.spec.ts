@@ -114,7 +114,7 @@ test('a cancelled or failed purchase changes nothing, and says so', async ({ pag
 
   await page.getByTestId('paywall.monthly').click();
   await page.getByRole('button', { name: 'Cancel' }).click();
-  await expect(page.getByText('Purchase cancelled.')).toBeVisible();
+  await expect(page.getByText('Purchase canceled.')).toBeVisible();
 
   await app.setOffline(true);
   await page.getByTestId('paywall.annual').click();

@@ -10,6 +10,7 @@ import { ActionButton } from '../ui/ActionButton';
 import { Blank } from '../ui/Blank';
 import { Page } from '../ui/Page';
 import { RowList } from '../ui/Rows';
+import { SectionTitle } from '../ui/SectionTitle';
 
 export function MyContributionsScreen(): ReactElement {
   const navigation = useNavigation();
@@ -18,11 +19,12 @@ export function MyContributionsScreen(): ReactElement {
     <Page testID="contributions.screen">
       {session && (
         <>
+          <OwnPosts />
+          <SectionTitle title={t('account.title')} />
           <RowList>
             <SignOutRow session={session} />
             <DeleteAccountRow />
           </RowList>
-          <OwnPosts />
         </>
       )}
       {session === null && (

@@ -21,6 +21,9 @@ type Props = PropsWithChildren<{
   testID: string;
 }>;
 
+// A title that cannot scroll away keeps to one line on a small phone.
+const MAX_PINNED_TITLE_SCALE = 1.15;
+
 export function Page({ title, subtitle, action, footer, scrolls = true, pull, testID, children }: Props): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
@@ -35,7 +38,14 @@ export function Page({ title, subtitle, action, footer, scrolls = true, pull, te
   const column = [styles.column, { paddingBottom: SPACE.lg + (isTab ? 0 : insets.bottom) }];
   const content = (
     <>
-      {isTab && <PageTitle title={title} subtitle={subtitle} action={action} />}
+      {isTab && (
+        <PageTitle
+          title={title}
+          subtitle={subtitle}
+          action={action}
+          maxScale={scrolls ? undefined : MAX_PINNED_TITLE_SCALE}
+        />
+      )}
       {children}
     </>
   );
@@ -54,7 +64,7 @@ export function Page({ title, subtitle, action, footer, scrolls = true, pull, te
             {content}
           </ScrollView>
         ) : (
-          <View style={[column, styles.fill]}>{content}</View>
+          <View style={[column, styles.fill, styles.toTheEdge]}>{content}</View>
         )}
         {footer}
       </KeyboardAvoidingView>
@@ -62,11 +72,13 @@ export function Page({ title, subtitle, action, footer, scrolls = true, pull, te
   );
 }
 
-export function PageTitle({ title, subtitle, action }: Pick<Props, 'title' | 'subtitle' | 'action'>): ReactElement {
+type TitleProps = Pick<Props, 'title' | 'subtitle' | 'action'> & { maxScale?: number };
+
+export function PageTitle({ title, subtitle, action, maxScale }: TitleProps): ReactElement {
   return (
     <View>
       <View style={styles.titleRow}>
-        <Words kind="title" role="heading" aria-level={1}>
+        <Words kind="title" role="heading" aria-level={1} maxFontSizeMultiplier={maxScale}>
           {title}
         </Words>
         {action}
@@ -78,6 +90,8 @@ export function PageTitle({ title, subtitle, action }: Pick<Props, 'title' | 'su
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // A list pads its own end, or its rows would be cut off short of the page's.
+  toTheEdge: { paddingBottom: 0 },
   column: { width: '100%', maxWidth: PAGE_MAX_WIDTH, alignSelf: 'center', padding: SPACE.lg, gap: SPACE.lg },
   titleRow: {
     flexDirection: 'row',

@@ -11,7 +11,7 @@ export type Reading = { label: string; value: string | null; unit?: string; test
 
 type Props = { readings: Reading[] };
 
-const MIN_TILE_WIDTH = 84;
+const MIN_TILE_WIDTH = 80;
 const MOST_ACROSS = 3;
 
 export function spokenReading({ label, value, unit = '' }: Reading): string {

@@ -2,6 +2,7 @@ import { Children, Fragment, type PropsWithChildren, type ReactElement } from 'r
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
+import { useTextScale } from '../theme/textScale';
 import { SPACE } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Panel } from './Panel';
@@ -24,6 +25,8 @@ export function RowList({ children, testID }: PropsWithChildren<{ testID?: strin
 
 type Props = {
   label: string;
+  /** Someone's own words, cut short to keep the row small. */
+  excerpt?: string;
   hint?: string;
   icon?: IconName;
   trailing?: IconName;
@@ -31,12 +34,22 @@ type Props = {
   testID?: string;
 };
 
-export function LinkRow({ label, hint, icon, trailing = 'chevron-right', ...rest }: Props): ReactElement {
+const EXCERPT_LINES = 3;
+// Above this, the words need the icon's room.
+const ICON_MAX_SCALE = 1.5;
+
+export function LinkRow({ label, excerpt, hint, icon, trailing = 'chevron-right', ...rest }: Props): ReactElement {
+  const hasRoom = useTextScale().wanted <= ICON_MAX_SCALE;
   return (
     <Tappable {...rest} style={styles.row}>
-      {icon && <Icon name={icon} />}
+      {icon && hasRoom && <Icon name={icon} />}
       <View style={styles.words}>
         <Words kind="strong">{label}</Words>
+        {excerpt !== undefined && (
+          <Words kind="caption" numberOfLines={EXCERPT_LINES}>
+            {excerpt}
+          </Words>
+        )}
         {hint !== undefined && (
           <Words kind="caption" muted>
             {hint}

@@ -12,7 +12,7 @@ export function AccountRow(): ReactElement {
     <LinkRow
       icon="account-outline"
       label={t(session ? 'account.contributions' : 'account.signIn')}
-      hint={session ? session.email : t('account.signInHint')}
+      hint={t(session ? 'account.contributionsHint' : 'account.signInHint')}
       onPress={() => open('MyContributions')}
       testID="account.row"
     />

@@ -8,6 +8,7 @@ import { t } from '../../i18n';
 import { requestCode } from '../../services/backend/account';
 import { explain } from '../../services/backend/request';
 import { ActionButton } from '../../ui/ActionButton';
+import { Panel } from '../../ui/Panel';
 import { Trouble } from '../../ui/Trouble';
 import { Words } from '../../ui/Words';
 import { FormText } from '../forms/FormText';
@@ -23,18 +24,20 @@ export function EmailStep({ email, onSent }: Props): ReactElement {
   };
   return (
     <>
-      <Words>{t('account.signInWhy')}</Words>
-      <FormText
-        control={form.control}
-        name="email"
-        label={t('account.email')}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="send"
-        onSubmitEditing={send}
-      />
+      <Panel>
+        <Words>{t('account.signInWhy')}</Words>
+        <FormText
+          control={form.control}
+          name="email"
+          label={t('account.email')}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="send"
+          onSubmitEditing={send}
+        />
+      </Panel>
       {sending.isError && <Trouble message={explain(sending.error)} />}
       <ActionButton label={t('account.sendCode')} busy={sending.isPending} onPress={send} />
       <Words kind="caption" muted>

@@ -10,6 +10,9 @@ import { Tappable } from '../../ui/Tappable';
 import { Words } from '../../ui/Words';
 import { type MapProps, RADIUS_SHARE } from './mapProps';
 
+// Any larger, and the caption takes the pins' room.
+const MAX_CAPTION_SCALE = 1.2;
+
 /** react-native-maps has no web version, so a browser gets the pins in their places and nothing under them. */
 export function MapSurface({ label, center, radiusMi, look, pins, onMove }: MapProps): ReactElement {
   const palette = usePalette();
@@ -53,7 +56,7 @@ export function MapSurface({ label, center, radiusMi, look, pins, onMove }: MapP
         })}
         {onMove && <div style={DRAG_LAYER} onPointerDown={drag} onPointerMove={drag} />}
       </View>
-      <Words kind="caption" muted centered style={styles.caption}>
+      <Words kind="caption" muted centered maxFontSizeMultiplier={MAX_CAPTION_SCALE} style={styles.caption}>
         {t('map.schematic')}
       </Words>
     </View>

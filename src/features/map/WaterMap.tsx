@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { writeCoordinates } from '../../lib/geo/coordinateText';
 import { canShowMaps } from '../../services/maps';
 import { RADIUS } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
+import { IconLine } from '../../ui/IconLine';
 import type { MapProps, Pin } from './mapProps';
 import { MapSurface } from './MapSurface';
 
@@ -24,8 +26,9 @@ export function WaterMap(props: MapProps): ReactElement | null {
 
 type SpotProps = Pick<Pin, 'point' | 'label' | 'icon'> & Partial<Pick<MapProps, 'center' | 'onMove'>>;
 
-/** A close satellite view of one pin. It follows the pin, unless it is given a `center`. */
+/** A close satellite view of one pin, or its coordinates where there are no maps. It follows the pin, unless given a `center`. */
 export function SpotMap({ point, label, icon, center = point, onMove }: SpotProps): ReactElement {
+  if (!canShowMaps()) return <IconLine icon={icon} text={writeCoordinates(point)} />;
   return (
     <WaterMap
       key={`${center.lat},${center.lon}`}

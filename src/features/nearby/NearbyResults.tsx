@@ -8,6 +8,7 @@ import { canShowMaps } from '../../services/maps';
 import { SPACE } from '../../theme/tokens';
 import { Pill, PillGroup } from '../../ui/Pill';
 import { RowList } from '../../ui/Rows';
+import { SectionTitle } from '../../ui/SectionTitle';
 import { Words } from '../../ui/Words';
 import { AccountRow } from '../account/AccountRow';
 import type { Pin } from '../map/mapProps';
@@ -90,6 +91,7 @@ function Gap(): ReactElement {
 function Footer(): ReactElement {
   return (
     <View style={styles.footer}>
+      <SectionTitle title={t('account.title')} />
       <RowList>
         <AccountRow />
       </RowList>
@@ -102,5 +104,5 @@ const styles = StyleSheet.create({
   controls: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACE.sm },
   grow: { flexGrow: 1 },
   gap: { height: SPACE.sm },
-  footer: { paddingTop: SPACE.lg },
+  footer: { paddingVertical: SPACE.lg, gap: SPACE.md },
 });

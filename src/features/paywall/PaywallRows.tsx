@@ -25,6 +25,7 @@ export function SubscriptionRow(): ReactElement {
   const hint = t(useIsSubscriber() ? 'paywall.rowActive' : 'paywall.rowFree');
   return (
     <LinkRow
+      icon="star-outline"
       label={t('paywall.title')}
       hint={hint}
       onPress={() => navigation.navigate('Paywall')}

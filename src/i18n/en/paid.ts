@@ -13,7 +13,7 @@ export const paidStrings = {
     restore: 'Restore purchases',
     plansFailed: 'The plans could not be loaded.',
     failed: 'That did not go through, and nothing has changed. Check your connection and try again.',
-    cancelled: 'Purchase cancelled.',
+    cancelled: 'Purchase canceled.',
     purchased: 'You are subscribed.',
     restored: 'Your subscription is restored.',
     nothingToRestore: 'No subscription was found to restore.',
@@ -40,6 +40,9 @@ export const paidStrings = {
     noneBody: 'Check the spelling, or try a zip code.',
     saved: 'Saved for offline',
     savedAge: 'Saved %{age}',
+    endedTitle: 'Your subscription has ended',
+    endedBody: 'The app now shows conditions where your phone is. Subscribe to search for other places.',
+    plans: 'See plans',
     unnamed: 'Unnamed place',
   },
   saved: {
