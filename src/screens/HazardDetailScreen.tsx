@@ -1,5 +1,5 @@
 import type { Hazard } from '@paddling/contract';
-import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { ConfirmButton } from '../features/hazards/ConfirmButton';
@@ -8,6 +8,7 @@ import { hazardName, hazardPhotoUrls, hazardStanding } from '../features/hazards
 import { SpotMap } from '../features/map/WaterMap';
 import { PostActions } from '../features/posting/PostActions';
 import { PostPhotos } from '../features/posting/PostPhotos';
+import { useHazard } from '../hooks/useHazard';
 import { t } from '../i18n';
 import { HAZARDS } from '../services/backend/posts';
 import { useNow } from '../store/clock';
@@ -20,9 +21,8 @@ type Props = StaticScreenProps<{ hazard: Hazard }>;
 export function HazardDetailScreen({ route }: Props): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
-  const { hazard } = route.params;
+  const hazard = useHazard(route.params.hazard);
   const isHidden = hazard.status === 'hidden';
-  const show = (latest: Hazard): void => navigation.dispatch(CommonActions.setParams({ hazard: latest }));
   return (
     <Page testID="hazard.screen">
       <PageTitle title={hazardName(hazard)} subtitle={hazardStanding(hazard, now)} />
@@ -31,7 +31,7 @@ export function HazardDetailScreen({ route }: Props): ReactElement {
       </Panel>
       <SpotMap label={t('map.satellite')} icon="map-marker-alert" point={hazard} />
       <HazardCaveat />
-      {!isHidden && <ConfirmButton id={hazard.id} onConfirmed={show} />}
+      {!isHidden && <ConfirmButton id={hazard.id} />}
       <PostPhotos photoUrls={hazardPhotoUrls(hazard)} isHidden={isHidden} />
       <PostActions kind={HAZARDS} id={hazard.id} onEdit={() => navigation.navigate('HazardForm', { hazard })} />
     </Page>

@@ -22,12 +22,16 @@ export function LaunchFormScreen({ route }: Props): ReactElement {
     resolver: valibotResolver(launchFormSchema),
     defaultValues: launch ?? { ...startingPoint(), name: '', waterType: undefined, amenities: [], notes: '' },
   });
-  const showDetail = (saved: Launch): void => {
-    showSavedLaunch(saved);
-    navigation.dispatch(StackActions.popTo('LaunchDetail', { id: saved.id }));
-  };
+  const showDetail = (saved: Launch): void => navigation.dispatch(StackActions.popTo('LaunchDetail', { id: saved.id }));
   return (
-    <PostForm kind={LAUNCHES} form={form} id={launch?.id} photoUrls={launch?.photoUrls ?? []} onSaved={showDetail}>
+    <PostForm
+      kind={LAUNCHES}
+      form={form}
+      id={launch?.id}
+      photoUrls={launch?.photoUrls ?? []}
+      onStored={showSavedLaunch}
+      onSaved={showDetail}
+    >
       <FormText
         control={form.control}
         name="name"

@@ -3,16 +3,15 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import * as v from 'valibot';
 
-import { SubscriptionRow } from '../features/paywall/PaywallRows';
 import { SavedPlaces } from '../features/saved/SavedPlaces';
 import { Suggestions } from '../features/search/Suggestions';
 import { t } from '../i18n';
 import { choosePlace, type NamedPoint, resetToGps } from '../store/chosenPlace';
 import { useIsSubscriber } from '../store/tier';
 import { ActionButton } from '../ui/ActionButton';
+import { Blank } from '../ui/Blank';
 import { TextField } from '../ui/Field';
 import { Page } from '../ui/Page';
-import { RowList } from '../ui/Rows';
 
 export function SearchScreen(): ReactElement {
   const navigation = useNavigation();
@@ -27,9 +26,9 @@ export function SearchScreen(): ReactElement {
   if (!useIsSubscriber()) {
     return (
       <Page testID="search.screen">
-        <RowList>
-          <SubscriptionRow />
-        </RowList>
+        <Blank icon="lock-outline" title={t('search.endedTitle')} body={t('search.endedBody')}>
+          <ActionButton label={t('search.plans')} onPress={() => navigation.navigate('Paywall')} />
+        </Blank>
       </Page>
     );
   }

@@ -17,14 +17,14 @@ type Props = {
   error?: string;
 };
 
-/** Confirms a destructive action. */
+/** Confirms a destructive action. Once that is under way it cannot be called back, so the sheet stays for the result. */
 export function AreYouSure({ title, body, confirmLabel, onConfirm, onCancel, busy, error }: Props): ReactElement {
   return (
-    <Sheet title={title} onClose={onCancel} testID="confirm.sheet">
+    <Sheet title={title} onClose={() => busy || onCancel()} testID="confirm.sheet">
       <Words>{body}</Words>
       {error !== undefined && <Trouble message={error} />}
       <ActionButton look="destructive" label={confirmLabel} onPress={onConfirm} busy={busy} testID="confirm.yes" />
-      <ActionButton look="outlined" label={t('common.cancel')} onPress={onCancel} testID="confirm.no" />
+      <ActionButton look="outlined" label={t('common.cancel')} onPress={onCancel} disabled={busy} testID="confirm.no" />
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +10,21 @@ import { Words } from './Words';
 
 type Props = PropsWithChildren<{ title: string; onClose: () => void; testID?: string }>;
 
+const DOUBLE_TAP_MS = 350;
+// The title does not scroll, so at large text it must leave the sheet its room.
+const MAX_TITLE_SCALE = 1.4;
+
+/** Takes the second half of a double tap, which would otherwise close the sheet or press whatever opened under it. */
+function TapShield(): ReactElement | null {
+  const [isUp, setUp] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setUp(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  // Android drops a view that draws nothing, unless told not to.
+  return isUp ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+}
+
 /** A bottom sheet, open for as long as it is rendered. */
 export function Sheet({ title, onClose, testID, children }: Props): ReactElement {
   const palette = usePalette();
@@ -20,7 +35,7 @@ export function Sheet({ title, onClose, testID, children }: Props): ReactElement
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View testID={testID} style={[styles.sheet, { backgroundColor: palette.card, borderColor: palette.border }]}>
           <View style={styles.header}>
-            <Words kind="value" role="heading" aria-level={1}>
+            <Words kind="value" role="heading" aria-level={1} maxFontSizeMultiplier={MAX_TITLE_SCALE}>
               {title}
             </Words>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
@@ -32,6 +47,7 @@ export function Sheet({ title, onClose, testID, children }: Props): ReactElement
             {children}
           </ScrollView>
         </View>
+        <TapShield />
       </View>
     </Modal>
   );

@@ -9,6 +9,7 @@ import { openSession, requestCode } from '../../services/backend/account';
 import { explain } from '../../services/backend/request';
 import { keepSession } from '../../store/session';
 import { ActionButton } from '../../ui/ActionButton';
+import { Panel } from '../../ui/Panel';
 import { showToast } from '../../ui/Toast';
 import { Trouble } from '../../ui/Trouble';
 import { Words } from '../../ui/Words';
@@ -18,7 +19,14 @@ type Props = { email: string; onSignedIn: () => void; onOtherEmail: () => void }
 
 export function CodeStep({ email, onSignedIn, onOtherEmail }: Props): ReactElement {
   const form = useForm({ resolver: valibotResolver(signInRequestSchema), defaultValues: { email, code: '' } });
-  const signingIn = useMutation({ mutationFn: openSession, onSuccess: keepSession });
+  const signingIn = useMutation({
+    mutationFn: openSession,
+    onSuccess: (session) => {
+      // First, so that a warning from the keychain replaces it.
+      showToast(t('account.signedIn'));
+      return keepSession(session);
+    },
+  });
   const resending = useMutation({ mutationFn: requestCode, onSuccess: () => showToast(t('account.resent')) });
   const error = signingIn.error ?? resending.error;
   const signIn = (): void => {
@@ -34,16 +42,18 @@ export function CodeStep({ email, onSignedIn, onOtherEmail }: Props): ReactEleme
   };
   return (
     <>
-      <Words>{t('account.codeSent', { email, minutes: CODE_LIFE_MINUTES })}</Words>
-      <FormText
-        control={form.control}
-        name="code"
-        label={t('account.code')}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus
-        onSubmitEditing={signIn}
-      />
+      <Panel>
+        <Words>{t('account.codeSent', { email, minutes: CODE_LIFE_MINUTES })}</Words>
+        <FormText
+          control={form.control}
+          name="code"
+          label={t('account.code')}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          autoFocus
+          onSubmitEditing={signIn}
+        />
+      </Panel>
       {error && <Trouble message={explain(error)} />}
       <ActionButton label={t('account.signIn')} busy={signingIn.isPending} onPress={signIn} />
       <ActionButton look="outlined" label={t('account.resend')} busy={resending.isPending} onPress={resend} />

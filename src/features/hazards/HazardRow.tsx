@@ -1,4 +1,4 @@
-import type { Hazard } from '@paddling/contract';
+import { type Hazard, tidyLine } from '@paddling/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
@@ -18,7 +18,8 @@ export function HazardRow({ hazard }: Props): ReactElement {
   return (
     <LinkRow
       label={factLine(hazardName(hazard), hazard.distanceMi !== undefined && formatDistance(hazard.distanceMi, units))}
-      hint={`${hazard.description}\n${hazardStanding(hazard, now)}`}
+      excerpt={tidyLine(hazard.description)}
+      hint={hazardStanding(hazard, now)}
       onPress={() => navigation.navigate('HazardDetail', { hazard })}
       testID="hazard.row"
     />

@@ -42,7 +42,7 @@ export function FlagButton({ kind, id }: Props): ReactElement {
     <>
       <ActionButton look="outlined" label={t(`${kind.name}.flag`)} onPress={() => run(ask)} />
       {isAsking && (
-        <Sheet title={t(`${kind.name}.flag`)} onClose={() => setAsking(false)}>
+        <Sheet title={t(`${kind.name}.flag`)} onClose={() => flagging.isPending || setAsking(false)}>
           <OneOf
             label={t('posting.flagWhy')}
             options={FLAG_REASONS}

@@ -4,19 +4,20 @@ import { type ReactElement, useState } from 'react';
 import { t } from '../../i18n';
 import { AreYouSure } from '../../ui/AreYouSure';
 
-type Props = { hasUnsaved: boolean };
+type Props = { hasUnsaved: boolean; isSaving: boolean };
 
 /** Asks before the back button or a swipe throws work away. */
-export function LeaveGuard({ hasUnsaved }: Props): ReactElement | null {
+export function LeaveGuard({ hasUnsaved, isSaving }: Props): ReactElement | null {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasUnsaved, ({ data }) => setLeaving(data.action));
+  usePreventRemove(hasUnsaved || isSaving, ({ data }) => setLeaving(data.action));
   if (leaving === null) return null;
+  const question = isSaving ? 'leave' : 'discard';
   return (
     <AreYouSure
-      title={t('posting.discardTitle')}
-      body={t('posting.discardBody')}
-      confirmLabel={t('posting.discard')}
+      title={t(`posting.${question}Title`)}
+      body={t(`posting.${question}Body`)}
+      confirmLabel={t(`posting.${question}`)}
       onConfirm={() => {
         setLeaving(null);
         navigation.dispatch(leaving);

@@ -1,12 +1,12 @@
-import { type ReactElement, useState } from 'react';
-import { useController } from 'react-hook-form';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
 import { Platform } from 'react-native';
 
 import { t } from '../../i18n';
 import { readCoordinates, writeCoordinates } from '../../lib/geo/coordinateText';
 import type { Point } from '../../lib/geo/point';
 import { canShowMaps } from '../../services/maps';
-import { usePlace } from '../../store/place';
+import { locate, usePlace } from '../../store/place';
 import { useTextScale } from '../../theme/textScale';
 import { Field, TextField } from '../../ui/Field';
 import { SpotMap } from '../map/WaterMap';
@@ -15,7 +15,7 @@ import { SpotMap } from '../map/WaterMap';
 const NOWHERE: Point = { lat: NaN, lon: NaN };
 
 // Above this, a pair of coordinates no longer fits across a small phone.
-const ONE_LINE_MAX_SCALE = 1.3;
+const ONE_LINE_MAX_SCALE = 1.15;
 
 /** Where a new pin starts: at the phone, else at the chosen place. */
 export function startingPoint(): Point {
@@ -23,8 +23,27 @@ export function startingPoint(): Point {
   return (fix ?? chosen)?.point ?? NOWHERE;
 }
 
+/** Reports the phone's position once, if there is none yet or it was not followed because a place is chosen. */
+function useLateFix(isWanted: boolean, onFix: (point: Point) => void): void {
+  const report = useEffectEvent(onFix);
+  useEffect(() => {
+    const { fix: known, chosen } = usePlace.getState();
+    if (!isWanted || (known !== null && chosen === null)) return;
+    const stop = usePlace.subscribe(({ fix }) => {
+      if (fix === null || fix === known) return;
+      stop();
+      report(fix.point);
+    });
+    void locate(false);
+    return stop;
+  }, [isWanted]);
+}
+
+type Props = { isNew: boolean };
+
 /** The form's `lat` and `lon`. They can also be typed, for a screen reader, a far-off spot or a phone with no map. */
-export function PinField(): ReactElement {
+export function PinField({ isNew }: Props): ReactElement {
+  const { resetField } = useFormContext<Point>();
   const lat = useController<Point>({ name: 'lat' });
   const lon = useController<Point>({ name: 'lon' });
   const start = Number.isNaN(lat.field.value) ? null : { lat: lat.field.value, lon: lon.field.value };
@@ -34,7 +53,18 @@ export function PinField(): ReactElement {
   const point = readCoordinates(text);
   const hasMap = canShowMaps() && center !== null;
 
+  const isPlaced = useRef(false);
+  useLateFix(isNew, (found) => {
+    if (isPlaced.current) return;
+    setText(writeCoordinates(found));
+    setCenter(found);
+    // As the form's starting values, so that leaving asks no question.
+    resetField('lat', { defaultValue: found.lat });
+    resetField('lon', { defaultValue: found.lon });
+  });
+
   const change = (written: string): void => {
+    isPlaced.current = true;
     const read = readCoordinates(written) ?? NOWHERE;
     setText(written);
     lat.field.onChange(read.lat);

@@ -1,8 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { type PropsWithChildren, type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { FormProvider, useFormState, type UseFormReturn } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { t } from '../../i18n';
 import type { Point } from '../../lib/geo/point';
@@ -12,6 +13,7 @@ import { asUser, useSession } from '../../store/session';
 import { SPACE } from '../../theme/tokens';
 import { ActionButton } from '../../ui/ActionButton';
 import { Page } from '../../ui/Page';
+import { Panel } from '../../ui/Panel';
 import { showToast } from '../../ui/Toast';
 import { Trouble } from '../../ui/Trouble';
 import { useSignedIn } from '../account/useSignedIn';
@@ -27,12 +29,17 @@ type Props<Values extends Point, Item> = PropsWithChildren<{
   /** Set for an edit. */
   id?: string;
   photoUrls: string[];
+  /** Called even if the form was left while it saved. */
+  onStored: (item: Item) => void;
   onSaved: (item: Item) => void;
 }>;
 
+const notSaved = (error: unknown): string => t('posting.notSaved', { reason: explain(error) });
+
 /** What the launch and hazard forms share: the pin, the photos and saving. Its children are the other fields. */
 export function PostForm<Values extends Point, Item>(props: Props<Values, Item>): ReactElement {
-  const { kind, form, id, photoUrls, onSaved, children } = props;
+  const { kind, form, id, photoUrls, onStored, onSaved, children } = props;
+  const navigation = useNavigation();
   const { isDirty, errors } = useFormState({ control: form.control });
   const isSignedOut = useSession() === null;
   const { run } = useSignedIn();
@@ -41,10 +48,12 @@ export function PostForm<Values extends Point, Item>(props: Props<Values, Item>)
   const saving = useMutation({
     mutationFn: (fields: Values) =>
       asUser((token) => savePost(kind, token, { id, idempotencyKey, fields, photos: draft.photos })),
-    onSuccess: () => {
+    onSuccess: (item) => {
+      onStored(item);
       showToast(t(`${kind.name}.saved`));
       refreshLists(kind);
     },
+    onError: (error) => navigation.isFocused() || showToast(notSaved(error)),
   });
 
   const save = form.handleSubmit((fields) => {
@@ -61,19 +70,19 @@ export function PostForm<Values extends Point, Item>(props: Props<Values, Item>)
   const problem = (): string | null => {
     if (Object.keys(errors).length > 0) return t('posting.checkFields');
     const isMended = failedWith(saving.error, 'signed_out') && !isSignedOut;
-    return saving.isError && !isMended ? t('posting.notSaved', { reason: explain(saving.error) }) : null;
+    return saving.isError && !isMended ? notSaved(saving.error) : null;
   };
   const message = problem();
 
   return (
     <Page testID={`${kind.name}.form`}>
-      <View style={[styles.fields, saving.isPending && styles.frozen]}>
+      <Panel style={[styles.fields, saving.isPending && styles.frozen]}>
         <FormProvider {...form}>
-          <PinField />
+          <PinField isNew={id === undefined} />
           {children}
         </FormProvider>
         <PhotosField draft={draft} />
-      </View>
+      </Panel>
       {message !== null && <Trouble message={message} testID="form.problem" />}
       <ActionButton
         label={t(isSignedOut ? 'posting.signInToSave' : `${kind.name}.save`)}
@@ -81,7 +90,7 @@ export function PostForm<Values extends Point, Item>(props: Props<Values, Item>)
         disabled={draft.isPicking}
         onPress={() => run(() => void save())}
       />
-      <LeaveGuard hasUnsaved={(isDirty || draft.isChanged) && !saving.isSuccess} />
+      <LeaveGuard hasUnsaved={(isDirty || draft.isChanged) && !saving.isSuccess} isSaving={saving.isPending} />
     </Page>
   );
 }

@@ -1,0 +1,202 @@
+import { ROUTES } from '@paddling/contract';
+
+import { RAMP } from '../fixtures/scenarios';
+import { BACKEND_URL } from '../src/services/addresses';
+import { HOME_POINT } from './support/app';
+import { MORNING } from './support/badge';
+import { inspect } from './support/inspect';
+import { EMAIL, expect, milesAway, test } from './support/paddler';
+import { gate } from './support/sources';
+import { searchFor, subscribe } from './support/subscriber';
+
+const DAY_MS = 86_400_000;
+
+/** Holds the app's writes back until the gate is opened. */
+async function holdWrites(context) {
+  const held = gate();
+  await context.route(`${BACKEND_URL}/**`, async (route) => {
+    if (route.request().method() !== 'GET' && !route.request().url().endsWith('/search')) await held.opened;
+    await route.fallback();
+  });
+  return held;
+}
+
+async function openOwnPosts({ app, backend, paddler }) {
+  const owner = await backend.signIn(EMAIL);
+  await owner.launches.create({ ...HOME_POINT, name: 'Mill race' });
+  await owner.hazards.create(milesAway(3));
+  await app.open();
+  await app.tab('Launches');
+  await paddler.tap(/^Sign in/);
+  await paddler.signIn();
+}
+
+test("a double tap's second half neither closes a sheet nor answers it", async ({ page, app, backend, paddler }) => {
+  await page.clock.install();
+  await openOwnPosts({ app, backend, paddler });
+  await paddler.tap(/^Delete account/);
+  const yes = await page.getByTestId('confirm.yes').boundingBox();
+  await paddler.tap('Cancel');
+
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  await paddler.tap(/^Delete account/);
+  await expect(page.getByTestId('confirm.sheet')).toBeVisible();
+  await page.mouse.click(yes.x + yes.width / 2, yes.y + yes.height / 2);
+  await page.mouse.click(20, 100);
+  await page.clock.resume();
+  await paddler.tap('Cancel');
+  await expect(paddler.button(/^Mill race/)).toBeVisible();
+  expect(backend.calls(ROUTES.deleteAccount)).toEqual([]);
+});
+
+test('a deletion under way cannot be canceled, so its failure is seen', async ({
+  page,
+  context,
+  app,
+  backend,
+  paddler,
+}) => {
+  await openOwnPosts({ app, backend, paddler });
+  await paddler.tap(/^Mill race/);
+  await paddler.tap('Delete');
+  const held = gate();
+  await context.route(`${BACKEND_URL}/**`, (route) => held.opened.then(() => route.abort()));
+  await paddler.confirm();
+  await expect(paddler.button('Cancel')).toBeDisabled();
+  await paddler.tap('Close');
+  held.open();
+  await expect(page.getByTestId('confirm.sheet')).toContainText('No connection');
+});
+
+for (const [kind, row, field, shown] of [
+  ['launch', /^Mill race/, 'Notes', 'launch.screen'],
+  ['hazard', /^Strainer/, 'Description', 'hazard.screen'],
+]) {
+  test(`leaving a ${kind} mid-save says that it goes on, and shows the result`, async ({
+    page,
+    context,
+    app,
+    backend,
+    paddler,
+  }) => {
+    await openOwnPosts({ app, backend, paddler });
+    await paddler.tap(row);
+    await paddler.tap('Edit');
+    await paddler.field(field).fill('Changed in a hurry');
+    const held = await holdWrites(context);
+    await paddler.tap(`Save ${kind}`);
+    await expect(paddler.button(`Save ${kind}`)).toBeDisabled();
+    await app.back();
+    await expect(paddler.heading('Still saving')).toBeVisible();
+    await paddler.confirm();
+    await expect(paddler.field(field)).toHaveCount(0);
+    held.open();
+    await expect(page.getByTestId(shown)).toContainText('Changed in a hurry');
+  });
+}
+
+test('a save that fails after its form was left says so', async ({ page, context, app, backend, paddler }) => {
+  await openOwnPosts({ app, backend, paddler });
+  await app.back();
+  await paddler.tap('Add launch');
+  await paddler.describeLaunch('Never arrives');
+  backend.spoil(ROUTES.createLaunch, 'drop');
+  const held = await holdWrites(context);
+  await paddler.tap('Save launch');
+  await app.back();
+  await paddler.confirm();
+  held.open();
+  await expect(page.getByTestId('toast')).toContainText('Not saved. No connection');
+});
+
+test('a form opened before the first fix gets its pin when the fix comes, unless one was typed', async ({
+  page,
+  app,
+  paddler,
+}) => {
+  await page.addInitScript(() => {
+    const find = navigator.geolocation.getCurrentPosition.bind(navigator.geolocation);
+    const allowed = new Promise((resolve) => (window.giveFix = resolve));
+    navigator.geolocation.getCurrentPosition = (...args) => void allowed.then(() => find(...args));
+  });
+  await app.open();
+  await app.tab('Hazards');
+  await paddler.tap('Add hazard');
+  await paddler.signIn();
+  await expect(paddler.field('Coordinates')).toHaveValue('');
+  await page.evaluate(() => window.giveFix());
+  await expect(paddler.field('Coordinates')).toHaveValue('39.77000, -86.16000');
+  await expect(page.getByRole('img', { name: 'Position' })).toBeVisible();
+  await app.back();
+  await expect(page.getByTestId('hazards.form')).toHaveCount(0);
+
+  await page.reload();
+  await app.tab('Hazards');
+  await paddler.tap('Add hazard');
+  await paddler.field('Coordinates').fill('44.9, -93.2');
+  await page.evaluate(() => window.giveFix());
+  await expect(page.getByTestId('nearby.results')).toBeAttached();
+  await expect(paddler.field('Coordinates')).toHaveValue('44.9, -93.2');
+});
+
+test('with a place chosen, a new pin starts where the phone is now', async ({ page, app, sources, paddler }) => {
+  // The browser would repeat its last fix for two minutes, by a clock that a test cannot move.
+  await page.addInitScript(() => {
+    const find = navigator.geolocation.getCurrentPosition.bind(navigator.geolocation);
+    navigator.geolocation.getCurrentPosition = (found, failed, options) =>
+      find(found, failed, { ...options, maximumAge: 0 });
+  });
+  await app.open();
+  await subscribe(page);
+  sources.scene = RAMP;
+  await searchFor(page, 'seattle', 'Seattle, WA');
+  await expect(page.getByTestId('badge.footer')).toContainText('Seattle, WA');
+  await app.moveTo({ lat: 40.1, lon: -85.7 });
+  await app.tab('Hazards');
+  await paddler.tap('Add hazard');
+  await paddler.signIn();
+  await expect(paddler.field('Coordinates')).toHaveValue('40.10000, -85.70000');
+});
+
+test('signing in from "Still there" says what has and has not happened', async ({ page, app, paddler, stranger }) => {
+  await stranger.hazards.create(HOME_POINT);
+  await app.open();
+  await app.tab('Hazards');
+  await paddler.tap(/^Strainer/);
+  await paddler.tap('Still there');
+  await paddler.signIn();
+  await expect(page.getByTestId('toast')).toHaveText('Signed in. You can now go ahead.');
+});
+
+test('Settings signs in and out', async ({ app, paddler }) => {
+  await app.open();
+  await app.tab('Settings');
+  await paddler.tap(/^Sign in/);
+  await paddler.signIn();
+  await app.back();
+  await paddler.tap(/^Sign out/);
+  await expect(paddler.button(/^Sign in/)).toBeVisible();
+});
+
+test('a pasted description of many lines keeps its row short', async ({ page, app, paddler, stranger }) => {
+  await stranger.hazards.create({ ...HOME_POINT, description: `Tree${'\n'.repeat(200)}${'down '.repeat(55)}here` });
+  await app.open();
+  await app.tab('Hazards');
+  await paddler.choose('List');
+  await expect(page.getByTestId('hazard.row')).toContainText(/Tree down.*Unverified/s);
+  expect((await page.getByTestId('hazard.row').boundingBox()).height).toBeLessThan(130);
+});
+
+test('a subscription that ends on Location Search says why the search has gone', async ({ page, app, paddler }) => {
+  await app.open({ time: MORNING });
+  await subscribe(page);
+  await page.getByTestId('home.place').click();
+  await page.clock.setSystemTime(Date.parse(MORNING) + 31 * DAY_MS);
+  await page.clock.fastForward('01:00');
+  await expect(paddler.heading('Your subscription has ended')).toBeVisible();
+  await inspect(page, 'search-expired');
+  await paddler.tap('See plans');
+  await page.getByTestId('paywall.monthly').click();
+  await page.getByTestId('checkout.confirm').click();
+  await expect(paddler.field('City or zip code')).toBeVisible();
+});
