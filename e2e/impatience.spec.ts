@@ -1,6 +1,7 @@
 import { ROUTES } from '@paddling/contract';
 
 import { RAMP } from '../fixtures/scenarios';
+import { DAY_MS, MINUTE_MS } from '../src/lib/time/span';
 import { BACKEND_URL } from '../src/services/addresses';
 import { HOME_POINT } from './support/app';
 import { MORNING } from './support/badge';
@@ -8,8 +9,6 @@ import { inspect } from './support/inspect';
 import { EMAIL, expect, milesAway, test } from './support/paddler';
 import { gate } from './support/sources';
 import { searchFor, subscribe } from './support/subscriber';
-
-const DAY_MS = 86_400_000;
 
 /** Holds the app's writes back until the gate is opened. */
 async function holdWrites(context) {
@@ -19,6 +18,11 @@ async function holdWrites(context) {
     await route.fallback();
   });
   return held;
+}
+
+/** Stops time, so that two taps count as a double tap however slow the machine. */
+async function pauseClock(page) {
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + MINUTE_MS);
 }
 
 async function openOwnPosts({ app, backend, paddler }) {
@@ -38,7 +42,7 @@ test("a double tap's second half neither closes a sheet nor answers it", async (
   const yes = await page.getByTestId('confirm.yes').boundingBox();
   await paddler.tap('Cancel');
 
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  await pauseClock(page);
   await paddler.tap(/^Delete account/);
   await expect(page.getByTestId('confirm.sheet')).toBeVisible();
   await page.mouse.click(yes.x + yes.width / 2, yes.y + yes.height / 2);
@@ -47,6 +51,30 @@ test("a double tap's second half neither closes a sheet nor answers it", async (
   await paddler.tap('Cancel');
   await expect(paddler.button(/^Mill race/)).toBeVisible();
   expect(backend.calls(ROUTES.deleteAccount)).toEqual([]);
+});
+
+test('a double tap that opens a form does not move its pin', async ({ page, app, backend, paddler }) => {
+  await page.clock.install();
+  await openOwnPosts({ app, backend, paddler });
+  await paddler.tap(/^Mill race/);
+  await paddler.button('Edit').waitFor();
+  await pauseClock(page);
+  await paddler.tap('Edit');
+  const map = await page.getByTestId('launches.form').getByTestId('map.view').boundingBox();
+  await page.mouse.click(map.x + 30, map.y + 30);
+  await page.clock.resume();
+  await paddler.choose('Bay');
+  await expect(paddler.field('Coordinates')).toHaveValue('39.77000, -86.16000');
+});
+
+test('a toast lets a tap through to what it covers', async ({ page, app, backend, paddler }) => {
+  await openOwnPosts({ app, backend, paddler });
+  await paddler.tap(/^Sign out/);
+  const isHit = await page.getByText('Signed out.', { exact: true }).evaluate((words) => {
+    const { x, y, width, height } = words.getBoundingClientRect();
+    return document.elementFromPoint(x + width / 2, y + height / 2).closest('[data-testid=toast]') !== null;
+  });
+  expect(isHit).toBe(false);
 });
 
 test('a deletion under way cannot be canceled, so its failure is seen', async ({

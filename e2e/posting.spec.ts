@@ -109,6 +109,7 @@ test('each bad field is named beside it, and nothing is sent', async ({ page, ba
 
 test('the pin starts at the phone and can be dragged', async ({ page, backend, paddler }) => {
   await expect(paddler.field('Coordinates')).toHaveValue('39.77000, -86.16000');
+  await page.getByTestId('launches.form').getByTestId('map.view').hover();
   const pin = page.getByRole('img', { name: 'Position' });
   const { x, y, width, height } = await pin.boundingBox();
   await page.mouse.move(x + width / 2, y + height / 2);

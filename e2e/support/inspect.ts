@@ -31,6 +31,8 @@ function layoutFaults([controls, touchSize]) {
 
 /** Checks the screen as it stands, light and dark, and leaves both pictures in reports/screens. */
 export async function inspect(page, name) {
+  // A toast hides part of the screen, and has no contrast while it fades in.
+  await expect(page.getByTestId('toast')).toHaveCount(0);
   for (const [colorScheme, palette] of Object.entries({ dark: DARK, light: LIGHT })) {
     await page.emulateMedia({ colorScheme });
     await expect(page.locator('main')).toHaveCSS('background-color', rgb(palette.page));

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,24 +6,13 @@ import { t } from '../i18n';
 import { PAGE_MAX_WIDTH, RADIUS, SPACE } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 import { IconButton } from './IconButton';
+import { TapShield } from './TapShield';
 import { Words } from './Words';
 
 type Props = PropsWithChildren<{ title: string; onClose: () => void; testID?: string }>;
 
-const DOUBLE_TAP_MS = 350;
 // The title does not scroll, so at large text it must leave the sheet its room.
 const MAX_TITLE_SCALE = 1.4;
-
-/** Takes the second half of a double tap, which would otherwise close the sheet or press whatever opened under it. */
-function TapShield(): ReactElement | null {
-  const [isUp, setUp] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setUp(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  // Android drops a view that draws nothing, unless told not to.
-  return isUp ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
-}
 
 /** A bottom sheet, open for as long as it is rendered. */
 export function Sheet({ title, onClose, testID, children }: Props): ReactElement {

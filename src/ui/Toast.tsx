@@ -25,9 +25,11 @@ export function ToastOutlet(): ReactElement | null {
       key={text}
       visible
       elevation={0}
+      // As a prop, to replace Paper's own, with which the words would swallow a tap on the button beneath.
+      pointerEvents="none"
       duration={SHOWN_MS}
       onDismiss={() => useToast.setState({ text: null })}
-      wrapperStyle={{ paddingBottom: insets.bottom + TOUCH_SIZE + SPACE.md, pointerEvents: 'none' }}
+      wrapperStyle={{ paddingBottom: insets.bottom + TOUCH_SIZE + SPACE.md }}
       style={{ borderRadius: RADIUS.control }}
       testID="toast"
     >

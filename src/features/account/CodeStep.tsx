@@ -42,8 +42,8 @@ export function CodeStep({ email, onSignedIn, onOtherEmail }: Props): ReactEleme
   };
   return (
     <>
+      <Words>{t('account.codeSent', { email, minutes: CODE_LIFE_MINUTES })}</Words>
       <Panel>
-        <Words>{t('account.codeSent', { email, minutes: CODE_LIFE_MINUTES })}</Words>
         <FormText
           control={form.control}
           name="code"

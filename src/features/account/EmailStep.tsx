@@ -24,8 +24,8 @@ export function EmailStep({ email, onSent }: Props): ReactElement {
   };
   return (
     <>
+      <Words>{t('account.signInWhy')}</Words>
       <Panel>
-        <Words>{t('account.signInWhy')}</Words>
         <FormText
           control={form.control}
           name="email"

@@ -14,6 +14,7 @@ import { SPACE } from '../../theme/tokens';
 import { ActionButton } from '../../ui/ActionButton';
 import { Page } from '../../ui/Page';
 import { Panel } from '../../ui/Panel';
+import { TapShield } from '../../ui/TapShield';
 import { showToast } from '../../ui/Toast';
 import { Trouble } from '../../ui/Trouble';
 import { useSignedIn } from '../account/useSignedIn';
@@ -82,6 +83,7 @@ export function PostForm<Values extends Point, Item>(props: Props<Values, Item>)
           {children}
         </FormProvider>
         <PhotosField draft={draft} />
+        <TapShield />
       </Panel>
       {message !== null && <Trouble message={message} testID="form.problem" />}
       <ActionButton
