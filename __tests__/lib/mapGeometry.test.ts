@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { readCoordinates, writeCoordinates } from '../../src/lib/geo/coordinateText';
 import { movedBy, offsetFrom } from '../../src/lib/geo/flatMap';
 import { milesBetween, pointAt } from '../../src/lib/geo/point';
-import { withinRadius } from '../../src/lib/geo/withinRadius';
+import { nearestFirst } from '../../src/lib/geo/nearest';
 
 const SEEDED = { seed: 5 };
 const between = (min, max) => fc.integer({ min: min * 1e6, max: max * 1e6 }).map((millionths) => millionths / 1e6);
@@ -59,7 +59,7 @@ test('a radius keeps exactly what lies inside it, nearest first', () => {
   const property = fc.property(points, spokes, (center, chosen) => {
     const items = chosen.map(([tenths, bearing]) => ({ tenths, ...pointAt(center, tenths / 10 + 0.05, bearing) }));
     const inside = chosen.map(([tenths]) => tenths).filter((tenths) => tenths < 100);
-    expect(withinRadius(items, center, 10).map(({ tenths }) => tenths)).toEqual(inside.sort((a, b) => a - b));
+    expect(nearestFirst(items, center, 10).map(({ tenths }) => tenths)).toEqual(inside.sort((a, b) => a - b));
   });
   fc.assert(property, SEEDED);
 });

@@ -31,15 +31,16 @@ jest.useFakeTimers();
 
 const phone = phoneApp();
 const badge = () => ['badge.level', 'badge.reason'].map((id) => screen.queryByTestId(id)?.props.children);
+const TAB = { ios: 'button', android: 'tab' }[Platform.OS];
 const GREEN = ['Green', 'Wind up to 6 mph'];
 const savedFolder = () => new Directory(Platform.OS === 'ios' ? Paths.cache : Paths.document, 'saved-places');
 
 async function subscribe() {
-  await press('tab', 'Settings');
+  await press(TAB, 'Settings');
   await press('button', /^Subscription/);
   await press('button', 'Subscribe monthly');
   await press('button', 'Confirm');
-  await press('tab', 'Home');
+  await press(TAB, 'Home');
 }
 
 test('nothing is asked or sent before the safety statement is accepted', async () => {

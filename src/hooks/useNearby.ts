@@ -3,14 +3,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { nearestFirst } from '../lib/geo/nearest';
 import type { Point } from '../lib/geo/point';
-import { type Measured, withinRadius } from '../lib/geo/withinRadius';
 import type { Found, Search } from '../services/backend/browse';
 import type { PostKind } from '../services/backend/posts';
 import { useIsOnline } from '../store/connection';
 
 /** `found` is null while loading and after a failure, so that old results never pass for current ones. */
-export type Nearby<T> = { query: UseQueryResult<unknown>; found: Found<Measured<T>> | null };
+type Nearby<T> = { query: UseQueryResult<unknown>; found: Found<T & { miles: number }> | null };
 
 /** Searches while its screen is in front, and again on each return to it. */
 export function useNearby<T extends Point>(
@@ -28,8 +28,9 @@ export function useNearby<T extends Point>(
     gcTime: 0,
   });
   const reply = query.isSuccess ? query.data : null;
+  // The server knows only a rounded point, so it sends a little more than was asked for.
   const found = useMemo(
-    () => reply && { ...reply, items: withinRadius(reply.items, center, radiusMi) },
+    () => reply && { ...reply, items: nearestFirst(reply.items, center, radiusMi) },
     [reply, center, radiusMi],
   );
   return { query, found };

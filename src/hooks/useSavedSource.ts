@@ -3,7 +3,7 @@ import type { Source } from '../store/conditions/state';
 import { useIsOnline } from '../store/connection';
 import { useIsSubscriber } from '../store/tier';
 
-export type SavedSource = { loadedAt: number; because: 'offline' | 'sourceDown' };
+type SavedSource = { loadedAt: number; because: 'offline' | 'sourceDown' };
 
 /** The phone says so, or every request has failed to connect. */
 export function useIsOffline(): boolean {

@@ -45,6 +45,14 @@ export function formatDayAndClock(instant: number, now: number, zone: string): s
   return t('time.dayAndTime', { day: formatDay(instant, now, zone), time: formatClock(instant, zone) });
 }
 
+/** For the middle of a sentence: "3 pm", "3 pm tomorrow" or "3 pm on Fri, Jan 8". */
+export function formatClockAndDay(instant: number, now: number, zone: string): string {
+  const time = formatClock(instant, zone);
+  const ahead = daysBetween(now, instant, zone);
+  if (ahead === 0) return time;
+  return t(ahead === 1 ? 'time.timeTomorrow' : 'time.timeOnDay', { time, day: dateLabel(instant, zone) });
+}
+
 /** "14:05", after the date when it is not today. */
 export function formatStamp(instant: number, now: number, zone: string): string {
   const { hour, minute } = wallClock(instant, zone);

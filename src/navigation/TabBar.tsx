@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
@@ -10,6 +10,8 @@ import { Words } from '../ui/Words';
 const ICON_SIZE = 24;
 // Five labels must share the width of a small phone.
 const MAX_LABEL_SCALE = 1.1;
+// VoiceOver has no trait for a tab, and would not call it tappable.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const palette = usePalette();
@@ -23,7 +25,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
         return (
           <Tappable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={options?.title}
             aria-selected={focused}
             onPress={() => navigation.navigate(route.name)}

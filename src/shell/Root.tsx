@@ -12,7 +12,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { t } from '../i18n';
 import { Routes } from '../navigation/Routes';
-import { OnboardingScreen } from '../screens/OnboardingScreen';
+import { DisclaimerScreen } from '../screens/DisclaimerScreen';
 import { IS_SAMPLE_DATA } from '../services/addresses';
 import { queryClient } from '../services/backend/queryClient';
 import { usePreferences } from '../store/preferences';
@@ -50,7 +50,7 @@ export function Root(): ReactElement {
                   {acceptedSafety ? (
                     <Routes theme={themes.navigation} documentTitle={{ formatter: () => t('common.appName') }} />
                   ) : (
-                    <OnboardingScreen />
+                    <DisclaimerScreen />
                   )}
                 </CrashGuard>
               </Frame>

@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { useTextScale } from '../theme/textScale';
 import { FONT, RADIUS, SPACE, TOUCH_SIZE } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
+import { useAnnouncement } from './useAnnouncement';
 import { Words } from './Words';
 
 type Props = { label: string; hint?: string; error?: string };
@@ -12,6 +13,7 @@ const INPUT_FONT_SIZE = 16;
 
 /** A label over any control, with its hint or error beneath. */
 export function Field({ label, hint, error, children }: PropsWithChildren<Props>): ReactElement {
+  useAnnouncement(error);
   const palette = usePalette();
   return (
     <View style={styles.field}>

@@ -14,10 +14,6 @@ type Props = { readings: Reading[] };
 const MIN_TILE_WIDTH = 80;
 const MOST_ACROSS = 3;
 
-export function spokenReading({ label, value, unit = '' }: Reading): string {
-  return value === null ? `${label} ${t('common.notAvailable')}` : `${label} ${value} ${unit}`.trim();
-}
-
 /** Three across, or fewer where large text needs the room. */
 export function Readings({ readings }: Props): ReactElement {
   const width = useColumnWidth(MIN_TILE_WIDTH, MOST_ACROSS);

@@ -18,9 +18,18 @@ const MAX_TITLE_SCALE = 1.4;
 export function Sheet({ title, onClose, testID, children }: Props): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  // In landscape the notch is at the side.
+  const margins = { paddingTop: insets.top + SPACE.xxl, paddingLeft: insets.left, paddingRight: insets.right };
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose} aria-label={title}>
-      <View style={[styles.scrim, { backgroundColor: palette.scrim, paddingTop: insets.top + SPACE.xxl }]}>
+    <Modal
+      supportedOrientations={['portrait', 'landscape']}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      aria-label={title}
+    >
+      <View style={[styles.scrim, margins, { backgroundColor: palette.scrim }]}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View testID={testID} style={[styles.sheet, { backgroundColor: palette.card, borderColor: palette.border }]}>
           <View style={styles.header}>

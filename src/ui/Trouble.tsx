@@ -7,12 +7,14 @@ import { usePalette } from '../theme/usePalette';
 import { ActionButton } from './ActionButton';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
+import { useAnnouncement } from './useAnnouncement';
 import { Words } from './Words';
 
 type Props = { message: string; onRetry?: () => void; testID?: string };
 
 /** An error, with its retry where one can help. */
 export function Trouble({ message, onRetry, testID }: Props): ReactElement {
+  useAnnouncement(message);
   const { danger } = usePalette();
   return (
     <View role="alert" testID={testID} style={[styles.box, { backgroundColor: danger.tint, borderColor: danger.ink }]}>

@@ -54,7 +54,7 @@ describe('by time', () => {
   });
 
   test('a chip gives the end, or the start if that is to come, and goes when it ends', () => {
-    expect(details(window(6, 20), window(30, 40), window(2, 3))).toEqual(['Until Today, 8 pm', 'From Tomorrow, 6 am']);
+    expect(details(window(6, 20), window(30, 40), window(2, 3))).toEqual(['Until 8 pm', 'From 6 am tomorrow']);
     expect(details(advisory('Flood Warning', { ends: null }))).toEqual(['Until further notice']);
     expect(details(advisory(SMALL_CRAFT, { ends: NOW }))).toEqual([]);
   });
@@ -128,7 +128,7 @@ describe('among several', () => {
     const feeds = [feed([b, a], 'Sandy Hook'), feed([b]), feed([a], 'New York Harbor'), feed([b], 'Sandy Hook')];
     const notices = noticesFrom(feeds, NOW);
     expect(notices).toMatchObject([{ messages: [a, b] }]);
-    expect(noticeDetail(notices[0], localOf())).toBe('New York Harbor · Sandy Hook · Until Today, 8 pm');
+    expect(noticeDetail(notices[0], localOf())).toBe('New York Harbor · Sandy Hook · Until 8 pm');
     expect(noticesFrom(feeds.toReversed(), NOW)).toEqual(notices);
     expect(noticesFrom([feed([a], 'Sandy Hook'), feed([b], 'Hudson')], NOW)[0].waters).toEqual([
       'Hudson',

@@ -257,16 +257,16 @@ withRecordings('recorded alerts', () => {
   test('Cedar Rapids has its Tornado Watch, two Flood Watches apart in time, and a caution for thunder', async () => {
     const world = await replayed('cedar-rapids-2024-05-21');
     expect(chipsOf(world)).toEqual([
-      'Tornado Watch: Until Today, 9 pm',
-      'Flood Watch: Until Today, 9 pm',
-      'Flood Watch: From Thu, May 23, 3:43 pm',
+      'Tornado Watch: Until 9 pm',
+      'Flood Watch: Until 9 pm',
+      'Flood Watch: From 3:43 pm on Thu, May 23',
     ]);
     expect(summarize(world.outlook(), false, localTo(world)).cautions).toEqual(['Thunderstorms in the forecast']);
   });
 
   test("Taunton's three Air Quality Alerts make one chip, and turn its Green evening Yellow", async () => {
     const world = await replayed('taunton-2026-07-15', {}, 6);
-    expect(chipsOf(world)).toEqual(['Air Quality Alert: Until Tomorrow, 12 am']);
+    expect(chipsOf(world)).toEqual(['Air Quality Alert: Until 12 am tomorrow']);
     expect(world.badge()).toBe('Yellow: Air Quality Alert');
   });
 
@@ -320,7 +320,7 @@ withRecordings('recorded places', () => {
     const override = ({ part }) => files[part] && json(recording(`marine-2026-11-08/${files[part]}.json`));
     const world = worldOf({ place: { lat: 40.7033, lon: -74.017, zone: 'America/New_York' } }, { override });
     expect(await world.load()).toBe('Red: Small Craft Advisory');
-    expect(chipsOf(world)).toEqual(['Small Craft Advisory: New York Harbor · Until Tomorrow, 6 pm']);
+    expect(chipsOf(world)).toEqual(['Small Craft Advisory: New York Harbor · Until 6 pm tomorrow']);
   });
 
   test.each([

@@ -1,5 +1,5 @@
 import { t } from '../../i18n';
-import { formatDayAndClock, type Local } from '../../i18n/format';
+import { formatClockAndDay, formatDayAndClock, type Local } from '../../i18n/format';
 import type { Notice } from '../../lib/badge/notices';
 
 export function endText({ end, isEndKnown }: Notice, { now, zone }: Local): string {
@@ -9,9 +9,9 @@ export function endText({ end, isEndKnown }: Notice, { now, zone }: Local): stri
 /** A chip's second line: its water, and its start if that is to come, else its end. */
 export function noticeDetail(notice: Notice, local: Local): string {
   const { now, zone } = local;
-  let when = endText(notice, local);
-  if (notice.isEndKnown) when = t('advisories.until', { time: when });
-  if (notice.start > now) when = t('advisories.from', { time: formatDayAndClock(notice.start, now, zone) });
+  let when = t('advisories.untilNotice');
+  if (notice.isEndKnown) when = t('advisories.until', { time: formatClockAndDay(notice.end, now, zone) });
+  if (notice.start > now) when = t('advisories.from', { time: formatClockAndDay(notice.start, now, zone) });
   return [...notice.waters, when].join(' · ');
 }
 

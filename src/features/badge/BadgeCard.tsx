@@ -9,11 +9,11 @@ import { ActionButton } from '../../ui/ActionButton';
 import { Panel } from '../../ui/Panel';
 import { Spinner } from '../../ui/Spinner';
 import { Tappable } from '../../ui/Tappable';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { showLocationSettings } from '../location/showLocationSettings';
 import { BadgeFace } from './BadgeFace';
 import { toneOf } from './LevelShape';
-import { spoken, summarize } from './summary';
-import { useAnnouncement } from './useAnnouncement';
+import { isOutsideCoverage, spoken, summarize } from './summary';
 import { WhySheet } from './WhySheet';
 
 type Props = { outlook: Exclude<Outlook, { state: 'offline' }>; placeName?: string };
@@ -51,7 +51,7 @@ export function BadgeCard({ outlook, placeName }: Props): ReactElement {
           {face}
         </Tappable>
       )}
-      {summary.level === null && (
+      {summary.level === null && !isOutsideCoverage(outlook) && (
         <ActionButton
           look="outlined"
           label={t('common.retry')}

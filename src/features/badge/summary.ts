@@ -39,6 +39,11 @@ export function summarize(outlook: Outlook & (Judged | NoForecast), lacksMarineZ
   };
 }
 
+/** No retry can help there. */
+export function isOutsideCoverage(outlook: Outlook): boolean {
+  return outlook.state === 'noForecast' && outlook.cause === 'outsideCoverage';
+}
+
 /** The card as a screen reader hears it, in one breath. */
 export function spoken({ word, reason, timing, warnings, gaps, cautions }: Summary, footer?: string): string {
   return `${word}: ${[reason, timing, ...warnings, ...gaps, ...cautions, footer].filter(Boolean).join('; ')}.`;

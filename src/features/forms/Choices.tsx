@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { Field } from '../../ui/Field';
 import { Pill, PillGroup } from '../../ui/Pill';
 
-type Props<T> = { label: string; options: readonly T[]; nameOf: (option: T) => string; error?: string };
+type Props<T> = { label: string; options: readonly T[]; nameOf: (option: T) => string; hint?: string; error?: string };
 
 type OneProps<T> = Props<T> & { value: T | undefined; onChange: (value: T) => void };
 
-export function OneOf<T>({ label, options, nameOf, error, value, onChange }: OneProps<T>): ReactElement {
+export function OneOf<T>({ label, options, nameOf, hint, error, value, onChange }: OneProps<T>): ReactElement {
   return (
-    <Field label={label} error={error}>
+    <Field label={label} hint={hint} error={error}>
       <PillGroup label={label}>
         {options.map((option) => (
           <Pill
@@ -26,11 +26,11 @@ export function OneOf<T>({ label, options, nameOf, error, value, onChange }: One
 
 type AnyProps<T> = Props<T> & { value: T[]; onChange: (value: T[]) => void };
 
-export function AnyOf<T>({ label, options, nameOf, error, value, onChange }: AnyProps<T>): ReactElement {
+export function AnyOf<T>({ label, options, nameOf, hint, error, value, onChange }: AnyProps<T>): ReactElement {
   const toggle = (tapped: T): void =>
     onChange(options.filter((option) => value.includes(option) !== (option === tapped)));
   return (
-    <Field label={label} error={error}>
+    <Field label={label} hint={hint} error={error}>
       <PillGroup label={label} role="group">
         {options.map((option) => (
           <Pill

@@ -9,7 +9,7 @@ import { LinkRow } from '../../ui/Rows';
 import { factLine } from '../nearby/wording';
 import { hazardName, hazardStanding } from './hazardFacts';
 
-type Props = { hazard: Hazard & { distanceMi?: number } };
+type Props = { hazard: Hazard & { miles?: number } };
 
 export function HazardRow({ hazard }: Props): ReactElement {
   const navigation = useNavigation();
@@ -17,7 +17,7 @@ export function HazardRow({ hazard }: Props): ReactElement {
   const now = useNow();
   return (
     <LinkRow
-      label={factLine(hazardName(hazard), hazard.distanceMi !== undefined && formatDistance(hazard.distanceMi, units))}
+      label={factLine(hazardName(hazard), hazard.miles !== undefined && formatDistance(hazard.miles, units))}
       excerpt={tidyLine(hazard.description)}
       hint={hazardStanding(hazard, now)}
       onPress={() => navigation.navigate('HazardDetail', { hazard })}

@@ -8,6 +8,7 @@ import type { Place } from '../../store/place';
 import { IconLine } from '../../ui/IconLine';
 import { AdvisoryChips } from '../advisories/AdvisoryChips';
 import { HourStrip } from '../badge/HourStrip';
+import { isOutsideCoverage } from '../badge/summary';
 import { SourceDownNote } from '../saved/SourceDownNote';
 import { SunCard } from '../sun/SunCard';
 import { TideCard } from '../tides/TideCard';
@@ -20,7 +21,7 @@ export type Details = { place: Place; outlook: Outlook; advisories: Slot<unknown
 /** Everything under the badge. */
 export const DetailCards = memo(function DetailCards({ place, outlook, advisories }: Details): ReactElement {
   const isOffline = useIsOffline();
-  const isCovered = !(outlook.state === 'noForecast' && outlook.cause === 'outsideCoverage');
+  const isCovered = !isOutsideCoverage(outlook);
   return (
     <>
       {outlook.state === 'judged' && !outlook.isEarly && <HourStrip judged={outlook} />}

@@ -9,14 +9,14 @@ import { LinkRow } from '../../ui/Rows';
 import { factLine } from '../nearby/wording';
 import { amenityText } from './AmenityChoice';
 
-type Props = { launch: LaunchSummary & { distanceMi?: number; status?: Launch['status'] } };
+type Props = { launch: LaunchSummary & { miles?: number; status?: Launch['status'] } };
 
 export function LaunchRow({ launch }: Props): ReactElement {
   const navigation = useNavigation();
   const units = useUnits();
   const hint = factLine(
     launch.status === 'hidden' && t('posting.hidden'),
-    launch.distanceMi !== undefined && formatDistance(launch.distanceMi, units),
+    launch.miles !== undefined && formatDistance(launch.miles, units),
     t(`launches.water.${launch.waterType}`),
     amenityText(launch.amenities),
   );

@@ -20,7 +20,7 @@ export function MapSurface({ label, center, radiusMi, look, pins, onMove }: MapP
     (({ nativeEvent: { coordinate } }: PlacedEvent) => onMove({ lat: coordinate.latitude, lon: coordinate.longitude }));
   return (
     <MapView
-      aria-label={label}
+      accessibilityLabel={label}
       style={StyleSheet.absoluteFill}
       initialRegion={{ ...toLatLng(center), latitudeDelta: latDeg, longitudeDelta: lonDeg }}
       mapType={look === 'spot' ? 'hybrid' : 'standard'}

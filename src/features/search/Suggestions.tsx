@@ -1,9 +1,10 @@
-import { GEONAMES_CREDIT, placeSearchReplySchema, ROUTES } from '@paddling/contract';
+import { GEONAMES_CREDIT } from '@paddling/contract';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { t } from '../../i18n';
-import { askBackend, explain } from '../../services/backend/request';
+import { searchPlaces } from '../../services/backend/browse';
+import { explain } from '../../services/backend/request';
 import type { NamedPoint } from '../../store/chosenPlace';
 import { Blank } from '../../ui/Blank';
 import { LinkRow, RowList } from '../../ui/Rows';
@@ -24,19 +25,19 @@ export function Suggestions({ query, onChoose }: Props): ReactElement {
         const timer = setTimeout(resolve, TYPING_PAUSE_MS);
         signal.addEventListener('abort', () => clearTimeout(timer));
       });
-      return askBackend(ROUTES.searchPlaces, placeSearchReplySchema, { json: { query } });
+      return searchPlaces(query);
     },
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
   if (found.isPending) return <Spinner />;
   if (found.isError) return <Trouble message={explain(found.error)} onRetry={() => void found.refetch()} />;
-  if (found.data.places.length === 0)
+  if (found.data.length === 0)
     return <Blank icon="map-search-outline" title={t('search.none')} body={t('search.noneBody')} />;
   return (
     <>
       <RowList>
-        {found.data.places.map(({ label, lat, lon }) => (
+        {found.data.map(({ label, lat, lon }) => (
           <LinkRow
             key={label}
             label={label}

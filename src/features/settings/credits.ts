@@ -1,8 +1,10 @@
+import { GEONAMES_CREDIT, OSM_CREDIT } from '@paddling/contract';
+
 export const CREDITS = [
   { id: 'nws', url: 'https://www.weather.gov' },
   { id: 'noaa', url: 'https://tidesandcurrents.noaa.gov' },
   { id: 'usgs', url: 'https://waterdata.usgs.gov' },
-  { id: 'osm', url: 'https://www.openstreetmap.org/copyright' },
-  { id: 'geonames', url: 'https://www.geonames.org' },
+  { id: 'osm', url: OSM_CREDIT.url },
+  { id: 'geonames', url: GEONAMES_CREDIT.url },
   { id: 'census', url: 'https://github.com/topojson/us-atlas' },
 ] as const;

@@ -49,6 +49,8 @@ export const commonStrings = {
     today: 'Today',
     tomorrow: 'Tomorrow',
     dayAndTime: '%{day}, %{time}',
+    timeTomorrow: '%{time} tomorrow',
+    timeOnDay: '%{time} on %{day}',
     minutes: '%{minutes} min',
     hoursMinutes: '%{hours} h %{minutes} min',
     justNow: 'just now',

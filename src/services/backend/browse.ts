@@ -6,6 +6,8 @@ import {
   launchSchema,
   launchSearchReplySchema,
   type LaunchSummary,
+  placeSearchReplySchema,
+  type PlaceSuggestion,
   roundToCell,
   ROUTES,
 } from '@paddling/contract';
@@ -28,6 +30,10 @@ export const searchHazards: Search<Hazard> = async (center, radiusMi) => {
   const reply = await askBackend(ROUTES.searchHazards, hazardSearchReplySchema, around(center, radiusMi));
   return { items: reply.hazards, truncated: reply.truncated };
 };
+
+export async function searchPlaces(query: string): Promise<PlaceSuggestion[]> {
+  return (await askBackend(ROUTES.searchPlaces, placeSearchReplySchema, { json: { query } })).places;
+}
 
 export function loadLaunch(id: string): Promise<Launch> {
   return askBackend(ROUTES.getLaunch, launchSchema, { id });

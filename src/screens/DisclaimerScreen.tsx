@@ -13,7 +13,7 @@ import { Page } from '../ui/Page';
 import { Panel } from '../ui/Panel';
 import { Words } from '../ui/Words';
 
-export function OnboardingScreen(): ReactElement {
+export function DisclaimerScreen(): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   return (
