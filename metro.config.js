@@ -9,6 +9,11 @@ const config = getDefaultConfig(process.cwd());
 const inlined = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
 config.cacheVersion = JSON.stringify(inlined.sort());
 
+// A module runs when it is first used rather than at start, so that the badge does not wait for the other screens' code.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // @hookform/resolvers asks for the CommonJS builds of these, which would put a second copy of each in the bundle.
 const ONE_COPY = ['valibot', 'react-hook-form'];
 const usedGlyphs = writeUsedGlyphs(process.cwd());

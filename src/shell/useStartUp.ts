@@ -2,6 +2,7 @@ import { getLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
 
 import { setLanguage } from '../i18n';
+import { milesToCoast } from '../lib/geo/coast';
 import { watchConnection } from '../services/connection';
 import { useConnection } from '../store/connection';
 import { locate } from '../store/place';
@@ -17,6 +18,8 @@ export function useStartUp(): boolean {
   useEffect(() => {
     // Beside fonts and storage. It neither prompts nor sends anything before the safety statement is accepted.
     void locate(false);
+    // The first measure decodes the coastline. Done while the phone finds itself, it does not delay the probes.
+    milesToCoast({ lat: 0, lon: 0 });
     setLanguage(getLocales()[0].languageTag);
     void Promise.all([restorePreferences(), restoreSubscriber()]).then(() => setRestored(true));
     return watchConnection((isOnline) => useConnection.setState({ isOnline }));
