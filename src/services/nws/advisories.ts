@@ -60,8 +60,6 @@ export async function loadAdvisories(request: Request, signal: AbortSignal): Pro
     ({ isMarine }) => isMarine,
     () => true,
   );
-  // Lets the requests above leave before the coastline is decoded.
-  await Promise.resolve();
   const survey = await surveyShore(
     place,
     // One request a zone: a list of zones is in NWS's schema, but has not been seen to work.
