@@ -2,7 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 // Recorded replies are kept beside the repository, not in it.
-const FOLDER = process.env.SHARED_DIR ?? path.resolve(__dirname, '../../../shared');
+const FOLDER = path.resolve(__dirname, '../../../shared');
 
 export const hasShared = existsSync(path.join(FOLDER, 'recordings'));
 
