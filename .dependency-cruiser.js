@@ -11,6 +11,7 @@ module.exports = {
         path: `^src/(${LAYERS.slice(0, index + 1).join('|')})/`,
       }),
     ),
+    forbid('stores-draw-nothing', '^src/store/', { path: '^src/ui/' }),
     forbid('lib-is-pure', '^src/lib/', { path: 'node_modules/(react|expo|@expo|@react|zustand)' }),
     forbid('app-ships-no-tooling', '^(src/|App|index)', { path: '^(fixtures|server|scripts|bench|e2e|__tests__)/' }),
     forbid('server-shares-only-the-contract', '^server/src/', { path: '^(src|fixtures)/' }),

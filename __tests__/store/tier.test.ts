@@ -8,7 +8,6 @@ import { billing, checkEntitlement, purchase, restoreTier, useTier } from '../..
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock('../../src/ui/Toast', () => ({}));
 jest.useFakeTimers();
 
 useCheckout.subscribe(({ asking }) => asking?.answer(true));

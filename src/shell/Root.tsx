@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { Fragment, type ReactElement, useMemo } from 'react';
+import { Fragment, type ReactElement, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { ThemeProvider, useTheme } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -10,10 +10,11 @@ import { Routes } from '../navigation/Routes';
 import { DisclaimerScreen } from '../screens/DisclaimerScreen';
 import { IS_SAMPLE_DATA } from '../services/addresses';
 import { queryClient } from '../services/backend/queryClient';
+import { onFailure } from '../store/failures';
 import { usePreferences } from '../store/preferences';
 import { navigationTheme, paperTheme } from '../theme/libraryThemes';
 import { usePalette } from '../theme/usePalette';
-import { ToastOutlet } from '../ui/Toast';
+import { showToast, ToastOutlet } from '../ui/Toast';
 import { CrashGuard } from './CrashGuard';
 import { SampleDataMark } from './SampleDataMark';
 import { useFontsReady } from './useFontsReady';
@@ -29,6 +30,7 @@ export function Root(): ReactElement {
     () => ({ paper: paperTheme(palette, base), navigation: navigationTheme(palette) }),
     [palette, base],
   );
+  useEffect(() => onFailure(showToast), []);
   const isRestored = useStartUp();
   const acceptedSafety = usePreferences((state) => state.acceptedSafety);
   const isReady = isRestored && hasFonts;

@@ -4,14 +4,14 @@ import { t } from '../i18n';
 import type { Point } from '../lib/geo/point';
 import { PointSchema } from '../lib/weather/model';
 import { storedValue } from '../services/storedValue';
-import { showToast } from '../ui/Toast';
+import { reportFailure } from './failures';
 import { locate, usePlace } from './place';
 
 export type NamedPoint = { name: string; point: Point };
 
 const stored = storedValue('chosenPlace', 1, v.object({ name: v.string(), point: PointSchema }));
 
-const sayNotSaved = (): void => showToast(t('common.saveFailed'));
+const sayNotSaved = (): void => reportFailure(t('common.saveFailed'));
 
 export async function restoreChosenPlace(): Promise<void> {
   const chosen = await stored.read();

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { t } from '../i18n';
 import { SYSTEMS, type Units, US_UNITS } from '../lib/units/convert';
 import { storedValue } from '../services/storedValue';
-import { showToast } from '../ui/Toast';
+import { reportFailure } from './failures';
 
 type Preferences = { acceptedSafety: boolean; units: Units };
 
@@ -29,5 +29,5 @@ export async function restorePreferences(): Promise<void> {
 
 export function setPreferences(change: Partial<Preferences>): void {
   usePreferences.setState(change);
-  stored.write(usePreferences.getState()).catch(() => showToast(t('common.saveFailed')));
+  stored.write(usePreferences.getState()).catch(() => reportFailure(t('common.saveFailed')));
 }

@@ -5,7 +5,7 @@ import { t } from '../i18n';
 import { STATE_CODES } from '../lib/rules/book';
 import type { KnownState } from '../lib/rules/settleState';
 import { storedValue } from '../services/storedValue';
-import { showToast } from '../ui/Toast';
+import { reportFailure } from './failures';
 
 /** The phone's own state is stored. That of a searched place is not, since no lookup history is kept. */
 type StateOwner = 'phone' | 'searched';
@@ -25,5 +25,5 @@ export function setKnownState(owner: StateOwner, known: KnownState | null): void
   useKnownStates.setState({ [owner]: known });
   if (owner === 'searched') return;
   const saving = known ? stored.write({ code: known.code, byHand: known.byHand }) : stored.remove();
-  saving.catch(() => showToast(t('rules.saveFailed')));
+  saving.catch(() => reportFailure(t('rules.saveFailed')));
 }

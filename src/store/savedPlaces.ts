@@ -3,8 +3,8 @@ import { create } from 'zustand';
 import { t } from '../i18n';
 import { isMadeFor, sharesAnchor, type Snapshot, snapshotFor, takeSnapshot } from '../lib/saved/snapshot';
 import { keepOnly, readSnapshots, type SavedFile, writeSnapshot } from '../services/saved/snapshotFiles';
-import { showToast } from '../ui/Toast';
 import { conditions } from './conditions';
+import { reportFailure } from './failures';
 import { activePlace, type Place, usePlace } from './place';
 import { isSubscriber } from './tier';
 
@@ -19,7 +19,7 @@ function snapshots(): Snapshot[] {
 let hasToldOfFailure = false;
 
 function tellOfFailure(): void {
-  if (!hasToldOfFailure) showToast(t('saved.failed'));
+  if (!hasToldOfFailure) reportFailure(t('saved.failed'));
   hasToldOfFailure = true;
 }
 

@@ -5,7 +5,7 @@ import { create } from 'zustand';
 import { t } from '../i18n';
 import { BackendError, failedWith } from '../services/backend/request';
 import { storedSession } from '../services/storedSession';
-import { showToast } from '../ui/Toast';
+import { reportFailure } from './failures';
 
 /** Undefined until the keychain has been read. */
 export const useSessionStore = create<{ session: Session | null | undefined }>(() => ({ session: undefined }));
@@ -26,12 +26,12 @@ export function useSession(): Session | null | undefined {
 
 export async function keepSession(session: Session): Promise<void> {
   useSessionStore.setState({ session });
-  await storedSession.write(session).catch(() => showToast(t('account.notKept')));
+  await storedSession.write(session).catch(() => reportFailure(t('account.notKept')));
 }
 
 export async function forgetSession(): Promise<void> {
   useSessionStore.setState({ session: null });
-  await storedSession.remove().catch(() => showToast(t('account.notForgotten')));
+  await storedSession.remove().catch(() => reportFailure(t('account.notForgotten')));
 }
 
 /** Runs a request with the token, and forgets a token that the server no longer takes. */
@@ -44,7 +44,7 @@ export async function asUser<T>(request: (token: string) => Promise<T>): Promise
   } catch (error) {
     if (!failedWith(error, 'signed_out')) throw error;
     if (useSessionStore.getState().session === session) {
-      showToast(signedOut.message);
+      reportFailure(signedOut.message);
       await forgetSession();
     }
     throw signedOut;

@@ -4,8 +4,8 @@ import { t } from '../i18n';
 import { DAY_MS } from '../lib/time/span';
 import { type Billing, type Entitlement, EntitlementSchema, type PlanId } from '../services/billing/billing';
 import { storedValue } from '../services/storedValue';
-import { showToast } from '../ui/Toast';
 import { localBilling } from './checkout';
+import { reportFailure } from './failures';
 
 export const billing: Billing = localBilling;
 
@@ -53,7 +53,7 @@ function take(entitlement: Entitlement | null): void {
   const isLive = entitlement !== null && entitlement.expiresAt > Date.now();
   useTier.setState({ entitlement, standing: isLive ? 'subscriber' : 'free' });
   watchExpiry();
-  (isLive ? stored.write(entitlement) : stored.remove()).catch(() => showToast(t('common.saveFailed')));
+  (isLive ? stored.write(entitlement) : stored.remove()).catch(() => reportFailure(t('common.saveFailed')));
 }
 
 export async function restoreTier(): Promise<void> {
