@@ -8,7 +8,7 @@ const CALM = ['Green', 'Wind up to 6 mph'];
 const NEXT_TIDES = [/High 1 pm11.2 ft/, /Low 7:12 pm−1.4 ft/];
 
 const rowsIn = (page, testId) => page.getByTestId(testId).getByTestId('tides.row');
-const isListing = (url) => url.pathname.endsWith('/stations.json');
+const isListing = (url) => url.searchParams.get('type') === 'tidepredictions';
 const isNoaa = (url) => url.hostname.includes('noaa');
 
 test('acceptance 1: a fresh install shows a badge with its reason, and the tide, sun and UV cards', async ({

@@ -7,11 +7,12 @@ import type { Gauge, WaterReading } from '../../lib/water/report';
 const GAGE_FEET_DECIMALS = 2;
 
 export function readingWords(
-  { parameter, value }: WaterReading,
+  { parameter, value, isIceAffected }: WaterReading,
   units: Units,
 ): { label: string; value: string; unit?: string } {
-  const label = t(`water.parameter.${parameter}`);
-  if (parameter === 'temp' || parameter === 'gage') {
+  const name = t(`water.parameter.${parameter}`);
+  const label = isIceAffected ? t('water.withIce', { name }) : name;
+  if (parameter === 'temp' || parameter === 'gage' || parameter === 'elevation') {
     const amount = parameter === 'temp' ? temperatureIn(value, units) : heightIn(value, units, GAGE_FEET_DECIMALS);
     return { label, value: formatNumber(amount.value), unit: t(`unit.${amount.unit}`) };
   }
@@ -26,6 +27,9 @@ export function gaugeText({ id, name, miles, readings }: Gauge, { now, units }: 
     t('water.gauge', { name: name ?? t('water.unnamed', { id }), distance: formatDistance(miles, units), age }),
     readings.some(({ isProvisional }) => isProvisional) && t('water.provisional'),
     readings.some(({ parameter }) => parameter === 'gage') && t('water.notDepth'),
+    readings.some(({ parameter }) => parameter === 'elevation') && t('water.aboveDatum'),
+    readings.some(({ isIceAffected }) => isIceAffected) && t('water.ice'),
+    name === null && t('water.unknownType'),
   ];
   return sentences.filter(Boolean).join(' ');
 }

@@ -7,19 +7,21 @@ export const READING_FRESH_HOURS = 6;
 const COLD_WATER_REACH_MI = 10;
 const COLD_WATER_BELOW_F = 60;
 
-/** In °F, feet, pH, mg/L and FNU. */
-export const PARAMETERS = ['temp', 'gage', 'ph', 'do', 'turbidity'] as const;
+/** In °F, feet, feet, pH, mg/L and FNU. Lakes and estuaries give their surface's elevation in place of a gage height. */
+export const PARAMETERS = ['temp', 'gage', 'elevation', 'ph', 'do', 'turbidity'] as const;
 
 const readingSchema = v.object({
   parameter: v.picklist(PARAMETERS),
   value: v.number(),
   time: v.number(),
   isProvisional: v.boolean(),
+  /** Present only when USGS says so. Ice can raise a height by several feet. */
+  isIceAffected: v.optional(v.boolean()),
 });
 
 const gaugeSchema = v.object({
   id: v.string(),
-  /** Null when USGS gave the readings but not the names. */
+  /** Null when USGS did not describe the site, so that its type is unknown too: it may be a well. */
   name: v.nullable(v.string()),
   miles: v.number(),
   readings: v.array(readingSchema),
@@ -34,19 +36,22 @@ export type Gauge = v.InferOutput<typeof gaugeSchema>;
 export type WaterReport = v.InferOutput<typeof waterReportSchema>;
 export type ColdWater = { tempF: number; miles: number };
 
-export function isFresh({ time }: WaterReading, now: number): boolean {
+export function isFreshReading({ time }: { time: number }, now: number): boolean {
   return isRecent(time, now, READING_FRESH_HOURS * HOUR_MS);
 }
 
 function reporting({ gauges }: WaterReport, now: number): Gauge[] {
   return gauges
-    .map((gauge) => ({ ...gauge, readings: gauge.readings.filter((reading) => isFresh(reading, now)) }))
+    .map((gauge) => ({ ...gauge, readings: gauge.readings.filter((reading) => isFreshReading(reading, now)) }))
     .filter(({ readings }) => readings.length > 0);
 }
 
-/** The nearest gauge with fresh readings, and only those readings. */
-export function nearestGauge(report: WaterReport, now: number): Gauge | null {
-  return reporting(report, now)[0] ?? null;
+/**
+ * The nearest gauge whose readings were fresh at `asOf`, with only those readings.
+ * For a saved report, pass the time it was loaded, and it stays readable however old it is.
+ */
+export function nearestGauge(report: WaterReport, asOf: number): Gauge | null {
+  return reporting(report, asOf)[0] ?? null;
 }
 
 /** The nearest fresh reading of cold water. It is rounded first, so that the number judged is the number shown. */

@@ -1,10 +1,11 @@
 import { nearestFirst } from '../../lib/geo/nearest';
 import type { Point } from '../../lib/geo/point';
-import type { TideListing } from '../../lib/tides/listing';
+import type { StationListing } from '../../lib/tides/listing';
 import { TIDE_STATION_REACH_MI, type TideReport } from '../../lib/tides/report';
 import type { Access } from '../http';
 import type { StoredValue } from '../storedValue';
-import { isStationRefusal, loadPredictions, predictionSpan } from './predictions';
+import { isStationRefusal } from './dataApi';
+import { loadPredictions, predictionSpan } from './predictions';
 import { loadStations } from './stations';
 
 /** The nearest station's highs and lows. Any failure is a `SourceError`, never a report without a station. */
@@ -13,9 +14,9 @@ export async function loadTides(
   point: Point,
   now: number,
   signal: AbortSignal,
-  listing: StoredValue<TideListing>,
+  listing: StoredValue<StationListing>,
 ): Promise<TideReport> {
-  const stations = await loadStations(access, now, signal, listing);
+  const stations = await loadStations(access, 'tidepredictions', now, signal, listing);
   const [nearest, second] = nearestFirst(stations, point, TIDE_STATION_REACH_MI);
   const until = predictionSpan(now).end;
   if (nearest === undefined) return { station: null, tides: [], until };

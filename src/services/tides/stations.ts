@@ -1,16 +1,19 @@
 import { latSchema, lonSchema } from '@paddling/contract';
 import * as v from 'valibot';
 
-import type { TideListing, TideStation } from '../../lib/tides/listing';
+import type { ListedStation, StationListing } from '../../lib/tides/listing';
 import { DAY_MS, isRecent } from '../../lib/time/span';
 import { type Access, getJson, readReply, withSourceLimit } from '../http';
 import { readRows } from '../replyParts';
 import type { StoredValue } from '../storedValue';
 
+/** NOAA's names for its stations with tide predictions, and those with a thermometer. */
+type ListingType = 'tidepredictions' | 'watertemp';
+
 const LISTING_FRESH_MS = 30 * DAY_MS;
 
 /** For a program with nowhere to keep the listing. */
-export const UNSTORED_LISTING: StoredValue<TideListing> = {
+export const UNSTORED_LISTING: StoredValue<StationListing> = {
   read: async () => null,
   write: async () => {},
   remove: async () => {},
@@ -21,11 +24,12 @@ const rowSchema = v.object({ id: v.string(), name: v.string(), lat: latSchema, l
 
 async function download(
   access: Access,
+  type: ListingType,
   now: number,
   signal: AbortSignal,
-  stored: StoredValue<TideListing>,
-): Promise<TideStation[]> {
-  const url = `${access.urls.tides}/mdapi/prod/webapi/stations.json?type=tidepredictions`;
+  stored: StoredValue<StationListing>,
+): Promise<ListedStation[]> {
+  const url = `${access.urls.tides}/mdapi/prod/webapi/stations.json?type=${type}`;
   const rows = readRows(rowSchema, readReply(replySchema, await getJson(access, url, signal)).stations);
   const stations = rows.map(({ id, name, lat, lng }) => ({ id, name: name.trim(), lat, lon: lng }));
   // A full disk costs only another download next time.
@@ -36,15 +40,16 @@ async function download(
 /** NOAA's listing, from the phone where it has one. */
 export async function loadStations(
   access: Access,
+  type: ListingType,
   now: number,
   signal: AbortSignal,
-  stored: StoredValue<TideListing>,
-): Promise<TideStation[]> {
+  stored: StoredValue<StationListing>,
+): Promise<ListedStation[]> {
   const kept = await stored.read();
-  if (kept === null) return download(access, now, signal, stored);
+  if (kept === null) return download(access, type, now, signal, stored);
   if (!isRecent(kept.loadedAt, now, LISTING_FRESH_MS)) {
     // Stations hardly change, so the old copy serves meanwhile, and goes on serving if this fails.
-    withSourceLimit((ownSignal) => download(access, now, ownSignal, stored)).catch(() => null);
+    withSourceLimit((ownSignal) => download(access, type, now, ownSignal, stored)).catch(() => null);
   }
   return kept.stations;
 }

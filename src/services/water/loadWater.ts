@@ -2,14 +2,14 @@ import { nearestFirst } from '../../lib/geo/nearest';
 import type { Point } from '../../lib/geo/point';
 import { SECOND_MS } from '../../lib/time/span';
 import {
-  coldWater,
   type Gauge,
   GAUGE_REACH_MI,
-  isFresh,
+  isFreshReading,
   PARAMETERS,
   type WaterReading,
   type WaterReport,
 } from '../../lib/water/report';
+import { GAUGE_TEMP_REACH_MI } from '../../lib/water/temperature';
 import { withDeadline } from '../deadline';
 import { type Access, SourceError } from '../http';
 import { loadReadings, type SensorReading } from './readings';
@@ -34,11 +34,15 @@ function gaugesNear(point: Point, sensors: SensorReading[]): Gauge[] {
   return [...gauges.values()];
 }
 
+function givesWaterTemp({ miles, readings }: Gauge): boolean {
+  return miles <= GAUGE_TEMP_REACH_MI && readings.some(({ parameter }) => parameter === 'temp');
+}
+
 /** The surface gauges around `point` that have fresh readings. */
 export async function loadWater(access: Access, point: Point, now: number, signal: AbortSignal): Promise<WaterReport> {
-  const sensors = (await loadReadings(access, point, signal)).filter(({ reading }) => isFresh(reading, now));
+  const sensors = (await loadReadings(access, point, signal)).filter(({ reading }) => isFreshReading(reading, now));
   const gauges = gaugesNear(point, sensors)
-    .filter((gauge, rank) => rank < NEAREST_KEPT || coldWater({ gauges: [gauge] }, now) !== null)
+    .filter((gauge, rank) => rank < NEAREST_KEPT || givesWaterTemp(gauge))
     .slice(0, MAX_SITES);
   if (gauges.length === 0) return { gauges };
   const ids = gauges.map(({ id }) => id);
@@ -46,7 +50,7 @@ export async function loadWater(access: Access, point: Point, now: number, signa
     NAMES_LIMIT_MS,
     () => new SourceError('timeout'),
     (namesSignal) => loadSites(access, ids, namesSignal),
-    // The readings stand without their names.
+    // The readings stand without the sites' names and types.
   ).catch(() => new Map<string, Site>());
   return {
     gauges: gauges

@@ -9,11 +9,18 @@ import { decimalText, readRows } from '../replyParts';
 
 export type SensorReading = Point & { siteId: string; reading: WaterReading };
 
+// Even a gage height may be measured from sea level, and the Salton Sea lies below that.
+const HEIGHT_RANGE = { min: -300, max: 15_000 };
+
 // By USGS's code, in its units. A value outside the range is a fault or a no-data marker, such as -999999.
 const SENSORS = new Map<string, { parameter: Parameter; min: number; max: number }>([
   ['00010', { parameter: 'temp', min: -5, max: 100 }],
-  // Some lakes give their height above sea level, and the Salton Sea lies below it.
-  ['00065', { parameter: 'gage', min: -300, max: 15_000 }],
+  ['00065', { parameter: 'gage', ...HEIGHT_RANGE }],
+  // Lakes, then estuaries, each above two survey datums.
+  ['62614', { parameter: 'elevation', ...HEIGHT_RANGE }],
+  ['62615', { parameter: 'elevation', ...HEIGHT_RANGE }],
+  ['62619', { parameter: 'elevation', ...HEIGHT_RANGE }],
+  ['62620', { parameter: 'elevation', ...HEIGHT_RANGE }],
   ['00300', { parameter: 'do', min: 0, max: 50 }],
   ['00400', { parameter: 'ph', min: 0, max: 14 }],
   ['63680', { parameter: 'turbidity', min: 0, max: 50_000 }],
@@ -52,6 +59,7 @@ function usableReading({ geometry, properties }: v.InferOutput<typeof featureSch
     value: sensor.parameter === 'temp' ? celsiusToFahrenheit(output) : output,
     time: properties.time,
     isProvisional: properties.approval_status !== 'Approved',
+    ...(properties.qualifier.includes('ICE') && { isIceAffected: true }),
   };
   return [{ siteId: properties.monitoring_location_id, lat, lon, reading }];
 }

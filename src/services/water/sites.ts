@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { type Access, getJson, readReply } from '../http';
 import { readRows } from '../replyParts';
 
-export type Site = { name: string | null; isSurface: boolean };
+export type Site = { name: string; isSurface: boolean };
 
 export const MAX_SITES = 100;
 
@@ -31,7 +31,7 @@ export async function loadSites(access: Access, ids: string[], signal: AbortSign
   return new Map(
     readRows(featureSchema, readReply(replySchema, reply).features).map(({ id, properties }) => [
       id,
-      { name: properties.monitoring_location_name, isSurface: SURFACE_TYPE.test(properties.site_type_code) },
+      { name: properties.monitoring_location_name ?? id, isSurface: SURFACE_TYPE.test(properties.site_type_code) },
     ]),
   );
 }
