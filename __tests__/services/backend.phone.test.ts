@@ -1,12 +1,12 @@
 import { createHash } from 'node:crypto';
 
-import { placeSearchReplySchema, ROUTES } from '@paddling/contract';
+import { ROUTES } from '@paddling/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getAndroidId, getIosIdForVendorAsync } from 'expo-application';
 import * as SecureStore from 'expo-secure-store';
 
 import { deletePost, LAUNCHES } from '../../src/services/backend/posts';
-import { askBackend, explain, NO_REPLY } from '../../src/services/backend/request';
+import { askBackend, explain } from '../../src/services/backend/request';
 import { deviceId } from '../../src/services/deviceId';
 import { asUser, currentSession, keepSession, useSessionStore } from '../../src/store/session';
 import { phoneBackend } from '../support/phoneBackend';
@@ -25,7 +25,7 @@ jest.mock('expo-crypto', () => {
 jest.useFakeTimers();
 
 const backend = phoneBackend();
-const suggest = () => askBackend(ROUTES.searchPlaces, placeSearchReplySchema, { json: { query: 'Salem' } });
+const suggest = () => askBackend(ROUTES.searchPlaces, { body: { query: 'Salem' } });
 const refusal = (code) => ({ error: { code, message: 'The server says why.' } });
 
 describe('a request', () => {
@@ -53,10 +53,10 @@ describe('a request', () => {
 
   test.each([
     ['10 s', 10_000, () => ({})],
-    ['2 min for an upload', 120_000, () => ({ form: new FormData() })],
+    ['2 min for an upload', 120_000, () => ({ upload: { data: {}, photos: [] } })],
   ])('is abandoned after %s', async (_name, limitMs, request) => {
     const hanging = jest.spyOn(globalThis, 'fetch').mockReturnValue(new Promise(() => {}));
-    const outcome = askBackend(ROUTES.createLaunch, NO_REPLY, request()).catch(({ code }) => code);
+    const outcome = askBackend(ROUTES.createLaunch, request()).catch(({ code }) => code);
     const { signal } = hanging.mock.lastCall[1];
     jest.advanceTimersByTime(limitMs - 1);
     expect(signal.aborted).toBe(false);
@@ -107,7 +107,7 @@ describe('the session', () => {
     restart();
     expect(await currentSession()).toEqual(SESSION);
 
-    const request = (token) => askBackend(ROUTES.signOut, NO_REPLY, { token });
+    const request = (token) => askBackend(ROUTES.signOut, { token });
     await expect(asUser(request)).rejects.toMatchObject({ code: 'unreachable' });
     expect(await currentSession()).toEqual(SESSION);
     backend.answer(ROUTES.signOut, refusal('signed_out'), 401);

@@ -15,6 +15,6 @@ export type SignInRequest = v.InferOutput<typeof signInRequestSchema>;
 export const sessionSchema = v.object({ token: v.string(), email: v.string() });
 export type Session = v.InferOutput<typeof sessionSchema>;
 
-/** All that the user owns, newest first, hidden and expired items included. No other reply says who owns an item. */
+/** All that the user owns, newest first, hidden and expired posts included. No other reply says who owns a post. */
 export const contributionsSchema = v.object({ launches: v.array(launchSchema), hazards: v.array(hazardSchema) });
 export type Contributions = v.InferOutput<typeof contributionsSchema>;

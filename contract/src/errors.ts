@@ -11,7 +11,7 @@ export const ERROR_STATUS = {
   forbidden: 403,
   /** The account or the device is banned. */
   banned: 403,
-  /** There is no such item, or it is hidden. */
+  /** There is no such post, or it is hidden. */
   not_found: 404,
   too_large: 413,
   /** A photo is not a readable JPEG, PNG or WebP. */

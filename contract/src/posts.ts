@@ -12,14 +12,14 @@ export const DATA_PART = 'data';
 export const PHOTO_PART = 'photo';
 
 export const createEntries = {
-  /** A UUID made when the form opens. Sending it again saves over the same item and is not a new post. */
+  /** A UUID made when the form opens. Sending it again saves over the same post and is not a new post. */
   idempotencyKey: idSchema,
   deviceId: deviceIdSchema,
 };
 
 export const editEntries = {
   deviceId: deviceIdSchema,
-  /** The item's photos to keep, in order. New photos follow them; the rest are deleted. */
+  /** The post's photos to keep, in order. New photos follow them; the rest are deleted. */
   keepPhotoUrls: v.array(photoUrlSchema),
 };
 
@@ -31,6 +31,6 @@ export const flagRequestSchema = v.object({
   reason: v.optional(v.picklist(FLAG_REASONS, 'Choose a reason.'), 'other'),
 });
 
-/** `hidden` is true when the item is now hidden. */
+/** `hidden` is true when the post is now hidden. */
 export const flagReplySchema = v.object({ hidden: v.boolean() });
 export type FlagReply = v.InferOutput<typeof flagReplySchema>;

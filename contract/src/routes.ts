@@ -1,72 +1,143 @@
+import * as v from 'valibot';
+
+import { codeRequestSchema, contributionsSchema, sessionSchema, signInRequestSchema } from './account';
+import {
+  confirmReplySchema,
+  hazardCreateSchema,
+  hazardEditSchema,
+  hazardSchema,
+  hazardSearchReplySchema,
+  hazardSearchRequestSchema,
+} from './hazards';
+import {
+  launchCreateSchema,
+  launchEditSchema,
+  launchSchema,
+  launchSearchReplySchema,
+  launchSearchRequestSchema,
+} from './launches';
+import { placeSearchReplySchema, placeSearchRequestSchema } from './places';
+import { flagReplySchema, flagRequestSchema } from './posts';
+
+export type Route = {
+  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  path: string;
+  /** Needs the header `Authorization: Bearer <token>`, without which the answer is `signed_out`. */
+  auth?: true;
+  /** The JSON body. */
+  body?: v.GenericSchema;
+  /** For a multipart body: the JSON in its DATA_PART. Each new photo is a file named PHOTO_PART. */
+  upload?: v.GenericSchema;
+  /** The JSON reply. Absent where the reply is a page or an image. */
+  reply?: v.GenericSchema;
+};
+
+/** The `reply` of a route that answers 204. */
+export const noContentSchema = v.void();
+
 /**
- * Every route. Bodies are JSON unless marked multipart; send no Content-Type where there is no body. "Token" means the
- * header `Authorization: Bearer <token>`, without which the answer is `signed_out`. Any route may answer `invalid`,
- * `too_large`, `rate_limited` or `server_error`.
+ * Every route. The app's client and the server's handlers both take their types from here. Any route may answer
+ * `invalid`, `too_large`, `rate_limited` or `server_error`; other errors are listed beside it.
  *
- * Searches are POSTs, so that no position or search text is in a URL. Every API reply is `Cache-Control: no-store`.
+ * Searches are POSTs, so that no position or search text is in a URL.
  */
 export const ROUTES = {
-  /** No token. 200 `{ "status": "ok" }` when the database answers. */
-  health: { method: 'GET', path: '/health' },
-  /** No token. The privacy policy as an HTML page, to open in a browser. */
+  health: { method: 'GET', path: '/health', reply: v.object({ status: v.literal('ok') }) },
+  /** The privacy policy, as an HTML page. */
   privacy: { method: 'GET', path: '/privacy' },
-  /** No token. The JPEG behind a `photoUrl`. `not_found` once its item is hidden or deleted. */
+  /** The JPEG behind a `photoUrl`. Errors: `not_found`, once its post is hidden or deleted. */
   photo: { method: 'GET', path: '/photos/:id.jpg' },
 
-  /** No token. codeRequestSchema → 204, and a code is mailed. A new code replaces the last. Errors: `mail_failed`. */
-  requestCode: { method: 'POST', path: '/v1/sign-in/code' },
-  /** No token. signInRequestSchema → 200 sessionSchema. The first sign-in makes the account. Errors: `bad_code`. */
-  signIn: { method: 'POST', path: '/v1/session' },
-  /** Token, no body → 204. Revokes that token. */
-  signOut: { method: 'DELETE', path: '/v1/session' },
-  /** Token, no body → 204. Deletes the account, its items and their photos. */
-  deleteAccount: { method: 'DELETE', path: '/v1/me' },
-  /** Token → 200 contributionsSchema. */
-  contributions: { method: 'GET', path: '/v1/me/contributions' },
+  /** Mails a code, which replaces the last. Errors: `mail_failed`. */
+  requestCode: { method: 'POST', path: '/v1/sign-in/code', body: codeRequestSchema, reply: noContentSchema },
+  /** The first sign-in makes the account. Errors: `bad_code`. */
+  signIn: { method: 'POST', path: '/v1/session', body: signInRequestSchema, reply: sessionSchema },
+  /** Revokes the token. */
+  signOut: { method: 'DELETE', path: '/v1/session', auth: true, reply: noContentSchema },
+  /** Deletes the account, its posts and their photos. */
+  deleteAccount: { method: 'DELETE', path: '/v1/me', auth: true, reply: noContentSchema },
+  contributions: { method: 'GET', path: '/v1/me/contributions', auth: true, reply: contributionsSchema },
 
-  /** No token. launchSearchRequestSchema (use `roundToCell`) → 200 launchSearchReplySchema. */
-  searchLaunches: { method: 'POST', path: '/v1/launches/search' },
-  /** No token → 200 launchSchema. Errors: `not_found`, also for the owner of a hidden launch. */
-  getLaunch: { method: 'GET', path: '/v1/launches/:id' },
+  searchLaunches: {
+    method: 'POST',
+    path: '/v1/launches/search',
+    body: launchSearchRequestSchema,
+    reply: launchSearchReplySchema,
+  },
+  /** Errors: `not_found`, also for the owner of a hidden launch. */
+  getLaunch: { method: 'GET', path: '/v1/launches/:id', reply: launchSchema },
   /**
-   * Token. Multipart: DATA_PART is launchCreateSchema as a JSON string, with up to LAUNCH_PHOTOS_MAX files named
-   * PHOTO_PART → 201 launchSchema, or 200 for a repeated key. The item and its photos are saved together or not at
-   * all. Errors: `post_limit`, `banned`, `bad_photo`.
+   * Answers 201, or 200 for a repeated key. The post and its photos are saved together or not at all.
+   * Errors: `post_limit`, `banned`, `bad_photo`.
    */
-  createLaunch: { method: 'POST', path: '/v1/launches' },
-  /**
-   * Token, owner only. Multipart as for create, with launchEditSchema; kept and new photos together are at most
-   * LAUNCH_PHOTOS_MAX → 200 launchSchema. Safe to retry. Errors: `not_found`, `forbidden`, `banned`, `bad_photo`.
-   */
-  editLaunch: { method: 'PUT', path: '/v1/launches/:id' },
-  /** Token, owner only, no body → 204. Errors: `forbidden`, `not_found` (on a retry, that means it is done). */
-  deleteLaunch: { method: 'DELETE', path: '/v1/launches/:id' },
-  /**
-   * Token. flagRequestSchema → 200 flagReplySchema. A second flag from the same user or device succeeds and is not
-   * counted. Errors: `not_found`, `flag_limit`, `banned`.
-   */
-  flagLaunch: { method: 'POST', path: '/v1/launches/:id/flags' },
+  createLaunch: { method: 'POST', path: '/v1/launches', auth: true, upload: launchCreateSchema, reply: launchSchema },
+  /** For the owner. Safe to retry. Errors: `not_found`, `forbidden`, `banned`, `bad_photo`. */
+  editLaunch: { method: 'PUT', path: '/v1/launches/:id', auth: true, upload: launchEditSchema, reply: launchSchema },
+  /** For the owner. Errors: `forbidden`, `not_found` (on a retry, that means it is done). */
+  deleteLaunch: { method: 'DELETE', path: '/v1/launches/:id', auth: true, reply: noContentSchema },
+  /** Errors: `not_found`, `flag_limit`, `banned`. */
+  flagLaunch: {
+    method: 'POST',
+    path: '/v1/launches/:id/flags',
+    auth: true,
+    body: flagRequestSchema,
+    reply: flagReplySchema,
+  },
 
-  /** No token. hazardSearchRequestSchema (use `roundToCell`) → 200 hazardSearchReplySchema. Never cached. */
-  searchHazards: { method: 'POST', path: '/v1/hazards/search' },
-  /** As createLaunch, with hazardCreateSchema and up to HAZARD_PHOTOS_MAX photos → hazardSchema. */
-  createHazard: { method: 'POST', path: '/v1/hazards' },
-  /** As editLaunch, with hazardEditSchema → 200 hazardSchema. An edit does not put off expiry. */
-  editHazard: { method: 'PUT', path: '/v1/hazards/:id' },
-  /** As deleteLaunch. */
-  deleteHazard: { method: 'DELETE', path: '/v1/hazards/:id' },
-  /** Token, no body → 200 confirmReplySchema. Also revives an expired hazard. Errors: `not_found`, `banned`. */
-  confirmHazard: { method: 'POST', path: '/v1/hazards/:id/confirmations' },
-  /** As flagLaunch. */
-  flagHazard: { method: 'POST', path: '/v1/hazards/:id/flags' },
+  // Each hazard route behaves as the launch route of the same name.
+  searchHazards: {
+    method: 'POST',
+    path: '/v1/hazards/search',
+    body: hazardSearchRequestSchema,
+    reply: hazardSearchReplySchema,
+  },
+  createHazard: { method: 'POST', path: '/v1/hazards', auth: true, upload: hazardCreateSchema, reply: hazardSchema },
+  /** An edit does not put off expiry. */
+  editHazard: { method: 'PUT', path: '/v1/hazards/:id', auth: true, upload: hazardEditSchema, reply: hazardSchema },
+  deleteHazard: { method: 'DELETE', path: '/v1/hazards/:id', auth: true, reply: noContentSchema },
+  flagHazard: {
+    method: 'POST',
+    path: '/v1/hazards/:id/flags',
+    auth: true,
+    body: flagRequestSchema,
+    reply: flagReplySchema,
+  },
+  /** "Still there". Also revives an expired hazard. Errors: `not_found`, `banned`. */
+  confirmHazard: { method: 'POST', path: '/v1/hazards/:id/confirmations', auth: true, reply: confirmReplySchema },
 
-  /** No token. placeSearchRequestSchema → 200 placeSearchReplySchema. The query is neither logged nor kept. */
-  searchPlaces: { method: 'POST', path: '/v1/places/search' },
-} as const;
+  /** The query is neither logged nor kept. */
+  searchPlaces: {
+    method: 'POST',
+    path: '/v1/places/search',
+    body: placeSearchRequestSchema,
+    reply: placeSearchReplySchema,
+  },
+} as const satisfies Record<string, Route>;
 
-export type Route = (typeof ROUTES)[keyof typeof ROUTES];
+/** The routes that launches and hazards share, so that each side writes them once. */
+export const LAUNCH_ROUTES = {
+  create: ROUTES.createLaunch,
+  edit: ROUTES.editLaunch,
+  delete: ROUTES.deleteLaunch,
+  flag: ROUTES.flagLaunch,
+};
+export const HAZARD_ROUTES = {
+  create: ROUTES.createHazard,
+  edit: ROUTES.editHazard,
+  delete: ROUTES.deleteHazard,
+  flag: ROUTES.flagHazard,
+};
+export type PostRoutes = typeof LAUNCH_ROUTES | typeof HAZARD_ROUTES;
 
-/** The path of a route that names an item: `pathTo(ROUTES.getLaunch, id)`. */
+type Part = 'body' | 'upload' | 'reply';
+
+/** One part of a route as its sender writes it. */
+export type InputOf<R extends Route, P extends Part> = v.InferInput<NonNullable<R[P]>>;
+
+/** One part of a route as its receiver has it, after validation. */
+export type OutputOf<R extends Route, P extends Part> = v.InferOutput<NonNullable<R[P]>>;
+
+/** The path of a route that names a post: `pathTo(ROUTES.getLaunch, id)`. */
 export function pathTo(route: Route, id: string): string {
   return route.path.replace(':id', encodeURIComponent(id));
 }

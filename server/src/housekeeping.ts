@@ -6,7 +6,7 @@ import type { Context } from './context';
 import { inTurn } from './db/locks';
 import { launchSearchCache } from './db/schema';
 import { deleteOldConfirmations } from './hazards/confirm';
-import { deleteOldActions } from './items/allowance';
+import { deleteOldActions } from './posts/allowance';
 import { deleteOldSearches } from './launches/cache';
 import { deleteLoosePhotos } from './photos/store';
 

@@ -62,10 +62,10 @@ export async function addRoutes(app: FastifyInstance, context: Context, gazettee
   await limitRates(app, settings);
   await app.register(multipart);
 
-  const route = routerFor(app, settings);
+  const route = routerFor(app, context);
   route(ROUTES.health, 'other', async () => {
     await db.execute(sql`select 1`);
-    return { status: 'ok' };
+    return { status: 'ok' } as const;
   });
   route(ROUTES.privacy, 'other', async (_request, reply) =>
     sendPage(reply, 'Privacy policy', privacyPolicy(settings.operatorContact)),

@@ -9,7 +9,7 @@ import { keyedHash } from './hashing';
 import { startHousekeeping } from './housekeeping';
 import { sendError } from './http/errors';
 import { loggingOptions, type Output } from './http/logging';
-import { JSON_BYTES_MAX } from './items/upload';
+import { JSON_BYTES_MAX } from './posts/upload';
 import type { Gazetteer } from './places/gazetteer';
 import { addRoutes } from './routes';
 import type { Settings } from './settings';

@@ -13,11 +13,11 @@ import { useIsOnline } from '../store/connection';
 type Nearby<T> = { query: UseQueryResult<unknown>; found: Found<T & { miles: number }> | null };
 
 /** Searches while its screen is in front, and again on each return to it. */
-export function useNearby<T extends Point>(
+export function useNearby<T extends Point, Radius extends number>(
   name: PostKind['name'],
-  search: Search<T>,
+  search: Search<T, Radius>,
   center: Point,
-  radiusMi: number,
+  radiusMi: Radius,
 ): Nearby<T> {
   const query = useQuery({
     // With the connection in the key, losing it brings the error and regaining it brings the results.

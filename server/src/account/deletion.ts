@@ -6,7 +6,7 @@ import { forgetSearchesNear } from '../launches/cache';
 import { changeWithPhotos } from '../photos/store';
 import type { User } from './sessions';
 
-/** Foreign keys take the sessions, items, flags and confirmations. The day's posts keep only their device hash. */
+/** Foreign keys take the sessions, posts, flags and confirmations. The day's posts keep only their device hash. */
 export async function deleteAccount(context: Context, user: User): Promise<void> {
   await changeWithPhotos(context, [], async (tx) => {
     await forgetSearchesNear(tx, await tx.delete(launches).where(eq(launches.ownerId, user.id)).returning());

@@ -53,7 +53,7 @@ export const bannedDevices = pgTable('banned_devices', {
   createdAt: instant().notNull(),
 });
 
-/** The last day's posts and flags. It names no item, so deleting one gives nothing back. */
+/** The last day's posts and flags. It names no post, so deleting one gives nothing back. */
 export const recentActions = pgTable(
   'recent_actions',
   {
@@ -66,7 +66,7 @@ export const recentActions = pgTable(
 );
 
 /** What launches and hazards share. An imported launch has no owner, device or key. */
-const itemColumns = () => ({
+const postColumns = () => ({
   id: uuid().primaryKey().defaultRandom(),
   ownerId: userReference(),
   deviceHash: text(),
@@ -83,7 +83,7 @@ const itemColumns = () => ({
 export const launches = pgTable(
   'launches',
   {
-    ...itemColumns(),
+    ...postColumns(),
     name: text().notNull(),
     waterType: text().$type<WaterType>().notNull(),
     amenities: text().array().$type<Amenity[]>().notNull(),
@@ -101,7 +101,7 @@ export const launches = pgTable(
 export const hazards = pgTable(
   'hazards',
   {
-    ...itemColumns(),
+    ...postColumns(),
     type: text().$type<HazardType>().notNull(),
     description: text().notNull(),
     confirmations: integer().notNull().default(0),
@@ -114,17 +114,17 @@ export const hazards = pgTable(
   ],
 );
 
-const itemReferences = (onDelete: 'cascade' | 'set null') => ({
+const postReferences = (onDelete: 'cascade' | 'set null') => ({
   launchId: uuid().references(() => launches.id, { onDelete }),
   hazardId: uuid().references(() => hazards.id, { onDelete }),
 });
 
-/** One row for each file. A row with no item marks a file to delete, so a crash cannot strand one. */
+/** One row for each file. A row with no post marks a file to delete, so a crash cannot strand one. */
 export const photos = pgTable(
   'photos',
   {
     id: uuid().primaryKey(),
-    ...itemReferences('set null'),
+    ...postReferences('set null'),
     position: integer().notNull().default(0),
     /** Spares the file of a save that is still under way. */
     reservedUntil: instant(),
@@ -135,11 +135,11 @@ export const photos = pgTable(
 export const flags = pgTable(
   'flags',
   {
-    ...itemReferences('cascade'),
+    ...postReferences('cascade'),
     userId: userReference().notNull(),
     deviceHash: text().notNull(),
     reason: text().$type<FlagReason>().notNull(),
-    /** A reviewed flag no longer counts, and stays so that its author cannot flag the item again. */
+    /** A reviewed flag no longer counts, and stays so that its author cannot flag the post again. */
     reviewed: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },

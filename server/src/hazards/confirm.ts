@@ -6,8 +6,8 @@ import type { Context } from '../context';
 import type { Db } from '../db/open';
 import { hazards, recentConfirmations } from '../db/schema';
 import { notFound } from '../failures';
-import { refuseIfBanned } from '../items/allowance';
-import { findItem, HAZARD } from '../items/kinds';
+import { refuseIfBanned } from '../posts/allowance';
+import { findPost, HAZARD } from '../posts/kinds';
 import { before, DAY_MS } from '../time';
 import { readHazard } from './read';
 
@@ -15,7 +15,7 @@ const olderThanADay = (now: Date) => lte(recentConfirmations.createdAt, before(n
 
 export async function confirmHazard(tx: Db, user: User, hazardId: string, now: Date): Promise<ConfirmReply> {
   await refuseIfBanned(tx, user.id, user.deviceHash);
-  if ((await findItem(tx, HAZARD, hazardId)).hidden) throw notFound();
+  if ((await findPost(tx, HAZARD, hazardId)).hidden) throw notFound();
 
   const recorded = await tx
     .insert(recentConfirmations)

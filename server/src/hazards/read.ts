@@ -5,7 +5,7 @@ import { cutToLimit, nearby } from '../db/nearby';
 import type { Db } from '../db/open';
 import { hazards } from '../db/schema';
 import { notFound } from '../failures';
-import { HAZARD, openFlagsOf, photoIdsOf } from '../items/kinds';
+import { HAZARD, openFlagsOf, photoIdsOf } from '../posts/kinds';
 import { photoUrl } from '../photos/urls';
 import { before, DAY_MS } from '../time';
 

@@ -4,7 +4,7 @@ import { desc, eq, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/open';
 import { launches } from '../db/schema';
 import { notFound } from '../failures';
-import { LAUNCH, photoIdsOf } from '../items/kinds';
+import { LAUNCH, photoIdsOf } from '../posts/kinds';
 import { photoUrl } from '../photos/urls';
 
 // Public columns are named one by one, so that a new private column cannot leak.

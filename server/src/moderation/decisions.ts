@@ -5,7 +5,7 @@ import * as v from 'valibot';
 import type { Context } from '../context';
 import type { Db } from '../db/open';
 import { bannedDevices, flags, hazards, launches, removedOsmLaunches, users } from '../db/schema';
-import { deleteItem, findItem, HAZARD, LAUNCH, setHidden } from '../items/kinds';
+import { deletePost, findPost, HAZARD, LAUNCH, setHidden } from '../posts/kinds';
 import { changeWithPhotos } from '../photos/store';
 
 const KINDS = { launch: LAUNCH, hazard: HAZARD };
@@ -31,14 +31,14 @@ async function ban(tx: Db, userId: string, now: Date): Promise<void> {
 export async function decide(context: Context, decision: v.InferOutput<typeof decisionSchema>): Promise<void> {
   const kind = KINDS[decision.kind];
   await changeWithPhotos(context, [], async (tx) => {
-    const item = await findItem(tx, kind, decision.id);
+    const post = await findPost(tx, kind, decision.id);
     if (decision.verdict === 'restore') {
-      await tx.update(flags).set({ reviewed: true }).where(eq(flags[kind.link], item.id));
-      await setHidden(tx, kind, item, false);
+      await tx.update(flags).set({ reviewed: true }).where(eq(flags[kind.link], post.id));
+      await setHidden(tx, kind, post, false);
       return;
     }
-    if (decision.verdict === 'ban' && item.ownerId) await ban(tx, item.ownerId, context.now());
-    if ('osmId' in item && item.osmId) await tx.insert(removedOsmLaunches).values({ osmId: item.osmId });
-    await deleteItem(tx, kind, item);
+    if (decision.verdict === 'ban' && post.ownerId) await ban(tx, post.ownerId, context.now());
+    if ('osmId' in post && post.osmId) await tx.insert(removedOsmLaunches).values({ osmId: post.osmId });
+    await deletePost(tx, kind, post);
   });
 }

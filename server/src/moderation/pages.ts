@@ -2,7 +2,7 @@ import { CODE_DIGITS } from '@paddling/contract';
 
 import { html, type Html } from '../http/html';
 import { MODERATION } from './paths';
-import { QUEUE_PAGE_SIZE, type FlaggedItem } from './queue';
+import { QUEUE_PAGE_SIZE, type FlaggedPost } from './queue';
 
 const hiddenField = (name: string, value: string): Html =>
   html`<input type="hidden" name="${name}" value="${value}" />`;
@@ -47,7 +47,7 @@ function photo(id: string, index: number): Html {
   return html`<a href="${path}"><img src="${path}" alt="Photo ${index + 1}" loading="lazy" /></a>`;
 }
 
-function card(entry: FlaggedItem, formToken: string): Html {
+function card(entry: FlaggedPost, formToken: string): Html {
   const { kind, ownerEmail, reasons } = entry;
   return html`<section>
     <h2>${kind === 'hazard' ? 'Hazard' : 'Launch'}: ${entry.title}</h2>
@@ -66,11 +66,11 @@ function card(entry: FlaggedItem, formToken: string): Html {
   </section>`;
 }
 
-export function queuePage(queue: { entries: FlaggedItem[]; more: boolean }, formToken: string): Html {
+export function queuePage(queue: { entries: FlaggedPost[]; more: boolean }, formToken: string): Html {
   const summary =
     queue.entries.length === 0
       ? 'Nothing is flagged.'
-      : 'Flagged items, hazards first. Removing deletes an item and its photos for good.';
+      : 'Flagged posts, hazards first. Removing deletes a post and its photos for good.';
   return html`<p class="muted">${summary}</p>
     ${queue.entries.map((entry) => card(entry, formToken))}
     ${queue.more ? html`<p>More are waiting behind these ${QUEUE_PAGE_SIZE}.</p>` : ''}

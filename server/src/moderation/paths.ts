@@ -7,4 +7,4 @@ export const MODERATION = {
   signIn: { method: 'POST', path: `${MODERATION_ROOT}/sign-in` },
   signOut: { method: 'POST', path: `${MODERATION_ROOT}/sign-out` },
   decide: { method: 'POST', path: `${MODERATION_ROOT}/decisions` },
-};
+} as const;

@@ -33,20 +33,20 @@ export async function moderationRoutes(scope: FastifyInstance, context: Context)
     const { code, message } = toRefusal(error, request);
     return show(reply.code(ERROR_STATUS[code]), problemPage(message));
   });
-  const route = routerFor(scope, settings);
+  const route = routerFor(scope, context);
 
-  route(MODERATION.queue, 'other', async (request, reply) => {
+  route(MODERATION.queue, 'other', async ({ request }, reply) => {
     const moderator = await findModerator(context, request);
     return show(reply, moderator ? queuePage(await readQueue(db), moderator.formToken) : emailPage());
   });
 
-  route(MODERATION.requestCode, 'signIn', async (request, reply) => {
+  route(MODERATION.requestCode, 'signIn', async ({ request }, reply) => {
     const { email } = parseInput(codeRequestSchema, request.body);
     if (isModerator(context, email)) await mailCode(context, email);
     return show(reply, codePage(email));
   });
 
-  route(MODERATION.signIn, 'signIn', async (request, reply) => {
+  route(MODERATION.signIn, 'signIn', async ({ request }, reply) => {
     const { email } = parseInput(codeRequestSchema, request.body);
     try {
       const token = await signIn(context, parseInput(signInRequestSchema, request.body), 'moderation');
@@ -57,18 +57,18 @@ export async function moderationRoutes(scope: FastifyInstance, context: Context)
     }
   });
 
-  route(MODERATION.signOut, 'write', async (request, reply) => {
+  route(MODERATION.signOut, 'write', async ({ request }, reply) => {
     await signOut(context, (await requireModerator(context, request)).token);
     return toQueue(reply.clearCookie(SESSION_COOKIE));
   });
 
-  route(MODERATION.decide, 'other', async (request, reply) => {
+  route(MODERATION.decide, 'other', async ({ request }, reply) => {
     await requireModerator(context, request);
     await decide(context, parseInput(decisionSchema, request.body));
     return toQueue(reply);
   });
 
-  route(MODERATION.photo, 'other', async (request, reply) => {
+  route(MODERATION.photo, 'other', async ({ request }, reply) => {
     await requireModerator(context, request);
     const jpeg = await readPhoto(context, idInPath(request), 'moderator');
     return reply.type('image/jpeg').send(jpeg);

@@ -6,7 +6,7 @@ import type { Router } from '../http/router';
 import { readPhoto } from './store';
 
 export function photoRoutes(route: Router, context: Context): void {
-  route(ROUTES.photo, 'other', async (request, reply) => {
+  route(ROUTES.photo, 'other', async ({ request }, reply) => {
     const jpeg = await readPhoto(context, idInPath(request), 'public');
     // The web build shows photos from another origin.
     return reply.type('image/jpeg').header('cross-origin-resource-policy', 'cross-origin').send(jpeg);

@@ -6,8 +6,7 @@ import { FormProvider, useFormState, type UseFormReturn } from 'react-hook-form'
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { t } from '../../i18n';
-import type { Point } from '../../lib/geo/point';
-import { type PostKind, savePost } from '../../services/backend/posts';
+import { type FormOf, type KindName, type PostKind, type PostOf, savePost } from '../../services/backend/posts';
 import { explain, failedWith } from '../../services/backend/request';
 import { asUser, useSession } from '../../store/session';
 import { SPACE } from '../../theme/tokens';
@@ -24,21 +23,21 @@ import { PinField } from './PinField';
 import { refreshLists } from './refreshLists';
 import { usePhotoDraft } from './usePhotoDraft';
 
-type Props<Values extends Point, Item> = PropsWithChildren<{
-  kind: PostKind<Item>;
-  form: UseFormReturn<Values>;
+type Props<Name extends KindName> = PropsWithChildren<{
+  kind: PostKind<Name>;
+  form: UseFormReturn<FormOf<Name>>;
   /** Set for an edit. */
   id?: string;
   photoUrls: string[];
   /** Called even if the form was left while it saved. */
-  onStored: (item: Item) => void;
-  onSaved: (item: Item) => void;
+  onStored: (post: PostOf<Name>) => void;
+  onSaved: (post: PostOf<Name>) => void;
 }>;
 
 const notSaved = (error: unknown): string => t('posting.notSaved', { reason: explain(error) });
 
 /** What the launch and hazard forms share: the pin, the photos and saving. Its children are the other fields. */
-export function PostForm<Values extends Point, Item>(props: Props<Values, Item>): ReactElement {
+export function PostForm<Name extends KindName>(props: Props<Name>): ReactElement {
   const { kind, form, id, photoUrls, onStored, onSaved, children } = props;
   const navigation = useNavigation();
   const { isDirty, errors } = useFormState({ control: form.control });
@@ -47,10 +46,10 @@ export function PostForm<Values extends Point, Item>(props: Props<Values, Item>)
   const draft = usePhotoDraft(photoUrls, kind.photosMax);
   const [idempotencyKey] = useState(randomUUID);
   const saving = useMutation({
-    mutationFn: (fields: Values) =>
+    mutationFn: (fields: FormOf<Name>) =>
       asUser((token) => savePost(kind, token, { id, idempotencyKey, fields, photos: draft.photos })),
-    onSuccess: (item) => {
-      onStored(item);
+    onSuccess: (post) => {
+      onStored(post);
       showToast(t(`${kind.name}.saved`));
       refreshLists(kind);
     },

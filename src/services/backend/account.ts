@@ -1,31 +1,23 @@
-import {
-  type CodeRequest,
-  type Contributions,
-  contributionsSchema,
-  ROUTES,
-  type Session,
-  sessionSchema,
-  type SignInRequest,
-} from '@paddling/contract';
+import { type CodeRequest, type Contributions, ROUTES, type Session, type SignInRequest } from '@paddling/contract';
 
-import { askBackend, NO_REPLY } from './request';
+import { askBackend } from './request';
 
-export function requestCode(json: CodeRequest): Promise<null> {
-  return askBackend(ROUTES.requestCode, NO_REPLY, { json });
+export function requestCode(body: CodeRequest): Promise<void> {
+  return askBackend(ROUTES.requestCode, { body });
 }
 
-export function openSession(json: SignInRequest): Promise<Session> {
-  return askBackend(ROUTES.signIn, sessionSchema, { json });
+export function openSession(body: SignInRequest): Promise<Session> {
+  return askBackend(ROUTES.signIn, { body });
 }
 
-export function closeSession(token: string): Promise<null> {
-  return askBackend(ROUTES.signOut, NO_REPLY, { token });
+export function closeSession(token: string): Promise<void> {
+  return askBackend(ROUTES.signOut, { token });
 }
 
-export function deleteAccount(token: string): Promise<null> {
-  return askBackend(ROUTES.deleteAccount, NO_REPLY, { token });
+export function deleteAccount(token: string): Promise<void> {
+  return askBackend(ROUTES.deleteAccount, { token });
 }
 
 export function loadContributions(token: string): Promise<Contributions> {
-  return askBackend(ROUTES.contributions, contributionsSchema, { token });
+  return askBackend(ROUTES.contributions, { token });
 }

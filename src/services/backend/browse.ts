@@ -1,15 +1,13 @@
 // What anyone may read. None of it sends a token or an exact position.
 import {
   type Hazard,
-  hazardSearchReplySchema,
+  type HazardSearchRequest,
   type Launch,
-  launchSchema,
-  launchSearchReplySchema,
   type LaunchSummary,
-  placeSearchReplySchema,
   type PlaceSuggestion,
   roundToCell,
   ROUTES,
+  type SearchRadiusMi,
 } from '@paddling/contract';
 
 import type { Point } from '../../lib/geo/point';
@@ -17,26 +15,26 @@ import { BACKEND_URL } from '../addresses';
 import { askBackend } from './request';
 
 export type Found<T> = { items: T[]; truncated: boolean };
-export type Search<T> = (center: Point, radiusMi: number) => Promise<Found<T>>;
+export type Search<T, Radius> = (center: Point, radiusMi: Radius) => Promise<Found<T>>;
 
-const around = (center: Point, radiusMi: number) => ({ json: { ...roundToCell(center), radiusMi } });
+const around = <Radius>(center: Point, radiusMi: Radius) => ({ body: { ...roundToCell(center), radiusMi } });
 
-export const searchLaunches: Search<LaunchSummary> = async (center, radiusMi) => {
-  const reply = await askBackend(ROUTES.searchLaunches, launchSearchReplySchema, around(center, radiusMi));
+export const searchLaunches: Search<LaunchSummary, SearchRadiusMi> = async (center, radiusMi) => {
+  const reply = await askBackend(ROUTES.searchLaunches, around(center, radiusMi));
   return { items: reply.launches, truncated: reply.truncated };
 };
 
-export const searchHazards: Search<Hazard> = async (center, radiusMi) => {
-  const reply = await askBackend(ROUTES.searchHazards, hazardSearchReplySchema, around(center, radiusMi));
+export const searchHazards: Search<Hazard, HazardSearchRequest['radiusMi']> = async (center, radiusMi) => {
+  const reply = await askBackend(ROUTES.searchHazards, around(center, radiusMi));
   return { items: reply.hazards, truncated: reply.truncated };
 };
 
 export async function searchPlaces(query: string): Promise<PlaceSuggestion[]> {
-  return (await askBackend(ROUTES.searchPlaces, placeSearchReplySchema, { json: { query } })).places;
+  return (await askBackend(ROUTES.searchPlaces, { body: { query } })).places;
 }
 
 export function loadLaunch(id: string): Promise<Launch> {
-  return askBackend(ROUTES.getLaunch, launchSchema, { id });
+  return askBackend(ROUTES.getLaunch, { id });
 }
 
 export function photoAddress(photoUrl: string): string {

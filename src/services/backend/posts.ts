@@ -1,82 +1,76 @@
 import {
   type ConfirmReply,
-  confirmReplySchema,
-  DATA_PART,
   type FlagReason,
   type FlagReply,
-  flagReplySchema,
   type Hazard,
   HAZARD_PHOTOS_MAX,
-  hazardSchema,
+  HAZARD_ROUTES,
+  type HazardForm,
   type Launch,
   LAUNCH_PHOTOS_MAX,
-  launchSchema,
-  PHOTO_PART,
-  type Route,
+  LAUNCH_ROUTES,
+  type LaunchForm,
+  type PostRoutes,
   ROUTES,
 } from '@paddling/contract';
-import type * as v from 'valibot';
 
 import { deviceId } from '../deviceId';
 import { photoBlob } from '../photos/files';
-import { askBackend, failedWith, NO_REPLY } from './request';
+import { askBackend, failedWith } from './request';
 
-/** All that differs between posting a launch and posting a hazard. */
-export type PostKind<Item = unknown> = Record<'create' | 'edit' | 'remove' | 'flag', Route> & {
-  name: 'launches' | 'hazards';
-  schema: v.GenericSchema<unknown, Item>;
-  photosMax: number;
-};
+type Kinds = { launches: { form: LaunchForm; post: Launch }; hazards: { form: HazardForm; post: Hazard } };
+export type KindName = keyof Kinds;
+export type FormOf<Name extends KindName> = Kinds[Name]['form'];
+export type PostOf<Name extends KindName> = Kinds[Name]['post'];
 
-export const LAUNCHES: PostKind<Launch> = {
-  name: 'launches',
-  schema: launchSchema,
-  photosMax: LAUNCH_PHOTOS_MAX,
-  create: ROUTES.createLaunch,
-  edit: ROUTES.editLaunch,
-  remove: ROUTES.deleteLaunch,
-  flag: ROUTES.flagLaunch,
-};
+/** A post is a launch or a hazard. This is all that differs between the two. */
+export type PostKind<Name extends KindName = KindName> = { name: Name; routes: PostRoutes; photosMax: number };
 
-export const HAZARDS: PostKind<Hazard> = {
-  name: 'hazards',
-  schema: hazardSchema,
-  photosMax: HAZARD_PHOTOS_MAX,
-  create: ROUTES.createHazard,
-  edit: ROUTES.editHazard,
-  remove: ROUTES.deleteHazard,
-  flag: ROUTES.flagHazard,
-};
+export const LAUNCHES: PostKind<'launches'> = { name: 'launches', routes: LAUNCH_ROUTES, photosMax: LAUNCH_PHOTOS_MAX };
+export const HAZARDS: PostKind<'hazards'> = { name: 'hazards', routes: HAZARD_ROUTES, photosMax: HAZARD_PHOTOS_MAX };
 
 /** `kept` are the server's photo URLs; `added` are stripped files on the phone. */
 export type DraftPhotos = { kept: string[]; added: string[] };
 
 /** With an `id` it is an edit. Without, the key makes every retry of one form the same post. */
-type Draft = { id?: string; idempotencyKey: string; fields: object; photos: DraftPhotos };
+type Draft<Fields> = { id?: string; idempotencyKey: string; fields: Fields; photos: DraftPhotos };
 
-export async function savePost<Item>(kind: PostKind<Item>, token: string, draft: Draft): Promise<Item> {
-  const { id, idempotencyKey, fields, photos } = draft;
-  const [route, extra] =
-    id === undefined ? [kind.create, { idempotencyKey }] : [kind.edit, { keepPhotoUrls: photos.kept }];
-  const form = new FormData();
-  form.append(DATA_PART, JSON.stringify({ ...fields, ...extra, deviceId: await deviceId() }));
-  for (const uri of photos.added) form.append(PHOTO_PART, await photoBlob(uri));
-  return askBackend(route, kind.schema, { id, token, form });
+export function savePost<Name extends KindName>(
+  kind: PostKind<Name>,
+  token: string,
+  draft: Draft<FormOf<Name>>,
+): Promise<PostOf<Name>>;
+export async function savePost(
+  { routes }: PostKind,
+  token: string,
+  draft: Draft<FormOf<KindName>>,
+): Promise<PostOf<KindName>> {
+  const { id, idempotencyKey } = draft;
+  const fields = { ...draft.fields, deviceId: await deviceId() };
+  const photos = await Promise.all(draft.photos.added.map(photoBlob));
+  return id === undefined
+    ? askBackend(routes.create, { token, upload: { data: { ...fields, idempotencyKey }, photos } })
+    : askBackend(routes.edit, { id, token, upload: { data: { ...fields, keepPhotoUrls: draft.photos.kept }, photos } });
 }
 
-export async function deletePost(kind: PostKind, token: string, id: string): Promise<void> {
+export async function deletePost({ routes }: PostKind, token: string, id: string): Promise<void> {
   try {
-    await askBackend(kind.remove, NO_REPLY, { id, token });
+    await askBackend(routes.delete, { id, token });
   } catch (error) {
     // An earlier try got through, and its reply was lost.
     if (!failedWith(error, 'not_found')) throw error;
   }
 }
 
-export async function flagPost(kind: PostKind, token: string, id: string, reason: FlagReason): Promise<FlagReply> {
-  return askBackend(kind.flag, flagReplySchema, { id, token, json: { reason, deviceId: await deviceId() } });
+export async function flagPost(
+  { routes }: PostKind,
+  token: string,
+  id: string,
+  reason: FlagReason,
+): Promise<FlagReply> {
+  return askBackend(routes.flag, { id, token, body: { reason, deviceId: await deviceId() } });
 }
 
 export function confirmHazard(token: string, id: string): Promise<ConfirmReply> {
-  return askBackend(ROUTES.confirmHazard, confirmReplySchema, { id, token });
+  return askBackend(ROUTES.confirmHazard, { id, token });
 }

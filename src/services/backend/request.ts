@@ -1,4 +1,13 @@
-import { type ErrorCode, errorReplySchema, pathTo, type Route } from '@paddling/contract';
+import {
+  DATA_PART,
+  type ErrorCode,
+  errorReplySchema,
+  type InputOf,
+  type OutputOf,
+  pathTo,
+  PHOTO_PART,
+  type Route,
+} from '@paddling/contract';
 import * as v from 'valibot';
 
 import { t } from '../../i18n';
@@ -34,28 +43,41 @@ export function explain(error: unknown): string {
 
 const noAnswer = (code: NoAnswer): BackendError => new BackendError(code, t(`backend.${code}`));
 
-/** The reply of a route that answers 204. */
-export const NO_REPLY = v.null();
-
-const Body = v.union([
+const replyTextSchema = v.union([
   v.pipe(
     v.literal(''),
-    v.transform(() => null),
+    v.transform(() => undefined),
   ),
   v.pipe(v.string(), v.parseJson()),
 ]);
 
 function read<T>(schema: v.GenericSchema<unknown, T>, body: string): T {
-  const parsed = v.safeParse(v.pipe(Body, schema), body, { abortEarly: true });
+  const parsed = v.safeParse(v.pipe(replyTextSchema, schema), body, { abortEarly: true });
   if (!parsed.success) throw noAnswer('malformed');
   return parsed.output;
 }
 
-type Request = { id?: string; token?: string; json?: object; form?: FormData };
+type Upload<Data> = { data: Data; photos: Blob[] };
 
-/** Calls one of the contract's routes, and resolves to the reply as `schema` reads it or rejects with a `BackendError`. */
-export function askBackend<T>(route: Route, schema: v.GenericSchema<unknown, T>, request: Request = {}): Promise<T> {
-  const { id = '', token, json, form } = request;
+/** Exactly what the route takes. */
+type Request<R extends Route> = (R['path'] extends `${string}:id${string}` ? { id: string } : unknown) &
+  (R extends { auth: true } ? { token: string } : unknown) &
+  (R extends { body: unknown } ? { body: InputOf<R, 'body'> } : unknown) &
+  (R['upload'] extends v.GenericSchema ? { upload: Upload<InputOf<R, 'upload'>> } : unknown);
+
+type AnyRequest = { id?: string; token?: string; body?: unknown; upload?: Upload<unknown> };
+type JsonRoute = Route & { reply: v.GenericSchema };
+
+function toFormData({ data, photos }: Upload<unknown>): FormData {
+  const form = new FormData();
+  form.append(DATA_PART, JSON.stringify(data));
+  for (const photo of photos) form.append(PHOTO_PART, photo);
+  return form;
+}
+
+/** Calls one of the contract's routes. Resolves to its validated reply, or rejects with a `BackendError`. */
+export function askBackend<R extends JsonRoute>(route: R, request: Request<R>): Promise<OutputOf<R, 'reply'>> {
+  const { id = '', token, body, upload } = request as AnyRequest;
   const init: RequestInit = {
     method: route.method,
     cache: 'no-store',
@@ -63,21 +85,21 @@ export function askBackend<T>(route: Route, schema: v.GenericSchema<unknown, T>,
     headers: {
       ...deviceAccess.headers,
       ...(token !== undefined && { Authorization: `Bearer ${token}` }),
-      ...(json && { 'Content-Type': 'application/json' }),
+      ...(body !== undefined && { 'Content-Type': 'application/json' }),
     },
-    body: json ? JSON.stringify(json) : form,
+    body: upload ? toFormData(upload) : JSON.stringify(body),
   };
   const unreachable = (): never => {
     throw noAnswer('unreachable');
   };
   return withDeadline(
-    form ? UPLOAD_LIMIT_MS : REQUEST_LIMIT_MS,
+    upload ? UPLOAD_LIMIT_MS : REQUEST_LIMIT_MS,
     () => noAnswer('timeout'),
     async (signal) => {
       const response = await fetch(BACKEND_URL + pathTo(route, id), { ...init, signal }).catch(unreachable);
-      const body = await response.text().catch(unreachable);
-      if (response.ok) return read(schema, body);
-      const { error } = read(errorReplySchema, body);
+      const text = await response.text().catch(unreachable);
+      if (response.ok) return read(route.reply, text);
+      const { error } = read(errorReplySchema, text);
       throw new BackendError(error.code, error.message);
     },
   );

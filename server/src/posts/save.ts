@@ -7,13 +7,13 @@ import type { Db } from '../db/open';
 import { photos, users } from '../db/schema';
 import { photoUrl } from '../photos/urls';
 import { refuseIfBanned, spendAllowance, type Actor } from './allowance';
-import { findOwnItem, type Item, type Kind } from './kinds';
+import { findOwnPost, type Post, type PostKind } from './kinds';
 import { tooManyPhotos } from './upload';
 
-export type ItemForm = LaunchForm | HazardForm;
-type Save = { kind: Kind; actor: Actor; form: ItemForm; newPhotoIds: string[]; now: Date };
+export type PostForm = LaunchForm | HazardForm;
+type Save = { kind: PostKind; actor: Actor; form: PostForm; newPhotoIds: string[]; now: Date };
 
-export function hashContent(form: ItemForm, jpegs: Buffer[]): string {
+export function hashContent(form: PostForm, jpegs: Buffer[]): string {
   const hash = createHash('sha256').update(JSON.stringify(form));
   for (const jpeg of jpegs) hash.update(jpeg);
   return hash.digest('base64url');
@@ -24,35 +24,35 @@ async function admit(tx: Db, { userId, deviceHash }: Actor): Promise<void> {
   await tx.update(users).set({ deviceHash }).where(eq(users.id, userId));
 }
 
-async function setPhotos(tx: Db, { kind, newPhotoIds }: Save, itemId: string, keepUrls: string[]): Promise<void> {
+async function setPhotos(tx: Db, { kind, newPhotoIds }: Save, postId: string, keepUrls: string[]): Promise<void> {
   const released = await tx
     .update(photos)
     .set({ [kind.link]: null })
-    .where(eq(photos[kind.link], itemId))
+    .where(eq(photos[kind.link], postId))
     .returning({ id: photos.id });
-  // Only this item's own photos can be kept.
+  // Only this post's own photos can be kept.
   const kept = [...new Set(keepUrls)].flatMap((url) => released.find(({ id }) => photoUrl(id) === url)?.id ?? []);
   const ids = [...kept, ...newPhotoIds];
   if (ids.length > kind.photosMax) throw tooManyPhotos(kind);
   for (const [position, id] of ids.entries()) {
     await tx
       .update(photos)
-      .set({ [kind.link]: itemId, position, reservedUntil: null })
+      .set({ [kind.link]: postId, position, reservedUntil: null })
       .where(eq(photos.id, id));
   }
 }
 
-async function overwrite(tx: Db, save: Save, item: Item, keepPhotoUrls: string[]): Promise<void> {
+async function overwrite(tx: Db, save: Save, post: Post, keepPhotoUrls: string[]): Promise<void> {
   const { kind, actor, form, now } = save;
   await tx
     .update(kind.table)
     .set({ ...form, deviceHash: actor.deviceHash, updatedAt: now })
-    .where(eq(kind.table.id, item.id));
-  await setPhotos(tx, save, item.id, keepPhotoUrls);
-  await kind.changedAt(tx, [item, form]);
+    .where(eq(kind.table.id, post.id));
+  await setPhotos(tx, save, post.id, keepPhotoUrls);
+  await kind.changedAt(tx, [post, form]);
 }
 
-export async function createItem(
+export async function createPost(
   tx: Db,
   save: Save,
   attempt: { idempotencyKey: string; contentHash: string },
@@ -83,7 +83,7 @@ export async function createItem(
   return { id, repeated: false };
 }
 
-export async function editItem(tx: Db, save: Save, id: string, keepPhotoUrls: string[]): Promise<void> {
+export async function editPost(tx: Db, save: Save, id: string, keepPhotoUrls: string[]): Promise<void> {
   await admit(tx, save.actor);
-  await overwrite(tx, save, await findOwnItem(tx, save.kind, id, save.actor.userId), keepPhotoUrls);
+  await overwrite(tx, save, await findOwnPost(tx, save.kind, id, save.actor.userId), keepPhotoUrls);
 }

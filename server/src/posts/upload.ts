@@ -4,12 +4,12 @@ import type { FastifyRequest } from 'fastify';
 
 import { Refusal } from '../failures';
 import { encodePhoto, photoRefusal } from '../photos/encode';
-import type { Kind } from './kinds';
+import type { PostKind } from './kinds';
 
 export const JSON_BYTES_MAX = 16 * 1024;
 const PART_HEADERS_BYTES_MAX = 16 * 1024;
 
-export function tooManyPhotos({ name, photosMax }: Kind): Refusal {
+export function tooManyPhotos({ name, photosMax }: PostKind): Refusal {
   return photoRefusal('invalid', `A ${name} can have ${photosMax === 1 ? 'one photo' : `up to ${photosMax} photos`}.`);
 }
 
@@ -30,7 +30,7 @@ async function readFilePart({ file }: MultipartFile): Promise<Buffer> {
 }
 
 /** The body of a create or an edit. Each photo is encoded as it arrives, so only one original is in memory. */
-export async function readUpload(request: FastifyRequest, kind: Kind): Promise<{ data: unknown; jpegs: Buffer[] }> {
+export async function readUpload(request: FastifyRequest, kind: PostKind): Promise<{ data: unknown; jpegs: Buffer[] }> {
   const bodyBytesMax = kind.photosMax * PHOTO_BYTES_MAX + JSON_BYTES_MAX + PART_HEADERS_BYTES_MAX;
   if (Number(request.headers['content-length']) > bodyBytesMax) throw photoTooLarge();
 

@@ -1,4 +1,4 @@
-// An item is a launch or a hazard. Saving, deleting and flagging are written once, over this description of each.
+// A post is a launch or a hazard. Saving, deleting and flagging are written once, over this description of each.
 import { HAZARD_PHOTOS_MAX, LAUNCH_PHOTOS_MAX, type Point } from '@paddling/contract';
 import { eq, sql, type SQL } from 'drizzle-orm';
 
@@ -7,19 +7,19 @@ import { flags, hazards, launches, photos } from '../db/schema';
 import { notFound, Refusal } from '../failures';
 import { forgetSearchesNear } from '../launches/cache';
 
-export type Item = typeof launches.$inferSelect | typeof hazards.$inferSelect;
+export type Post = typeof launches.$inferSelect | typeof hazards.$inferSelect;
 
-export type Kind = {
+export type PostKind = {
   name: 'launch' | 'hazard';
   table: typeof launches | typeof hazards;
-  /** The column by which a photo or a flag names an item of this kind. */
+  /** The column by which a photo or a flag names a post of this kind. */
   link: 'launchId' | 'hazardId';
   photosMax: number;
   /** To be told, within the transaction, of each place where search results have changed. */
   changedAt: (tx: Db, places: Point[]) => Promise<void>;
 };
 
-export const LAUNCH: Kind = {
+export const LAUNCH: PostKind = {
   name: 'launch',
   table: launches,
   link: 'launchId',
@@ -27,7 +27,7 @@ export const LAUNCH: Kind = {
   changedAt: forgetSearchesNear,
 };
 
-export const HAZARD: Kind = {
+export const HAZARD: PostKind = {
   name: 'hazard',
   table: hazards,
   link: 'hazardId',
@@ -36,36 +36,36 @@ export const HAZARD: Kind = {
   changedAt: async () => {},
 };
 
-export async function findItem(tx: Db, { table }: Kind, id: string): Promise<Item> {
-  const [item] = await tx.select().from(table).where(eq(table.id, id));
-  if (!item) throw notFound();
-  return item;
+export async function findPost(tx: Db, { table }: PostKind, id: string): Promise<Post> {
+  const [post] = await tx.select().from(table).where(eq(table.id, id));
+  if (!post) throw notFound();
+  return post;
 }
 
-export async function findOwnItem(tx: Db, kind: Kind, id: string, userId: string): Promise<Item> {
-  const item = await findItem(tx, kind, id);
-  if (item.ownerId === userId) return item;
-  throw item.hidden
+export async function findOwnPost(tx: Db, kind: PostKind, id: string, userId: string): Promise<Post> {
+  const post = await findPost(tx, kind, id);
+  if (post.ownerId === userId) return post;
+  throw post.hidden
     ? notFound()
     : new Refusal('forbidden', `Only the person who added this ${kind.name} can change it.`);
 }
 
-export async function setHidden(tx: Db, kind: Kind, item: Item, hidden: boolean): Promise<void> {
-  await tx.update(kind.table).set({ hidden }).where(eq(kind.table.id, item.id));
-  await kind.changedAt(tx, [item]);
+export async function setHidden(tx: Db, kind: PostKind, post: Post, hidden: boolean): Promise<void> {
+  await tx.update(kind.table).set({ hidden }).where(eq(kind.table.id, post.id));
+  await kind.changedAt(tx, [post]);
 }
 
-export async function deleteItem(tx: Db, kind: Kind, item: Item): Promise<void> {
-  await tx.delete(kind.table).where(eq(kind.table.id, item.id));
-  await kind.changedAt(tx, [item]);
+export async function deletePost(tx: Db, kind: PostKind, post: Post): Promise<void> {
+  await tx.delete(kind.table).where(eq(kind.table.id, post.id));
+  await kind.changedAt(tx, [post]);
 }
 
 /** A column for a select from the kind's table. */
-export function photoIdsOf({ table, link }: Kind): SQL<string[]> {
+export function photoIdsOf({ table, link }: PostKind): SQL<string[]> {
   return sql`array(select photos.id::text from ${photos} where ${eq(photos[link], table.id)} order by position)`;
 }
 
 /** A column for a select from the kind's table: the reason of each flag that no moderator has reviewed. */
-export function openFlagsOf({ table, link }: Kind): SQL<string[]> {
+export function openFlagsOf({ table, link }: PostKind): SQL<string[]> {
   return sql`array(select reason from ${flags} where ${eq(flags[link], table.id)} and not reviewed)`;
 }
