@@ -3,7 +3,7 @@ import { json } from '../fixtures/reply';
 import { RAMP, SCENARIOS } from '../fixtures/scenarios';
 import { expect, test } from './support/app';
 import { expectBadge, MORNING, watchBadge } from './support/badge';
-import { inspect } from './support/inspect';
+import { inspect, screenshot } from './support/inspect';
 import { gate } from './support/sources';
 
 const GREY = 'Insufficient data';
@@ -19,7 +19,7 @@ test('Green waits for a slow advisory, and never flashes before it', async ({ pa
   await app.open({ scene: SMALL_CRAFT });
   await expect.poll(() => asked(sources, 'stations')).toBe(2);
   await expect(page.getByTestId('badge.card')).toHaveText('Checking conditions');
-  await page.screenshot({ path: 'reports/screens/home-loading.light.png' });
+  await screenshot(page, 'home-loading.light');
   held.open();
   await expectBadge(page, 'Red', 'Small Craft Advisory');
   expect(await words()).toEqual(['Red']);
@@ -32,7 +32,7 @@ test('Red does not wait for the advisories, but the hours do', async ({ page, ap
   await expectBadge(page, 'Red', 'Gusts 25 mph');
   await expect(page.getByTestId('badge.gap')).toHaveText('Still checking for more');
   await expect(page.getByTestId('hours.card')).toHaveCount(0);
-  await page.screenshot({ path: 'reports/screens/home-early-red.light.png' });
+  await screenshot(page, 'home-early-red.light');
   held.open();
   await expect(page.getByTestId('hours.card')).toBeVisible();
 });

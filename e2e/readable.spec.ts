@@ -1,7 +1,7 @@
 import { RAMP, SCENARIOS } from '../fixtures/scenarios';
 import { expect, test } from './support/app';
 import { expectBadge, MORNING } from './support/badge';
-import { inspect } from './support/inspect';
+import { inspect, screenshot } from './support/inspect';
 
 const SMALL = { width: 320, height: 568 };
 const DUSK = '2027-05-13T02:10:00Z';
@@ -53,7 +53,7 @@ for (const [name, viewport, textScale] of [
     await app.back();
 
     await page.getByTestId('weather.card').scrollIntoViewIfNeeded();
-    await page.screenshot({ path: `reports/screens/home-readings-${name}.light.png` });
+    await screenshot(page, `home-readings-${name}.light`);
     await page.getByTestId('weather.card').click();
     await inspect(page, `forecast-${name}`);
   });

@@ -1,7 +1,7 @@
 import { INLAND, RAMP, SCENARIOS } from '../fixtures/scenarios';
 import { expect, test } from './support/app';
 import { expectBadge, MORNING, watchBadge } from './support/badge';
-import { inspect } from './support/inspect';
+import { inspect, screenshot } from './support/inspect';
 import { gate } from './support/sources';
 
 const CALM = ['Green', 'Wind up to 6 mph'];
@@ -99,7 +99,7 @@ test('slow tides and water hold nothing up, and give up after 10 s', async ({ pa
   await expect(page.getByTestId('water.card')).toContainText('Looking for a gauge');
   await expect.poll(() => sources.requests.some(isListing)).toBe(true);
   await page.getByTestId('water.card').scrollIntoViewIfNeeded();
-  await page.screenshot({ path: 'reports/screens/home-tides-loading.light.png' });
+  await screenshot(page, 'home-tides-loading.light');
   await page.clock.fastForward(10_000);
   await expect(page.getByText('Unavailable, retry')).toHaveCount(2, { timeout: 2000 });
   expect(await badgeWords()).toEqual(['Green']);

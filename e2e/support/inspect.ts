@@ -1,9 +1,12 @@
-import AxeBuilder from '@axe-core/playwright';
+import { readFileSync } from 'node:fs';
+
 import { expect } from '@playwright/test';
 
 import { DARK, LIGHT, TOUCH_SIZE } from '../../src/theme/tokens';
 
 const CONTROLS = 'button, a, input, textarea, [role=button], [role=link], [role=tab], [role=radio], [role=checkbox]';
+
+const AXE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
 
 const rgb = (hex) => `rgb(${[...Buffer.from(hex.slice(1), 'hex')].join(', ')})`;
 
@@ -29,16 +32,35 @@ function layoutFaults([controls, touchSize]) {
   ];
 }
 
-/** Checks the screen as it stands, light and dark, and leaves both pictures in reports/screens. */
+/** With SCREENSHOTS=1, leaves a picture in reports/screens. */
+export async function screenshot(page, name) {
+  if (process.env.SCREENSHOTS === '1') await page.screenshot({ path: `reports/screens/${name}.png` });
+}
+
+async function axeFaults(page, options) {
+  // Loading axe costs more than running it, so a page loads it once.
+  if (await page.evaluate(() => window.axe === undefined)) await page.evaluate(AXE);
+  return page.evaluate(async (options) => {
+    const { violations } = await window.axe.run({ ...options, resultTypes: ['violations'] });
+    return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
+  }, options);
+}
+
+const LOOKS = [
+  // Only the colors differ in the dark, so only axe's rules about color run twice.
+  { colorScheme: 'dark', palette: DARK, axe: { runOnly: ['color-contrast', 'link-in-text-block'] } },
+  { colorScheme: 'light', palette: LIGHT, axe: {} },
+];
+
+/** Checks the screen as it stands, light and dark: axe, touch size, clipped text and missing icons. */
 export async function inspect(page, name) {
   // A toast hides part of the screen, and has no contrast while it fades in.
   await expect(page.getByTestId('toast')).toHaveCount(0);
-  for (const [colorScheme, palette] of Object.entries({ dark: DARK, light: LIGHT })) {
+  for (const { colorScheme, palette, axe } of LOOKS) {
     await page.emulateMedia({ colorScheme });
     await expect(page.locator('main')).toHaveCSS('background-color', rgb(palette.page));
-    await page.screenshot({ path: `reports/screens/${name}.${colorScheme}.png` });
-    const { violations } = await new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).analyze();
-    expect(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`))).toEqual([]);
+    await screenshot(page, `${name}.${colorScheme}`);
+    expect(await axeFaults(page, axe), `${name}, ${colorScheme}`).toEqual([]);
   }
-  expect(await page.evaluate(layoutFaults, [CONTROLS, TOUCH_SIZE])).toEqual([]);
+  expect(await page.evaluate(layoutFaults, [CONTROLS, TOUCH_SIZE]), name).toEqual([]);
 }
