@@ -17,7 +17,10 @@ export const placeSearchRequestSchema = v.object({
 });
 
 export const placeSuggestionSchema = v.object({
-  /** "Seattle, WA" for a city, "Seattle, WA 98101" for a zip code. Unique within a reply. */
+  /**
+   * "Seattle, WA" for a city, "Seattle, WA 98101" for a zip code, and "Oakdale, NY (Suffolk County)" where a state has
+   * several towns of the name. Unique within a reply.
+   */
   label: v.string(),
   lat: latSchema,
   lon: lonSchema,

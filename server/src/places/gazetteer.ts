@@ -1,107 +1,152 @@
 import { PLACE_SUGGESTIONS_MAX, type PlaceSuggestion } from '@paddling/contract';
+import SearchableMap from 'minisearch/SearchableMap';
 
 import type { PlaceData } from './source';
-import { keyOf, keysFor, wordsOf } from './spelling';
+import { keyOf, keysFor, typosAllowed, wordsOf } from './spelling';
+import type { Town, ZipCode } from './towns';
 
 export type Gazetteer = (query: string) => PlaceSuggestion[];
 
-type Town = { key: string; population: number; place: PlaceSuggestion };
-/** One way to split a query into a name and a state. */
-type Reading = { name: string[]; states?: Set<string>; wholeNameOnly?: boolean };
+/** One way to split a query into a town's name and its state. */
+type Reading = { name: string[]; states?: Set<string>; mayBeUnfinished: boolean; mayHaveTypos: boolean };
+type Match = { town: Town; score: number };
+/** Postal codes, by the key of a state's name, abbreviation or code. */
+type StateIndex = SearchableMap<string>;
+type TownIndex = SearchableMap<Town[]>;
 
-// Towns known only from their zip code are smaller than any in the cities file.
-const UNLISTED_POPULATION = 500;
-// A name typed in full beats a longer one unless that place is this many times larger.
-const WHOLE_NAME_WEIGHT = 25;
+// A name typed in full beats a longer one, and one typo beats two, unless the other town is this many times larger.
+const CLOSER_MATCH_WEIGHT = 25;
 const STATE_WORDS_MAX = 4;
-const INITIALS = 2;
+// A search for typos is the slow part, so only the likeliest keys get one.
+const TYPO_KEYS_MAX = 2;
 
 const COUNTRY_SUFFIX = /[\s,]+(u\.?s\.?a?\.?|united states( of america)?)$/i;
+const AREA_SUFFIX = /\([^()]*\)?$/;
 const TRAILING_ZIP = /(?:^|\D)(\d{5})(?:\W{0,3}\d{0,4})?\W*$/;
 
-function push<Value>(groups: Map<string, Value[]>, key: string, value: Value): void {
-  const group = groups.get(key);
-  if (group) group.push(value);
-  else groups.set(key, [value]);
+function townSuggestion({ name, state, area, lat, lon }: Town): PlaceSuggestion {
+  return { label: `${name}, ${state}${area === null ? '' : ` (${area})`}`, lat, lon, kind: 'city', state };
 }
 
-function index(data: PlaceData): { towns: Map<string, Town[]>; zips: Map<string, [string, PlaceSuggestion][]> } {
-  const byName = new Map<string, Town>();
-  const towns = new Map<string, Town[]>();
-  // The first of a name in a state stands for it.
-  const townFor = (name: string, state: string, lat: number, lon: number, population: number): Town => {
-    const key = keyOf(wordsOf(name));
-    const known = byName.get(`${key} ${state}`);
-    if (known) return known;
-    const town: Town = { key, population, place: { label: `${name}, ${state}`, lat, lon, kind: 'city', state } };
-    byName.set(`${key} ${state}`, town);
-    push(towns, key.slice(0, INITIALS), town);
-    return town;
-  };
-
-  for (const [name, state, lat, lon, population] of data.cities.toSorted((one, other) => other[4] - one[4])) {
-    townFor(name, state, lat, lon, Math.max(population, UNLISTED_POPULATION));
-  }
-  const zips = new Map<string, [string, PlaceSuggestion][]>();
-  for (const [name, state, lat, lon, zip] of data.zips) {
-    // The cities file has the better spelling: Mayagüez, Coeur d'Alene.
-    const { label } = townFor(name, state, lat, lon, UNLISTED_POPULATION).place;
-    push(zips, zip.slice(0, INITIALS), [zip, { label: `${label} ${zip}`, lat, lon, kind: 'zip', state }]);
-  }
-  return { towns, zips };
+function zipSuggestion({ name, state, zip, lat, lon }: ZipCode): PlaceSuggestion {
+  return { label: `${name}, ${state} ${zip}`, lat, lon, kind: 'zip', state };
 }
 
-function readingsOf(words: string[], hasComma: boolean, stateNames: [string, string][]): Reading[] {
-  const readings: Reading[] = [{ name: words }];
+/** Takes the last words of the query as a state, in each way that they can be. */
+function readingsWithState(words: string[], hasComma: boolean, index: StateIndex): Reading[] {
+  const readings: Reading[] = [];
   for (let count = 1; count <= Math.min(STATE_WORDS_MAX, words.length - 1); count += 1) {
-    const name = words.slice(0, -count);
-    const typed = keysFor(words.slice(-count));
-    const statesWhere = (matches: (stateName: string) => boolean): Set<string> =>
-      new Set(stateNames.filter(([stateName]) => matches(stateName)).map(([, code]) => code));
-
-    const named = statesWhere((stateName) => typed.includes(stateName));
-    if (named.size > 0) {
-      readings.push({ name, states: named });
-    } else {
-      // Half a state's name counts only after a comma or a whole town name: "san d" is not Sandy in Delaware.
-      const begun = statesWhere((stateName) => typed.some((start) => stateName.startsWith(start)));
-      if (begun.size > 0) readings.push({ name, states: begun, wholeNameOnly: !hasComma });
-    }
+    const keys = keysFor(words.slice(-count));
+    const named = keys.flatMap((key) => index.get(key) ?? []);
+    const guessed = keys.flatMap((key) => [
+      ...index.atPrefix(key).values(),
+      ...[...index.fuzzyGet(key, typosAllowed(key)).values()].map(([code]) => code),
+    ]);
+    // An unfinished or misspelled state counts only after a comma or a whole town name: "san d" is not Sandy, Delaware.
+    const isSure = named.length > 0 || hasComma;
+    const states = new Set(named.length > 0 ? named : guessed);
+    if (states.size > 0)
+      readings.push({ name: words.slice(0, -count), states, mayBeUnfinished: isSure, mayHaveTypos: isSure });
   }
   return readings;
 }
 
-export function buildGazetteer(data: PlaceData): Gazetteer {
-  const { towns, zips } = index(data);
-  const stateNames = Object.entries(data.states).flatMap(([name, code]): [string, string][] => [
-    [wordsOf(name).join(''), code],
-    [code.toLowerCase(), code],
-  ]);
+/** Spells out a state's name at the start of a town's: "Va Beach", "Okla City". */
+function withStateSpelledOut([first = '', ...rest]: string[], index: StateIndex): string[][] {
+  if (first.length < 2 || rest.length === 0) return [];
+  const codes = new Set(index.has(first) ? [index.get(first)] : index.atPrefix(first).values());
+  if (codes.size !== 1) return [];
+  return [...index]
+    .filter(([key, code]) => key.length > first.length && codes.has(code))
+    .map(([key]) => [key, ...rest]);
+}
 
-  const findZips = (digits: string): PlaceSuggestion[] =>
-    (zips.get(digits.slice(0, INITIALS)) ?? []).filter(([zip]) => zip.startsWith(digits)).map(([, place]) => place);
+function readingsOf(text: string, index: StateIndex): Reading[] {
+  const words = wordsOf(text);
+  const hasComma = text.includes(',');
+  const lastWord = words.at(-1) ?? '';
+  // "Seattle FL" asks for a town in Florida. It is not "Seattle" with two stray letters.
+  const endsInStateCode = words.length > 1 && index.get(lastWord) === lastWord.toUpperCase();
+  const readings: Reading[] = [
+    { name: words, mayBeUnfinished: true, mayHaveTypos: !endsInStateCode },
+    ...readingsWithState(words, hasComma, index),
+  ];
+  return readings.flatMap((reading) => [
+    reading,
+    ...withStateSpelledOut(reading.name, index).map((name) => ({ ...reading, name })),
+  ]);
+}
+
+function matchesIn({ states }: Reading, towns: Town[], weight = 1): Match[] {
+  return towns
+    .filter(({ state }) => states?.has(state) ?? true)
+    .map((town) => ({ town, score: town.population * weight }));
+}
+
+function bestFirst(matches: Match[]): Town[] {
+  return matches.toSorted((one, other) => other.score - one.score).map(({ town }) => town);
+}
+
+function rankTowns(readings: Reading[], index: TownIndex): Town[] {
+  const wholeNames = (reading: Reading): Match[] =>
+    matchesIn(
+      reading,
+      keysFor(reading.name).flatMap((key) => index.get(key) ?? []),
+      CLOSER_MATCH_WEIGHT,
+    );
+  const longerNames = (reading: Reading): Match[] =>
+    matchesIn(
+      reading,
+      keysFor(reading.name).flatMap((key) => [...index.atPrefix(key).values()].flat()),
+    );
+  const similarNames = (reading: Reading): Match[] =>
+    keysFor(reading.name)
+      .slice(0, TYPO_KEYS_MAX)
+      .flatMap((key) => [...index.fuzzyGet(key, typosAllowed(key)).values()])
+      .flatMap(([towns, typos]) => matchesIn(reading, towns, CLOSER_MATCH_WEIGHT ** -typos));
+
+  // A whole name in one state is an address: "Gaston, NC" is not Gastonia, however much larger that is.
+  const addressed = readings.filter(({ states }) => states?.size === 1).flatMap(wholeNames);
+  const whole = readings.flatMap(wholeNames);
+  const longer = readings.filter(({ mayBeUnfinished }) => mayBeUnfinished).flatMap(longerNames);
+  const found = new Set([...bestFirst(addressed), ...bestFirst([...whole, ...longer])]);
+  if (addressed.length > 0 || found.size >= PLACE_SUGGESTIONS_MAX) return [...found];
+
+  // Beside a whole name, only a far larger town is worth a guess: Houston for Huston, Idaho.
+  const toBeat = Math.max(0, ...whole.map(({ town }) => town.population));
+  const similar = readings.filter(({ mayHaveTypos }) => mayHaveTypos).flatMap(similarNames);
+  return [...new Set([...found, ...bestFirst(similar.filter(({ score }) => score > toBeat))])];
+}
+
+export function buildGazetteer(data: PlaceData): Gazetteer {
+  const zips = SearchableMap.from<ZipCode>(data.zips.map((row) => [row.zip, row]));
+  const towns: TownIndex = new SearchableMap();
+  for (const town of data.towns) towns.fetch(keyOf(town.name), () => []).push(town);
+  const states: StateIndex = new SearchableMap();
+  for (const [name, code] of Object.entries(data.states)) {
+    states.set(wordsOf(name).join(''), code).set(code.toLowerCase(), code);
+  }
 
   const findTowns = (text: string): PlaceSuggestion[] => {
-    const scores = new Map<Town, number>();
-    for (const { name, states, wholeNameOnly } of readingsOf(wordsOf(text), text.includes(','), stateNames)) {
-      for (const key of keysFor(name)) {
-        for (const town of towns.get(key.slice(0, INITIALS)) ?? []) {
-          const whole = town.key === key;
-          if (!(wholeNameOnly ? whole : town.key.startsWith(key)) || (states && !states.has(town.place.state)))
-            continue;
-          scores.set(town, Math.max(scores.get(town) ?? 0, town.population * (whole ? WHOLE_NAME_WEIGHT : 1)));
-        }
-      }
-    }
-    return [...scores].sort((one, other) => other[1] - one[1]).map(([town]) => town.place);
+    const name = text.replace(AREA_SUFFIX, '');
+    if (wordsOf(name).length === 0) return [];
+    const found = rankTowns(readingsOf(name, states), towns).slice(0, PLACE_SUGGESTIONS_MAX).map(townSuggestion);
+    // A label typed with its area means that one town.
+    const labelled = name === text ? undefined : found.find(({ label }) => keyOf(label) === keyOf(text));
+    return labelled ? [labelled] : found;
   };
+
+  const findZips = (digits: string): PlaceSuggestion[] =>
+    [...zips.atPrefix(digits).values()]
+      .sort((one, other) => Number(one.zip) - Number(other.zip))
+      .slice(0, PLACE_SUGGESTIONS_MAX)
+      .map(zipSuggestion);
 
   return (query) => {
     const text = query.normalize('NFKC').replace(COUNTRY_SUFFIX, '');
     const digits = TRAILING_ZIP.exec(text)?.[1] ?? /^\d+$/.exec(text)?.[0];
     const byZip = digits ? findZips(digits) : [];
     // An unknown or unfinished zip code after a town still finds the town.
-    const places = byZip.length > 0 ? byZip : findTowns(text.replace(/[\d\s-]+$/, ''));
-    return places.slice(0, PLACE_SUGGESTIONS_MAX);
+    return byZip.length > 0 ? byZip : findTowns(text.replace(/[\d\s-]+$/, ''));
   };
 }

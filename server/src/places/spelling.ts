@@ -1,17 +1,40 @@
+/** What each short form may stand for. In a town's listed name it stands for the first. */
 const ABBREVIATIONS = new Map(
   Object.entries({
-    st: 'saint',
-    ste: 'sainte',
-    ft: 'fort',
-    mt: 'mount',
-    lk: 'lake',
-    bch: 'beach',
-    hts: 'heights',
-    spgs: 'springs',
-    n: 'north',
-    s: 'south',
-    e: 'east',
-    w: 'west',
+    bch: ['beach'],
+    ck: ['creek'],
+    crk: ['creek'],
+    ctr: ['center'],
+    cty: ['city'],
+    fls: ['falls'],
+    ft: ['fort'],
+    gr: ['grand', 'great', 'grove'],
+    hbr: ['harbor'],
+    hgts: ['heights'],
+    hts: ['heights'],
+    isl: ['island', 'isle'],
+    jct: ['junction'],
+    lk: ['lake'],
+    lks: ['lakes'],
+    mt: ['mount', 'mountain'],
+    mtn: ['mountain'],
+    pk: ['park'],
+    pt: ['point', 'port'],
+    rpds: ['rapids'],
+    spg: ['spring'],
+    spgs: ['springs'],
+    st: ['saint'],
+    sta: ['station', 'santa'],
+    ste: ['sainte'],
+    twp: ['township'],
+    vlg: ['village'],
+    vly: ['valley'],
+    n: ['north', 'new'],
+    no: ['north'],
+    s: ['south'],
+    so: ['south'],
+    e: ['east'],
+    w: ['west'],
   }),
 );
 
@@ -23,9 +46,17 @@ const NICKNAMES = new Map(
     la: 'losangeles',
     sf: 'sanfrancisco',
     dc: 'washington',
+    kc: 'kansascity',
+    okc: 'oklahomacity',
+    slc: 'saltlakecity',
+    nola: 'neworleans',
     philly: 'philadelphia',
+    vegas: 'lasvegas',
   }),
 );
+
+// Each abbreviation multiplies the spellings, so a query made of nothing else needs a limit.
+const SPELLINGS_MAX = 16;
 
 /** Lower-case words with no accents or punctuation. An apostrophe or ʻokina does not split a word. */
 export function wordsOf(text: string): string[] {
@@ -36,15 +67,27 @@ export function wordsOf(text: string): string[] {
   return plain.match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
-/** Spaces are dropped, so that "La Crosse" and "Lacrosse" meet. */
-export function keyOf(words: string[]): string {
-  return words.map((word) => ABBREVIATIONS.get(word) ?? word).join('');
+/** The key that a listed name is found under. It has no spaces, so "La Crosse" and "Lacrosse" share one. */
+export function keyOf(name: string): string {
+  return wordsOf(name)
+    .map((word) => ABBREVIATIONS.get(word)?.[0] ?? word)
+    .join('');
 }
 
-/** Every key that typed words may stand for: "st" may be short for Saint or the start of Stamford. */
+/** Every key that typed words may stand for, likeliest first: "st" may be short for Saint or the start of Stamford. */
 export function keysFor(words: string[]): string[] {
+  let keys = [''];
+  for (const word of words) {
+    const meanings = [...(ABBREVIATIONS.get(word) ?? []), word];
+    keys = keys.flatMap((start) => meanings.map((meaning) => start + meaning)).slice(0, SPELLINGS_MAX);
+  }
   const typed = words.join('');
-  const unfinished = keyOf(words.slice(0, -1)) + (words.at(-1) ?? '');
-  const runTogether = keyOf(typed.split(/^(st|ft|mt)/));
-  return [...new Set([keyOf(words), unfinished, runTogether, typed, NICKNAMES.get(typed) ?? typed])];
+  const runTogether = keyOf(typed.replace(/^(st|ft|mt)/, '$1 '));
+  return [...new Set([...keys, runTogether, NICKNAMES.get(typed) ?? typed])];
+}
+
+/** How many wrong, missing or extra letters a key may have. Two swapped letters count as two. */
+export function typosAllowed(key: string): number {
+  if (key.length < 4 || /\d/.test(key)) return 0;
+  return key.length === 4 ? 1 : 2;
 }
