@@ -84,9 +84,12 @@ export const referenceStrings = {
     nws: { name: 'National Weather Service', gives: 'Forecasts, measured wind and advisories. Public domain.' },
     noaa: { name: 'NOAA Tides and Currents', gives: 'Tide stations and predictions. Public domain.' },
     usgs: { name: 'US Geological Survey', gives: 'Water readings. Public domain.' },
-    osm: { name: '© OpenStreetMap contributors', gives: 'Some launch points. Open Database License.' },
+    osm: {
+      name: '© OpenStreetMap contributors',
+      gives: 'The map of the water, and some launch points. Open Database License.',
+    },
     geonames: { name: 'GeoNames', gives: 'Cities and zip codes. Creative Commons Attribution.' },
-    census: { name: 'US Census Bureau, through us-atlas', gives: 'State and coast outlines. Public domain and ISC.' },
+    census: { name: 'US Census Bureau, through us-atlas', gives: 'State outlines. Public domain and ISC.' },
     computed:
       "Sun times are worked out on your phone with SunCalc. UV is an estimate, from Madronich's formula, NASA ozone averages and the EPA's cloud factors.",
     independent: 'None of these organizations endorses this app.',
