@@ -1,7 +1,6 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const { refuseOnPhone } = require('./plugins/phoneModules');
-const { GLYPH_MAP, writeUsedGlyphs } = require('./plugins/usedGlyphs');
 
 const config = getDefaultConfig(process.cwd());
 
@@ -16,10 +15,8 @@ config.transformer.getTransformOptions = async () => ({
 
 // @hookform/resolvers asks for the CommonJS builds of these, which would put a second copy of each in the bundle.
 const ONE_COPY = ['valibot', 'react-hook-form'];
-const usedGlyphs = writeUsedGlyphs(process.cwd());
 
 config.resolver.resolveRequest = (context, name, platform) => {
-  if (!context.dev && name.endsWith(GLYPH_MAP)) return { type: 'sourceFile', filePath: usedGlyphs };
   const asking = ONE_COPY.includes(name) ? { ...context, isESMImport: true } : context;
   const found = context.resolveRequest(asking, name, platform);
   const isForPhone = !context.dev && platform !== 'web';
