@@ -9,6 +9,7 @@ import type { Context } from '../context';
 import { inTurn } from '../db/locks';
 import type { Db } from '../db/open';
 import { hazards, launches, photos } from '../db/schema';
+import { syncToDisk } from '../disk';
 import { codeOf, notFound } from '../failures';
 import { after, MINUTE_MS } from '../time';
 
@@ -53,6 +54,7 @@ export async function changeWithPhotos<Result>(
       await db.insert(photos).values({ id, reservedUntil: after(now(), RESERVATION_MS) });
       await writeFile(fileOf(context, id), jpeg, { flush: true });
     }
+    if (files.length > 0) await syncToDisk(context.settings.photoDir);
     return await inTurn(db, (tx) => change(tx, ids));
   } finally {
     // The change stands or fails on its own. Housekeeping tries this again.

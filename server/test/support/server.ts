@@ -59,6 +59,7 @@ export async function startTestServer(settings = {}) {
   const guest = clientFor(url);
   return {
     url,
+    pid: child.pid,
     dataDir,
     guest,
     mails: mailbox.mails,

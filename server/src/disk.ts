@@ -1,0 +1,9 @@
+import { open } from 'node:fs/promises';
+
+/** Waits until a file, or a folder's list of names, would outlast a power cut. */
+export async function syncToDisk(path: string): Promise<void> {
+  // Windows can sync neither a folder nor a file that is open only for reading.
+  if (process.platform === 'win32') return;
+  const file = await open(path, 'r');
+  await file.sync().finally(() => file.close());
+}
