@@ -1,12 +1,12 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const { refuseOnPhone } = require('./plugins/phoneModules');
+const { skippingPublicEnv } = require('./plugins/publicEnvCache');
 
 const config = getDefaultConfig(process.cwd());
 
-// Metro inlines EXPO_PUBLIC_* values but leaves them out of its cache key, so a release could keep the demo's addresses.
-const inlined = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
-config.cacheVersion = JSON.stringify(inlined.sort());
+config.transformerPath = require.resolve('./plugins/publicEnvCache');
+config.cacheStores = config.cacheStores.map(skippingPublicEnv);
 
 // A module runs when it is first used rather than at start, so that the badge does not wait for the other screens' code.
 config.transformer.getTransformOptions = async () => ({
