@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { chromiumOptions } from './scripts/lib/browser';
@@ -5,6 +7,8 @@ import { chromiumOptions } from './scripts/lib/browser';
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  // One a core. Each may start a server whose database takes 800 MB, hence the cap.
+  workers: Math.min(availableParallelism(), 6),
   forbidOnly: process.env.CI === 'true',
   reporter: 'list',
   timeout: 90_000,

@@ -4,9 +4,11 @@ import { exportApp } from './lib/exportApp';
 import { run } from './lib/run';
 
 async function main(): Promise<void> {
-  await ensureChromium();
+  const args = process.argv.slice(2);
+  const showsWindow = args.some((arg) => /^--(headed|debug|ui)\b/.test(arg));
+  const browser = await ensureChromium({ prefersShell: !showsWindow });
   await exportApp(['web'], 'dist/web');
-  await run('npx', ['playwright', 'test', ...process.argv.slice(2)]);
+  await run('npx', ['playwright', 'test', ...args], { CHROMIUM_PATH: browser });
 }
 
 void main();

@@ -1,18 +1,23 @@
-// Every check, quickest first. It stops at the first that fails.
-import { run } from './lib/run';
+// `npm test`: every check, a few side by side.
+import { availableParallelism } from 'node:os';
 
-const STEPS = [
-  ['run', 'types'],
-  ['run', 'imports'],
-  ['run', 'lint'],
-  ['run', 'unit'],
-  ['test', '--workspace', 'server'],
-  ['run', 'build:phones'],
-  ['run', 'e2e'],
+import { runSteps, type Step } from './lib/steps';
+
+// The browser tests take longest, so they start first. The quick checks follow, so that a slip shows early.
+const STEPS: Step[] = [
+  { name: 'e2e', command: ['npm', 'run', 'e2e'] },
+  { name: 'types', command: ['npm', 'run', 'types'] },
+  { name: 'imports', command: ['npm', 'run', 'imports'] },
+  { name: 'lint', command: ['npm', 'run', 'lint'] },
+  { name: 'unit', command: ['npm', 'run', 'unit', '--', '--maxWorkers=50%'] },
+  { name: 'server', command: ['npm', 'test', '--workspace', 'server'] },
+  { name: 'phones', command: ['npm', 'run', 'build:phones'] },
 ];
 
-async function main(): Promise<void> {
-  for (const step of STEPS) await run('npm', step, { EXPO_NO_TELEMETRY: '1' });
-}
-
-void main();
+void runSteps(STEPS, {
+  atOnce: availableParallelism() < 4 ? 2 : 3,
+  logFolder: 'reports/logs',
+  // The other cores are busy, and each more Metro worker pays to warm up Babel again.
+  settings: { BUILD_WORKERS: '1' },
+  print: console.log,
+}).then((hasPassed) => (process.exitCode = hasPassed ? 0 : 1));

@@ -6,7 +6,7 @@ const FOLDER = path.resolve(__dirname, '../../../shared');
 
 export const hasShared = existsSync(path.join(FOLDER, 'recordings'));
 
-if (!hasShared && process.env.CI === 'true') throw new Error(`CI needs the recordings in ${FOLDER}`);
+if (!hasShared && process.env.NO_SKIPS === '1') throw new Error(`NO_SKIPS=1 needs the recordings in ${FOLDER}`);
 
 export const sharedPath = (file) => path.join(FOLDER, file);
 export const sharedText = (file) => readFileSync(sharedPath(file), 'utf8');

@@ -5,17 +5,26 @@ import { chromium, type LaunchOptions } from '@playwright/test';
 
 import { run } from './run';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const FULL_BROWSERS = ['chromium', 'chromium-browser', 'google-chrome'];
+const HEADLESS_SHELLS = ['chromium-headless-shell', 'chrome-headless-shell'];
 
-function findChromium(): string | undefined {
-  const onPath = String(process.env.PATH)
+function onPath(names: string[]): string[] {
+  return String(process.env.PATH)
     .split(path.delimiter)
-    .flatMap((dir) => NAMES.map((n) => path.join(dir, n)));
-  return process.env.CHROMIUM_PATH ?? [...onPath, chromium.executablePath()].find((file) => existsSync(file));
+    .flatMap((dir) => names.map((name) => path.join(dir, name)));
 }
 
-export async function ensureChromium(): Promise<void> {
+/** A headless shell has no window to build for each test, which saves over a third of the processor time. */
+function findChromium(prefersShell = false): string | undefined {
+  const [full, shells] = [[...onPath(FULL_BROWSERS), chromium.executablePath()], onPath(HEADLESS_SHELLS)];
+  const candidates = prefersShell ? [...shells, ...full] : [...full, ...shells];
+  return process.env.CHROMIUM_PATH ?? candidates.find((file) => existsSync(file));
+}
+
+/** The browser's path, after downloading Playwright's own if there is none. */
+export async function ensureChromium({ prefersShell = false } = {}): Promise<string> {
   if (findChromium() === undefined) await run('npx', ['playwright', 'install', 'chromium']);
+  return findChromium(prefersShell) ?? chromium.executablePath();
 }
 
 export function chromiumOptions(): LaunchOptions {
