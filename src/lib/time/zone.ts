@@ -32,15 +32,21 @@ export function isTimeZone(zone: string): boolean {
   }
 }
 
+/** An iPhone set to 12-hour time may ignore `hour12: false` and add AM or PM. Some engines call midnight 24. */
+function hourOfDay(hour: number, dayPeriod: string | undefined): number {
+  if (dayPeriod === undefined) return hour % 24;
+  return (hour % 12) + (/^p/i.test(dayPeriod) ? 12 : 0);
+}
+
 export function wallClock(instant: number, zone: string): WallClock {
   const parts = formatter('parts', zone).formatToParts(instant);
   const read = (type: string): number => Number(parts.find((part) => part.type === type)?.value);
-  // Some engines call midnight 24.
+  const dayPeriod = parts.find((part) => part.type === 'dayPeriod')?.value;
   return {
     year: read('year'),
     month: read('month'),
     day: read('day'),
-    hour: read('hour') % 24,
+    hour: hourOfDay(read('hour'), dayPeriod),
     minute: read('minute'),
   };
 }
