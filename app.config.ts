@@ -49,6 +49,8 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     ['react-native-maps', { androidGoogleMapsApiKey }],
     'expo-localization',
+    // Without the scene life cycle, a build made with Xcode 27 stops at launch on iOS 27.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     './plugins/withoutUrlCache.js',
   ],
 };

@@ -1,15 +1,22 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync, readFileSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 
 import { dependencies } from '../package.json';
 import withoutUrlCache from '../plugins/withoutUrlCache';
 import { QUIET_EXPO } from '../scripts/lib/run';
 
+const expo = (args, cwd = '.') =>
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+    cwd,
+    env: { ...process.env, ...QUIET_EXPO, CI: '1' },
+  });
+
 let config;
 
 beforeAll(() => {
-  const args = [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'];
-  config = JSON.parse(execFileSync(process.execPath, args, { env: { ...process.env, ...QUIET_EXPO } }));
+  config = JSON.parse(expo(['config', '--type', 'introspect', '--json']));
 });
 
 test('iOS asks for location while in use and for photos, each with its reason, and for nothing else', () => {
@@ -51,23 +58,39 @@ test('neither phone sends plain HTTP to the internet in a release', () => {
   expect(android.manifest.manifest.application[0].$['android:usesCleartextTraffic']).toBeUndefined();
 });
 
-describe("iOS's URL cache", () => {
-  const edit = async (contents) => {
+describe('the generated iOS project', () => {
+  let folder;
+  const generated = (file) => readFileSync(path.join(folder, 'ios/PaddlingConditions', file), 'utf8');
+  const withUrlCacheOff = async (contents) => {
     const { mods } = withoutUrlCache({});
     return (await mods.ios.appDelegate({ modResults: { contents }, modRequest: {} })).modResults.contents;
   };
 
-  test("is turned off first thing at launch, once, in Expo's own template", async () => {
-    const template = execFileSync('tar', [
-      '-xzOf',
-      require.resolve('expo/template.tgz'),
-      'package/ios/HelloWorld/AppDelegate.swift',
-    ]);
-    const edited = await edit(String(template));
-    expect(edited).toMatch(/-> Bool \{\n\s+URLCache\.shared = URLCache\(memoryCapacity: 0, diskCapacity: 0\)\n/);
-    expect(await edit(edited)).toBe(edited);
+  // In a copy, since prebuild writes into the project.
+  beforeAll(() => {
+    folder = mkdtempSync(path.join(tmpdir(), 'paddling-prebuild-'));
+    for (const name of ['package.json', 'app.config.ts', 'plugins', 'assets']) {
+      cpSync(name, path.join(folder, name), { recursive: true });
+    }
+    symlinkSync(path.resolve('node_modules'), path.join(folder, 'node_modules'));
+    expo(['prebuild', '--platform', 'ios', '--no-install'], folder);
+  });
+  afterAll(() => rmSync(folder, { recursive: true }));
+
+  test('uses the scene life cycle, without which iOS 27 stops it at launch', () => {
+    expect(generated('Info.plist')).toMatch(/UIApplicationSceneManifest.*<string>EXExpoAppSceneDelegate</s);
+    expect(generated('AppDelegate.swift')).toMatch(/class AppDelegate: .*ExpoReactNativeFactoryProvider/);
+    expect(generated('AppDelegate.swift')).not.toContain('UIWindow(frame');
   });
 
-  test('stops the build if the template has changed', () =>
-    expect(edit('class Other {}')).rejects.toThrow('URL cache'));
+  test('turns off the URL cache first thing at launch, once', async () => {
+    const source = generated('AppDelegate.swift');
+    expect(source).toMatch(
+      /didFinishLaunching[^{]*\{\s+URLCache\.shared = URLCache\(memoryCapacity: 0, diskCapacity: 0\)/,
+    );
+    expect(await withUrlCacheOff(source)).toBe(source);
+  });
+
+  test('is refused if the URL cache cannot be turned off', () =>
+    expect(withUrlCacheOff('class Other {}')).rejects.toThrow('URL cache'));
 });
