@@ -1,3 +1,5 @@
+import { ROUTES } from '@paddling/contract';
+
 import { INLAND, RAMP } from '../fixtures/scenarios';
 import { expect, test } from './support/backend';
 import { expectBadge, MORNING } from './support/badge';
@@ -20,6 +22,9 @@ test('acceptance 3: a free Forecast has 3 days and a locked row that opens the P
   await inspect(page, 'paywall');
 
   await page.getByRole('button', { name: 'Start 7-day free trial' }).click();
+  await expect(page.getByTestId('checkout.sheet')).toContainText(
+    '$19.99 a yearFree for 7 days. The first charge is on May 19, 2027.',
+  );
   await inspect(page, 'paywall-checkout');
   await page.getByTestId('checkout.confirm').click();
   await expect(page.getByTestId('forecast.day')).toHaveCount(7);
@@ -113,6 +118,7 @@ test('a cancelled or failed purchase changes nothing, and says so', async ({ pag
   await expect(page.getByText('No subscription was found to restore.')).toBeVisible();
 
   await page.getByTestId('paywall.monthly').click();
+  await expect(page.getByTestId('checkout.sheet')).toContainText('The first charge is today.');
   await page.getByRole('button', { name: 'Cancel' }).click();
   await expect(page.getByText('Purchase canceled.')).toBeVisible();
 
@@ -165,6 +171,36 @@ test('the trial is given once, and a test subscription can be ended', async ({ p
   await page.getByRole('button', { name: 'End test subscription' }).click();
   await page.getByTestId('confirm.yes').click();
   await expect(page.getByTestId('paywall.annual')).toHaveText('Subscribe annually');
+});
+
+test('namesakes are told apart, typos are forgiven, and a slow reply leaves no old suggestions up', async ({
+  page,
+  app,
+  backend,
+}) => {
+  await app.open();
+  await subscribe(page);
+  await page.getByTestId('home.place').click();
+  const field = page.getByLabel('City or zip code');
+  const suggestions = page.getByTestId('search.suggestion');
+  await field.fill('Seatle');
+  await expect(suggestions.first()).toContainText('Seattle, WA');
+  await field.fill('Oakdale, NY');
+  await expect(suggestions).toContainText(['Oakdale, NY (Suffolk County)', 'Oakdale, NY (Columbia County)']);
+  await inspect(page, 'search-namesakes');
+
+  backend.spoil(ROUTES.searchPlaces, 'hang');
+  await field.fill('Geneva, OH');
+  await expect(page.getByText('Searching')).toBeVisible();
+  await expect(suggestions).toHaveCount(0);
+  await inspect(page, 'search-loading');
+
+  backend.spoil(ROUTES.searchPlaces, undefined);
+  await field.fill('Oakdale NY');
+  await suggestions.first().click();
+  await expect(page.getByTestId('home.place')).toContainText('Oakdale, NY (Suffolk County)');
+  await page.setViewportSize({ width: 320, height: 568 });
+  await inspect(page, 'home-namesake-small');
 });
 
 test('search works with location refused, and has empty and offline states', async ({ page, app, sources }) => {

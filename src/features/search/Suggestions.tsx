@@ -1,5 +1,5 @@
 import { GEONAMES_CREDIT } from '@paddling/contract';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { t } from '../../i18n';
@@ -27,10 +27,9 @@ export function Suggestions({ query, onChoose }: Props): ReactElement {
       });
       return searchPlaces(query);
     },
-    placeholderData: keepPreviousData,
     gcTime: 0,
   });
-  if (found.isPending) return <Spinner />;
+  if (found.isPending) return <Spinner label={t('search.loading')} />;
   if (found.isError) return <Trouble message={explain(found.error)} onRetry={() => void found.refetch()} />;
   if (found.data.length === 0)
     return <Blank icon="map-search-outline" title={t('search.none')} body={t('search.noneBody')} />;
