@@ -40,13 +40,14 @@ test("a free user's visit reaches no host but the sources, and leaves no trace o
   const searches = backend.calls(ROUTES.searchLaunches).map(({ body }) => JSON.parse(body));
   expect(searches).toEqual([{ lat: 47.6, lon: -122.33, radiusMi: 10 }]);
 
+  await page.waitForFunction(() => localStorage.getItem('rulesState')?.includes('WA'));
   const { cookies, origins: stored } = await context.storageState({ indexedDB: true });
   const { tideStations, ...rest } = Object.fromEntries(
     stored[0].localStorage.map(({ name, value }) => [name.split(' ')[0], JSON.parse(value).value]),
   );
   expect(rest).toEqual({
     preferences: { acceptedSafety: true, units: { system: 'us', windInKnots: false } },
-    rulesState: { code: 'WA', byHand: false },
+    rulesState: { last: 'WA', picks: { phone: null, searched: null } },
   });
   expect(Object.keys(tideStations).sort()).toEqual(['loadedAt', 'stations']);
   expect(JSON.stringify(tideStations)).not.toMatch(/47\.6037|122\.331[45]|miles/);

@@ -3,6 +3,7 @@ import { inspect } from './support/inspect';
 
 const CINCINNATI = { lat: 39.11, lon: -84.51 };
 const COLUMBUS = { lat: 39.96, lon: -83 };
+const INDIANAPOLIS = { lat: 39.77, lon: -86.16 };
 
 const stateOf = (page) => page.getByTestId('rules.state');
 const storedState = (page) => page.evaluate(() => JSON.parse(localStorage.getItem('rulesState'))?.value);
@@ -51,33 +52,47 @@ test('a rule that is not confirmed points to the agency', async ({ page, app }) 
   await expect(lights.getByRole('link')).toHaveCount(0);
 });
 
-test('a correction outlasts a restart on the border, and lapses inland', async ({ page, app }) => {
+test('a pick outlasts a restart, however far off, and lapses in another state', async ({ page, app }) => {
   await app.open({ at: CINCINNATI });
   await app.tab('Rules');
   await expect(stateOf(page)).toHaveText('Ohio');
-  await pick(page, 'Kentucky');
-  await expect.poll(() => storedState(page)).toEqual({ code: 'KY', byHand: true });
-  await reopenRules(page, app);
-  await expect(page.getByRole('button', { name: 'Use your location' })).toBeVisible();
-  await expect(stateOf(page)).toHaveText('Kentucky');
-
+  await pick(page, 'Alaska');
+  await expect.poll(() => storedState(page)).toMatchObject({ picks: { phone: { code: 'AK', pickedIn: 'OH' } } });
   await app.moveTo(COLUMBUS);
   await reopenRules(page, app);
-  await expect(stateOf(page)).toHaveText('Ohio');
-  await expect.poll(() => storedState(page)).toEqual({ code: 'OH', byHand: false });
+  await expect(page.getByRole('button', { name: 'Use your location' })).toBeVisible();
+  await expect(stateOf(page)).toHaveText('Alaska');
+
+  await app.moveTo(INDIANAPOLIS);
+  await reopenRules(page, app);
+  await expect(stateOf(page)).toHaveText('Indiana');
+  await expect.poll(() => storedState(page)).toEqual({ last: 'IN', picks: { phone: null, searched: null } });
 });
 
-test('offline and without a fix, the last state shows', async ({ page, context, app }) => {
-  await app.open();
+test('offline and without a fix, Rules shows the state where Home was last used', async ({ page, context, app }) => {
+  await app.open({ at: { lat: 47.6, lon: -122.3 } });
   await app.tab('Rules');
-  await expect(stateOf(page)).toHaveText('Indiana');
+  await expect(stateOf(page)).toHaveText('Washington');
+  await expect(page.getByTestId('rules.lights')).toContainText('From a secondary source');
+  await app.moveTo({ lat: 25.77, lon: -80.2 });
+  await page.reload();
+  await expect.poll(() => storedState(page)).toMatchObject({ last: 'FL' });
+
   await context.clearPermissions();
   await context.grantPermissions([]);
-  await reopenRules(page, app);
-  await context.setOffline(true);
-  await expect(stateOf(page)).toHaveText('Indiana');
+  await app.reopenOffline();
+  await app.tab('Rules');
+  await expect(stateOf(page)).toHaveText('Florida');
   await expect(page.getByTestId('rules.how')).toContainText('Your last known state');
   await inspect(page, 'rules-offline');
+});
+
+test('a rule that rests partly on a secondary source says so', async ({ page, app }) => {
+  await app.open({ at: { lat: 38.04, lon: -84.5 } });
+  await app.tab('Rules');
+  await expect(page.getByTestId('rules.pfd')).toContainText('Partly from a secondary source');
+  await expect(page.getByTestId('rules.registration')).not.toContainText('secondary');
+  await inspect(page, 'rules-partly-secondary');
 });
 
 for (const [name, at, words] of [

@@ -13,7 +13,7 @@ import { referenceScreens, referenceTabs } from '../../src/navigation/routes/ref
 import { queryClient } from '../../src/services/backend/queryClient';
 import { conditions } from '../../src/store/conditions';
 import { usePlace } from '../../src/store/place';
-import { usePreferences } from '../../src/store/preferences';
+import { restorePreferences, usePreferences } from '../../src/store/preferences';
 import { useKnownStates } from '../../src/store/rulesState';
 import { ToastOutlet } from '../../src/ui/Toast';
 
@@ -58,10 +58,10 @@ describe('Rules', () => {
     await open('Rules');
     await pickState('Kentucky');
     expect(screen.getByText('Kentucky rules')).toBeOnTheScreen();
-    expect(await stored('rulesState')).toEqual({ code: 'KY', byHand: true });
+    expect(await stored('rulesState')).toMatchObject({ picks: { phone: { code: 'KY', pickedIn: 'OH' } } });
     await press('button', 'Use your location');
     expect(screen.getByText('Ohio rules')).toBeOnTheScreen();
-    expect(await stored('rulesState')).toEqual({ code: 'OH', byHand: false });
+    expect(await stored('rulesState')).toMatchObject({ picks: { phone: null } });
   });
 
   test("a searched place shows its own state, and leaves the phone's alone", async () => {
@@ -70,7 +70,7 @@ describe('Rules', () => {
     act(() => usePlace.setState({ chosen: SEATTLE }));
     expect(screen.getByText('Washington rules')).toBeOnTheScreen();
     await pickState('Oregon');
-    expect(await stored('rulesState')).toEqual({ code: 'KY', byHand: true });
+    expect(await stored('rulesState')).toMatchObject({ picks: { phone: { code: 'KY', pickedIn: 'OH' } } });
     act(() => usePlace.setState({ chosen: null }));
     expect(screen.getByText('Kentucky rules')).toBeOnTheScreen();
   });
@@ -128,6 +128,7 @@ describe('tides and water', () => {
 
 describe('Settings', () => {
   test('units are stored', async () => {
+    await restorePreferences();
     await open('Settings');
     await press('radio', 'Metric');
     await press('radio', 'Knots');

@@ -12,6 +12,7 @@ import { conditions } from '../../src/store/conditions';
 import { useConnection } from '../../src/store/connection';
 import { usePlace } from '../../src/store/place';
 import { usePreferences } from '../../src/store/preferences';
+import { useKnownStates } from '../../src/store/rulesState';
 import { useSavedPlaces } from '../../src/store/savedPlaces';
 import { useTier } from '../../src/store/tier';
 
@@ -29,7 +30,15 @@ export function phoneApp() {
   const phone = {
     /** Starts the app as a new process would: with nothing in memory. */
     async start() {
-      for (const store of [usePlace, usePreferences, useTier, useSavedPlaces, useConnection, conditions.store]) {
+      for (const store of [
+        usePlace,
+        usePreferences,
+        useKnownStates,
+        useTier,
+        useSavedPlaces,
+        useConnection,
+        conditions.store,
+      ]) {
         store.setState(store.getInitialState());
       }
       render(<App />);

@@ -1,9 +1,9 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import type { StateCode } from '../lib/rules/book';
-import { type SettledState, settleState } from '../lib/rules/settleState';
-import { useActivePlace } from '../store/place';
-import { restoreKnownState, setKnownState, useKnownStates } from '../store/rulesState';
+import { type SettledState, settleState, whereaboutsOf } from '../lib/rules/settleState';
+import { type Place, useActivePlace } from '../store/place';
+import { notePlace, pickState, type PlaceKind, restoreKnownStates, useKnownStates } from '../store/rulesState';
 
 type RulesState = {
   isRestored: boolean;
@@ -12,23 +12,43 @@ type RulesState = {
   pick: (code: StateCode | null) => void;
 };
 
+// The first look-up decodes every state's outline, so it waits until the first badge has had time to appear.
+const FIRST_LOOKUP_DELAY_MS = 1000;
+
+const kindOf = (place: Place | null): PlaceKind => (place?.name === undefined ? 'phone' : 'searched');
+
+function useIsRestored(): boolean {
+  useEffect(() => void restoreKnownStates(), []);
+  return useKnownStates((states) => states.isRestored);
+}
+
+/** Keeps the stored state in step with the active place, whichever screen is open. Mount it once, after start-up. */
+export function useRememberState(): void {
+  const place = useActivePlace();
+  const hasPlace = place !== null;
+  const isRestored = useIsRestored();
+  const [isDue, setDue] = useState(false);
+  useEffect(() => {
+    if (!hasPlace) return undefined;
+    const timer = setTimeout(() => setDue(true), FIRST_LOOKUP_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [hasPlace]);
+  useEffect(() => {
+    if (isRestored) notePlace(kindOf(place), place && isDue ? whereaboutsOf(place.point) : null);
+  }, [isRestored, isDue, place]);
+}
+
+/** The state whose rules apply at the active place. */
 export function useRulesState(): RulesState {
   const place = useActivePlace();
-  const point = place?.point ?? null;
-  const owner = place?.name === undefined ? 'phone' : 'searched';
-  const known = useKnownStates((states) => states[owner]);
-  const isRestored = useKnownStates((states) => states.isRestored);
-  const state = useMemo(() => (isRestored ? settleState(point, known) : null), [isRestored, point, known]);
-
-  useEffect(() => void restoreKnownState(), []);
-  useEffect(() => {
-    if (state === null || state.how === 'byHand') return;
-    if (known?.code !== state.code || known.byHand) setKnownState(owner, { code: state.code, byHand: false });
-  }, [state, known, owner]);
-
+  const kind = kindOf(place);
+  const point = place?.point;
+  const here = useMemo(() => (point ? whereaboutsOf(point) : null), [point]);
+  const isRestored = useIsRestored();
+  const { last, picks } = useKnownStates();
   return {
     isRestored,
-    state,
-    pick: (code) => setKnownState(owner, code && { code, byHand: true, pickedAt: point ?? undefined }),
+    state: isRestored ? settleState(here, picks[kind], last) : null,
+    pick: (code) => pickState(kind, code, here),
   };
 }

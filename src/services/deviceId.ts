@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 
 import { storedValue } from './storedValue';
 
-const madeUp = storedValue('deviceId', 1, deviceIdSchema);
+const storedRandomId = storedValue('deviceId', 1, deviceIdSchema);
 
 async function systemId(): Promise<string | null> {
   if (Platform.OS === 'android') return getAndroidId();
@@ -16,7 +16,7 @@ async function systemId(): Promise<string | null> {
 export async function deviceId(): Promise<string> {
   const given = await systemId();
   if (given) return digestStringAsync(CryptoDigestAlgorithm.SHA256, `paddling-conditions:${given}`);
-  const id = (await madeUp.read()) ?? randomUUID();
-  await madeUp.write(id);
+  const id = (await storedRandomId.read()) ?? randomUUID();
+  await storedRandomId.write(id);
   return id;
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ThemeProvider, useTheme } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { useRememberState } from '../hooks/useRulesState';
 import { t } from '../i18n';
 import { Routes } from '../navigation/Routes';
 import { DisclaimerScreen } from '../screens/DisclaimerScreen';
@@ -21,6 +22,12 @@ import { useFontsReady } from './useFontsReady';
 import { useStartUp } from './useStartUp';
 
 const Frame = IS_SAMPLE_DATA ? SampleDataMark : Fragment;
+
+/** A component of its own, so that a new fix does not draw the whole app again. */
+function RememberState(): null {
+  useRememberState();
+  return null;
+}
 
 export function Root(): ReactElement {
   const palette = usePalette();
@@ -51,6 +58,7 @@ export function Root(): ReactElement {
                 </CrashGuard>
               </Frame>
             )}
+            {isRestored && acceptedSafety && <RememberState />}
             <ToastOutlet />
           </View>
         </QueryClientProvider>

@@ -4,7 +4,7 @@ import type { Plan } from '../services/billing/billing';
 import { createLocalBilling } from '../services/billing/localBilling';
 import { useConnection } from './connection';
 
-/** The local billing's question, while it waits for an answer. */
+/** The purchase that local billing is asking the user to confirm, if any. */
 export const useCheckout = create<{ asking: { plan: Plan; answer: (isConfirmed: boolean) => void } | null }>(() => ({
   asking: null,
 }));

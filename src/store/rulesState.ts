@@ -1,29 +1,51 @@
 import * as v from 'valibot';
-import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
-import { t } from '../i18n';
-import { STATE_CODES } from '../lib/rules/book';
-import type { KnownState } from '../lib/rules/settleState';
-import { storedValue } from '../services/storedValue';
-import { reportFailure } from './failures';
+import { STATE_CODES, type StateCode } from '../lib/rules/book';
+import { pickAfterMove, type Whereabouts } from '../lib/rules/settleState';
+import { persistedStore } from './persistedStore';
 
-/** The phone's own state is stored. That of a searched place is not, since no lookup history is kept. */
-type StateOwner = 'phone' | 'searched';
+export type PlaceKind = 'phone' | 'searched';
 
-type KnownStates = Record<StateOwner, KnownState | null> & { isRestored: boolean };
+const codeSchema = v.picklist(STATE_CODES);
+const pickSchema = v.nullable(v.object({ code: codeSchema, pickedIn: v.nullish(codeSchema) }));
+const knownStatesSchema = v.object({
+  /** Where the phone last was. The state of a searched place is not kept, since that would be a lookup history. */
+  last: v.nullable(codeSchema),
+  picks: v.object({ phone: pickSchema, searched: pickSchema }),
+});
+type KnownStates = v.InferOutput<typeof knownStatesSchema>;
 
-const stored = storedValue('rulesState', 1, v.object({ code: v.picklist(STATE_CODES), byHand: v.boolean() }));
+const NO_PICKS = { phone: null, searched: null };
 
-export const useKnownStates = create<KnownStates>(() => ({ phone: null, searched: null, isRestored: false }));
-
-export async function restoreKnownState(): Promise<void> {
-  if (useKnownStates.getState().isRestored) return;
-  useKnownStates.setState({ phone: await stored.read(), isRestored: true });
+/** Version 1 held one state, and did not say where a pick was made. */
+function fromVersion1(value: unknown): KnownStates | null {
+  if (!v.is(v.object({ code: codeSchema, byHand: v.boolean() }), value)) return null;
+  const { code, byHand } = value;
+  return byHand ? { last: null, picks: { ...NO_PICKS, phone: { code } } } : { last: code, picks: NO_PICKS };
 }
 
-export function setKnownState(owner: StateOwner, known: KnownState | null): void {
-  useKnownStates.setState({ [owner]: known });
-  if (owner === 'searched') return;
-  const saving = known ? stored.write({ code: known.code, byHand: known.byHand }) : stored.remove();
-  saving.catch(() => reportFailure(t('rules.saveFailed')));
+export const { useStore: useKnownStates, restore: restoreKnownStates } = persistedStore<KnownStates>({
+  key: 'rulesState',
+  version: 2,
+  schema: knownStatesSchema,
+  defaults: { last: null, picks: NO_PICKS },
+  migrate: fromVersion1,
+});
+
+/** A null `code` undoes the pick. */
+export function pickState(kind: PlaceKind, code: StateCode | null, here: Whereabouts | null): void {
+  const { last, picks } = useKnownStates.getState();
+  const pickedIn = here ? (here.found?.code ?? null) : (last ?? undefined);
+  useKnownStates.setState({ picks: { ...picks, [kind]: code && { code, pickedIn } } });
+}
+
+/** Notes the phone's state, and forgets a pick that the place has left behind. */
+export function notePlace(kind: PlaceKind, here: Whereabouts | null): void {
+  const before = useKnownStates.getState();
+  const pick = here ? pickAfterMove(before.picks[kind], here) : before.picks[kind];
+  const last = kind === 'phone' ? (here?.found?.code ?? before.last) : before.last;
+  const picks = kind === 'phone' ? { phone: pick, searched: null } : { ...before.picks, searched: pick };
+  // Each change is a write to storage, and most fixes change nothing.
+  if (last !== before.last || !shallow(picks, before.picks)) useKnownStates.setState({ last, picks });
 }

@@ -1,11 +1,15 @@
-import type { Session } from '@paddling/contract';
+import { type Session, sessionSchema } from '@paddling/contract';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 
 import { t } from '../i18n';
 import { BackendError, failedWith } from '../services/backend/request';
-import { storedSession } from '../services/storedSession';
+import { secrets } from '../services/secrets';
+import { storedJson } from '../services/storedValue';
 import { reportFailure } from './failures';
+
+// If the keychain cannot be read, the user is signed out and can sign in again.
+const storedSession = storedJson(secrets, 'session.v1', sessionSchema);
 
 /** Undefined until the keychain has been read. */
 export const useSessionStore = create<{ session: Session | null | undefined }>(() => ({ session: undefined }));

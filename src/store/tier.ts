@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import { t } from '../i18n';
 import { DAY_MS } from '../lib/time/span';
-import { type Billing, type Entitlement, EntitlementSchema, type PlanId } from '../services/billing/billing';
+import { type Billing, type Entitlement, entitlementSchema, type PlanId } from '../services/billing/billing';
 import { storedValue } from '../services/storedValue';
 import { localBilling } from './checkout';
 import { reportFailure } from './failures';
@@ -29,9 +29,10 @@ export function useIsSubscriber(): boolean {
   return useTier((state) => state.standing === 'subscriber');
 }
 
-const stored = storedValue('entitlement', 1, EntitlementSchema);
+const stored = storedValue('entitlement', 1, entitlementSchema);
 let expiryTimer: ReturnType<typeof setTimeout> | undefined;
-let changes = 0;
+/** Counts the entitlements applied, so that a late answer from billing can be seen to be out of date. */
+let revision = 0;
 
 /** Reverts to free the moment that the entitlement runs out, with or without a connection. */
 export function watchExpiry(): void {
@@ -40,7 +41,7 @@ export function watchExpiry(): void {
   if (standing !== 'subscriber' || entitlement === null) return;
   const leftMs = entitlement.expiresAt - Date.now();
   if (leftMs > 0) {
-    // A timer of over 24 days would fire at once.
+    // setTimeout overflows past 24 days and fires at once, so a long wait is taken a day at a time.
     expiryTimer = setTimeout(watchExpiry, Math.min(leftMs, DAY_MS));
   } else {
     useTier.setState({ standing: 'locked' });
@@ -48,8 +49,8 @@ export function watchExpiry(): void {
   }
 }
 
-function take(entitlement: Entitlement | null): void {
-  changes += 1;
+function applyEntitlement(entitlement: Entitlement | null): void {
+  revision += 1;
   const isLive = entitlement !== null && entitlement.expiresAt > Date.now();
   useTier.setState({ entitlement, standing: isLive ? 'subscriber' : 'free' });
   watchExpiry();
@@ -63,13 +64,13 @@ export async function restoreTier(): Promise<void> {
   watchExpiry();
 }
 
-/** Asks billing. If it cannot answer, the phone's own record stands. */
+/** Asks billing. If it cannot answer, the stored entitlement still applies. */
 export async function checkEntitlement(): Promise<void> {
-  const asked = changes;
+  const askedAt = revision;
   try {
     const entitlement = await billing.readEntitlement();
     // A purchase made meanwhile is newer than this answer.
-    if (asked === changes) take(entitlement);
+    if (askedAt === revision) applyEntitlement(entitlement);
   } catch {
     if (useTier.getState().standing === 'unknown') useTier.setState({ standing: 'locked' });
   }
@@ -78,12 +79,12 @@ export async function checkEntitlement(): Promise<void> {
 /** False if the user cancelled. */
 export async function purchase(plan: PlanId): Promise<boolean> {
   const outcome = await billing.purchase(plan);
-  if (outcome !== 'cancelled') take(outcome);
+  if (outcome !== 'cancelled') applyEntitlement(outcome);
   return outcome !== 'cancelled';
 }
 
 /** False if there was nothing to restore. */
 export async function restorePurchases(): Promise<boolean> {
-  take(await billing.restore());
+  applyEntitlement(await billing.restore());
   return isSubscriber();
 }

@@ -16,7 +16,7 @@ const SECTIONS: [heading: string, points: string[]][] = [
     'What your phone keeps',
     [
       'Your settings, your plan, and NOAA’s public list of tide stations.',
-      'On the free plan, nothing about where you are except the last state shown under Rules.',
+      'On the free plan, nothing about where you are except the last state that you were in, and any state that you chose under Rules.',
       'For subscribers, also the place you chose and the latest conditions for up to 10 places, to read offline. They are locked when the subscription lapses and deleted once the lapse is confirmed.',
       'If you sign in, your email address and a session token, in the phone’s secure storage. If the phone offers no device ID to post with, a random one.',
     ],

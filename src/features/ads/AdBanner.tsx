@@ -1,9 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 
 import { useTier } from '../../store/tier';
-import type { AdRequest, AdSlot } from './adSlot';
 import { PlaceholderAd } from './PlaceholderAd';
+
+/** The type leaves no way to ask for a personalized ad, or to pass a location. */
+type AdRequest = { personalized: false };
+
+/** An ad network's banner goes behind this. */
+export type AdSlot = ComponentType<{ request: AdRequest }>;
 
 const Slot: AdSlot = PlaceholderAd;
 const REQUEST: AdRequest = { personalized: false };

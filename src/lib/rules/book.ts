@@ -6,7 +6,8 @@ type Topic = (typeof TOPICS)[number];
 export type StateCode = keyof typeof data.states;
 
 /** `basis` says what kind of page `source` is: `law`, `agency` or `secondary`. */
-export type Rule = { text: string; source: string; basis: string; moreSources?: string[]; citation?: string };
+type Source = { source: string; basis: string };
+export type Rule = Source & { text: string; moreSources?: Source[]; citation?: string };
 
 /** A null rule means that no page was found to confirm one, never that there is none. */
 type StateRules = Record<Topic, Rule | null> & { name: string; agency: string | null; agencyUrl: string | null };
@@ -23,10 +24,16 @@ export const STATE_CODES: StateCode[] = Object.keys(STATE_RULES)
   .filter(isStateCode)
   .sort((a, b) => (STATE_RULES[a].name < STATE_RULES[b].name ? -1 : 1));
 
-export function isSecondary({ basis }: Rule): boolean {
+function isSecondary({ basis }: Source): boolean {
   return basis !== 'law' && basis !== 'agency';
 }
 
-export function sourcesOf({ source, moreSources = [] }: Rule): string[] {
-  return [source, ...moreSources];
+/** How far a rule rests on pages other than the law's or the agency's: in its main source, in another, or not at all. */
+export function secondaryMark(rule: Rule): 'secondary' | 'partlySecondary' | null {
+  if (isSecondary(rule)) return 'secondary';
+  return rule.moreSources?.some(isSecondary) ? 'partlySecondary' : null;
+}
+
+export function sourcesOf(rule: Rule): string[] {
+  return [rule, ...(rule.moreSources ?? [])].map(({ source }) => source);
 }

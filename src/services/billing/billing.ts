@@ -1,17 +1,17 @@
 import * as v from 'valibot';
 
-const PlanIdSchema = v.picklist(['monthly', 'annual']);
-export type PlanId = v.InferOutput<typeof PlanIdSchema>;
+const planIdSchema = v.picklist(['monthly', 'annual']);
+export type PlanId = v.InferOutput<typeof planIdSchema>;
 
 export type Plan = { id: PlanId; price: string; trialDays: number };
 
-export const EntitlementSchema = v.object({
-  plan: PlanIdSchema,
+export const entitlementSchema = v.object({
+  plan: planIdSchema,
   trialEndsAt: v.nullable(v.number()),
   expiresAt: v.number(),
   checkedAt: v.number(),
 });
-export type Entitlement = v.InferOutput<typeof EntitlementSchema>;
+export type Entitlement = v.InferOutput<typeof entitlementSchema>;
 
 /** The app stores' billing goes behind this. Every call rejects when the store cannot answer. */
 export type Billing = {
@@ -19,7 +19,7 @@ export type Billing = {
   isLocal: boolean;
   loadPlans: () => Promise<Plan[]>;
   purchase: (plan: PlanId) => Promise<Entitlement | 'cancelled'>;
-  /** Null, here and below, is the store's word that there is no subscription. */
+  /** This and `readEntitlement` give null when the store confirms that there is no subscription. */
   restore: () => Promise<Entitlement | null>;
   readEntitlement: () => Promise<Entitlement | null>;
 };
