@@ -89,7 +89,7 @@ export const referenceStrings = {
       gives: 'The map of the water, and some launch points. Open Database License.',
     },
     geonames: { name: 'GeoNames', gives: 'Cities and zip codes. Creative Commons Attribution.' },
-    census: { name: 'US Census Bureau, through us-atlas', gives: 'State outlines. Public domain and ISC.' },
+    census: { name: 'US Census Bureau, through us-atlas', gives: 'State and county outlines. Public domain and ISC.' },
     computed:
       "Sun times are worked out on your phone with SunCalc. UV is an estimate, from Madronich's formula, NASA ozone averages and the EPA's cloud factors.",
     independent: 'None of these organizations endorses this app.',
