@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-/** Every error code, with its HTTP status. */
+/** Every error code, with its HTTP status. Installed apps cannot read a reply whose code is new to them. */
 export const ERROR_STATUS = {
   /** The body breaks a schema. `fields` says where. */
   invalid: 400,
@@ -16,7 +16,7 @@ export const ERROR_STATUS = {
   too_large: 413,
   /** A photo is not a readable JPEG, PNG or WebP. */
   bad_photo: 415,
-  /** POSTS_PER_DAY is used up, by this account or on this device. */
+  /** POSTS_PER_DAY is used up, by this mailbox or on this device. */
   post_limit: 429,
   /** FLAGS_PER_DAY is used up. */
   flag_limit: 429,

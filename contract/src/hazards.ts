@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import {
   cellEntries,
+  deviceIdSchema,
   hazardDescriptionSchema,
   idSchema,
   instantSchema,
@@ -39,11 +40,11 @@ export const hazardSchema = v.object({
   type: v.picklist(HAZARD_TYPES),
   description: v.string(),
   photoUrl: v.nullable(photoUrlSchema),
-  /** How many times someone has said "still there". The report itself is not counted. */
+  /** How many times someone other than its owner has said "still there", since it last changed type or place. */
   confirmations: v.number(),
-  /** Equal to `createdAt` until the first confirmation. */
+  /** The latest "still there", the owner's included. Equal to `createdAt` until the first. */
   lastConfirmedAt: instantSchema,
-  /** Flags that no moderator has reviewed yet. */
+  /** Flags that count toward hiding it. */
   flags: v.number(),
   /** Only its owner ever receives an expired or hidden hazard. */
   status: v.picklist(HAZARD_STATUSES),
@@ -65,6 +66,9 @@ export const hazardSearchReplySchema = v.object({
 });
 export type HazardSearchReply = v.InferOutput<typeof hazardSearchReplySchema>;
 
-/** `counted` is false when this user had already confirmed the hazard in the last 24 hours. */
+/** The first release of the app sends no body. */
+export const confirmRequestSchema = v.optional(v.object({ deviceId: v.optional(deviceIdSchema) }), {});
+
+/** `counted` is false, and nothing changed, when this person had already confirmed the hazard in the last 24 hours. */
 export const confirmReplySchema = v.object({ hazard: hazardSchema, counted: v.boolean() });
 export type ConfirmReply = v.InferOutput<typeof confirmReplySchema>;

@@ -22,6 +22,8 @@ export const POSTS_PER_DAY = 10;
 export const FLAGS_PER_DAY = 20;
 export const FLAGS_TO_HIDE = 3;
 export const HAZARD_LIFE_DAYS = 90;
+/** How far a hazard can be moved from where it was confirmed and keep its confirmations. */
+export const HAZARD_MOVE_MAX_MI = 0.25;
 
 export const SEARCH_RESULTS_MAX = 1000;
 export const PLACE_SUGGESTIONS_MAX = 8;

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { codeRequestSchema, contributionsSchema, sessionSchema, signInRequestSchema } from './account';
 import {
   confirmReplySchema,
+  confirmRequestSchema,
   hazardCreateSchema,
   hazardEditSchema,
   hazardSchema,
@@ -91,8 +92,10 @@ export const ROUTES = {
     body: hazardSearchRequestSchema,
     reply: hazardSearchReplySchema,
   },
+  /** An expired hazard is `not_found` too. */
+  getHazard: { method: 'GET', path: '/v1/hazards/:id', reply: hazardSchema },
   createHazard: { method: 'POST', path: '/v1/hazards', auth: true, upload: hazardCreateSchema, reply: hazardSchema },
-  /** An edit does not put off expiry. */
+  /** An edit never puts off expiry. A new type, or a move over HAZARD_MOVE_MAX_MI, clears the confirmations. */
   editHazard: { method: 'PUT', path: '/v1/hazards/:id', auth: true, upload: hazardEditSchema, reply: hazardSchema },
   deleteHazard: { method: 'DELETE', path: '/v1/hazards/:id', auth: true, reply: noContentSchema },
   flagHazard: {
@@ -103,7 +106,13 @@ export const ROUTES = {
     reply: flagReplySchema,
   },
   /** "Still there". Also revives an expired hazard. Errors: `not_found`, `banned`. */
-  confirmHazard: { method: 'POST', path: '/v1/hazards/:id/confirmations', auth: true, reply: confirmReplySchema },
+  confirmHazard: {
+    method: 'POST',
+    path: '/v1/hazards/:id/confirmations',
+    auth: true,
+    body: confirmRequestSchema,
+    reply: confirmReplySchema,
+  },
 
   /** The query is neither logged nor kept. */
   searchPlaces: {

@@ -1,6 +1,6 @@
 import { createHmac } from 'node:crypto';
 
-export type Hash = (purpose: 'code' | 'email' | 'session' | 'device' | 'form', value: string) => string;
+export type Hash = (purpose: 'code' | 'email' | 'mailbox' | 'session' | 'device' | 'form', value: string) => string;
 
 /** Keyed, because a plain hash of a six-digit code or an email address can be reversed by trying them all. */
 export function keyedHash(secret: string): Hash {

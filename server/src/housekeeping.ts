@@ -1,6 +1,8 @@
 import { sql } from 'drizzle-orm';
 
 import { deleteOldCodes } from './account/codes';
+import { deleteExpiredFlags } from './account/deletion';
+import { fillMailboxHashes } from './account/identity';
 import { deleteOldSessions } from './account/sessions';
 import type { Context } from './context';
 import { inTurn } from './db/locks';
@@ -8,13 +10,23 @@ import { launchSearchCache } from './db/schema';
 import { deleteOldConfirmations } from './hazards/confirm';
 import { deleteOldActions } from './posts/allowance';
 import { deleteOldSearches } from './launches/cache';
+import { deleteOldModeratorCodes } from './moderation/access';
+import { alertModerators } from './moderation/alerts';
 import { deleteLoosePhotos } from './photos/store';
 
-const ROW_CHORES = [deleteOldSearches, deleteOldCodes, deleteOldSessions, deleteOldActions, deleteOldConfirmations];
+const ROW_CHORES = [
+  deleteOldSearches,
+  deleteOldCodes,
+  deleteOldSessions,
+  deleteOldActions,
+  deleteOldConfirmations,
+  deleteExpiredFlags,
+  deleteOldModeratorCodes,
+];
 
 async function sweep(context: Context, intervalMs: number): Promise<void> {
   try {
-    // In turn, so that these deletes cannot deadlock with a request's.
+    // Under the lock that every change takes, so that these deletes cannot deadlock with a request's.
     await inTurn(context.db, async (tx) => {
       for (const chore of ROW_CHORES) await chore({ ...context, db: tx }, intervalMs);
     });
@@ -26,12 +38,15 @@ async function sweep(context: Context, intervalMs: number): Promise<void> {
   }
 }
 
-/** Deletes what has outlived its use, now and at every interval. Returns a function that stops it. */
+/** Deletes what has outlived its use, now and at every interval, and retries mail to moderators. Returns a function that stops it. */
 export async function startHousekeeping(context: Context, intervalMs: number): Promise<() => Promise<void>> {
+  await inTurn(context.db, (tx) => fillMailboxHashes({ ...context, db: tx }));
   await sweep(context, intervalMs);
   let running: Promise<void> | undefined;
   const timer = setInterval(() => {
-    running ??= sweep(context, intervalMs).finally(() => (running = undefined));
+    running ??= sweep(context, intervalMs)
+      .then(() => alertModerators(context))
+      .finally(() => (running = undefined));
   }, intervalMs);
   return async () => {
     clearInterval(timer);

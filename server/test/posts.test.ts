@@ -6,7 +6,8 @@ import { contributionsSchema, hazardSchema, launchSchema, ROUTES } from '@paddli
 import * as v from 'valibot';
 
 import { DAY_MS, HOUR_MS } from '../src/time';
-import { assertRefused, countStatus, dumpTables, jpeg, onEachDatabase, times } from './support/suite';
+import { SEATTLE } from './support/client';
+import { assertRefused, countStatus, dumpTables, hide, jpeg, onEachDatabase, times } from './support/suite';
 
 const KINDS = [
   { kind: 'launches', schema: launchSchema, textField: 'notes' },
@@ -52,7 +53,7 @@ onEachDatabase('launches and hazards', (world) => {
       assert.deepEqual((await other.contributions()).body, { launches: [], hazards: [] });
     });
 
-    it(`${kind}: a double tap makes one item, one photo and one post`, async () => {
+    it(`${kind}: a double tap makes one post with one photo, counted once`, async () => {
       const owner = await world.a.signIn();
       const [idempotencyKey, photo] = [randomUUID(), await jpeg()];
       const replies = await times(6, (n) => owner.on(world.either(n))[kind].create({ idempotencyKey }, [photo]));
@@ -63,7 +64,7 @@ onEachDatabase('launches and hazards', (world) => {
       assert.equal((await world.a.query('select from recent_actions')).length, 1);
     });
 
-    it(`${kind}: a retry with corrections saves them to the same item`, async () => {
+    it(`${kind}: a retry with corrections saves them to the same post`, async () => {
       const [owner, other] = await times(2, () => world.a.signIn());
       const idempotencyKey = randomUUID();
       const first = await owner[kind].create({ idempotencyKey }, [await jpeg()]);
@@ -77,7 +78,7 @@ onEachDatabase('launches and hazards', (world) => {
     it(`${kind}: no public reply names the owner or the device`, async () => {
       const owner = await world.a.signIn();
       const created = await owner[kind].create();
-      const replies = [created, await world.a.guest[kind].search(), await world.a.guest.launches.get(created.body.id)];
+      const replies = [created, await world.a.guest[kind].search(), await world.a.guest[kind].get(created.body.id)];
       const [user] = await world.a.query('select * from users');
       const sent = JSON.stringify(replies.map(({ body }) => body));
 
@@ -103,7 +104,7 @@ onEachDatabase('launches and hazards', (world) => {
     assert.deepEqual(await dumpTables(world.a), stored);
   });
 
-  it('names each bad field, and keeps neither the item nor its photo', async () => {
+  it('names each bad field, and keeps neither the post nor its photo', async () => {
     const owner = await world.a.signIn();
     const bad = { name: '  ab  ', notes: 'x'.repeat(501), waterType: 'pool', amenities: ['spa'], lat: 91, lon: '1' };
     const { fields } = assertRefused(await owner.launches.create(bad, [await jpeg()]), 'invalid');
@@ -151,11 +152,77 @@ onEachDatabase('launches and hazards', (world) => {
 
     const replies = await times(6, (n) => other.on(world.either(n)).hazards.confirm(id));
     assert.equal(replies.filter(({ body }) => body.counted).length, 1);
-    assert.equal((await owner.hazards.confirm(id)).body.hazard.confirmations, 2);
+    assert.equal(
+      (await (await world.a.signIn(other.email.replace('@', '+2@'))).hazards.confirm(id)).body.counted,
+      false,
+    );
+    assert.equal((await (await world.a.signIn(undefined, other.deviceId)).hazards.confirm(id)).body.counted, false);
     await world.advanceClock(23 * HOUR_MS);
     assert.equal((await other.hazards.confirm(id)).body.counted, false);
     await world.advanceClock(HOUR_MS);
-    assert.equal((await other.hazards.confirm(id)).body.hazard.confirmations, 3);
+    // As the first release of the app sends it, with no body.
+    assert.equal((await other.send(ROUTES.confirmHazard, { id })).body.hazard.confirmations, 2);
+  });
+
+  it('renews a hazard for its owner, under any address, and adds no count', async () => {
+    const owner = await world.a.signIn();
+    const { id, createdAt } = (await owner.hazards.create()).body;
+    let lastConfirmedAt = createdAt;
+    for (const samePerson of [
+      owner,
+      await world.a.signIn(owner.email.replace('@', '+2@')),
+      await world.a.signIn(undefined, owner.deviceId),
+    ]) {
+      await world.advanceClock(DAY_MS);
+      const { hazard, counted } = (await samePerson.hazards.confirm(id)).body;
+      assert.deepEqual([counted, hazard.confirmations, hazard.lastConfirmedAt > lastConfirmedAt], [true, 0, true]);
+      lastConfirmedAt = hazard.lastConfirmedAt;
+    }
+  });
+
+  it('clears the count, and not the expiry, when a hazard changes type or strays a quarter mile', async () => {
+    const [owner, other] = await times(2, () => world.a.signIn());
+    const north = (miles) => ({ lat: SEATTLE.lat + miles / 69.09 });
+    const idempotencyKey = randomUUID();
+    const { id } = (await owner.hazards.create({ idempotencyKey })).body;
+    const countAfter = async (fields) => (await owner.hazards.edit(id, fields)).body.confirmations;
+
+    const { lastConfirmedAt } = (await other.hazards.confirm(id)).body.hazard;
+    assert.equal(await countAfter({ ...north(0.24), description: 'Now with better words' }), 1);
+    assert.equal(await countAfter(north(0.26)), 0);
+    assert.equal((await other.hazards.get(id)).body.lastConfirmedAt, lastConfirmedAt);
+
+    assert.equal((await other.hazards.confirm(id)).body.hazard.confirmations, 1);
+    assert.equal(await countAfter(north(0.5)), 1);
+    assert.equal(await countAfter({ ...north(0.26), type: 'dam' }), 0);
+
+    await other.hazards.confirm(id);
+    assert.equal((await owner.hazards.create({ idempotencyKey, type: 'dam', ...north(6) })).body.confirmations, 0);
+  });
+
+  it('serves a hazard by its ID only while it is current', async () => {
+    const owner = await world.a.signIn();
+    const [edited, hidden, deleted] = await times(3, async () => (await owner.hazards.create()).body.id);
+    const { body } = await owner.hazards.edit(edited, { type: 'dam' });
+    await hide(world.a, 'hazards', hidden);
+    await owner.hazards.delete(deleted);
+
+    assert.deepEqual((await world.b.guest.hazards.get(edited)).body, body);
+    for (const id of [hidden, deleted, 'nonsense']) assertRefused(await owner.hazards.get(id), 'not_found');
+    await world.advanceClock(90 * DAY_MS);
+    assertRefused(await world.b.guest.hazards.get(edited), 'not_found');
+  });
+
+  it('refuses to add or move a post outside the US, and counts no post for it', async () => {
+    const owner = await world.a.signIn();
+    for (const { kind } of KINDS) {
+      const { id } = (await owner[kind].create()).body;
+      const china = { lat: 47.61, lon: 122.34 };
+      for (const refused of [await owner[kind].create(china), await owner[kind].edit(id, china)]) {
+        assert.match(assertRefused(refused, 'invalid').fields.lon, /missing its minus sign: try 47.61, -122.34/);
+      }
+    }
+    assert.equal((await world.a.query('select from recent_actions')).length, 2);
   });
 
   it('expires a hazard 90 days after its last confirmation, whatever the edits', async () => {

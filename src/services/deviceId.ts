@@ -12,7 +12,7 @@ async function systemId(): Promise<string | null> {
   return Platform.OS === 'ios' ? getIosIdForVendorAsync() : null;
 }
 
-/** Sent only with a post or a flag. The system's own ID never leaves the phone. */
+/** Sent only with a post, a flag or a confirmation. The system's own ID never leaves the phone. */
 export async function deviceId(): Promise<string> {
   const given = await systemId();
   if (given) return digestStringAsync(CryptoDigestAlgorithm.SHA256, `paddling-conditions:${given}`);

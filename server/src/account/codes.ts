@@ -7,27 +7,21 @@ import type { Context } from '../context';
 import { signInCodes } from '../db/schema';
 import { Refusal } from '../failures';
 import { after, before, HOUR_MS, MINUTE_MS } from '../time';
+import { sendCodeMail } from './mail';
 
 const GUESSES_PER_CODE = 5;
 const MAILS_PER_HOUR = 5;
 
-/** Stores the code, in one statement so that parallel requests cannot pass the hour's limit. */
-async function storeCode({ db, hash, now }: Context, email: string, code: string): Promise<void> {
+/** Takes one of the hour's mails, in one statement so that parallel requests cannot pass the limit. */
+async function reserveMail({ db, now }: Context, emailHash: string): Promise<void> {
   const time = now();
-  const emailHash = hash('email', email);
-  const fresh = {
-    codeHash: hash('code', `${email} ${code}`),
-    guesses: 0,
-    expiresAt: after(time, CODE_LIFE_MINUTES * MINUTE_MS),
-  };
   const hourIsOver = lte(signInCodes.firstMailAt, before(time, HOUR_MS));
   const stored = await db
     .insert(signInCodes)
-    .values({ ...fresh, emailHash, mails: 1, firstMailAt: time })
+    .values({ emailHash, guesses: 0, expiresAt: time, mails: 1, firstMailAt: time })
     .onConflictDoUpdate({
       target: signInCodes.emailHash,
       set: {
-        ...fresh,
         mails: sql`case when ${hourIsOver} then 1 else ${signInCodes.mails} + 1 end`,
         firstMailAt: sql`case when ${hourIsOver} then excluded.first_mail_at else ${signInCodes.firstMailAt} end`,
       },
@@ -42,19 +36,32 @@ async function storeCode({ db, hash, now }: Context, email: string, code: string
   throw new Refusal('rate_limited', message, { retryAfterMs });
 }
 
+/** A mail that fails costs nothing: it is not counted, and the last code still works. */
 export async function mailCode(context: Context, email: string): Promise<void> {
+  const { db, hash, now } = context;
+  const emailHash = hash('email', email);
+  const ownRow = eq(signInCodes.emailHash, emailHash);
   const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
-  await storeCode(context, email, code);
+  await reserveMail(context, emailHash);
   try {
-    await context.sendMail({
-      to: email,
-      subject: 'Your Paddling Conditions sign-in code',
-      text: `Your code is ${code}\n\nIt works once, for ${CODE_LIFE_MINUTES} minutes.\nIf you did not ask for it, ignore this email.\n`,
-    });
+    await sendCodeMail(context, { to: email, purpose: 'sign-in', code, lifeMinutes: CODE_LIFE_MINUTES });
   } catch (error) {
-    context.log.error({ err: error }, 'mail failed');
-    throw new Refusal('mail_failed', 'The code could not be sent. Check the address and try again.');
+    await db
+      .update(signInCodes)
+      .set({ mails: sql`${signInCodes.mails} - 1` })
+      .where(ownRow);
+    throw error;
   }
+  const expiresAt = after(now(), CODE_LIFE_MINUTES * MINUTE_MS);
+  await db
+    .update(signInCodes)
+    .set({ codeHash: hash('code', `${email} ${code}`), guesses: 0, expiresAt })
+    .where(ownRow);
+}
+
+export function badCode(): Refusal {
+  const message = 'That code is wrong or has expired. Check it, or ask for a new one.';
+  return new Refusal('bad_code', message, { fields: { code: message } });
 }
 
 /** Counts the guess and uses up a right code in one statement, so parallel guesses gain nothing. */
@@ -74,10 +81,7 @@ export async function redeemCode({ db, hash, now }: Context, { email, code }: Si
       ),
     )
     .returning();
-  if (row?.codeHash === null) return;
-
-  const message = 'That code is wrong or has expired. Check it, or ask for a new one.';
-  throw new Refusal('bad_code', message, { fields: { code: message } });
+  if (row?.codeHash !== null) throw badCode();
 }
 
 export async function deleteOldCodes({ db, now }: Context): Promise<void> {

@@ -6,17 +6,17 @@ import { hazards, launches } from '../db/schema';
 import { readHazards } from '../hazards/read';
 import type { Router } from '../http/router';
 import { readLaunches } from '../launches/read';
-import { mailCode } from './codes';
+import { mailCode, redeemCode } from './codes';
 import { deleteAccount } from './deletion';
-import { bearerToken, signIn, signOut } from './sessions';
+import { bearerToken, openSession, signOut } from './sessions';
 
 export function accountRoutes(route: Router, context: Context): void {
   route(ROUTES.requestCode, 'signIn', ({ body }) => mailCode(context, body.email));
 
-  route(ROUTES.signIn, 'signIn', async ({ body }) => ({
-    token: await signIn(context, body, 'app'),
-    email: body.email,
-  }));
+  route(ROUTES.signIn, 'signIn', async ({ body }) => {
+    await redeemCode(context, body);
+    return { token: await openSession(context, body.email, 'app'), email: body.email };
+  });
 
   route(ROUTES.signOut, 'write', ({ request }) => signOut(context, bearerToken(request)));
 

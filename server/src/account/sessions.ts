@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 
-import type { SignInRequest } from '@paddling/contract';
 import { and, eq, getTableColumns, gt, lte } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 
@@ -8,7 +7,6 @@ import type { Context } from '../context';
 import { sessions, users } from '../db/schema';
 import { signedOut } from '../failures';
 import { after, DAY_MS, HOUR_MS } from '../time';
-import { redeemCode } from './codes';
 
 export type User = typeof users.$inferSelect;
 type Scope = typeof sessions.$inferSelect.scope;
@@ -16,11 +14,8 @@ type Scope = typeof sessions.$inferSelect.scope;
 export const APP_SESSION_DAYS = 180;
 const SESSION_LIFE_MS: Record<Scope, number> = { app: APP_SESSION_DAYS * DAY_MS, moderation: 12 * HOUR_MS };
 
-/** Trades a mailed code for a session token, making the account if it is new. */
-export async function signIn(context: Context, request: SignInRequest, scope: Scope): Promise<string> {
-  const { db, hash, now } = context;
-  const { email } = request;
-  await redeemCode(context, request);
+/** Returns a session token for an address that has been proved with a code, making the account if it is new. */
+export async function openSession({ db, hash, now }: Context, email: string, scope: Scope): Promise<string> {
   const token = randomBytes(32).toString('base64url');
   await db.transaction(async (tx) => {
     const [user] = await tx

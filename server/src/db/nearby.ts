@@ -1,10 +1,15 @@
 import { CELL_MARGIN_MI, SEARCH_RESULTS_MAX, type Point } from '@paddling/contract';
+import { distance } from '@turf/distance';
 import { sql, type SQL } from 'drizzle-orm';
 
 const EARTH_RADIUS_MI = 3958.8;
 
 const radians = (degrees: number): number => (degrees * Math.PI) / 180;
 const degrees = (angle: number): number => (angle * 180) / Math.PI;
+
+export function milesBetween(one: Point, other: Point): number {
+  return distance([one.lon, one.lat], [other.lon, other.lat], { units: 'miles' });
+}
 
 /** True for a `point(lat, lon)` in the box around a circle. It is the form that the position indexes answer. */
 export function inBoxAround(position: SQL, { lat, lon }: Point, reachMi: number): SQL {

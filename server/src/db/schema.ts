@@ -48,21 +48,42 @@ export const sessions = pgTable(
   (table) => [index().on(table.userId), index().on(table.expiresAt)],
 );
 
-export const bannedDevices = pgTable('banned_devices', {
-  deviceHash: text().primaryKey(),
-  createdAt: instant().notNull(),
+/** Apart from the app's codes, since a moderator can have several that work at once. */
+export const moderatorCodes = pgTable('moderator_codes', {
+  codeHash: text().primaryKey(),
+  emailHash: text().notNull(),
+  expiresAt: instant().notNull(),
 });
+
+/** Who did something. The hash outlives the account, so that deleting an account resets no limit. */
+const personColumns = () => ({
+  userId: userReference('set null'),
+  /** Null in rows older than this column, until `fillMailboxHashes` reaches them: a migration lacks the secret. */
+  mailboxHash: text(),
+});
+
+/** The mailbox and devices of a banned account, which stay banned under any other account. */
+export const bans = pgTable(
+  'bans',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    ...personColumns(),
+    deviceHashes: text().array().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [uniqueIndex().on(table.userId)],
+);
 
 /** The last day's posts and flags. It names no post, so deleting one gives nothing back. */
 export const recentActions = pgTable(
   'recent_actions',
   {
     action: text().$type<'post' | 'flag'>().notNull(),
-    userId: userReference('set null'),
+    ...personColumns(),
     deviceHash: text().notNull(),
     createdAt: instant().notNull(),
   },
-  (table) => [index().on(table.userId), index().on(table.deviceHash)],
+  (table) => [index().on(table.userId), index().on(table.mailboxHash), index().on(table.deviceHash)],
 );
 
 /** What launches and hazards share. An imported launch has no owner, device or key. */
@@ -107,10 +128,18 @@ export const hazards = pgTable(
     confirmations: integer().notNull().default(0),
     /** Null until the first confirmation. */
     confirmedAt: instant(),
+    /** Where the hazard lay when its count of confirmations began. */
+    confirmedLat: doublePrecision(),
+    confirmedLon: doublePrecision(),
+    /** When to mail the moderators that it was hidden. Null once they have been told. */
+    alertDueAt: instant(),
   },
   (table) => [
     index('hazards_position_index').using('gist', sql`point(lat, lon)`),
     uniqueIndex().on(table.ownerId, table.idempotencyKey),
+    index()
+      .on(table.alertDueAt)
+      .where(sql`alert_due_at is not null`),
   ],
 );
 
@@ -136,12 +165,16 @@ export const flags = pgTable(
   'flags',
   {
     ...postReferences('cascade'),
-    userId: userReference().notNull(),
+    ...personColumns(),
     deviceHash: text().notNull(),
     reason: text().$type<FlagReason>().notNull(),
-    /** A reviewed flag no longer counts, and stays so that its author cannot flag the post again. */
+    /** A reviewed flag no longer counts, and stays so that its author cannot hide the post again. */
     reviewed: boolean().notNull().default(false),
+    /** From someone whose earlier flag was reviewed. A moderator sees it, but it does not count toward hiding. */
+    repeated: boolean().notNull().default(false),
     createdAt: instant().notNull(),
+    /** Set when its author's account is deleted. */
+    expiresAt: instant(),
   },
   (table) => [
     check('flags_one_item', sql`num_nonnulls(launch_id, hazard_id) = 1`),
@@ -158,10 +191,11 @@ export const recentConfirmations = pgTable(
     hazardId: uuid()
       .notNull()
       .references(() => hazards.id, { onDelete: 'cascade' }),
-    userId: userReference().notNull(),
+    ...personColumns(),
+    deviceHash: text(),
     createdAt: instant().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.hazardId, table.userId] })],
+  (table) => [index().on(table.hazardId), index().on(table.userId)],
 );
 
 /** Imported launches that a moderator removed, which the next import must not bring back. */

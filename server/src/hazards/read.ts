@@ -3,15 +3,16 @@ import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 
 import { cutToLimit, nearby } from '../db/nearby';
 import type { Db } from '../db/open';
-import { hazards } from '../db/schema';
+import { flags, hazards } from '../db/schema';
 import { notFound } from '../failures';
-import { HAZARD, openFlagsOf, photoIdsOf } from '../posts/kinds';
+import { HAZARD, photoIdsOf } from '../posts/kinds';
 import { photoUrl } from '../photos/urls';
 import { before, DAY_MS } from '../time';
 
 // Public columns are named one by one, so that a new private column cannot leak.
 const { id, lat, lon, type, description, confirmations, createdAt } = hazards;
 const lastConfirmedAt = sql`coalesce(${hazards.confirmedAt}, ${createdAt})`.mapWith(createdAt);
+const countedFlags = sql<number>`(select count(*)::int from ${flags} where ${eq(flags.hazardId, id)} and not reviewed and not repeated)`;
 
 // Expiry is worked out on reading, so it never waits for a job.
 function statusAt(now: Date): SQL<Hazard['status']> {
@@ -20,7 +21,7 @@ function statusAt(now: Date): SQL<Hazard['status']> {
 }
 
 async function select(db: Db, where: SQL | undefined, now: Date, order: SQL, limit?: number): Promise<Hazard[]> {
-  const derived = { lastConfirmedAt, status: statusAt(now), photoIds: photoIdsOf(HAZARD), flags: openFlagsOf(HAZARD) };
+  const derived = { lastConfirmedAt, status: statusAt(now), photoIds: photoIdsOf(HAZARD), flags: countedFlags };
   const query = db
     .select({ id, lat, lon, type, description, confirmations, createdAt, ...derived })
     .from(hazards)
@@ -30,7 +31,6 @@ async function select(db: Db, where: SQL | undefined, now: Date, order: SQL, lim
   return rows.map(({ photoIds, ...row }) => ({
     ...row,
     photoUrl: photoIds.map(photoUrl)[0] ?? null,
-    flags: row.flags.length,
     lastConfirmedAt: row.lastConfirmedAt.toISOString(),
     createdAt: row.createdAt.toISOString(),
   }));

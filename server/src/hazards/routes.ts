@@ -1,7 +1,7 @@
 import { HAZARD_ROUTES, ROUTES } from '@paddling/contract';
 
 import type { Context } from '../context';
-import { inTurn } from '../db/locks';
+import { notFound } from '../failures';
 import { idInPath } from '../http/input';
 import type { Router } from '../http/router';
 import { HAZARD } from '../posts/kinds';
@@ -14,10 +14,15 @@ export function hazardRoutes(route: Router, context: Context): void {
 
   route(ROUTES.searchHazards, 'search', ({ body }) => searchHazards(db, body, now()));
 
-  route(ROUTES.confirmHazard, 'write', ({ request, user }) => {
-    const id = idInPath(request);
-    return inTurn(db, (tx) => confirmHazard(tx, user, id, now()));
+  route(ROUTES.getHazard, 'other', async ({ request }) => {
+    const hazard = await readHazard(db, idInPath(request), now());
+    if (hazard.status !== 'active') throw notFound();
+    return hazard;
   });
+
+  route(ROUTES.confirmHazard, 'write', ({ request, user, body }) =>
+    confirmHazard(context, user, idInPath(request), body.deviceId),
+  );
 
   postRoutes(route, context, { kind: HAZARD, routes: HAZARD_ROUTES, read: (tx, id) => readHazard(tx, id, now()) });
 }

@@ -116,6 +116,17 @@ const STYLE = html`<style>
     font-weight: 600;
     cursor: pointer;
   }
+  /* A page ignores clicks as it opens, so that the second half of a double click presses nothing on it. */
+  a,
+  button {
+    animation: ignore-clicks 0.7s;
+  }
+  @keyframes ignore-clicks {
+    from,
+    to {
+      pointer-events: none;
+    }
+  }
   .muted {
     color: var(--muted);
   }

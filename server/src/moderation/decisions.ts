@@ -1,44 +1,30 @@
-import { idSchema } from '@paddling/contract';
 import { eq } from 'drizzle-orm';
-import * as v from 'valibot';
 
 import type { Context } from '../context';
-import type { Db } from '../db/open';
-import { bannedDevices, flags, hazards, launches, removedOsmLaunches, users } from '../db/schema';
-import { deletePost, findPost, HAZARD, LAUNCH, setHidden } from '../posts/kinds';
+import { flags, removedOsmLaunches } from '../db/schema';
 import { changeWithPhotos } from '../photos/store';
+import { deletePost, HAZARD, LAUNCH, setHidden } from '../posts/kinds';
+import { banUser } from './bans';
+import type { Decision } from './paths';
+import { readEntry, type QueueEntry } from './queue';
 
-const KINDS = { launch: LAUNCH, hazard: HAZARD };
+export const KINDS = { launch: LAUNCH, hazard: HAZARD };
 
-export const decisionSchema = v.object({
-  kind: v.picklist(['launch', 'hazard']),
-  id: idSchema,
-  verdict: v.picklist(['restore', 'remove', 'ban']),
-});
-
-/** Bans the account, and every device that it is known to have posted from. */
-async function ban(tx: Db, userId: string, now: Date): Promise<void> {
-  const used = [
-    ...(await tx.update(users).set({ banned: true }).where(eq(users.id, userId)).returning()),
-    ...(await tx.select().from(launches).where(eq(launches.ownerId, userId))),
-    ...(await tx.select().from(hazards).where(eq(hazards.ownerId, userId))),
-  ];
-  for (const deviceHash of new Set(used.map((row) => row.deviceHash))) {
-    if (deviceHash) await tx.insert(bannedDevices).values({ deviceHash, createdAt: now }).onConflictDoNothing();
-  }
-}
-
-export async function decide(context: Context, decision: v.InferOutput<typeof decisionSchema>): Promise<void> {
-  const kind = KINDS[decision.kind];
-  await changeWithPhotos(context, [], async (tx) => {
-    const post = await findPost(tx, kind, decision.id);
-    if (decision.verdict === 'restore') {
-      await tx.update(flags).set({ reviewed: true }).where(eq(flags[kind.link], post.id));
+/** Carries out a decision. Returns the post as it stood before, or undefined if it was already gone. */
+export function decide(context: Context, { kind: kindName, id, verdict }: Decision): Promise<QueueEntry | undefined> {
+  const kind = KINDS[kindName];
+  return changeWithPhotos(context, [], async (tx) => {
+    const entry = await readEntry(tx, kind, id);
+    if (!entry) return undefined;
+    const { post } = entry;
+    if (verdict === 'restore') {
+      await tx.update(flags).set({ reviewed: true }).where(eq(flags[kind.link], id));
       await setHidden(tx, kind, post, false);
-      return;
+      return entry;
     }
-    if (decision.verdict === 'ban' && post.ownerId) await ban(tx, post.ownerId, context.now());
+    if (verdict === 'ban' && post.ownerId) await banUser(tx, context, post.ownerId);
     if ('osmId' in post && post.osmId) await tx.insert(removedOsmLaunches).values({ osmId: post.osmId });
     await deletePost(tx, kind, post);
+    return entry;
   });
 }

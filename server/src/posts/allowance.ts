@@ -1,35 +1,41 @@
 // Who may post or flag, and how often. These run inside `inTurn`, so parallel requests cannot slip past a count.
 import { FLAGS_PER_DAY, POSTS_PER_DAY } from '@paddling/contract';
-import { and, desc, eq, gt, lte } from 'drizzle-orm';
+import { and, desc, eq, gt, lte, sql } from 'drizzle-orm';
 
+import type { Actor, Person } from '../account/identity';
 import type { Context } from '../context';
 import type { Db } from '../db/open';
-import { bannedDevices, recentActions, users } from '../db/schema';
+import { bans, recentActions, users } from '../db/schema';
 import { Refusal, signedOut } from '../failures';
 import { before, DAY_MS, HOUR_MS } from '../time';
-
-export type Actor = { userId: string; deviceHash: string };
 
 const DAILY_LIMITS = {
   post: { max: POSTS_PER_DAY, code: 'post_limit' },
   flag: { max: FLAGS_PER_DAY, code: 'flag_limit' },
 } as const;
 
-export async function refuseIfBanned(tx: Db, userId: string, deviceHash: string | null): Promise<void> {
+export async function refuseIfBanned(
+  tx: Db,
+  { userId, mailboxHash, deviceHash }: Person & { userId: string },
+): Promise<void> {
   const [user] = await tx.select().from(users).where(eq(users.id, userId));
   // The account can be deleted while an upload is under way.
   if (!user) throw signedOut();
-  const deviceBanned =
-    deviceHash !== null && (await tx.$count(bannedDevices, eq(bannedDevices.deviceHash, deviceHash)));
-  if (user.banned || deviceBanned) throw new Refusal('banned', 'This account or device can no longer contribute.');
+  const namesActor = sql`${bans.mailboxHash} = ${mailboxHash} or ${deviceHash} = any(${bans.deviceHashes})`;
+  if (user.banned || (await tx.$count(bans, namesActor)) > 0) {
+    throw new Refusal('banned', 'This account or device can no longer contribute.');
+  }
 }
 
-/** Records a post or a flag, or refuses it when the account or the device has used up its 24 hours' worth. */
+/** Records a post or a flag, or refuses it when the mailbox or the device has used up its 24 hours' worth. */
 export async function spendAllowance(tx: Db, action: 'post' | 'flag', actor: Actor, now: Date): Promise<void> {
   const { max, code } = DAILY_LIMITS[action];
   const dayAgo = before(now, DAY_MS);
   let retryAfterMs = 0;
-  for (const byActor of [eq(recentActions.userId, actor.userId), eq(recentActions.deviceHash, actor.deviceHash)]) {
+  for (const byActor of [
+    eq(recentActions.mailboxHash, actor.mailboxHash),
+    eq(recentActions.deviceHash, actor.deviceHash),
+  ]) {
     const [blocking] = await tx
       .select()
       .from(recentActions)

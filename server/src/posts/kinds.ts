@@ -3,7 +3,7 @@ import { HAZARD_PHOTOS_MAX, LAUNCH_PHOTOS_MAX, type Point } from '@paddling/cont
 import { eq, sql, type SQL } from 'drizzle-orm';
 
 import type { Db } from '../db/open';
-import { flags, hazards, launches, photos } from '../db/schema';
+import { hazards, launches, photos } from '../db/schema';
 import { notFound, Refusal } from '../failures';
 import { forgetSearchesNear } from '../launches/cache';
 
@@ -15,7 +15,7 @@ export type PostKind = {
   /** The column by which a photo or a flag names a post of this kind. */
   link: 'launchId' | 'hazardId';
   photosMax: number;
-  /** To be told, within the transaction, of each place where search results have changed. */
+  /** Call it inside the transaction, with each place where a change alters search results. */
   changedAt: (tx: Db, places: Point[]) => Promise<void>;
 };
 
@@ -60,12 +60,7 @@ export async function deletePost(tx: Db, kind: PostKind, post: Post): Promise<vo
   await kind.changedAt(tx, [post]);
 }
 
-/** A column for a select from the kind's table. */
+/** The IDs of a post's photos in order, as a column for a select from the kind's table. */
 export function photoIdsOf({ table, link }: PostKind): SQL<string[]> {
   return sql`array(select photos.id::text from ${photos} where ${eq(photos[link], table.id)} order by position)`;
-}
-
-/** A column for a select from the kind's table: the reason of each flag that no moderator has reviewed. */
-export function openFlagsOf({ table, link }: PostKind): SQL<string[]> {
-  return sql`array(select reason from ${flags} where ${eq(flags[link], table.id)} and not reviewed)`;
 }

@@ -1,16 +1,17 @@
 import type { OutputOf, PostRoutes } from '@paddling/contract';
 
-import type { User } from '../account/sessions';
+import { actorOf } from '../account/identity';
 import type { Context } from '../context';
 import { inTurn } from '../db/locks';
 import type { Db } from '../db/open';
 import { idInPath, parseInput } from '../http/input';
 import type { Router } from '../http/router';
+import { alertModerators } from '../moderation/alerts';
 import { changeWithPhotos } from '../photos/store';
-import type { Actor } from './allowance';
 import { flagPost } from './flag';
 import { deletePost, findOwnPost, type PostKind } from './kinds';
 import { createPost, editPost, hashContent } from './save';
+import { refuseOutsideUs } from './territory';
 import { readUpload } from './upload';
 
 type PostApi<Routes extends PostRoutes> = {
@@ -23,14 +24,14 @@ type PostApi<Routes extends PostRoutes> = {
 export function postRoutes<Routes extends PostRoutes>(route: Router, context: Context, api: PostApi<Routes>): void {
   const { kind, routes, read }: PostApi<PostRoutes> = api;
   const { db, hash, now } = context;
-  const actorOf = (user: User, deviceId: string): Actor => ({ userId: user.id, deviceHash: hash('device', deviceId) });
 
   route(routes.create, 'write', async ({ request, user }, reply) => {
     const { data, jpegs } = await readUpload(request, kind);
     const { idempotencyKey, deviceId, ...form } = parseInput(routes.create.upload, data);
+    refuseOutsideUs(form);
     const attempt = { idempotencyKey, contentHash: hashContent(form, jpegs) };
     return changeWithPhotos(context, jpegs, async (tx, newPhotoIds) => {
-      const save = { kind, actor: actorOf(user, deviceId), form, newPhotoIds, now: now() };
+      const save = { kind, actor: actorOf(hash, user, deviceId), form, newPhotoIds, now: now() };
       const { id, repeated } = await createPost(tx, save, attempt);
       reply.code(repeated ? 200 : 201);
       return read(tx, id);
@@ -41,8 +42,14 @@ export function postRoutes<Routes extends PostRoutes>(route: Router, context: Co
     const id = idInPath(request);
     const { data, jpegs } = await readUpload(request, kind);
     const { keepPhotoUrls, deviceId, ...form } = parseInput(routes.edit.upload, data);
+    refuseOutsideUs(form);
     return changeWithPhotos(context, jpegs, async (tx, newPhotoIds) => {
-      await editPost(tx, { kind, actor: actorOf(user, deviceId), form, newPhotoIds, now: now() }, id, keepPhotoUrls);
+      await editPost(
+        tx,
+        { kind, actor: actorOf(hash, user, deviceId), form, newPhotoIds, now: now() },
+        id,
+        keepPhotoUrls,
+      );
       return read(tx, id);
     });
   });
@@ -52,8 +59,13 @@ export function postRoutes<Routes extends PostRoutes>(route: Router, context: Co
     await changeWithPhotos(context, [], async (tx) => deletePost(tx, kind, await findOwnPost(tx, kind, id, user.id)));
   });
 
-  route(routes.flag, 'write', ({ request, user, body: { deviceId, reason } }) => {
+  route(routes.flag, 'write', async ({ request, user, body: { deviceId, reason } }) => {
     const id = idInPath(request);
-    return inTurn(db, (tx) => flagPost(tx, { kind, id, actor: actorOf(user, deviceId), reason, now: now() }));
+    const flagged = await inTurn(db, (tx) =>
+      flagPost(tx, { kind, id, actor: actorOf(hash, user, deviceId), reason, now: now() }),
+    );
+    // Not awaited, so that slow mail cannot hold up the reply.
+    if (flagged.hidden) void alertModerators(context);
+    return flagged;
   });
 }

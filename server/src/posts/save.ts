@@ -3,10 +3,12 @@ import { createHash, randomUUID } from 'node:crypto';
 import type { HazardForm, LaunchForm } from '@paddling/contract';
 import { and, eq } from 'drizzle-orm';
 
+import type { Actor } from '../account/identity';
 import type { Db } from '../db/open';
 import { photos, users } from '../db/schema';
+import { clearOutdatedConfirmations } from '../hazards/confirm';
 import { photoUrl } from '../photos/urls';
-import { refuseIfBanned, spendAllowance, type Actor } from './allowance';
+import { refuseIfBanned, spendAllowance } from './allowance';
 import { findOwnPost, type Post, type PostKind } from './kinds';
 import { tooManyPhotos } from './upload';
 
@@ -19,9 +21,10 @@ export function hashContent(form: PostForm, jpegs: Buffer[]): string {
   return hash.digest('base64url');
 }
 
-async function admit(tx: Db, { userId, deviceHash }: Actor): Promise<void> {
-  await refuseIfBanned(tx, userId, deviceHash);
-  await tx.update(users).set({ deviceHash }).where(eq(users.id, userId));
+/** Refuses a banned author, and stores the device with the account of any other. */
+async function admit(tx: Db, actor: Actor): Promise<void> {
+  await refuseIfBanned(tx, actor);
+  await tx.update(users).set({ deviceHash: actor.deviceHash }).where(eq(users.id, actor.userId));
 }
 
 async function setPhotos(tx: Db, { kind, newPhotoIds }: Save, postId: string, keepUrls: string[]): Promise<void> {
@@ -48,6 +51,7 @@ async function overwrite(tx: Db, save: Save, post: Post, keepPhotoUrls: string[]
     .update(kind.table)
     .set({ ...form, deviceHash: actor.deviceHash, updatedAt: now })
     .where(eq(kind.table.id, post.id));
+  if ('type' in post && 'type' in form) await clearOutdatedConfirmations(tx, post, form);
   await setPhotos(tx, save, post.id, keepPhotoUrls);
   await kind.changedAt(tx, [post, form]);
 }

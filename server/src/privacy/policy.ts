@@ -1,5 +1,6 @@
 import { CODE_LIFE_MINUTES, GEONAMES_CREDIT, HAZARD_LIFE_DAYS, OSM_CREDIT } from '@paddling/contract';
 
+import { FLAG_RETENTION_DAYS } from '../account/deletion';
 import { APP_SESSION_DAYS } from '../account/sessions';
 import { html, type Html } from '../http/html';
 
@@ -42,9 +43,9 @@ const SECTIONS: [heading: string, points: string[]][] = [
     'If you sign in and contribute',
     [
       `We keep your email address and when you joined. Our mail provider sees the address and the sign-in code. A code works for ${CODE_LIFE_MINUTES} minutes and a session for ${APP_SESSION_DAYS} days; both are stored only as hashes.`,
-      'The launches and hazards that you add are public, with their exact position, text, photos and dates. They are shown without your email address or any ID of yours. Moderators see the email address of the author of a flagged item.',
+      'The launches and hazards that you add are public, with their exact position, text, photos and dates. They are shown without your email address or any ID of yours. Moderators see the email address of the author of a flagged post, and of a banned account.',
       'Location and other metadata are removed from photos on your phone, and again on the server.',
-      'To stop spam, a hash of your device’s ID is stored with your account, your posts and your flags. We keep which items you flagged and why, and whether you are banned. The times of your posts and flags are counted for 24 hours, and for as long we keep which hazards you confirmed.',
+      'To stop spam, a hash of your device’s ID is stored with your account and your posts. Hashes of your device’s ID and of your email address (without any +tag) are stored with your flags, your confirmations and your daily counts. We keep which posts you flagged, when and why, and whether you are banned. The times of your posts and flags are counted for 24 hours, and for as long we keep which hazards you confirmed.',
       `A hazard leaves the map ${HAZARD_LIFE_DAYS} days after its last confirmation, and stays in My Contributions until you delete it.`,
     ],
   ],
@@ -52,8 +53,8 @@ const SECTIONS: [heading: string, points: string[]][] = [
     'Deleting your data',
     [
       'Deleting a launch or hazard deletes its photos too.',
-      'Deleting your account, in Settings, removes your email address, sessions, launches, hazards, photos, flags and confirmations at once. The totals on other people’s hazards do not go down.',
-      'Only the hash of your device’s ID survives, linked to nothing else: for 24 hours after a post, to keep the day’s count, and for as long as a ban lasts if the device was banned.',
+      'Deleting your account, in Settings, removes your email address, sessions, launches, hazards and photos at once, and withdraws your unreviewed flags on visible posts. The confirmation totals on other people’s hazards do not go down.',
+      `So that deleting an account cannot be used to dodge limits or to hide a warning again, some records stay. They name you only by the hashes of your email address and device ID. Your count of sign-in emails stays for about an hour, and your daily counts and confirmations for 24 hours. Flags that a moderator reviewed, or that are on a hidden post, stay for ${FLAG_RETENTION_DAYS} days with their reason and date. A ban stays until it is lifted.`,
       'If the operator keeps backups, deleted data stays in them until they are replaced.',
     ],
   ],

@@ -32,7 +32,7 @@ export function clientFor(url, { token, email, deviceId = randomUUID() } = {}) {
     return { status: response.status, headers: response.headers, body: isJson ? JSON.parse(String(bytes)) : bytes };
   }
 
-  const items = (name, defaults, searchRoute) => ({
+  const posts = (name, defaults, searchRoute) => ({
     create: (fields = {}, photos = []) =>
       send(ROUTES[`create${name}`], {
         body: multipart({ ...defaults, idempotencyKey: randomUUID(), deviceId, ...fields }, photos),
@@ -53,8 +53,12 @@ export function clientFor(url, { token, email, deviceId = randomUUID() } = {}) {
     deviceId,
     send,
     get: (path, headers) => send({ method: 'GET', path }, { headers }),
-    launches: { ...items('Launch', LAUNCH, ROUTES.searchLaunches), get: (id) => send(ROUTES.getLaunch, { id }) },
-    hazards: { ...items('Hazard', HAZARD, ROUTES.searchHazards), confirm: (id) => send(ROUTES.confirmHazard, { id }) },
+    launches: { ...posts('Launch', LAUNCH, ROUTES.searchLaunches), get: (id) => send(ROUTES.getLaunch, { id }) },
+    hazards: {
+      ...posts('Hazard', HAZARD, ROUTES.searchHazards),
+      get: (id) => send(ROUTES.getHazard, { id }),
+      confirm: (id) => send(ROUTES.confirmHazard, { id, json: { deviceId } }),
+    },
     contributions: () => send(ROUTES.contributions),
     /** The same user, on another instance or another device. */
     on: (server, otherDeviceId = deviceId) => clientFor(server.url, { token, email, deviceId: otherDeviceId }),

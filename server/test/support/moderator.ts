@@ -14,9 +14,19 @@ export async function signInAsModerator(server, email = MODERATOR) {
   const { headers } = await postForm(server, MODERATION.signIn, { email, code: server.codeFor(email) });
   const setCookie = headers.get('set-cookie');
   const [cookie] = setCookie.split(';');
-  const page = async () => String((await server.guest.get(MODERATION.queue.path, { cookie })).body);
+  const page = async (route = MODERATION.queue) => String((await server.guest.get(route.path, { cookie })).body);
   const formToken = /name="formToken" value="([^"]+)"/.exec(await page())?.[1];
-  const decide = (verdict, kind, id) =>
-    postForm(server, MODERATION.decide, { verdict, kind, id, formToken }, { cookie });
-  return { setCookie, cookie, formToken, page, decide };
+  const submit = (route, fields) => postForm(server, route, { ...fields, formToken }, { cookie });
+  const decide = (verdict, kind, id) => submit(MODERATION.decide, { verdict, kind, id, confirmed: 'yes' });
+  /** Follows an action's redirect, and returns what the page says was done. */
+  async function noticeAfter({ headers }) {
+    const cookies = `${cookie}; ${headers.get('set-cookie').split(';')[0]}`;
+    const { body } = await server.guest.get(headers.get('location'), { cookie: cookies });
+    return /role="status"><strong>(.*?)</.exec(String(body))[1];
+  }
+  /** The IDs of the bans, newest first. */
+  const bans = async () =>
+    [...(await page(MODERATION.bans)).matchAll(/name="id" value="([^"]+)"/g)].map(([, id]) => id);
+  const liftBan = (id) => submit(MODERATION.liftBan, { id, confirmed: 'yes' });
+  return { setCookie, cookie, formToken, page, submit, decide, noticeAfter, bans, liftBan };
 }

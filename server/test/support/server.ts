@@ -64,6 +64,7 @@ export async function startTestServer(settings = {}) {
     guest,
     mails: mailbox.mails,
     codeFor: mailbox.codeFor,
+    failMail: mailbox.failMail,
     /** Signs in through the real routes and mail, and returns a client with a `token`. */
     async signIn(email = `${randomUUID()}@example.com`, deviceId = randomUUID()) {
       await guest.send(ROUTES.requestCode, { json: { email } });
@@ -84,6 +85,7 @@ export async function startTestServer(settings = {}) {
       for (const name of await readdir(join(dataDir, 'photos')))
         await rm(join(dataDir, 'photos', name), { force: true });
       mailbox.mails.length = 0;
+      mailbox.failMail();
     },
     log: () => log,
     async stop() {

@@ -71,6 +71,6 @@ export async function flagPost(
   return askBackend(routes.flag, { id, token, body: { reason, deviceId: await deviceId() } });
 }
 
-export function confirmHazard(token: string, id: string): Promise<ConfirmReply> {
-  return askBackend(ROUTES.confirmHazard, { id, token });
+export async function confirmHazard(token: string, id: string): Promise<ConfirmReply> {
+  return askBackend(ROUTES.confirmHazard, { id, token, body: { deviceId: await deviceId() } });
 }
