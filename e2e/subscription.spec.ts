@@ -13,7 +13,8 @@ test('acceptance 3: a free Forecast has 3 days and a locked row that opens the P
   await app.open({ time: MORNING });
   await expectBadge(page, ...CALM);
   await expect(page.getByTestId('home.place')).toHaveCount(0);
-  await page.getByTestId('weather.card').click();
+  // The card is a button only once it has loaded, a moment after the badge.
+  await page.getByTestId('weather.card').and(page.getByRole('button')).click();
   await expect(page.getByTestId('forecast.day')).toHaveCount(3);
   await page.getByTestId('forecast.locked').click();
   await expect(page.getByTestId('paywall.screen')).toContainText(

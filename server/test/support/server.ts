@@ -9,6 +9,7 @@ import { dirname, join } from 'node:path';
 
 import { ROUTES } from '@paddling/contract';
 
+import { copyBlankDatabase } from './blankDatabase';
 import { clientFor } from './client';
 import { startMailbox } from './mailbox';
 
@@ -27,6 +28,7 @@ export const makeTempDir = () => mkdtemp(join(tmpdir(), 'paddling-'));
 export async function startTestServer(settings = {}) {
   const ownDir = settings.DATA_DIR ? undefined : await makeTempDir();
   const dataDir = settings.DATA_DIR ?? ownDir;
+  if (ownDir && !settings.DATABASE_URL) await copyBlankDatabase(SERVER_DIR, join(ownDir, 'database'));
   const mailbox = await startMailbox();
   const defaults = { SMTP_URL: mailbox.url, MODERATOR_EMAILS: MODERATOR, RATE_LIMIT_FACTOR: '100000' };
   const child = fork(join(SERVER_DIR, 'test/support/child.ts'), {
