@@ -45,15 +45,23 @@ describe('reading an OpenStreetMap export', () => {
   it('takes launches and skips the rest', async () => {
     const launches = [RAMP, { waterway: 'access_point' }, { canoe: 'portage; put_in' }, { whitewater: 'egress' }];
     const others = [{ canoe: 'yes' }, { canoe: 'portage' }, { service: 'slipway' }, { barrier: 'gate' }];
-    const closed = [{ access: 'Private' }, { access: 'customers' }, { canoe: 'no' }, { disused: 'yes' }];
+    const closed = [
+      { access: 'Private' },
+      { access: 'customers' },
+      { access: 'members' },
+      { access: 'military' },
+      { military: 'naval_base' },
+      { canoe: 'no' },
+      { disused: 'yes' },
+    ];
     const tagSets = [...launches, ...others, ...closed.map((tags) => ({ ...RAMP, ...tags }))];
     const result = await plan([...tagSets.map((tags, at) => node(at + 1, tags)), { ...node(99), geometry: null }]);
 
     assert.deepEqual(
       result.launches.map(({ osmId, name, waterType }) => `${osmId} ${name} ${waterType}`),
-      ['node/1 Boat ramp lake', 'node/2 Paddle launch lake', 'node/3 Paddle launch lake', 'node/4 Paddle launch river'],
+      ['node/1 Boat ramp lake', 'node/2 Paddle launch lake', 'node/3 Paddle launch lake', 'node/4 Take-out river'],
     );
-    assert.deepEqual(result.skipped, { notLaunches: 4, closed: 4, duplicates: 0, withoutPosition: 1 });
+    assert.deepEqual(result.skipped, { notLaunches: 4, closed: 7, duplicates: 0, withoutPosition: 1 });
   });
 
   it('maps amenities, taking a null or blank tag as absent', async () => {
@@ -66,13 +74,83 @@ describe('reading an OpenStreetMap export', () => {
     );
   });
 
+  it('names a place that is only for getting out as a take-out', async () => {
+    const beside = (id, at, tags) => ({ ...node(id, tags), geometry: node(at).geometry });
+    const { launches } = await plan([
+      node(1, { ...RAMP, canoe: 'egress' }),
+      node(2, { whitewater: 'egress', name: 'Mill Dam' }),
+      node(3, { whitewater: 'egress', name: 'Mill Dam Takeout' }),
+      node(4, { canoe: 'put_in;egress', name: 'Both ways' }),
+      node(5, { canoe: 'egress' }),
+      beside(6, 5, { canoe: 'put_in' }),
+      node(7),
+      beside(8, 7, { canoe: 'egress' }),
+    ]);
+    assert.deepEqual(
+      launches.map(({ name }) => name),
+      ['Take-out', 'Mill Dam (take-out)', 'Mill Dam Takeout', 'Both ways', 'Paddle launch', 'Take-out'],
+    );
+  });
+
+  it("reads Overpass's own JSON, whichever way the query asked for positions", async () => {
+    const [south, north] = [
+      { lat: 47.609, lon: -122.331 },
+      { lat: 47.611, lon: -122.329 },
+    ];
+    const middle = { lat: 47.61, lon: -122.33 };
+    const way = { type: 'way', id: 7, nodes: [1, 2] };
+    const corners = [south, north].map((corner, at) => ({ type: 'node', id: at + 1, ...corner }));
+    const relation = {
+      type: 'relation',
+      id: 7,
+      members: [
+        { type: 'way', ref: 7 },
+        { type: 'relation', ref: 7 },
+      ],
+    };
+    const bounds = { minlat: south.lat, minlon: south.lon, maxlat: north.lat, maxlon: north.lon };
+    for (const [launch, ...parts] of [
+      [
+        { type: 'node', id: 7, ...middle },
+        { type: 'node', id: 7, ...middle },
+      ],
+      [{ ...way, center: middle }],
+      [{ ...way, geometry: [south, null, north] }],
+      [way, ...corners],
+      [{ ...relation, bounds }],
+      [relation, way, ...corners],
+    ]) {
+      const result = await planText(
+        JSON.stringify({ version: 0.6, elements: [{ ...launch, tags: RAMP }, ...parts] }, null, 1),
+      );
+      assert.deepEqual(
+        result.launches.map(({ osmId, lat, lon }) => ({ osmId, lat, lon })),
+        [{ osmId: `${launch.type}/7`, ...middle }],
+      );
+      assert.deepEqual(result.droppedIds, []);
+    }
+    assert.equal((await planText(JSON.stringify({ elements: [{ ...way, tags: RAMP }] }))).skipped.withoutPosition, 1);
+  });
+
   it('makes a valid launch whatever the name', () => {
-    const property = fc.property(fc.string({ unit: 'binary', maxLength: 90, size: 'max' }), (name) => {
-      const tagged = { number: 1, osmId: 'node/1', tags: { ...RAMP, name }, geometry: point(0, 0) };
-      const [launch] = planImport([tagged], 'bay').launches;
-      assert.equal(v.parse(launchFormSchema, launch).name, launch.name);
+    const property = fc.property(
+      fc.string({ unit: 'binary', maxLength: 90, size: 'max' }),
+      fc.constantFrom('put_in', 'egress'),
+      (name, canoe) => {
+        const tagged = { number: 1, osmId: 'node/1', tags: { canoe, name }, geometry: point(-122.33, 47.61) };
+        const [launch] = planImport([tagged], 'bay').launches;
+        assert.equal(v.parse(launchFormSchema, launch).name, launch.name);
+      },
+    );
+    fc.assert(property, {
+      seed: 7,
+      numRuns: 500,
+      examples: [
+        [`${'a'.repeat(59)}🛶`, 'put_in'],
+        [`${'a'.repeat(48)}🛶`, 'egress'],
+        ['A1', 'egress'],
+      ],
     });
-    fc.assert(property, { seed: 7, numRuns: 500, examples: [[`${'a'.repeat(59)}🛶`], ['A1']] });
   });
 
   it('reads the same way from every exporter and shape', async () => {
@@ -113,11 +191,12 @@ describe('reading an OpenStreetMap export', () => {
     assert.deepEqual((await plan(features.toReversed())).launches, launches);
   });
 
-  it('reads a byte-order mark, Windows line ends, decomposed accents and a text sequence alike', async () => {
+  it('reads a byte-order mark, Windows line ends, decomposed accents, a text sequence and one feature a line alike', async () => {
     const features = [node(1, { ...RAMP, name: 'Peña Blanca' }), node(2)];
     const clean = collection(features);
     const sequence = features.map((one) => `\u001e${JSON.stringify(one)}\n`).join('');
-    for (const text of [`\ufeff${clean}`, clean.replaceAll('\n', '\r\n'), clean.normalize('NFD'), sequence]) {
+    const byLine = features.map((one) => `${JSON.stringify(one)}\r\n\r\n`).join('');
+    for (const text of [byLine, `\ufeff${clean}`, clean.replaceAll('\n', '\r\n'), clean.normalize('NFD'), sequence]) {
       assert.deepEqual(await planText(text), await planText(clean));
     }
   });
@@ -127,10 +206,13 @@ describe('reading an OpenStreetMap export', () => {
     for (const [content, message] of [
       ['', /is empty/],
       [good.slice(0, -20), /not JSON, or is cut short/],
-      ['<?xml version="1.0"?><osm/>', /not JSON/],
+      ['<?xml version="1.0"?><osm/>', /is XML/],
+      [`${JSON.stringify(node(1))}\n{"type":`, /Record 2 of .* cut short/],
       [Buffer.from(`\ufeff${good}`, 'utf16le'), /not UTF-8/],
       [Buffer.from(good, 'latin1'), /not UTF-8/],
-      ['{"version":0.6,"elements":[]}', /not GeoJSON/],
+      ['{"type":"Topology"}', /not GeoJSON/],
+      ['{"elements":[],"remark":"runtime error: Query timed out"}', /did not finish .* timed out/],
+      ['{"elements":[{"type":"node"}]}', /not Overpass JSON \(at elements.0.id/],
       [collection([feature(RAMP)]), /Feature 1 has no OpenStreetMap ID.*-a type,id/],
       [collection([node(1), feature(RAMP, point(47.61, -122.33), 'n2')]), /Feature 2 .*\[longitude, latitude\]/],
       [collection([feature({ tags: RAMP }, undefined, 'n1')]), /No feature is tagged as a launch/],
@@ -189,7 +271,11 @@ describe('loading it', () => {
   it('exits with 1 and one clear message on bad arguments', async () => {
     for (const [args, message] of [
       [['import-osm'], /^Usage/],
-      [['import-osm', 'a.geojson', '--water-type', 'pond'], /^--water-type must be one of river, lake, coast, bay.\n$/],
+      [
+        ['import-osm', 'a.geojson', '--water-type', 'pond'],
+        /^--water-type must be one of river, lake, coast, bay. .*\n$/,
+      ],
+      [['import-osm', 'a.geojson'], /^--water-type must be one of/],
     ]) {
       const { status, stderr } = await runCli(args, { DATA_DIR: join(dir, 'unused') });
       assert.equal(status, 1);

@@ -20,6 +20,6 @@ export async function importOsm(
   return [
     `Launches in the file: ${plan.launches.length}. Added ${added}, updated ${updated}, withdrawn ${withdrawn}.`,
     `Skipped: ${notLaunches} not launches, ${closed} private or closed, ${duplicates} duplicates, ${withoutPosition} without a position.`,
-    `Water type, where the tags do not say: ${waterType}. Choose another with --water-type.`,
+    ...(withoutPosition > 0 ? ['To get every position from Overpass, end the query with "out center;".'] : []),
   ].join('\n');
 }

@@ -1,10 +1,11 @@
-// Reads an osmium or overpass-turbo export into tagged points.
+// Reads an export from osmium, Overpass or overpass-turbo into tagged points.
 import { readFile, stat } from 'node:fs/promises';
 
 import type { Point } from '@paddling/contract';
 import * as v from 'valibot';
 
 import { codeOf, OperatorError } from '../failures';
+import { fromOverpass, overpassSchema } from './overpass';
 
 export type Tags = Record<string, unknown>;
 export type OsmFeature = {
@@ -102,29 +103,53 @@ async function readText(path: string): Promise<string> {
   throw new OperatorError(`${path} is over ${FILE_MB_MAX} MB. Filter it to launches first, or split it by region.`);
 }
 
-function featuresIn(record: string, path: string): v.InferOutput<typeof featureSchema>[] {
-  const advice = 'Export it as GeoJSON from osmium or overpass-turbo.';
+const ADVICE = 'Export it as GeoJSON from osmium, or as JSON from Overpass.';
+
+function isJson(text: string): boolean {
+  try {
+    JSON.parse(text);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** One for each line if the first line is whole by itself, and otherwise one for each record. */
+function splitRecords(text: string): string[] {
+  const lineEnd = text.indexOf('\n');
+  const isByLine = !text.includes(RECORD_SEPARATOR) && lineEnd > 0 && isJson(text.slice(0, lineEnd));
+  return text.split(isByLine ? '\n' : RECORD_SEPARATOR).filter((record) => record.trim() !== '');
+}
+
+function featuresIn(record: string, where: string): v.InferOutput<typeof featureSchema>[] {
   let json: unknown;
   try {
     json = JSON.parse(record);
   } catch (error) {
-    throw new OperatorError(`${path} is not JSON, or is cut short (${String(error)}). ${advice}`);
+    const cause = record.startsWith('<')
+      ? 'is XML or HTML, not JSON'
+      : `is not JSON, or is cut short (${String(error)})`;
+    throw new OperatorError(`${where} ${cause}. ${ADVICE}`);
   }
-  const result = v.safeParse(recordSchema, json, { abortEarly: true });
-  if (!result.success) {
+  const read = <Schema extends v.GenericSchema>(schema: Schema, format: string): v.InferOutput<Schema> => {
+    const result = v.safeParse(schema, json, { abortEarly: true });
+    if (result.success) return result.output;
     const [issue] = result.issues;
     throw new OperatorError(
-      `${path} is not GeoJSON (at ${v.getDotPath(issue) ?? 'the top'}: ${issue.message}). ${advice}`,
+      `${where} is not ${format} (at ${v.getDotPath(issue) ?? 'the top'}: ${issue.message}). ${ADVICE}`,
     );
-  }
-  return result.output.type === 'Feature' ? [result.output] : result.output.features;
+  };
+
+  if (json instanceof Object && 'elements' in json) return fromOverpass(read(overpassSchema, 'Overpass JSON'));
+  const geoJson = read(recordSchema, 'GeoJSON');
+  return geoJson.type === 'Feature' ? [geoJson] : geoJson.features;
 }
 
 export async function readOsmFile(path: string): Promise<OsmFeature[]> {
-  const records = (await readText(path)).split(RECORD_SEPARATOR).filter((record) => record.trim() !== '');
+  const records = splitRecords((await readText(path)).trim());
   if (records.length === 0) throw new OperatorError(`${path} is empty.`);
   return records
-    .flatMap((record) => featuresIn(record, path))
+    .flatMap((record, index) => featuresIn(record, records.length > 1 ? `Record ${index + 1} of ${path}` : path))
     .map((feature, index) => ({
       number: index + 1,
       osmId: osmIdOf(feature),

@@ -3,7 +3,7 @@ import { AMENITIES, type LaunchForm, type Point, type WaterType } from '@paddlin
 
 import { OperatorError } from '../failures';
 import { pointOf, type OsmFeature } from './file';
-import { describe, isClosedToPaddlers, isLaunch, type Description } from './tags';
+import { describe, isClosedToPaddlers, isLaunch, nameOf, type Description } from './tags';
 
 export type OsmLaunch = LaunchForm & { osmId: string };
 export type Plan = {
@@ -39,6 +39,8 @@ function mergeNeighbours(candidates: Candidate[]): Candidate[] {
     if (twin) {
       twin.name ??= candidate.name;
       twin.waterType ??= candidate.waterType;
+      twin.putIn ||= candidate.putIn;
+      twin.takeOut ||= candidate.takeOut;
       twin.amenities = AMENITIES.filter((each) => twin.amenities.includes(each) || candidate.amenities.includes(each));
     } else {
       squares.set(squareOf(candidate), [...(squares.get(squareOf(candidate)) ?? []), candidate]);
@@ -47,7 +49,7 @@ function mergeNeighbours(candidates: Candidate[]): Candidate[] {
   return [...squares.values()].flat();
 }
 
-export function planImport(features: OsmFeature[], defaultWaterType: WaterType): Plan {
+export function planImport(features: OsmFeature[], waterType: WaterType): Plan {
   const skipped = { notLaunches: 0, closed: 0, duplicates: 0, withoutPosition: 0 };
   const candidates = new Map<string, Candidate>();
   const seenIds = new Set<string>();
@@ -79,9 +81,12 @@ export function planImport(features: OsmFeature[], defaultWaterType: WaterType):
   }
 
   const launches = mergeNeighbours([...candidates.values()]).map((launch) => ({
-    ...launch,
-    name: launch.name ?? (launch.amenities.includes('ramp') ? 'Boat ramp' : 'Paddle launch'),
-    waterType: launch.waterType ?? defaultWaterType,
+    osmId: launch.osmId,
+    lat: launch.lat,
+    lon: launch.lon,
+    name: nameOf(launch),
+    amenities: launch.amenities,
+    waterType: launch.waterType ?? waterType,
     notes: '',
   }));
   skipped.duplicates += candidates.size - launches.length;

@@ -10,7 +10,16 @@ import {
 
 import type { Tags } from './file';
 
-export type Description = { name: string | undefined; amenities: Amenity[]; waterType: WaterType | undefined };
+export type Description = {
+  name: string | undefined;
+  amenities: Amenity[];
+  waterType: WaterType | undefined;
+  putIn: boolean;
+  takeOut: boolean;
+};
+
+const RESTRICTED = ['no', 'private', 'customers', 'members', 'military'];
+const TAKE_OUT_SUFFIX = ' (take-out)';
 
 function valuesOf(tags: Tags, key: string): string[] {
   const value = tags[key];
@@ -24,18 +33,24 @@ function has(tags: Tags, key: string, ...wanted: string[]): boolean {
   return valuesOf(tags, key).some((value) => wanted.includes(value));
 }
 
+const isSet = (tags: Tags, key: string): boolean => valuesOf(tags, key).some((value) => value !== 'no');
+
+const isUsedFor = (tags: Tags, use: 'put_in' | 'egress'): boolean =>
+  ['canoe', 'whitewater'].some((key) => has(tags, key, use, 'put_in_out'));
+
 export function isLaunch(tags: Tags): boolean {
   return (
     has(tags, 'leisure', 'slipway') ||
     has(tags, 'waterway', 'access_point') ||
-    ['canoe', 'whitewater'].some((key) => has(tags, key, 'put_in', 'egress', 'put_in_out'))
+    isUsedFor(tags, 'put_in') ||
+    isUsedFor(tags, 'egress')
   );
 }
 
 export function isClosedToPaddlers(tags: Tags): boolean {
   return (
-    has(tags, 'access', 'private', 'no', 'customers') ||
-    has(tags, 'canoe', 'no', 'private') ||
+    ['access', 'canoe'].some((key) => has(tags, key, ...RESTRICTED)) ||
+    isSet(tags, 'military') ||
     ['disused', 'abandoned'].some((key) => has(tags, key, 'yes'))
   );
 }
@@ -47,15 +62,26 @@ const AMENITY_TESTS: Record<Amenity, (tags: Tags) => boolean> = {
   dock: (tags) => has(tags, 'man_made', 'pier'),
   rental: (tags) =>
     has(tags, 'amenity', 'boat_rental') || ['canoe_rental', 'kayak_rental'].some((key) => has(tags, key, 'yes')),
-  fee: (tags) => valuesOf(tags, 'fee').some((value) => value !== 'no'),
+  fee: (tags) => isSet(tags, 'fee'),
 };
 
+// Tidied again after the cut, which can leave a space or half an emoji.
+const cut = (text: string, length: number): string => tidyLine(tidyLine(text).slice(0, length));
+
 export function describe(tags: Tags): Description {
-  // Tidied again after the cut, which can leave a space or half an emoji.
-  const name = tidyLine(tidyLine(String(tags.name ?? '')).slice(0, LAUNCH_NAME_MAX));
+  const name = cut(String(tags.name ?? ''), LAUNCH_NAME_MAX);
   return {
     name: name.length >= LAUNCH_NAME_MIN ? name : undefined,
     amenities: AMENITIES.filter((amenity) => AMENITY_TESTS[amenity](tags)),
-    waterType: valuesOf(tags, 'whitewater').some((value) => value !== 'no') ? 'river' : undefined,
+    waterType: isSet(tags, 'whitewater') ? 'river' : undefined,
+    putIn: isUsedFor(tags, 'put_in'),
+    takeOut: isUsedFor(tags, 'egress'),
   };
+}
+
+/** A place that is only for getting out is often the last one above a dam or a rapid, so its name says so. */
+export function nameOf({ name, amenities, putIn, takeOut }: Description): string {
+  if (putIn || !takeOut) return name ?? (amenities.includes('ramp') ? 'Boat ramp' : 'Paddle launch');
+  if (name === undefined) return 'Take-out';
+  return /\btake[ -]?out/i.test(name) ? name : cut(name, LAUNCH_NAME_MAX - TAKE_OUT_SUFFIX.length) + TAKE_OUT_SUFFIX;
 }
