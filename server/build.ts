@@ -17,13 +17,14 @@ const placeData: Plugin = {
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/cli.ts'],
+  entryPoints: ['src/cli.ts', 'src/photos/worker.ts'],
   outdir: 'dist',
   bundle: true,
   splitting: true,
   platform: 'node',
   format: 'esm',
   target: 'node20',
+  define: { PACKED: 'true' },
   external: Object.keys(manifest.dependencies),
   plugins: [placeData],
   banner: { js: '// Place data from GeoNames (https://www.geonames.org), CC BY 4.0.' },

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import { spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { readFile, writeFile } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
+import { readFile, rename, writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { it } from 'node:test';
@@ -12,6 +14,7 @@ import { HOUR_MS } from '../src/time';
 import { LAUNCH, multipart } from './support/client';
 import {
   assertRefused,
+  countStatus,
   eventually,
   jpeg,
   needsRecordings,
@@ -21,12 +24,14 @@ import {
   times,
 } from './support/suite';
 
+const needsLinux = { skip: process.platform !== 'linux' && 'It reads /proc' };
+
 const thumbnail = (image) => image.resize(16, 16, { fit: 'fill' }).greyscale().raw().toBuffer();
 const difference = (one, other) => one.reduce((sum, value, at) => sum + Math.abs(value - other[at]), 0) / one.length;
 
 onEachDatabase(
   'photos',
-  (world) => {
+  (world, engine) => {
     async function served(upload) {
       const { body } = await (await world.a.signIn()).hazards.create({}, [upload]);
       return (await world.b.guest.get(body.photoUrl)).body;
@@ -125,6 +130,60 @@ onEachDatabase(
       assert.match(assertRefused(await owner.launches.create({}, [vast]), 'too_large').message, /52 megapixels/);
       assertRefused(await owner.launches.create({ notes: 'x'.repeat(20_000) }), 'too_large');
       assertRefused(await owner.send(ROUTES.searchPlaces, { json: { query: 'x'.repeat(20_000) } }), 'too_large');
+    });
+
+    it('takes large photos that arrive together, and names the cause when a format needs too much memory', async () => {
+      const owner = await world.a.signIn();
+      const progressive = (chromaSubsampling) =>
+        picture('teal', 8000, 6000).jpeg({ progressive: true, chromaSubsampling }).toBuffer();
+      const [usual, fullColor] = [await progressive('4:2:0'), await progressive('4:4:4')];
+      assert.equal(countStatus(await times(4, () => owner.hazards.create({}, [usual])), 201), 4);
+      assert.equal((await owner.hazards.create({}, [fullColor])).status, engine.name === 'PGlite' ? 413 : 201);
+
+      const ribbon = await picture('teal', 200_000, 4).png().toBuffer();
+      assert.match(assertRefused(await owner.hazards.create({}, [ribbon]), 'too_large').message, /smaller copy/);
+    });
+
+    it('does not blame the photo when the system ends its decoder, as for lack of memory', needsLinux, async () => {
+      const [owner, photo] = [await world.a.signIn(), await picture('teal', 6000, 4000).png().toBuffer()];
+      const { pid } = world.a;
+      const findWorker = () =>
+        readFileSync(`/proc/${pid}/task/${pid}/children`, 'utf8')
+          .match(/\d+/g)
+          ?.find((child) => readFileSync(`/proc/${child}/cmdline`, 'utf8').includes('photos/worker'));
+
+      const save = owner.hazards.create({}, [photo]);
+      await eventually(findWorker);
+      process.kill(Number(findWorker()), 'SIGKILL');
+      assertRefused(await save, 'server_error');
+      assert.equal((await owner.hazards.create({}, [photo])).status, 201);
+    });
+
+    it('does not blame the request when the photo folder cannot be written to', async (t) => {
+      const folder = join(world.a.dataDir, 'photos');
+      await rename(folder, `${folder}.away`);
+      t.after(() => rename(`${folder}.away`, folder));
+      assertRefused(await (await world.a.signIn()).hazards.create({}, [await jpeg()]), 'server_error');
+    });
+
+    it('serves others while an upload stalls, and keeps nothing of one that is dropped', needsLinux, async () => {
+      const owner = await world.a.signIn();
+      const files = `/proc/${world.a.pid}/fd`;
+      const isHeld = () => spawnSync('ls', ['-l', files], { encoding: 'utf8' }).stdout.includes('.upload');
+      const stalled = request(world.a.url + ROUTES.createLaunch.path, {
+        method: 'POST',
+        headers: { authorization: `Bearer ${owner.token}`, 'content-type': 'multipart/form-data; boundary=edge' },
+      });
+      stalled.on('error', () => {});
+      stalled.write(
+        `--edge\r\nContent-Disposition: form-data; name="photo"; filename="a.jpg"\r\n\r\n${'x'.repeat(999)}`,
+      );
+      await eventually(isHeld);
+
+      assert.equal((await owner.hazards.create({}, [await jpeg()])).status, 201);
+      assert.equal((await world.a.photoFiles()).length, 1);
+      stalled.destroy();
+      await eventually(() => !isHeld());
     });
 
     it('refuses an oversized upload without waiting for its end', async () => {

@@ -26,7 +26,7 @@ export function postRoutes<Routes extends PostRoutes>(route: Router, context: Co
   const { db, hash, now } = context;
 
   route(routes.create, 'write', async ({ request, user }, reply) => {
-    const { data, jpegs } = await readUpload(request, kind);
+    const { data, jpegs } = await readUpload(request, kind, context.settings);
     const { idempotencyKey, deviceId, ...form } = parseInput(routes.create.upload, data);
     refuseOutsideUs(form);
     const attempt = { idempotencyKey, contentHash: hashContent(form, jpegs) };
@@ -40,7 +40,7 @@ export function postRoutes<Routes extends PostRoutes>(route: Router, context: Co
 
   route(routes.edit, 'write', async ({ request, user }) => {
     const id = idInPath(request);
-    const { data, jpegs } = await readUpload(request, kind);
+    const { data, jpegs } = await readUpload(request, kind, context.settings);
     const { keepPhotoUrls, deviceId, ...form } = parseInput(routes.edit.upload, data);
     refuseOutsideUs(form);
     return changeWithPhotos(context, jpegs, async (tx, newPhotoIds) => {

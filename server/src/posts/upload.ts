@@ -1,9 +1,11 @@
-import type { MultipartFile } from '@fastify/multipart';
+import type { MultipartFile, MultipartValue } from '@fastify/multipart';
 import { DATA_PART, PHOTO_BYTES_MAX, PHOTO_PART } from '@paddling/contract';
 import type { FastifyRequest } from 'fastify';
 
 import { Refusal } from '../failures';
-import { encodePhoto, photoRefusal } from '../photos/encode';
+import { encodePhotos, photoRefusal } from '../photos/encode';
+import { openOriginal, type Original } from '../photos/originals';
+import type { Settings } from '../settings';
 import type { PostKind } from './kinds';
 
 export const JSON_BYTES_MAX = 16 * 1024;
@@ -18,41 +20,62 @@ const photoTooLarge = (): Refusal => photoRefusal('too_large', `A photo is over 
 const malformed = (): Refusal =>
   new Refusal('invalid', `Send multipart/form-data: JSON in a part named "${DATA_PART}", files named "${PHOTO_PART}".`);
 
-/** Unlike the plugin's `toBuffer`, this refuses at the limit and does not wait for the file's end. */
-async function readFilePart({ file }: MultipartFile): Promise<Buffer> {
-  const chunks: Buffer[] = [];
-  for await (const chunk of file) {
-    if (file.truncated) break;
-    chunks.push(chunk);
+/** Tells a body that is broken or cut short from a failure of the code that reads it, such as a full disk. */
+async function* orMalformed<Piece>(read: () => AsyncIterable<Piece>): AsyncIterable<Piece> {
+  try {
+    yield* read();
+  } catch {
+    throw malformed();
   }
-  if (file.truncated) throw photoTooLarge();
-  return Buffer.concat(chunks);
 }
 
-/** The body of a create or an edit. Each photo is encoded as it arrives, so only one original is in memory. */
-export async function readUpload(request: FastifyRequest, kind: PostKind): Promise<{ data: unknown; jpegs: Buffer[] }> {
+/** Refuses at the limit, and does not wait for the file's end. */
+async function receivePhoto({ file }: MultipartFile, original: Original): Promise<void> {
+  for await (const chunk of orMalformed<Buffer>(() => file)) {
+    if (file.truncated) break;
+    await original.append(chunk);
+  }
+  if (file.truncated) throw photoTooLarge();
+}
+
+function readData({ value, valueTruncated }: MultipartValue): unknown {
+  if (valueTruncated) throw new Refusal('too_large', 'The text is too long to send.');
+  try {
+    // The plugin has already parsed a part that is labelled as JSON.
+    return typeof value === 'string' ? JSON.parse(value) : value;
+  } catch {
+    throw malformed();
+  }
+}
+
+/** The body of a create or an edit, with its photos ready to store. */
+export async function readUpload(
+  request: FastifyRequest,
+  kind: PostKind,
+  settings: Settings,
+): Promise<{ data: unknown; jpegs: Buffer[] }> {
   const bodyBytesMax = kind.photosMax * PHOTO_BYTES_MAX + JSON_BYTES_MAX + PART_HEADERS_BYTES_MAX;
   if (Number(request.headers['content-length']) > bodyBytesMax) throw photoTooLarge();
 
   let data: unknown;
-  const jpegs: Buffer[] = [];
+  const originals: Original[] = [];
+  const limits = { fileSize: PHOTO_BYTES_MAX, fieldSize: JSON_BYTES_MAX };
   try {
-    for await (const part of request.parts({ limits: { fileSize: PHOTO_BYTES_MAX, fieldSize: JSON_BYTES_MAX } })) {
+    for await (const part of orMalformed(() => request.parts({ limits }))) {
       if (part.type === 'file' && part.fieldname === PHOTO_PART) {
-        if (jpegs.length === kind.photosMax) throw tooManyPhotos(kind);
-        jpegs.push(await encodePhoto(await readFilePart(part)));
+        if (originals.length === kind.photosMax) throw tooManyPhotos(kind);
+        const original = await openOriginal(settings.photoDir);
+        originals.push(original);
+        await receivePhoto(part, original);
       } else if (part.type === 'field' && part.fieldname === DATA_PART && data === undefined) {
-        if (part.valueTruncated) throw new Refusal('too_large', 'The text is too long to send.');
-        // The plugin has already parsed a part that is labelled as JSON.
-        data = typeof part.value === 'string' ? JSON.parse(part.value) : part.value;
+        data = readData(part);
       } else {
         throw malformed();
       }
     }
-  } catch (error) {
-    // Nothing here touches the disk or the database, so any other failure is a broken body.
-    throw error instanceof Refusal ? error : malformed();
+    if (data === undefined) throw malformed();
+    return { data, jpegs: await encodePhotos(originals, settings) };
+  } finally {
+    await Promise.all(originals.map((original) => original.discard()));
   }
-  if (data === undefined) throw malformed();
-  return { data, jpegs };
 }

@@ -27,5 +27,5 @@ export async function serveCli(settings, from = FROM_SOURCE) {
     ended.then(({ stderr }) => reject(new Error(stderr)));
   });
   const url = `http://127.0.0.1:${port}`;
-  return { url, guest: clientFor(url), output, stop: () => (child.kill('SIGTERM'), ended) };
+  return { url, pid: child.pid, guest: clientFor(url), output, stop: () => (child.kill('SIGTERM'), ended) };
 }

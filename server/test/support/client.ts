@@ -64,3 +64,11 @@ export function clientFor(url, { token, email, deviceId = randomUUID() } = {}) {
     on: (server, otherDeviceId = deviceId) => clientFor(server.url, { token, email, deviceId: otherDeviceId }),
   };
 }
+
+export async function signIn(url, mailbox, email, deviceId = randomUUID()) {
+  const guest = clientFor(url);
+  await guest.send(ROUTES.requestCode, { json: { email } });
+  const { body } = await guest.send(ROUTES.signIn, { json: { email, code: mailbox.codeFor(email) } });
+  if (!body.token) throw new Error(`Sign-in failed: ${JSON.stringify(body)}`);
+  return clientFor(url, { ...body, deviceId });
+}

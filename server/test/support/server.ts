@@ -7,10 +7,8 @@ import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 
-import { ROUTES } from '@paddling/contract';
-
 import { copyBlankDatabase } from './blankDatabase';
-import { clientFor } from './client';
+import { clientFor, signIn } from './client';
 import { startMailbox } from './mailbox';
 
 export const SERVER_DIR = dirname(createRequire(join(process.cwd(), '_')).resolve('@paddling/server/package.json'));
@@ -68,12 +66,7 @@ export async function startTestServer(settings = {}) {
     codeFor: mailbox.codeFor,
     failMail: mailbox.failMail,
     /** Signs in through the real routes and mail, and returns a client with a `token`. */
-    async signIn(email = `${randomUUID()}@example.com`, deviceId = randomUUID()) {
-      await guest.send(ROUTES.requestCode, { json: { email } });
-      const { body } = await guest.send(ROUTES.signIn, { json: { email, code: mailbox.codeFor(email) } });
-      if (!body.token) throw new Error(`Sign-in failed: ${JSON.stringify(body)}`);
-      return clientFor(url, { ...body, deviceId });
-    },
+    signIn: (email = `${randomUUID()}@example.com`, deviceId = randomUUID()) => signIn(url, mailbox, email, deviceId),
     /** The full path of every stored photo. */
     photoFiles: async () => (await readdir(join(dataDir, 'photos'))).map((name) => join(dataDir, 'photos', name)),
     /** Every column of every row of the launch search cache. */
