@@ -8,15 +8,19 @@ import * as v from 'valibot';
 import { codeOf, OperatorError } from './failures';
 import { readSettings, readStorageSettings } from './settings';
 
+// build.ts defines it.
+declare const PACKED: true | undefined;
+const DEFAULT_MODE = typeof PACKED === 'undefined' ? 'development' : 'production';
+
 const USAGE = `Usage:
   paddling-server serve
-  paddling-server import-osm <file.geojson> [--water-type ${WATER_TYPES.join('|')}]
+  paddling-server import-osm <file> --water-type ${WATER_TYPES.join('|')}
 
 Settings come from the environment: see docs/server.md.`;
 
 // Each command loads only its own modules, so that an import does not wait for the place data.
 async function serve(): Promise<void> {
-  const settings = readSettings(process.env);
+  const settings = readSettings(process.env, DEFAULT_MODE);
   const [{ startServer }, { buildGazetteer }, { readPlaceData }] = await Promise.all([
     import('./server'),
     import('./places/gazetteer'),
@@ -35,10 +39,10 @@ async function serve(): Promise<void> {
   await stop();
 }
 
-async function importFile(file: string, waterType: string): Promise<void> {
-  const chosen = waterType.toLowerCase();
+async function importFile(file: string, waterType = ''): Promise<void> {
+  const chosen = waterType.trim().toLowerCase();
   if (!v.is(v.picklist(WATER_TYPES), chosen)) {
-    throw new OperatorError(`--water-type must be one of ${WATER_TYPES.join(', ')}.`);
+    throw new OperatorError(`--water-type must be one of ${WATER_TYPES.join(', ')}. OpenStreetMap does not say which.`);
   }
   const { importOsm } = await import('./osm/command');
   // npm runs scripts from the package's folder, and says in INIT_CWD where the user was.
@@ -54,7 +58,7 @@ async function run(): Promise<void> {
   const [command, file, ...extra] = positionals;
   if (values.help) return console.log(USAGE);
   if (command === 'serve' && !file) return serve();
-  if (command === 'import-osm' && file && extra.length === 0) return importFile(file, values['water-type'] ?? 'lake');
+  if (command === 'import-osm' && file && extra.length === 0) return importFile(file, values['water-type']);
   throw new OperatorError(USAGE);
 }
 

@@ -113,7 +113,14 @@ describe('starting and stopping', { concurrency: 2 }, () => {
   it('will not start in production without SMTP and its other settings', async () => {
     const { status, stderr } = await runCli(['serve'], { NODE_ENV: 'production', DATA_DIR: newDir() });
     assert.equal(status, 1);
-    assert.deepEqual(stderr.match(/\w+(?=: is required)/g), ['SMTP_URL', 'MAIL_FROM', 'SECRET', 'OPERATOR_CONTACT']);
+    assert.deepEqual(stderr.match(/\w+(?=: is required)/g), [
+      'SMTP_URL',
+      'MAIL_FROM',
+      'SECRET',
+      'OPERATOR_CONTACT',
+      'MODERATOR_EMAILS',
+      'TRUSTED_PROXIES',
+    ]);
   });
 });
 
@@ -124,6 +131,14 @@ describe('settings', () => {
       [settings.host, settings.port, settings.smtpUrl, settings.moderatorEmails],
       ['127.0.0.1', 8787, undefined, ['a@example.com', 'b@example.com']],
     );
+  });
+
+  it('take a list of proxies or the word none, and no list that names nothing', () => {
+    const proxies = (TRUSTED_PROXIES) => readSettings({ TRUSTED_PROXIES }).trustedProxies;
+    assert.deepEqual([proxies(' None '), proxies('10.0.0.0/8, ::1')], [[], ['10.0.0.0/8', '::1']]);
+    for (const bad of [',', 'none, 10.0.0.1', '10.0.0.0/33', '0.0.0.0/0'])
+      assert.throws(() => proxies(bad), /TRUSTED_PROXIES/);
+    assert.throws(() => readSettings({ MODERATOR_EMAILS: ' , ' }), /MODERATOR_EMAILS/);
   });
 
   it('name each bad one and never repeat its value', () => {
@@ -137,6 +152,7 @@ describe('settings', () => {
       MODERATOR_EMAILS: 'hunter2',
       TRUSTED_PROXIES: 'hunter2',
       RATE_LIMIT_FACTOR: '0',
+      SEARCH_CACHE_MB: 'hunter2',
       LOG_LEVEL: 'trace',
     };
     assert.throws(

@@ -46,15 +46,17 @@ it('packs, installs in an empty folder and runs there in production', async (t) 
     join(folder, 'ramp.geojson'),
     JSON.stringify({ type: 'Feature', id: 'n1', properties: { leisure: 'slipway' }, geometry }),
   );
-  assert.match((await runCli(['import-osm', 'ramp.geojson'], {}, packed)).stdout, /Added 1,/);
+  assert.match((await runCli(['import-osm', 'ramp.geojson', '--water-type', 'bay'], {}, packed)).stdout, /Added 1,/);
 
   const settings = {
     SMTP_URL: mailbox.url,
     MAIL_FROM: 'codes@example.com',
     SECRET: 's'.repeat(32),
     OPERATOR_CONTACT: 'us',
+    MODERATOR_EMAILS: 'moderator@example.com',
+    TRUSTED_PROXIES: 'none',
   };
-  server = await serveCli({ NODE_ENV: 'production', ...settings }, packed);
+  server = await serveCli(settings, packed);
   const { guest } = server;
   const email = 'pat@example.com';
   await guest.send(ROUTES.requestCode, { json: { email } });

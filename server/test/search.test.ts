@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { rm } from 'node:fs/promises';
 import { it } from 'node:test';
 
 import {
@@ -16,7 +17,9 @@ import * as v from 'valibot';
 
 import { HOUR_MS } from '../src/time';
 import { SEATTLE } from './support/client';
-import { assertRefused, eventually, hide, onEachDatabase, times } from './support/suite';
+import { hasPostgres } from './support/postgres';
+import { makeTempDir, startTestServer } from './support/server';
+import { assertRefused, ENGINES, eventually, hide, onEachDatabase, times } from './support/suite';
 
 const milesBetween = (one, other) => distance([one.lon, one.lat], [other.lon, other.lat], { units: 'miles' });
 
@@ -63,6 +66,18 @@ onEachDatabase(
       const bytesOnDisk = async () => (await world.a.query(`select pg_relation_size('launch_search_cache') n`))[0].n;
       // PostgreSQL vacuums in its own time.
       if (engine.name === 'PGlite') await eventually(async () => (await bytesOnDisk()) === 0);
+    });
+
+    it('answers when the cache cannot be written to, as on a full disk', async (t) => {
+      await (await world.a.signIn()).launches.create({ name: 'Still found' });
+      await world.a.query(
+        `create function fill_disk() returns trigger language plpgsql as 'begin raise disk_full; end'`,
+      );
+      await world.a.query('create trigger fill before insert on launch_search_cache execute function fill_disk()');
+      t.after(() => world.a.query('drop function fill_disk cascade'));
+
+      assert.deepEqual(await names(), ['Still found']);
+      await eventually(() => world.b.log().includes('"message":"53100"'));
     });
 
     it('refuses an exact position or an unlisted radius, and stores nothing', async () => {
@@ -183,6 +198,36 @@ onEachDatabase(
   },
   { SWEEP_INTERVAL_MS: '200' },
 );
+
+it('keeps the cache under its cap in bytes, both between sweeps and after one, and keeps the newest', async (t) => {
+  const database = await ENGINES[hasPostgres ? 1 : 0].start();
+  const settings = { DATABASE_URL: database.url, DATA_DIR: await makeTempDir(), SEARCH_CACHE_MB: '1' };
+  let server;
+  t.after(() =>
+    server
+      .stop()
+      .then(database.stop)
+      .then(() => rm(settings.DATA_DIR, { recursive: true })),
+  );
+  const stored = async () =>
+    Number((await server.query('select sum(pg_column_size(results)) as bytes from launch_search_cache'))[0].bytes);
+  const search = async (round, step) =>
+    (await server.guest.launches.search({ lat: 47 + step / 100, lon: -122 + round / 100 }, 25)).body;
+
+  // Each start sweeps once, and no other sweep falls within the test.
+  for (let round = 0; round < 5; round += 1) {
+    await server?.stop();
+    server = await startTestServer({ ...settings, SWEEP_INTERVAL_MS: `${HOUR_MS}` });
+    if (round === 0) {
+      await server.query(`insert into launches (lat, lon, updated_at, created_at, name, water_type, amenities, notes)
+        select 47.1, -122, now(), now(), (select string_agg(md5(n || ' ' || m), '') from generate_series(1, 30) m), 'lake', '{}', ''
+        from generate_series(1, 100) n`);
+    }
+    for (let step = 0; step < 12; step += 1) assert.equal((await search(round, step)).launches.length, 100);
+    assert.ok((await stored()) <= 2 ** 20);
+  }
+  assert.deepEqual(await times(3, async (n) => (await search([0, 3, 4][n], 0)).cached), [false, true, true]);
+});
 
 it('rounds to a cell that is its own rounding and within the margin', () => {
   const property = fc.property(degrees(90), degrees(180), (lat, lon) => {

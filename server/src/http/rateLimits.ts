@@ -5,17 +5,21 @@ import { Refusal } from '../failures';
 import type { Settings } from '../settings';
 import { HOUR_MS, MINUTE_MS } from '../time';
 
-// For one address, counted in each instance's memory. Each route of a named pace has a count of its own.
+// A mobile carrier puts many people behind one address.
+const PEOPLE_AT_AN_ADDRESS = 200;
+
+// For each of those people, counted in each instance's memory. Each route of a named pace has a count of its own.
 const PACES = {
-  search: { max: 120, timeWindow: MINUTE_MS },
-  write: { max: 30, timeWindow: MINUTE_MS },
-  signIn: { max: 30, timeWindow: HOUR_MS },
-  other: { max: 600, timeWindow: MINUTE_MS },
+  // A place is searched for as it is typed.
+  search: { max: 20, timeWindow: MINUTE_MS },
+  write: { max: 2, timeWindow: MINUTE_MS },
+  signIn: { max: 2, timeWindow: HOUR_MS },
+  other: { max: 30, timeWindow: MINUTE_MS },
 };
 export type Pace = keyof typeof PACES;
 
 export function rateLimitFor(pace: Pace, settings: Settings): RateLimitOptions {
-  return { ...PACES[pace], max: PACES[pace].max * settings.rateLimitFactor };
+  return { ...PACES[pace], max: PACES[pace].max * PEOPLE_AT_AN_ADDRESS * settings.rateLimitFactor };
 }
 
 export async function limitRates(app: FastifyInstance, settings: Settings): Promise<void> {

@@ -1,17 +1,23 @@
 import { CELL_MARGIN_MI, SEARCH_RADII_MI, type LaunchSearchRequest, type Point } from '@paddling/contract';
-import { and, desc, eq, gt, lte, or, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, or, sql } from 'drizzle-orm';
 
 import type { Context } from '../context';
 import { inBoxAround } from '../db/nearby';
 import type { Db } from '../db/open';
 import { launchSearchCache as cache } from '../db/schema';
+import type { Settings } from '../settings';
 import { after, DAY_MS } from '../time';
 
 type Results = typeof cache.$inferSelect.results;
 
 const CACHE_LIFE_MS = DAY_MS;
-const CACHED_SEARCHES_MAX = 50_000;
+// A generous count of what a row costs besides its results, so that empty searches add up too.
+const ROW_BYTES = 2048;
 const LONGEST_REACH_MI = Math.max(...SEARCH_RADII_MI) + CELL_MARGIN_MI;
+
+// Each sweep trims the cache to half of its cap, and this process adds at most the other half before the next.
+const halfOfCap = ({ searchCacheBytes }: Settings): number => searchCacheBytes / 2;
+let bytesSinceSweep = 0;
 
 const cellKeyOf = ({ lat, lon }: Point): string => `${lat.toFixed(2)},${lon.toFixed(2)}`;
 
@@ -23,11 +29,20 @@ export async function recallSearch(db: Db, search: LaunchSearchRequest, now: Dat
   return row?.results;
 }
 
-export async function rememberSearch(tx: Db, search: LaunchSearchRequest, results: Results, now: Date): Promise<void> {
-  const expiresAt = after(now, CACHE_LIFE_MS);
-  await tx
+export async function rememberSearch(
+  { db, now, settings }: Context,
+  search: LaunchSearchRequest,
+  results: Results,
+): Promise<void> {
+  const json = JSON.stringify(results);
+  const bytes = Buffer.byteLength(json) + ROW_BYTES;
+  if (bytesSinceSweep + bytes > halfOfCap(settings)) return;
+  bytesSinceSweep += bytes;
+
+  const expiresAt = after(now(), CACHE_LIFE_MS);
+  await db
     .insert(cache)
-    .values({ cellKey: cellKeyOf(search), radiusMi: search.radiusMi, results, expiresAt })
+    .values({ cellKey: cellKeyOf(search), radiusMi: search.radiusMi, results: sql`${json}::text::json`, expiresAt })
     .onConflictDoUpdate({
       target: [cache.cellKey, cache.radiusMi],
       set: { results: sql`excluded.results`, expiresAt },
@@ -46,14 +61,14 @@ export async function forgetAllSearches(tx: Db): Promise<void> {
 }
 
 /** Deletes what will have expired by the next sweep, so that no cell is kept past its 24 hours, and any overflow. */
-export async function deleteOldSearches({ db, now }: Context, nextSweepMs: number): Promise<void> {
-  const firstOverflow = db
-    .select({ expiresAt: cache.expiresAt })
-    .from(cache)
-    .orderBy(desc(cache.expiresAt))
-    .offset(CACHED_SEARCHES_MAX)
-    .limit(1);
+export async function deleteOldSearches({ db, now, settings }: Context, nextSweepMs: number): Promise<void> {
+  const newestOverflow = sql`(
+    select max(expires_at) from (
+      select expires_at, sum(pg_column_size(results) + ${ROW_BYTES}) over (order by expires_at desc) as total from ${cache}
+    ) as newest_first
+    where total > ${halfOfCap(settings)})`;
   await db
     .delete(cache)
-    .where(or(lte(cache.expiresAt, after(now(), nextSweepMs)), lte(cache.expiresAt, firstOverflow)));
+    .where(or(lte(cache.expiresAt, after(now(), nextSweepMs)), lte(cache.expiresAt, newestOverflow)));
+  bytesSinceSweep = 0;
 }
