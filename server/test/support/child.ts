@@ -6,7 +6,7 @@ import { readPlaceData } from '../../src/places/source';
 import { startServer } from '../../src/server';
 import { readSettings } from '../../src/settings';
 
-let aheadMs = 0;
+let aheadMs = Number(process.env.CLOCK_AHEAD_MS ?? 0);
 let gazetteer;
 
 const server = await startServer(readSettings(process.env), {
