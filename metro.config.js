@@ -1,5 +1,6 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+const { requireBackend } = require('./plugins/backendAddress');
 const { refuseOnPhone } = require('./plugins/phoneModules');
 const { skippingPublicEnv } = require('./plugins/publicEnvCache');
 
@@ -20,6 +21,7 @@ config.resolver.resolveRequest = (context, name, platform) => {
   const asking = ONE_COPY.includes(name) ? { ...context, isESMImport: true } : context;
   const found = context.resolveRequest(asking, name, platform);
   const isForPhone = !context.dev && platform !== 'web';
+  if (isForPhone && context.customResolverOptions?.exporting) requireBackend(process.env);
   if (isForPhone && found.type === 'sourceFile') refuseOnPhone(process.cwd(), context.originModulePath, found.filePath);
   return found;
 };

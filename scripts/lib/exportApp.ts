@@ -9,6 +9,8 @@ export async function exportApp(platforms: string[], folder: string, settings: S
     ...QUIET_EXPO,
     CI: '1',
     EXPO_UNSTABLE_HEADLESS: '1',
+    // These phone bundles are checked and measured, never installed.
+    WITHOUT_BACKEND: '1',
     ...settings,
   });
 }
