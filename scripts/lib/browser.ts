@@ -30,5 +30,7 @@ export async function ensureChromium({ prefersShell = false } = {}): Promise<str
 export function chromiumOptions(): LaunchOptions {
   // Only loopback resolves, so that no test can reach a real service.
   const loopbackOnly = '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1';
-  return { executablePath: findChromium(), args: ['--disable-quic', loopbackOnly] };
+  // A headless shell would otherwise set text wider than a full browser does.
+  const sameTextLayout = '--font-render-hinting=none';
+  return { executablePath: findChromium(), args: ['--disable-quic', loopbackOnly, sameTextLayout] };
 }
