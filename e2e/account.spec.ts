@@ -87,7 +87,7 @@ test('deleting the account removes its posts and photos, and a failure is shown'
   await paddler.tap(/^Delete account/);
   backend.spoil(ROUTES.deleteAccount, 'drop');
   await paddler.confirm();
-  await expect(page.getByRole('alert')).toContainText('No connection');
+  await expect(page.getByRole('alert')).toContainText('may or may not have been deleted. No connection');
 
   backend.spoil(ROUTES.deleteAccount);
   await paddler.confirm();
@@ -95,4 +95,23 @@ test('deleting the account removes its posts and photos, and a failure is shown'
   expect([await backend.query('select 1 from users'), await backend.photoFiles()]).toEqual([[], []]);
   await app.back();
   await expect(paddler.heading('No launches within 10 mi')).toBeVisible();
+});
+
+test('a deletion whose reply is lost is found to have worked', async ({ page, backend, paddler }) => {
+  await paddler.signIn();
+  await paddler.tap(/^Delete account/);
+  backend.spoil(ROUTES.deleteAccount, 'lose-reply');
+  await paddler.confirm();
+  await expect(page.getByTestId('toast')).toHaveText('Your account was deleted.');
+  expect(await backend.query('select 1 from users')).toEqual([]);
+});
+
+test('a session that has merely ended does not pass for a deleted account', async ({ page, backend, paddler }) => {
+  await paddler.signIn();
+  await expect(paddler.heading('Nothing added yet')).toBeVisible();
+  await paddler.tap(/^Delete account/);
+  await backend.query('delete from sessions');
+  backend.spoil(ROUTES.deleteAccount, 'drop');
+  await paddler.confirm();
+  await expect(page.getByTestId('toast')).toContainText('Your session has ended');
 });

@@ -1,5 +1,8 @@
+import { pathTo, ROUTES } from '@paddling/contract';
+
 import { HOME_POINT } from './support/app';
-import { expect, madeUpPhoto, milesAway, test } from './support/paddler';
+import { inspect } from './support/inspect';
+import { EMAIL, expect, madeUpPhoto, milesAway, test } from './support/paddler';
 
 test('a report shows its type, age and "unverified", and is confirmed once a day', async ({
   page,
@@ -13,13 +16,12 @@ test('a report shows its type, age and "unverified", and is confirmed once a day
   await app.open();
   await app.tab('Hazards');
   await expect(page.getByText('A missing hazard marker does not mean an area is safe')).toBeVisible();
-  await expect(paddler.button('Dam · Unverified · Reported 3 days ago')).toBeVisible();
+  await expect(paddler.button('Dam · Unverified · Reported 3 days ago')).toHaveText('Dam3 days ago');
   await paddler.choose('List');
   await paddler.tap(/^Dam · 3 mi/);
 
   await paddler.tap('Still there');
   await paddler.signIn();
-  await paddler.tap('Still there');
   await expect(page.getByTestId('hazard.screen')).toContainText('Confirmed just now');
   await paddler.tap('Still there');
   await expect(page.getByTestId('toast')).toContainText('already confirmed');
@@ -56,6 +58,74 @@ test('a hazard is added with a photo, edited and deleted', async ({ page, app, b
   await paddler.tap('Delete');
   await paddler.confirm();
   await expect(paddler.heading('No reports within 10 mi')).toBeVisible();
+});
+
+test('an open report follows the server: edited, out of reach, then hidden', async ({
+  page,
+  app,
+  backend,
+  paddler,
+  stranger,
+}) => {
+  const { id } = (await stranger.hazards.create(milesAway(100 / 5280))).body;
+  const getHazard = { path: pathTo(ROUTES.getHazard, id) };
+  await app.open();
+  await app.tab('Hazards');
+  await paddler.choose('List');
+  await expect(page.getByTestId('hazard.row')).toContainText('Strainer · 100 ft');
+  await stranger.hazards.edit(id, { ...HOME_POINT, type: 'dam' });
+  await paddler.tap(/^Strainer/);
+  await expect(paddler.heading('Dam')).toBeVisible();
+
+  backend.spoil(getHazard, 'drop');
+  await paddler.tap('Refresh');
+  await expect(page.getByRole('alert')).toContainText('This may have changed or been removed. No connection');
+  await expect(paddler.heading('Dam')).toBeVisible();
+  await inspect(page, 'community/hazard-out-of-date');
+
+  backend.spoil(getHazard);
+  await backend.query('update hazards set hidden = true');
+  await paddler.tap('Retry');
+  await expect(page.getByTestId('hazard.screen')).toContainText(/no longer listed.*may still be there/);
+  await inspect(page, 'community/hazard-gone');
+  await paddler.tap('See other reports');
+  await expect(paddler.heading('No reports within 10 mi')).toBeVisible();
+
+  await stranger.hazards.create(HOME_POINT);
+  await paddler.tap('Refresh');
+  await expect(page.getByTestId('hazard.row')).toHaveCount(1);
+});
+
+test('a guest who backs out of signing in confirms nothing, then or later', async ({
+  page,
+  app,
+  backend,
+  paddler,
+  stranger,
+}) => {
+  await stranger.hazards.create(HOME_POINT);
+  await app.open();
+  await app.tab('Hazards');
+  await paddler.tap(/^Strainer/);
+  await paddler.tap('Still there');
+  await paddler.field('Email').waitFor();
+  await app.back();
+  await paddler.tap('Flag this report');
+  await paddler.signIn();
+  await paddler.choose('Wrong details');
+  await paddler.tap('Send report');
+  await expect(page.getByTestId('toast')).toContainText('A moderator will see');
+  expect(await backend.query('select confirmations from hazards')).toEqual([{ confirmations: 0 }]);
+});
+
+test('an owner renews a report without adding to its count', async ({ page, app, backend, paddler }) => {
+  await (await backend.signIn(EMAIL)).hazards.create(HOME_POINT);
+  await app.open();
+  await app.tab('Hazards');
+  await paddler.tap(/^Strainer/);
+  await paddler.tap('Still there');
+  await paddler.signIn();
+  await expect(page.getByTestId('hazard.screen')).toContainText('Reported just now · Renewed just now');
 });
 
 test('with location refused there is no search, and a position can still be typed', async ({

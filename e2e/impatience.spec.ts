@@ -6,7 +6,7 @@ import { BACKEND_URL } from '../src/services/addresses';
 import { HOME_POINT } from './support/app';
 import { MORNING } from './support/badge';
 import { inspect } from './support/inspect';
-import { EMAIL, expect, milesAway, test } from './support/paddler';
+import { EMAIL, expect, madeUpPhoto, milesAway, test } from './support/paddler';
 import { gate } from './support/sources';
 import { searchFor, subscribe } from './support/subscriber';
 
@@ -123,7 +123,13 @@ for (const [kind, row, field, shown] of [
   });
 }
 
-test('a save that fails after its form was left says so', async ({ page, context, app, backend, paddler }) => {
+test('a save that goes unanswered after its form was left says so', async ({
+  page,
+  context,
+  app,
+  backend,
+  paddler,
+}) => {
   await openOwnPosts({ app, backend, paddler });
   await app.back();
   await paddler.tap('Add launch');
@@ -134,7 +140,7 @@ test('a save that fails after its form was left says so', async ({ page, context
   await app.back();
   await paddler.confirm();
   held.open();
-  await expect(page.getByTestId('toast')).toContainText('Not saved. No connection');
+  await expect(page.getByTestId('toast')).toContainText('may have been saved. Check My Contributions');
 });
 
 test('a form opened before the first fix gets its pin when the fix comes, unless one was typed', async ({
@@ -186,14 +192,36 @@ test('with a place chosen, a new pin starts where the phone is now', async ({ pa
   await expect(paddler.field('Coordinates')).toHaveValue('40.10000, -85.70000');
 });
 
-test('signing in from "Still there" says what has and has not happened', async ({ page, app, paddler, stranger }) => {
-  await stranger.hazards.create(HOME_POINT);
-  await app.open();
-  await app.tab('Hazards');
-  await paddler.tap(/^Strainer/);
-  await paddler.tap('Still there');
-  await paddler.signIn();
-  await expect(page.getByTestId('toast')).toHaveText('Signed in. You can now go ahead.');
+/** Two clicks at one spot, with no time between them. */
+async function doubleTap(page, control) {
+  await control.hover();
+  await pauseClock(page);
+  const { x, y, width, height } = await control.boundingBox();
+  await page.mouse.dblclick(x + width / 2, y + height / 2, { delay: 30 });
+  await page.clock.resume();
+}
+
+test('a double tap removes one photo', async ({ page, app, backend, paddler }) => {
+  await page.clock.install();
+  await openOwnPosts({ app, backend, paddler });
+  await paddler.tap(/^Mill race/);
+  await paddler.tap('Edit');
+  await paddler.addPhotos(await Promise.all(['red', 'green', 'blue', 'gold'].map(madeUpPhoto)));
+  await expect(page.getByTestId('photo')).toHaveCount(4);
+  await doubleTap(page, paddler.button('Remove photo 1'));
+  await paddler.tap('Save launch');
+  await expect(page.getByTestId('launch.screen').getByTestId('photo')).toHaveCount(3);
+});
+
+test('a double tap on Sign out does not open Sign-in', async ({ page, app, backend, paddler }) => {
+  await page.clock.install();
+  await openOwnPosts({ app, backend, paddler });
+  await app.back();
+  await app.tab('Settings');
+  await doubleTap(page, paddler.button(/^Sign out/));
+  await paddler.button(/^Delete account/).hover();
+  await expect(paddler.button(/^Sign in/)).toBeVisible();
+  await expect(page.getByTestId('signIn.screen')).toHaveCount(0);
 });
 
 test('Settings signs in and out', async ({ app, paddler }) => {

@@ -6,6 +6,7 @@ import sharp from 'sharp';
 import { hasShared, sharedPath } from '../__tests__/support/shared';
 import { milesBetween } from '../src/lib/geo/point';
 import { HOME_POINT } from './support/app';
+import { inspect } from './support/inspect';
 import { EMAIL, expect, madeUpPhoto, test } from './support/paddler';
 
 async function photosIn({ headers, body }) {
@@ -137,7 +138,12 @@ test('a lost reply keeps the form, and a retry with a double tap makes one launc
   await paddler.addPhotos([await madeUpPhoto()]);
   backend.spoil(ROUTES.createLaunch, 'lose-reply');
   await paddler.tap('Save launch');
-  await expect(page.getByRole('alert')).toContainText('No connection');
+  await expect(page.getByRole('alert')).toContainText('This may have been saved. No connection');
+  await expect(paddler.button('Save launch')).toBeInViewport({ ratio: 1 });
+  await inspect(page, 'community/launch-form-unanswered');
+  await paddler.tap('Back');
+  await expect(page.getByTestId('confirm.sheet')).toContainText(/may have been saved.*check My Contributions/);
+  await paddler.tap('Cancel');
   await expect(paddler.field('Name')).toHaveValue('Gravel bar');
 
   backend.spoil(ROUTES.createLaunch);
@@ -148,6 +154,53 @@ test('a lost reply keeps the form, and a retry with a double tap makes one launc
   await expect.poll(backend.photoFiles).toHaveLength(1);
 });
 
+test('a hung save can be canceled, and the form is usable again', async ({ page, backend, paddler }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await paddler.describeLaunch('Slow going');
+  await paddler.addPhotos([await madeUpPhoto()]);
+  backend.spoil(ROUTES.createLaunch, 'hang');
+  await paddler.tap('Save launch');
+  await expect(paddler.button('Cancel saving')).toBeInViewport({ ratio: 1 });
+  await inspect(page, 'community/launch-form-saving');
+  await paddler.tap('Cancel saving');
+  await expect(page.getByRole('alert')).toContainText('This may have been saved. You stopped it');
+  await expect(paddler.button('Save launch')).toBeInViewport({ ratio: 1 });
+
+  backend.spoil(ROUTES.createLaunch);
+  await paddler.choose('Bay');
+  await paddler.tap('Save launch');
+  await expect(paddler.heading('Slow going')).toBeVisible();
+});
+
+test('a save with no connection at all is plainly not saved, and Save stays in view', async ({
+  page,
+  context,
+  paddler,
+}) => {
+  await paddler.field('Name').fill('No signal');
+  await paddler.tap('Save launch');
+  await expect(page.getByTestId('form.problem')).toContainText('Not saved yet');
+  await expect(paddler.button('Save launch')).toBeInViewport({ ratio: 1 });
+  await paddler.choose('River');
+  await context.setOffline(true);
+  await paddler.tap('Save launch');
+  await expect(page.getByTestId('form.problem')).toContainText('Not saved. No connection');
+});
+
+test('a spot abroad is refused beside its field, with the likely slip', async ({ page, backend, paddler }) => {
+  await paddler.describeLaunch('Pier 55');
+  await paddler.field('Coordinates').fill('47.61, 122.34');
+  await paddler.tap('Save launch');
+  await expect(page.getByRole('alert')).toHaveText([/outside the US.*minus sign: try 47.61, -122.34/, /Not saved yet/]);
+  await expect(paddler.field('Coordinates')).toBeFocused();
+  await inspect(page, 'community/launch-form-abroad');
+  await paddler.field('Coordinates').fill('47.61, -122.34');
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await paddler.tap('Save launch');
+  await expect(paddler.heading('Pier 55')).toBeVisible();
+  expect(await backend.query('select lon from launches')).toEqual([{ lon: -122.34 }]);
+});
+
 test('a session that ends mid-form loses nothing', async ({ page, backend, paddler }) => {
   await paddler.describeLaunch('Long write-up');
   await paddler.addPhotos([await madeUpPhoto()]);
@@ -156,8 +209,6 @@ test('a session that ends mid-form loses nothing', async ({ page, backend, paddl
   await expect(page.getByTestId('form.problem')).toContainText('Your session has ended');
   await paddler.tap('Sign in to save');
   await paddler.signIn();
-  await expect(page.getByTestId('form.problem')).toHaveCount(0);
-  await paddler.tap('Save launch');
   await expect(paddler.heading('Long write-up')).toBeVisible();
   expect(await backend.photoFiles()).toHaveLength(1);
 });

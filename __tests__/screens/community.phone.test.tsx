@@ -8,7 +8,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { startActivityAsync } from 'expo-intent-launcher';
 import * as SecureStore from 'expo-secure-store';
-import { AppState, Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform, RefreshControl } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { communityScreens, communityTabs } from '../../src/navigation/routes/community';
@@ -89,7 +89,6 @@ async function open(initialRouteName, initialParams) {
 
 function setPhotoAccess(status) {
   ImagePicker.getMediaLibraryPermissionsAsync.mockResolvedValue({ status });
-  ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ status, granted: status === 'granted' });
 }
 
 function cachedFile(name, contents) {
@@ -104,10 +103,11 @@ beforeEach(() => {
   process.env.EXPO_PUBLIC_ANDROID_MAPS_KEY = 'key';
   usePlace.setState({ fix: { point: HERE, accuracyMi: 0.01 }, chosen: null });
   useSessionStore.setState({ session: SESSION });
-  setPhotoAccess('granted');
+  setPhotoAccess('undetermined');
   backend.answer(ROUTES.searchLaunches, { launches: [LAUNCH], truncated: false, cached: false });
   backend.answer(ROUTES.searchHazards, { hazards: [HAZARD], truncated: false });
   backend.answer(ROUTES.getLaunch, LAUNCH);
+  backend.answer(ROUTES.getHazard, HAZARD);
   backend.answer(ROUTES.contributions, { launches: [LAUNCH], hazards: [] });
 });
 
@@ -124,15 +124,36 @@ describe('the maps', () => {
     await screen.findByRole('heading', { name: 'Mill race' });
     expect(screen.getByTestId('map.view').props).toMatchObject({ mapType: 'hybrid', scrollEnabled: false });
     expect(screen.getByLabelText('Photo 1').props.source).toEqual({ uri: `http://localhost:8787/photos/${ID}.jpg` });
-    expect(await screen.findByRole('button', { name: /^Dam · 0 mi/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^Dam · 10 ft/ })).toBeOnTheScreen();
   });
 
   test('a hazard pin opens its report, which can be confirmed', async () => {
     backend.answer(ROUTES.confirmHazard, { hazard: { ...HAZARD, confirmations: 2 }, counted: true });
     await open('Hazards');
-    fireEvent.press(screen.getByLabelText(/^Dam · Unverified · Reported/));
+    const pin = screen.getByLabelText(/^Dam · Unverified · Reported/);
+    expect(pin).toHaveTextContent(/^Dam\d+ days ago$/);
+    fireEvent.press(pin);
     await press('button', 'Still there');
     expect(await screen.findByText(/Confirmed 2 times/)).toBeOnTheScreen();
+    expect(backend.sent(ROUTES.confirmHazard)).toMatchObject([{ body: '{"deviceId":"hashed-id"}' }]);
+  });
+
+  test('pulling down loads a list, a report and My Contributions again', async () => {
+    const pull = () => act(async () => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh());
+    await open('Hazards');
+    backend.answer(ROUTES.searchHazards, { hazards: [{ ...HAZARD, type: 'current' }], truncated: false });
+    await pull();
+    fireEvent.press(await screen.findByLabelText(/^Dangerous current/));
+    await screen.findByRole('heading', { name: 'Dam' });
+    backend.answer(ROUTES.getHazard, { error: { code: 'not_found', message: 'Gone.' } }, 404);
+    await pull();
+    await press('button', 'See other reports');
+
+    await press('button', /^My Contributions/);
+    await screen.findByRole('button', { name: /^Mill race/ });
+    backend.answer(ROUTES.contributions, { launches: [], hazards: [] });
+    await pull();
+    expect(await screen.findByRole('heading', { name: 'Nothing added yet' })).toBeOnTheScreen();
   });
 
   test('without a maps key, Android has the list and no map view anywhere', async () => {
@@ -199,7 +220,7 @@ describe('the forms', () => {
     await press('button', 'Add photo');
     await screen.findByLabelText('Photo 1');
     expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalledWith(expect.objectContaining({ selectionLimit: 4 }));
-    expect(ImagePicker.requestMediaLibraryPermissionsAsync).toHaveBeenCalledTimes(onIos ? 1 : 0);
+    expect(ImagePicker.requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
     expect(context.resize).toHaveBeenCalledWith({ height: 1600 });
     expect(context.release).toHaveBeenCalled();
     expect(original.exists).toBe(false);
@@ -213,14 +234,28 @@ describe('the forms', () => {
     expect(body).not.toMatch(/GPS|raw-id/);
   });
 
+  test('tapping the map moves the pin, and a picker that is closed or fails adds no photo', async () => {
+    await open('HazardForm');
+    fireEvent.press(screen.getByTestId('map.view'), {
+      nativeEvent: { coordinate: { latitude: 39.8, longitude: -86.2 } },
+    });
+    expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue('39.80000, -86.20000');
+    expect(screen.getByTestId('map.pin').props.coordinate).toEqual({ latitude: 39.8, longitude: -86.2 });
+
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+    await press('button', 'Add photo');
+    await act(() => jest.advanceTimersByTimeAsync(100));
+    expect(screen.queryByRole('alert')).toBeNull();
+    ImagePicker.launchImageLibraryAsync.mockRejectedValue(new Error('In iCloud, with no signal'));
+    await press('button', 'Add photo');
+    expect(await screen.findByText(/A photo could not be read/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Photo 1')).toBeNull();
+  });
+
   test('the picker is hidden once photo permission is refused, and a hazard saves without it', async () => {
     backend.answer(ROUTES.createHazard, HAZARD, 201);
-    if (!onIos) setPhotoAccess('denied');
+    setPhotoAccess('denied');
     await open('HazardForm');
-    if (onIos) {
-      setPhotoAccess('denied');
-      await press('button', 'Add photo');
-    }
     await screen.findByText(/Photo access is off/);
     expect(screen.queryByRole('button', { name: 'Add photo' })).toBeNull();
     expect(ImagePicker.launchImageLibraryAsync).not.toHaveBeenCalled();

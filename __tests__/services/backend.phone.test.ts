@@ -5,6 +5,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getAndroidId, getIosIdForVendorAsync } from 'expo-application';
 import * as SecureStore from 'expo-secure-store';
 
+import { deleteAccount } from '../../src/services/backend/account';
 import { deletePost, LAUNCHES } from '../../src/services/backend/posts';
 import { askBackend, explain } from '../../src/services/backend/request';
 import { deviceId } from '../../src/services/deviceId';
@@ -53,7 +54,8 @@ describe('a request', () => {
 
   test.each([
     ['10 s', 10_000, () => ({})],
-    ['2 min for an upload', 120_000, () => ({ upload: { data: {}, photos: [] } })],
+    ['10 s for a post with no photo', 10_000, () => ({ upload: { data: {}, photos: [] } })],
+    ['2 min with a photo', 120_000, () => ({ upload: { data: {}, photos: [new Blob()] } })],
   ])('is abandoned after %s', async (_name, limitMs, request) => {
     const hanging = jest.spyOn(globalThis, 'fetch').mockReturnValue(new Promise(() => {}));
     const outcome = askBackend(ROUTES.createLaunch, request()).catch(({ code }) => code);
@@ -69,6 +71,22 @@ describe('a request', () => {
     await expect(deletePost(LAUNCHES, 'token', 'id')).resolves.toBeUndefined();
     backend.answer(ROUTES.deleteLaunch, refusal('forbidden'), 403);
     await expect(deletePost(LAUNCHES, 'token', 'id')).rejects.toThrow('The server says why.');
+  });
+});
+
+describe('deleting the account', () => {
+  test('is known to have worked when the signal returns, though both the reply and the first check were lost', async () => {
+    backend.answer(ROUTES.contributions, { launches: [], hazards: [] });
+    const cannedFetch = globalThis.fetch;
+    globalThis.fetch = (url, init) => {
+      if (init.method === 'DELETE') backend.replies.clear();
+      return cannedFetch(url, init);
+    };
+    await expect(deleteAccount('token')).rejects.toThrow('may or may not have been deleted');
+
+    globalThis.fetch = cannedFetch;
+    backend.answer(ROUTES.deleteAccount, refusal('signed_out'), 401);
+    await expect(deleteAccount('token')).resolves.toBeUndefined();
   });
 });
 

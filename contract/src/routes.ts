@@ -125,12 +125,14 @@ export const ROUTES = {
 
 /** The routes that launches and hazards share, so that each side writes them once. */
 export const LAUNCH_ROUTES = {
+  get: ROUTES.getLaunch,
   create: ROUTES.createLaunch,
   edit: ROUTES.editLaunch,
   delete: ROUTES.deleteLaunch,
   flag: ROUTES.flagLaunch,
 };
 export const HAZARD_ROUTES = {
+  get: ROUTES.getHazard,
   create: ROUTES.createHazard,
   edit: ROUTES.editHazard,
   delete: ROUTES.deleteHazard,

@@ -9,7 +9,6 @@ import { OneOf } from '../features/forms/Choices';
 import { FormText } from '../features/forms/FormText';
 import { startingPoint } from '../features/posting/PinField';
 import { PostForm } from '../features/posting/PostForm';
-import { showLatestHazard } from '../hooks/useHazard';
 import { t } from '../i18n';
 import { HAZARDS } from '../services/backend/posts';
 
@@ -25,14 +24,7 @@ export function HazardFormScreen({ route }: Props): ReactElement {
   const showDetail = (saved: Hazard): void =>
     navigation.dispatch(StackActions.popTo('HazardDetail', { hazard: saved }));
   return (
-    <PostForm
-      kind={HAZARDS}
-      form={form}
-      id={hazard?.id}
-      photoUrls={hazardPhotoUrls(hazard)}
-      onStored={showLatestHazard}
-      onSaved={showDetail}
-    >
+    <PostForm kind={HAZARDS} form={form} id={hazard?.id} photoUrls={hazardPhotoUrls(hazard)} onSaved={showDetail}>
       <Controller
         control={form.control}
         name="type"

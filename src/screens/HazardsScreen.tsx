@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { useSignedIn } from '../features/account/useSignedIn';
 import { HazardSearch } from '../features/hazards/HazardSearch';
 import { NearbyPage } from '../features/nearby/NearbyPage';
+import { useSignInGate } from '../hooks/useSignInGate';
 
 export function HazardsScreen(): ReactElement {
-  const { open } = useSignedIn();
+  const { open } = useSignInGate();
   const add = (): void => open('HazardForm');
   return (
     <NearbyPage name="hazards" onAdd={add}>

@@ -3,31 +3,22 @@ import type { ReactElement } from 'react';
 
 import { HazardsNearLaunch } from '../features/hazards/HazardsNearLaunch';
 import { LaunchFacts } from '../features/launches/LaunchFacts';
-import { Pending } from '../features/nearby/Pending';
+import { PostPhotos } from '../features/posting/Photo';
 import { PostActions } from '../features/posting/PostActions';
-import { PostPhotos } from '../features/posting/PostPhotos';
-import { useLaunch } from '../hooks/useLaunch';
+import { PostPage } from '../features/posting/PostPage';
+import { usePost } from '../hooks/usePosts';
 import { t } from '../i18n';
 import { LAUNCHES } from '../services/backend/posts';
-import { ActionButton } from '../ui/ActionButton';
-import { Blank } from '../ui/Blank';
-import { Page } from '../ui/Page';
 import { SectionTitle } from '../ui/SectionTitle';
 
 type Props = StaticScreenProps<{ id: string }>;
 
 export function LaunchDetailScreen({ route }: Props): ReactElement {
   const navigation = useNavigation();
-  const { query, launch, isGone } = useLaunch(route.params.id);
+  const state = usePost(LAUNCHES, route.params.id);
   return (
-    <Page testID="launch.screen">
-      {isGone && (
-        <Blank icon="map-marker-off-outline" title={t('launches.goneTitle')} body={t('launches.goneBody')}>
-          <ActionButton label={t('launches.others')} onPress={() => navigation.goBack()} />
-        </Blank>
-      )}
-      {!isGone && !launch && <Pending query={query} />}
-      {launch && (
+    <PostPage kind={LAUNCHES} state={state} testID="launch.screen">
+      {(launch) => (
         <>
           <LaunchFacts launch={launch} />
           <HazardsNearLaunch launch={launch} />
@@ -36,6 +27,6 @@ export function LaunchDetailScreen({ route }: Props): ReactElement {
           <PostActions kind={LAUNCHES} id={launch.id} onEdit={() => navigation.navigate('LaunchForm', { launch })} />
         </>
       )}
-    </Page>
+    </PostPage>
   );
 }

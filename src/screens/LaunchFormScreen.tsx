@@ -9,7 +9,6 @@ import { OneOf } from '../features/forms/Choices';
 import { FormText } from '../features/forms/FormText';
 import { startingPoint } from '../features/posting/PinField';
 import { PostForm } from '../features/posting/PostForm';
-import { showSavedLaunch } from '../hooks/useLaunch';
 import { t } from '../i18n';
 import { LAUNCHES } from '../services/backend/posts';
 
@@ -24,14 +23,7 @@ export function LaunchFormScreen({ route }: Props): ReactElement {
   });
   const showDetail = (saved: Launch): void => navigation.dispatch(StackActions.popTo('LaunchDetail', { id: saved.id }));
   return (
-    <PostForm
-      kind={LAUNCHES}
-      form={form}
-      id={launch?.id}
-      photoUrls={launch?.photoUrls ?? []}
-      onStored={showSavedLaunch}
-      onSaved={showDetail}
-    >
+    <PostForm kind={LAUNCHES} form={form} id={launch?.id} photoUrls={launch?.photoUrls ?? []} onSaved={showDetail}>
       <FormText
         control={form.control}
         name="name"

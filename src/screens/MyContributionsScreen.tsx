@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { DeleteAccountRow } from '../features/account/DeleteAccountRow';
-import { OwnPosts } from '../features/account/OwnPosts';
-import { SignOutRow } from '../features/account/SignOutRow';
+import { DeleteAccountRow, SignOutRow } from '../features/account/AccountRows';
+import { HazardRow } from '../features/hazards/HazardRow';
+import { LaunchRow } from '../features/launches/LaunchRow';
+import { Pending, RefreshRow, usePullToRefresh } from '../features/nearby/loading';
+import { useContributions } from '../hooks/usePosts';
+import { useSignInGate } from '../hooks/useSignInGate';
 import { t } from '../i18n';
 import { useSession } from '../store/session';
 import { ActionButton } from '../ui/ActionButton';
@@ -15,8 +18,9 @@ import { SectionTitle } from '../ui/SectionTitle';
 export function MyContributionsScreen(): ReactElement {
   const navigation = useNavigation();
   const session = useSession();
+  const pull = usePullToRefresh();
   return (
-    <Page testID="contributions.screen">
+    <Page pull={pull} testID="contributions.screen">
       {session && (
         <>
           <OwnPosts />
@@ -33,5 +37,45 @@ export function MyContributionsScreen(): ReactElement {
         </Blank>
       )}
     </Page>
+  );
+}
+
+function OwnPosts(): ReactElement {
+  const query = useContributions();
+  const { open } = useSignInGate();
+  if (!query.isSuccess) return <Pending query={query} />;
+  const { launches, hazards } = query.data;
+  if (launches.length + hazards.length === 0) {
+    return (
+      <Blank icon="map-marker-plus-outline" title={t('account.emptyTitle')} body={t('account.emptyBody')}>
+        <ActionButton label={t('launches.add')} onPress={() => open('LaunchForm')} />
+        <ActionButton look="outlined" label={t('hazards.add')} onPress={() => open('HazardForm')} />
+      </Blank>
+    );
+  }
+  return (
+    <>
+      <RefreshRow text={t('account.contributionsHint')} />
+      {launches.length > 0 && (
+        <>
+          <SectionTitle title={t('launches.tab')} />
+          <RowList>
+            {launches.map((launch) => (
+              <LaunchRow key={launch.id} launch={launch} />
+            ))}
+          </RowList>
+        </>
+      )}
+      {hazards.length > 0 && (
+        <>
+          <SectionTitle title={t('hazards.tab')} />
+          <RowList>
+            {hazards.map((hazard) => (
+              <HazardRow key={hazard.id} hazard={hazard} />
+            ))}
+          </RowList>
+        </>
+      )}
+    </>
   );
 }

@@ -2,9 +2,7 @@ import { ROUTES } from '@paddling/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { AccountRow } from '../features/account/AccountRow';
-import { DeleteAccountRow } from '../features/account/DeleteAccountRow';
-import { SignOutRow } from '../features/account/SignOutRow';
+import { AccountRow, DeleteAccountRow, SignOutRow } from '../features/account/AccountRows';
 import { showWebPage } from '../features/links/showWebPage';
 import { SubscriptionRow } from '../features/paywall/PaywallRows';
 import { UnitsCard } from '../features/settings/UnitsCard';

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { CodeStep } from '../features/account/CodeStep';
 import { EmailStep } from '../features/account/EmailStep';
-import type { AfterSignIn } from '../features/account/useSignedIn';
+import type { AfterSignIn } from '../hooks/useSignInGate';
 import { Page } from '../ui/Page';
 
 type Props = StaticScreenProps<{ next?: AfterSignIn }>;

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { create } from 'zustand';
 
 import { t } from '../i18n';
+import { provesAccountDeleted } from '../services/backend/account';
 import { BackendError, failedWith } from '../services/backend/request';
 import { secrets } from '../services/secrets';
 import { storedJson } from '../services/storedValue';
@@ -48,7 +49,7 @@ export async function asUser<T>(request: (token: string) => Promise<T>): Promise
   } catch (error) {
     if (!failedWith(error, 'signed_out')) throw error;
     if (useSessionStore.getState().session === session) {
-      reportFailure(signedOut.message);
+      reportFailure(provesAccountDeleted(session.token, error) ? t('account.deleted') : signedOut.message);
       await forgetSession();
     }
     throw signedOut;

@@ -5,13 +5,13 @@ import { SPACE } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Words } from './Words';
 
-type Props = PropsWithChildren<{ icon: IconName; title: string; body?: string; testID?: string }>;
+type Props = PropsWithChildren<{ icon?: IconName; title: string; body?: string; testID?: string }>;
 
 /** An empty state. Its children are the actions. */
 export function Blank({ icon, title, body, testID, children }: Props): ReactElement {
   return (
     <View style={styles.blank} testID={testID}>
-      <Icon name={icon} size={48} />
+      {icon && <Icon name={icon} size={48} />}
       <Words kind="heading" role="heading" aria-level={2} centered>
         {title}
       </Words>

@@ -1,9 +1,10 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PAGE_MAX_WIDTH, SPACE, TOUCH_SIZE } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
+import { ScreenShield } from './TapShield';
 import { useTopOnScreen } from './useTopOnScreen';
 import { Words } from './Words';
 
@@ -18,13 +19,15 @@ type Props = PropsWithChildren<{
   /** False for a screen that brings its own list or map. */
   scrolls?: boolean;
   pull?: { refreshing: boolean; onRefresh: () => void };
+  scrollRef?: Ref<ScrollView>;
   testID: string;
 }>;
 
 // A title that cannot scroll away keeps to one line on a small phone.
 const MAX_PINNED_TITLE_SCALE = 1.15;
 
-export function Page({ title, subtitle, action, footer, scrolls = true, pull, testID, children }: Props): ReactElement {
+export function Page(props: Props): ReactElement {
+  const { title, subtitle, action, footer, scrolls = true, pull, scrollRef, testID, children } = props;
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { top, ...measured } = useTopOnScreen();
@@ -55,6 +58,7 @@ export function Page({ title, subtitle, action, footer, scrolls = true, pull, te
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.fill}>
         {scrolls ? (
           <ScrollView
+            ref={scrollRef}
             contentContainerStyle={column}
             keyboardShouldPersistTaps="handled"
             // A keyboard can only scroll what it can focus.
@@ -68,6 +72,7 @@ export function Page({ title, subtitle, action, footer, scrolls = true, pull, te
         )}
         {footer}
       </KeyboardAvoidingView>
+      <ScreenShield />
     </View>
   );
 }

@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { showLatestHazard } from '../../hooks/useHazard';
+import { reloadPost, showLatestPost } from '../../hooks/usePosts';
+import { useSignInGate } from '../../hooks/useSignInGate';
 import { t } from '../../i18n';
 import { confirmHazard } from '../../services/backend/posts';
 import { explain, failedWith } from '../../services/backend/request';
@@ -9,18 +10,19 @@ import { asUser } from '../../store/session';
 import { ActionButton } from '../../ui/ActionButton';
 import { showToast } from '../../ui/Toast';
 import { Trouble } from '../../ui/Trouble';
-import { useSignedIn } from '../account/useSignedIn';
 
 type Props = { id: string };
 
 export function ConfirmButton({ id }: Props): ReactElement {
-  const { run } = useSignedIn();
+  const { run } = useSignInGate();
   const confirming = useMutation({
     mutationFn: () => asUser((token) => confirmHazard(token, id)),
-    onSuccess: ({ hazard, counted }) => {
-      showLatestHazard(hazard);
+    onSuccess: async ({ hazard, counted }) => {
+      await showLatestPost(hazard);
       showToast(t(counted ? 'hazards.confirmCounted' : 'hazards.confirmRepeated'));
     },
+    // It may be gone, or have been confirmed though the reply was lost.
+    onError: () => reloadPost(id),
   });
   return (
     <>

@@ -2,11 +2,10 @@ import { type Hazard, tidyLine } from '@paddling/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { formatDistance } from '../../i18n/format';
 import { useNow } from '../../store/clock';
 import { useUnits } from '../../store/preferences';
 import { LinkRow } from '../../ui/Rows';
-import { factLine } from '../nearby/wording';
+import { distanceText, factLine } from '../nearby/wording';
 import { hazardName, hazardStanding } from './hazardFacts';
 
 type Props = { hazard: Hazard & { miles?: number } };
@@ -17,7 +16,7 @@ export function HazardRow({ hazard }: Props): ReactElement {
   const now = useNow();
   return (
     <LinkRow
-      label={factLine(hazardName(hazard), hazard.miles !== undefined && formatDistance(hazard.miles, units))}
+      label={factLine(hazardName(hazard), hazard.miles !== undefined && distanceText(hazard.miles, units))}
       excerpt={tidyLine(hazard.description)}
       hint={hazardStanding(hazard, now)}
       onPress={() => navigation.navigate('HazardDetail', { hazard })}

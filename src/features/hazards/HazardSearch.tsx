@@ -4,19 +4,17 @@ import { type ReactElement, useState } from 'react';
 
 import { useNearby } from '../../hooks/useNearby';
 import { t } from '../../i18n';
+import { formatAge } from '../../i18n/format';
 import { searchHazards } from '../../services/backend/browse';
 import { useNow } from '../../store/clock';
 import type { Place } from '../../store/place';
 import { useUnits } from '../../store/preferences';
-import { ActionButton } from '../../ui/ActionButton';
-import { Blank } from '../../ui/Blank';
 import { RowList } from '../../ui/Rows';
 import { NearbyResults } from '../nearby/NearbyResults';
-import { Pending } from '../nearby/Pending';
+import { Pending } from '../nearby/loading';
 import { SearchOptions } from '../nearby/SearchOptions';
 import { factLine, withinText } from '../nearby/wording';
-import { HazardCaveat } from './HazardCaveat';
-import { hazardName, hazardStanding } from './hazardFacts';
+import { HazardCaveat, hazardName, hazardStanding } from './hazardFacts';
 import { HazardRow } from './HazardRow';
 
 type Props = { place: Place; onAdd: () => void };
@@ -37,25 +35,25 @@ export function HazardSearch({ place, onAdd }: Props): ReactElement {
     <NearbyResults<Hazard>
       center={place.point}
       radiusMi={radiusMi}
+      onRadius={setRadiusMi}
       found={found}
       summary={t('hazards.count', { count: found?.items.length ?? 0, within })}
       notice={<HazardCaveat />}
       options={<SearchOptions radiusMi={radiusMi} onRadius={setRadiusMi} />}
       pending={<Pending query={query} loading={t('hazards.loading')} failed={t('hazards.failed')} />}
-      empty={
-        <Blank
-          icon="map-marker-question-outline"
-          title={t('hazards.emptyTitle', { within })}
-          body={t('hazards.emptyBody')}
-        >
-          <ActionButton label={t('hazards.add')} onPress={onAdd} />
-        </Blank>
-      }
+      empty={{
+        icon: 'map-marker-question-outline',
+        title: t('hazards.emptyTitle', { within }),
+        body: t('hazards.emptyBody'),
+        action: t('hazards.add'),
+        onAction: onAdd,
+      }}
       pinFor={(hazard) => ({
         id: hazard.id,
         point: hazard,
         label: factLine(hazardName(hazard), hazardStanding(hazard, now)),
         icon: 'map-marker-alert',
+        tag: { title: t(`hazards.pinType.${hazard.type}`), detail: formatAge(Date.parse(hazard.createdAt), now) },
         onPress: () => navigation.navigate('HazardDetail', { hazard }),
       })}
       renderRow={renderRow}

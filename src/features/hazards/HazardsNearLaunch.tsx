@@ -9,9 +9,9 @@ import { useUnits } from '../../store/preferences';
 import { RowList } from '../../ui/Rows';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Words } from '../../ui/Words';
-import { Pending } from '../nearby/Pending';
+import { Pending } from '../nearby/loading';
 import { withinText } from '../nearby/wording';
-import { HazardCaveat } from './HazardCaveat';
+import { HazardCaveat } from './hazardFacts';
 import { HazardRow } from './HazardRow';
 
 type Props = { launch: Point };

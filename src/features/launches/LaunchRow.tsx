@@ -3,10 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { t } from '../../i18n';
-import { formatDistance } from '../../i18n/format';
 import { useUnits } from '../../store/preferences';
 import { LinkRow } from '../../ui/Rows';
-import { factLine } from '../nearby/wording';
+import { distanceText, factLine } from '../nearby/wording';
 import { amenityText } from './AmenityChoice';
 
 type Props = { launch: LaunchSummary & { miles?: number; status?: Launch['status'] } };
@@ -16,7 +15,7 @@ export function LaunchRow({ launch }: Props): ReactElement {
   const units = useUnits();
   const hint = factLine(
     launch.status === 'hidden' && t('posting.hidden'),
-    launch.miles !== undefined && formatDistance(launch.miles, units),
+    launch.miles !== undefined && distanceText(launch.miles, units),
     t(`launches.water.${launch.waterType}`),
     amenityText(launch.amenities),
   );

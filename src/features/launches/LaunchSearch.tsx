@@ -7,11 +7,9 @@ import { t } from '../../i18n';
 import { searchLaunches } from '../../services/backend/browse';
 import type { Place } from '../../store/place';
 import { useUnits } from '../../store/preferences';
-import { ActionButton } from '../../ui/ActionButton';
-import { Blank } from '../../ui/Blank';
 import { RowList } from '../../ui/Rows';
 import { NearbyResults } from '../nearby/NearbyResults';
-import { Pending } from '../nearby/Pending';
+import { Pending } from '../nearby/loading';
 import { SearchOptions } from '../nearby/SearchOptions';
 import { factLine, withinText } from '../nearby/wording';
 import { AmenityChoice } from './AmenityChoice';
@@ -38,6 +36,7 @@ export function LaunchSearch({ place, onAdd }: Props): ReactElement {
     <NearbyResults
       center={place.point}
       radiusMi={radiusMi}
+      onRadius={setRadiusMi}
       found={found && { ...found, items }}
       summary={factLine(
         t('launches.count', { count: items.length, within }),
@@ -49,19 +48,13 @@ export function LaunchSearch({ place, onAdd }: Props): ReactElement {
         </SearchOptions>
       }
       pending={<Pending query={query} loading={t('launches.loading')} />}
-      empty={
-        <Blank
-          icon="kayaking"
-          title={t('launches.emptyTitle', { within })}
-          body={t(isFilteredOut ? 'launches.emptyFiltered' : 'launches.emptyBody')}
-        >
-          {isFilteredOut ? (
-            <ActionButton label={t('launches.clearFilters')} onPress={() => setWanted([])} />
-          ) : (
-            <ActionButton label={t('launches.add')} onPress={onAdd} />
-          )}
-        </Blank>
-      }
+      empty={{
+        icon: 'kayaking',
+        title: t('launches.emptyTitle', { within }),
+        ...(isFilteredOut
+          ? { body: t('launches.emptyFiltered'), action: t('launches.clearFilters'), onAction: () => setWanted([]) }
+          : { body: t('launches.emptyBody'), action: t('launches.add'), onAction: onAdd }),
+      }}
       pinFor={(launch) => ({
         id: launch.id,
         point: launch,

@@ -7,8 +7,11 @@ import type { Point } from '../../lib/geo/point';
 import { KM_PER_MILE } from '../../lib/units/convert';
 import { usePalette } from '../../theme/usePalette';
 import { type MapProps, RADIUS_SHARE } from './mapProps';
+import { PinTag } from './PinTag';
 
 type PlacedEvent = { nativeEvent: { coordinate: LatLng } };
+
+const CENTER = { x: 0.5, y: 0.5 };
 
 const toLatLng = ({ lat, lon }: Point): LatLng => ({ latitude: lat, longitude: lon });
 
@@ -45,8 +48,11 @@ export function MapSurface({ label, center, radiusMi, look, pins, onMove }: MapP
           onPress={pin.onPress}
           draggable={onMove !== undefined}
           onDragEnd={onPlaced}
+          anchor={pin.tag && CENTER}
           testID="map.pin"
-        />
+        >
+          {pin.tag && <PinTag {...pin.tag} />}
+        </Marker>
       ))}
     </MapView>
   );

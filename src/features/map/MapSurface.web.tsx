@@ -9,6 +9,7 @@ import { Icon } from '../../ui/Icon';
 import { Tappable } from '../../ui/Tappable';
 import { Words } from '../../ui/Words';
 import { type MapProps, RADIUS_SHARE } from './mapProps';
+import { PinTag } from './PinTag';
 
 // Any larger, and the caption takes the pins' room.
 const MAX_CAPTION_SCALE = 1.2;
@@ -34,7 +35,7 @@ export function MapSurface({ label, center, radiusMi, look, pins, onMove }: MapP
         {look === 'search' && (
           <View style={[styles.ring, { width: ringPx, height: ringPx, borderColor: palette.muted }]} />
         )}
-        {pins.map(({ id, point, label: name, icon, onPress }) => {
+        {pins.map(({ id, point, label: name, icon, tag, onPress }) => {
           const { eastMi, northMi } = offsetFrom(center, point);
           const style = [
             styles.pin,
@@ -50,7 +51,7 @@ export function MapSurface({ label, center, radiusMi, look, pins, onMove }: MapP
               style={style}
               testID="map.pin"
             >
-              <Icon name={icon} size={32} color={palette.primary} />
+              {tag ? <PinTag {...tag} /> : <Icon name={icon} size={32} color={palette.primary} />}
             </Marker>
           );
         })}
@@ -68,6 +69,12 @@ const DRAG_LAYER = { position: 'absolute', inset: 0, touchAction: 'none', cursor
 const styles = StyleSheet.create({
   area: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   ring: { borderWidth: 1, borderStyle: 'dashed', borderRadius: RADIUS.pill },
-  pin: { position: 'absolute', width: TOUCH_SIZE, height: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  pin: {
+    position: 'absolute',
+    minWidth: TOUCH_SIZE,
+    minHeight: TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   caption: { padding: SPACE.sm, flexShrink: 0 },
 });

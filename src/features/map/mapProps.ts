@@ -1,7 +1,16 @@
 import type { Point } from '../../lib/geo/point';
 import type { IconName } from '../../ui/Icon';
 
-export type Pin = { id: string; point: Point; label: string; icon: IconName; onPress?: () => void };
+export type Pin = {
+  id: string;
+  point: Point;
+  /** For a screen reader. */
+  label: string;
+  icon: IconName;
+  /** Two short lines, drawn in place of the icon. */
+  tag?: { title: string; detail: string };
+  onPress?: () => void;
+};
 
 export type MapProps = {
   label: string;

@@ -1,3 +1,4 @@
+import { SEARCH_RADII_MI, type SearchRadiusMi } from '@paddling/contract';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { FlatList, type ListRenderItem, StyleSheet, View } from 'react-native';
 
@@ -5,25 +6,32 @@ import { t } from '../../i18n';
 import type { Point } from '../../lib/geo/point';
 import type { Found } from '../../services/backend/browse';
 import { canShowMaps } from '../../services/maps';
+import { useUnits } from '../../store/preferences';
 import { SPACE } from '../../theme/tokens';
+import { ActionButton } from '../../ui/ActionButton';
+import { Blank } from '../../ui/Blank';
+import type { IconName } from '../../ui/Icon';
 import { Pill, PillGroup } from '../../ui/Pill';
 import { RowList } from '../../ui/Rows';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Words } from '../../ui/Words';
-import { AccountRow } from '../account/AccountRow';
+import { AccountRow } from '../account/AccountRows';
 import type { Pin } from '../map/mapProps';
 import { WaterMap } from '../map/WaterMap';
+import { RefreshRow, usePullToRefresh } from './loading';
+import { withinText } from './wording';
 
 type Props<T> = {
   center: Point;
-  radiusMi: number;
+  radiusMi: SearchRadiusMi;
+  onRadius: (radiusMi: SearchRadiusMi) => void;
   found: Found<T> | null;
   /** Says what was found, in words. */
   summary: string;
   notice?: ReactNode;
   options: ReactNode;
   pending: ReactNode;
-  empty: ReactNode;
+  empty: { icon: IconName; title: string; body: string; action: string; onAction: () => void };
   pinFor: (item: T) => Pin;
   renderRow: ListRenderItem<T>;
 };
@@ -35,9 +43,12 @@ const PACING = { initialNumToRender: 8, maxToRenderPerBatch: 4, updateCellsBatch
 
 /** Search results as a map or a list. The controls scroll with them, so that large text leaves room. */
 export function NearbyResults<T extends { id: string }>(props: Props<T>): ReactElement {
-  const { center, radiusMi, found, summary, notice, options, pending, empty, pinFor, renderRow } = props;
+  const { center, radiusMi, onRadius, found, summary, notice, options, pending, empty, pinFor, renderRow } = props;
   const [view, setView] = useState<(typeof VIEWS)[number]>(canShowMaps() ? 'map' : 'list');
+  const pull = usePullToRefresh();
+  const units = useUnits();
   const items = found?.items ?? [];
+  const widerMi = SEARCH_RADII_MI.find((miles) => miles > radiusMi);
 
   const header = (
     <View style={styles.header}>
@@ -52,24 +63,37 @@ export function NearbyResults<T extends { id: string }>(props: Props<T>): ReactE
         )}
         {options}
       </View>
-      {items.length > 0 && (
-        <Words kind="caption" muted testID="nearby.summary">
-          {summary}
-        </Words>
-      )}
+      {found !== null && <RefreshRow text={summary} testID="nearby.summary" />}
       {found?.truncated && <Words kind="captionStrong">{t('nearby.truncated')}</Words>}
     </View>
   );
 
   const inPlaceOfRows = (): ReactNode => {
     if (found === null) return pending;
-    if (items.length === 0) return empty;
-    return <WaterMap look="search" label={summary} center={center} radiusMi={radiusMi} pins={items.map(pinFor)} />;
+    return (
+      <>
+        {view === 'map' && (
+          <WaterMap look="search" label={summary} center={center} radiusMi={radiusMi} pins={items.map(pinFor)} />
+        )}
+        {items.length === 0 && (
+          <Blank icon={view === 'map' ? undefined : empty.icon} title={empty.title} body={empty.body}>
+            {widerMi !== undefined && (
+              <ActionButton
+                label={t('nearby.widen', { within: withinText(widerMi, units) })}
+                onPress={() => onRadius(widerMi)}
+              />
+            )}
+            <ActionButton look="outlined" label={empty.action} onPress={empty.onAction} />
+          </Blank>
+        )}
+      </>
+    );
   };
 
   return (
     <FlatList
       {...PACING}
+      {...pull}
       data={view === 'list' ? items : []}
       renderItem={renderRow}
       ItemSeparatorComponent={Gap}

@@ -2,16 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
+import { reloadLists } from '../../hooks/usePosts';
 import { t } from '../../i18n';
 import { deletePost, type PostKind } from '../../services/backend/posts';
-import { explain } from '../../services/backend/request';
+import { explain, mayHaveWorked } from '../../services/backend/request';
 import { asUser } from '../../store/session';
 import { ActionButton } from '../../ui/ActionButton';
 import { AreYouSure } from '../../ui/AreYouSure';
 import { showToast } from '../../ui/Toast';
-import { refreshLists } from './refreshLists';
 
 type Props = { kind: PostKind; id: string };
+
+function explainFailure(error: unknown): string {
+  return mayHaveWorked(error) ? t('posting.maybeDeleted', { reason: explain(error) }) : explain(error);
+}
 
 export function DeleteButton({ kind, id }: Props): ReactElement {
   const navigation = useNavigation();
@@ -22,7 +26,7 @@ export function DeleteButton({ kind, id }: Props): ReactElement {
       setAsking(false);
       showToast(t(`${kind.name}.deleted`));
       if (navigation.isFocused()) navigation.goBack();
-      refreshLists(kind);
+      reloadLists(kind);
     },
   });
   const ask = (): void => {
@@ -38,7 +42,7 @@ export function DeleteButton({ kind, id }: Props): ReactElement {
           body={t('posting.deleteBody')}
           confirmLabel={t('posting.delete')}
           busy={deletion.isPending}
-          error={deletion.isError ? explain(deletion.error) : undefined}
+          error={deletion.isError ? explainFailure(deletion.error) : undefined}
           onConfirm={() => deletion.mutate()}
           onCancel={() => setAsking(false)}
         />

@@ -4,15 +4,16 @@ import { type ReactElement, useState } from 'react';
 import { t } from '../../i18n';
 import { AreYouSure } from '../../ui/AreYouSure';
 
-type Props = { hasUnsaved: boolean; isSaving: boolean };
+type Props = { hasUnsaved: boolean; isSaving: boolean; mayBeSaved: boolean };
 
 /** Asks before the back button or a swipe throws work away. */
-export function LeaveGuard({ hasUnsaved, isSaving }: Props): ReactElement | null {
+export function LeaveGuard({ hasUnsaved, isSaving, mayBeSaved }: Props): ReactElement | null {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(hasUnsaved || isSaving, ({ data }) => setLeaving(data.action));
   if (leaving === null) return null;
-  const question = isSaving ? 'leave' : 'discard';
+  const whenIdle = mayBeSaved ? 'abandon' : 'discard';
+  const question = isSaving ? 'leave' : whenIdle;
   return (
     <AreYouSure
       title={t(`posting.${question}Title`)}

@@ -1,10 +1,12 @@
 import { type ReactElement, useState } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 
 import { t } from '../../i18n';
-import { RADIUS } from '../../theme/tokens';
+import { photoAddress } from '../../services/backend/browse';
+import { RADIUS, SPACE, TOUCH_SIZE } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
-import { IconLine } from '../../ui/IconLine';
+import { ActionButton } from '../../ui/ActionButton';
+import { Words } from '../../ui/Words';
 
 type Props = { uri: string; number: number };
 
@@ -12,7 +14,21 @@ type Props = { uri: string; number: number };
 export function Photo({ uri, number }: Props): ReactElement {
   const palette = usePalette();
   const [hasFailed, setFailed] = useState(false);
-  if (hasFailed) return <IconLine icon="image-off-outline" kind="caption" text={t('photos.failed')} />;
+  if (hasFailed) {
+    return (
+      <View style={[styles.failed, { backgroundColor: palette.neutral.tint }]}>
+        <Words kind="caption" centered>
+          {t('photos.failed')}
+        </Words>
+        <ActionButton
+          look="outlined"
+          label={t('common.retry')}
+          spokenLabel={t('photos.retry', { number })}
+          onPress={() => setFailed(false)}
+        />
+      </View>
+    );
+  }
   return (
     <Image
       source={{ uri }}
@@ -26,6 +42,15 @@ export function Photo({ uri, number }: Props): ReactElement {
   );
 }
 
+/** The server withholds a hidden post's photos, even from its owner. */
+export function PostPhotos({ photoUrls, isHidden }: { photoUrls: string[]; isHidden: boolean }): ReactElement[] {
+  return (isHidden ? [] : photoUrls).map((url, index) => (
+    <Photo key={url} uri={photoAddress(url)} number={index + 1} />
+  ));
+}
+
 const styles = StyleSheet.create({
   photo: { width: '100%', aspectRatio: 4 / 3, borderRadius: RADIUS.control },
+  // The top is kept clear for a form's remove button.
+  failed: { gap: SPACE.sm, padding: SPACE.xs, paddingTop: TOUCH_SIZE, borderRadius: RADIUS.control },
 });

@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { t } from '../../i18n';
 import { photoAddress } from '../../services/backend/browse';
-import { SPACE, TOUCH_SIZE } from '../../theme/tokens';
+import { SPACE } from '../../theme/tokens';
 import { ActionButton } from '../../ui/ActionButton';
 import { Field } from '../../ui/Field';
 import { IconButton } from '../../ui/IconButton';
+import { shieldScreen } from '../../ui/TapShield';
 import { Photo } from './Photo';
 import type { PhotoDraft } from './usePhotoDraft';
 
@@ -33,7 +34,10 @@ export function PhotosField({ draft }: Props): ReactElement {
                 <IconButton
                   icon="close"
                   label={t('photos.remove', { number: index + 1 })}
-                  onPress={() => remove(address)}
+                  onPress={() => {
+                    shieldScreen();
+                    remove(address);
+                  }}
                 />
               </View>
             </View>
@@ -49,6 +53,6 @@ export function PhotosField({ draft }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACE.sm },
-  tile: { width: '48.5%', minHeight: 2 * TOUCH_SIZE, justifyContent: 'flex-end' },
+  tile: { width: '48.5%' },
   corner: { position: 'absolute', top: 0, right: 0 },
 });

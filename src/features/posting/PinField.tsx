@@ -23,7 +23,7 @@ export function startingPoint(): Point {
   return (fix ?? chosen)?.point ?? NOWHERE;
 }
 
-/** Reports the phone's position once, if there is none yet or it was not followed because a place is chosen. */
+/** Calls `onFix` with the next fix when the form opened without a current one: none yet, or a place was chosen instead. */
 function useLateFix(isWanted: boolean, onFix: (point: Point) => void): void {
   const report = useEffectEvent(onFix);
   useEffect(() => {
@@ -46,6 +46,8 @@ export function PinField({ isNew }: Props): ReactElement {
   const { resetField } = useFormContext<Point>();
   const lat = useController<Point>({ name: 'lat' });
   const lon = useController<Point>({ name: 'lon' });
+  const { ref } = lat.field;
+  const { error } = lat.fieldState;
   const start = Number.isNaN(lat.field.value) ? null : { lat: lat.field.value, lon: lon.field.value };
   const [text, setText] = useState(start ? writeCoordinates(start) : '');
   const [center, setCenter] = useState(start);
@@ -86,7 +88,8 @@ export function PinField({ isNew }: Props): ReactElement {
       <TextField
         label={t('posting.coordinates')}
         hint={hasMap ? undefined : t('posting.coordinatesHint')}
-        error={lat.fieldState.invalid ? t('posting.coordinatesError') : undefined}
+        error={error && (error.type === 'server' ? error.message : t('posting.coordinatesError'))}
+        ref={ref}
         value={text}
         onChangeText={change}
         onBlur={() => setCenter(point ?? center)}

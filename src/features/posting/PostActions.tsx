@@ -1,13 +1,14 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { useContributions } from '../../hooks/useContributions';
+import { useContributions } from '../../hooks/usePosts';
+import { useSignInGate } from '../../hooks/useSignInGate';
 import { t } from '../../i18n';
 import type { PostKind } from '../../services/backend/posts';
 import { useSession } from '../../store/session';
 import { ActionButton } from '../../ui/ActionButton';
-import { Pending } from '../nearby/Pending';
+import { Pending } from '../nearby/loading';
 import { DeleteButton } from './DeleteButton';
-import { FlagButton } from './FlagButton';
+import { FlagSheet } from './FlagSheet';
 
 type Props = { kind: PostKind; id: string; onEdit: () => void };
 
@@ -15,8 +16,18 @@ type Props = { kind: PostKind; id: string; onEdit: () => void };
 export function PostActions({ kind, id, onEdit }: Props): ReactElement {
   const session = useSession();
   const query = useContributions();
+  // Held here, since this component stays mounted while a guest signs in and the buttons do not.
+  const { run } = useSignInGate();
+  const [isFlagging, setFlagging] = useState(false);
   if (session && query.data === undefined) return <Pending query={query} failed={t('posting.ownerUnknown')} />;
-  if (!query.data?.[kind.name].some((item) => item.id === id)) return <FlagButton kind={kind} id={id} />;
+  if (!query.data?.[kind.name].some((post) => post.id === id)) {
+    return (
+      <>
+        <ActionButton look="outlined" label={t(`${kind.name}.flag`)} onPress={() => run(() => setFlagging(true))} />
+        {isFlagging && <FlagSheet kind={kind} id={id} onClose={() => setFlagging(false)} />}
+      </>
+    );
+  }
   return (
     <>
       <ActionButton look="outlined" label={t('posting.edit')} onPress={onEdit} />

@@ -1,27 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { type PropsWithChildren, type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { FormProvider, useFormState, type UseFormReturn } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
+import { type PropsWithChildren, type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
+import { type FieldError, FormProvider, type Path, useFormState, type UseFormReturn } from 'react-hook-form';
+import { Keyboard, type ScrollView, StyleSheet } from 'react-native';
 
+import { useSignInGate } from '../../hooks/useSignInGate';
 import { t } from '../../i18n';
-import { type FormOf, type KindName, type PostKind, type PostOf, savePost } from '../../services/backend/posts';
-import { explain, failedWith } from '../../services/backend/request';
-import { asUser, useSession } from '../../store/session';
+import type { FormOf, KindName, PostKind, PostOf } from '../../services/backend/posts';
+import { useSession } from '../../store/session';
 import { SPACE } from '../../theme/tokens';
 import { ActionButton } from '../../ui/ActionButton';
 import { Page } from '../../ui/Page';
 import { Panel } from '../../ui/Panel';
-import { TapShield } from '../../ui/TapShield';
-import { showToast } from '../../ui/Toast';
+import { shieldScreen, TapShield } from '../../ui/TapShield';
 import { Trouble } from '../../ui/Trouble';
-import { useSignedIn } from '../account/useSignedIn';
 import { LeaveGuard } from './LeaveGuard';
 import { PhotosField } from './PhotosField';
 import { PinField } from './PinField';
-import { refreshLists } from './refreshLists';
 import { usePhotoDraft } from './usePhotoDraft';
+import { useSavePost } from './useSavePost';
 
 type Props<Name extends KindName> = PropsWithChildren<{
   kind: PostKind<Name>;
@@ -29,54 +24,59 @@ type Props<Name extends KindName> = PropsWithChildren<{
   /** Set for an edit. */
   id?: string;
   photoUrls: string[];
-  /** Called even if the form was left while it saved. */
-  onStored: (post: PostOf<Name>) => void;
   onSaved: (post: PostOf<Name>) => void;
 }>;
 
-const notSaved = (error: unknown): string => t('posting.notSaved', { reason: explain(error) });
-
 /** What the launch and hazard forms share: the pin, the photos and saving. Its children are the other fields. */
 export function PostForm<Name extends KindName>(props: Props<Name>): ReactElement {
-  const { kind, form, id, photoUrls, onStored, onSaved, children } = props;
-  const navigation = useNavigation();
+  const { kind, form, id, photoUrls, onSaved, children } = props;
   const { isDirty, errors } = useFormState({ control: form.control });
   const isSignedOut = useSession() === null;
-  const { run } = useSignedIn();
+  const { run } = useSignInGate();
   const draft = usePhotoDraft(photoUrls, kind.photosMax);
-  const [idempotencyKey] = useState(randomUUID);
-  const saving = useMutation({
-    mutationFn: (fields: FormOf<Name>) =>
-      asUser((token) => savePost(kind, token, { id, idempotencyKey, fields, photos: draft.photos })),
-    onSuccess: (post) => {
-      onStored(post);
-      showToast(t(`${kind.name}.saved`));
-      refreshLists(kind);
-    },
-    onError: (error) => navigation.isFocused() || showToast(notSaved(error)),
+  const { save, cancel, isPending, saved, mayBeSaved, failure } = useSavePost({
+    kind,
+    id,
+    onBadField: (name, message) =>
+      form.setError(name as Path<FormOf<Name>>, { type: 'server', message }, { shouldFocus: true }),
   });
 
-  const save = form.handleSubmit((fields) => {
-    Keyboard.dismiss();
-    saving.mutate(fields);
-  });
+  // A message above Save, or Cancel below it, makes the page longer. Scrolling keeps all of them in view.
+  const scrollRef = useRef<ScrollView>(null);
+  const showButtons = (): void => void requestAnimationFrame(() => scrollRef.current?.scrollToEnd({ animated: false }));
+  useEffect(() => {
+    if (isPending || failure !== undefined) showButtons();
+  }, [isPending, failure]);
 
-  // In an effect, so that the guard has stood down before the screen is left.
+  const submit = (): void =>
+    void form.handleSubmit(
+      (fields) => {
+        Keyboard.dismiss();
+        shieldScreen();
+        save({ fields, photos: draft.photos });
+      },
+      (invalid) => {
+        // The form moves the cursor to a bad text field, which scrolls there instead.
+        const takesCursor = Object.values(invalid as Record<string, FieldError>).some(({ ref = {} }) => 'focus' in ref);
+        if (!takesCursor) showButtons();
+      },
+    )();
+  const stop = (): void => {
+    shieldScreen();
+    cancel();
+  };
+
+  // In an effect, so that LeaveGuard has seen the save succeed before the screen is left.
   const leave = useEffectEvent(onSaved);
   useEffect(() => {
-    if (saving.data !== undefined) leave(saving.data);
-  }, [saving.data]);
+    if (saved !== undefined) leave(saved);
+  }, [saved]);
 
-  const problem = (): string | null => {
-    if (Object.keys(errors).length > 0) return t('posting.checkFields');
-    const isMended = failedWith(saving.error, 'signed_out') && !isSignedOut;
-    return saving.isError && !isMended ? notSaved(saving.error) : null;
-  };
-  const message = problem();
-
+  const message = Object.keys(errors).length > 0 ? t('posting.checkFields') : failure;
+  const hasUnsaved = (isDirty || draft.isChanged) && saved === undefined;
   return (
-    <Page testID={`${kind.name}.form`}>
-      <Panel style={[styles.fields, saving.isPending && styles.frozen]}>
+    <Page scrollRef={scrollRef} testID={`${kind.name}.form`}>
+      <Panel style={[styles.fields, isPending && styles.frozen]}>
         <FormProvider {...form}>
           <PinField isNew={id === undefined} />
           {children}
@@ -84,14 +84,15 @@ export function PostForm<Name extends KindName>(props: Props<Name>): ReactElemen
         <PhotosField draft={draft} />
         <TapShield />
       </Panel>
-      {message !== null && <Trouble message={message} testID="form.problem" />}
+      {message !== undefined && <Trouble message={message} testID="form.problem" />}
       <ActionButton
         label={t(isSignedOut ? 'posting.signInToSave' : `${kind.name}.save`)}
-        busy={saving.isPending}
+        busy={isPending}
         disabled={draft.isPicking}
-        onPress={() => run(() => void save())}
+        onPress={() => run(submit)}
       />
-      <LeaveGuard hasUnsaved={(isDirty || draft.isChanged) && !saving.isSuccess} isSaving={saving.isPending} />
+      {isPending && <ActionButton look="outlined" label={t('posting.stop')} onPress={stop} />}
+      <LeaveGuard hasUnsaved={hasUnsaved} isSaving={isPending} mayBeSaved={mayBeSaved} />
     </Page>
   );
 }

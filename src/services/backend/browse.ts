@@ -2,7 +2,6 @@
 import {
   type Hazard,
   type HazardSearchRequest,
-  type Launch,
   type LaunchSummary,
   type PlaceSuggestion,
   roundToCell,
@@ -31,10 +30,6 @@ export const searchHazards: Search<Hazard, HazardSearchRequest['radiusMi']> = as
 
 export async function searchPlaces(query: string): Promise<PlaceSuggestion[]> {
   return (await askBackend(ROUTES.searchPlaces, { body: { query } })).places;
-}
-
-export function loadLaunch(id: string): Promise<Launch> {
-  return askBackend(ROUTES.getLaunch, { id });
 }
 
 export function photoAddress(photoUrl: string): string {

@@ -35,22 +35,37 @@ export type DraftPhotos = { kept: string[]; added: string[] };
 /** With an `id` it is an edit. Without, the key makes every retry of one form the same post. */
 type Draft<Fields> = { id?: string; idempotencyKey: string; fields: Fields; photos: DraftPhotos };
 
+/** Null for a post that is deleted, hidden or expired. */
+export function loadPost<Name extends KindName>(kind: PostKind<Name>, id: string): Promise<PostOf<Name> | null>;
+export async function loadPost({ routes }: PostKind, id: string): Promise<PostOf<KindName> | null> {
+  try {
+    return await askBackend(routes.get, { id });
+  } catch (error) {
+    if (failedWith(error, 'not_found')) return null;
+    throw error;
+  }
+}
+
 export function savePost<Name extends KindName>(
   kind: PostKind<Name>,
   token: string,
   draft: Draft<FormOf<Name>>,
+  cancel: AbortSignal,
 ): Promise<PostOf<Name>>;
 export async function savePost(
   { routes }: PostKind,
   token: string,
   draft: Draft<FormOf<KindName>>,
+  cancel: AbortSignal,
 ): Promise<PostOf<KindName>> {
   const { id, idempotencyKey } = draft;
   const fields = { ...draft.fields, deviceId: await deviceId() };
   const photos = await Promise.all(draft.photos.added.map(photoBlob));
-  return id === undefined
-    ? askBackend(routes.create, { token, upload: { data: { ...fields, idempotencyKey }, photos } })
-    : askBackend(routes.edit, { id, token, upload: { data: { ...fields, keepPhotoUrls: draft.photos.kept }, photos } });
+  if (id === undefined) {
+    return askBackend(routes.create, { token, upload: { data: { ...fields, idempotencyKey }, photos } }, cancel);
+  }
+  const data = { ...fields, keepPhotoUrls: draft.photos.kept };
+  return askBackend(routes.edit, { id, token, upload: { data, photos } }, cancel);
 }
 
 export async function deletePost({ routes }: PostKind, token: string, id: string): Promise<void> {

@@ -20,13 +20,16 @@ const REQUEST_LIMIT_MS = 10 * SECOND_MS;
 // Four photos over a weak signal. The server waits as long.
 const UPLOAD_LIMIT_MS = 2 * MINUTE_MS;
 
-type NoAnswer = 'unreachable' | 'timeout' | 'malformed';
+const NO_ANSWERS = ['unreachable', 'timeout', 'malformed', 'canceled'] as const;
+type NoAnswer = (typeof NO_ANSWERS)[number];
 
 /** Its message is a sentence fit to show. */
 export class BackendError extends Error {
   constructor(
     readonly code: ErrorCode | NoAnswer,
     message: string,
+    /** The server's message for each field that it refused. */
+    readonly fields: Record<string, string> = {},
   ) {
     super(message);
   }
@@ -34,6 +37,11 @@ export class BackendError extends Error {
 
 export function failedWith(error: unknown, code: BackendError['code']): boolean {
   return error instanceof BackendError && error.code === code;
+}
+
+/** True when a change failed without a clear refusal, so the server may have made it all the same. */
+export function mayHaveWorked(error: unknown): boolean {
+  return [...NO_ANSWERS, 'server_error' as const].some((code) => failedWith(error, code));
 }
 
 /** What to tell the user. Any other error's own words could hold an address or a path. */
@@ -76,8 +84,13 @@ function toFormData({ data, photos }: Upload<unknown>): FormData {
 }
 
 /** Calls one of the contract's routes. Resolves to its validated reply, or rejects with a `BackendError`. */
-export function askBackend<R extends JsonRoute>(route: R, request: Request<R>): Promise<OutputOf<R, 'reply'>> {
+export function askBackend<R extends JsonRoute>(
+  route: R,
+  request: Request<R>,
+  cancel?: AbortSignal,
+): Promise<OutputOf<R, 'reply'>> {
   const { id = '', token, body, upload } = request as AnyRequest;
+  const controller = new AbortController();
   const init: RequestInit = {
     method: route.method,
     cache: 'no-store',
@@ -88,19 +101,22 @@ export function askBackend<R extends JsonRoute>(route: R, request: Request<R>): 
       ...(body !== undefined && { 'Content-Type': 'application/json' }),
     },
     body: upload ? toFormData(upload) : JSON.stringify(body),
+    signal: controller.signal,
   };
-  const unreachable = (): never => {
-    throw noAnswer('unreachable');
+  const cutOff = (): never => {
+    throw noAnswer(cancel?.aborted ? 'canceled' : 'unreachable');
   };
   return withDeadline(
-    upload ? UPLOAD_LIMIT_MS : REQUEST_LIMIT_MS,
+    upload?.photos.length ? UPLOAD_LIMIT_MS : REQUEST_LIMIT_MS,
     () => noAnswer('timeout'),
-    async (signal) => {
-      const response = await fetch(BACKEND_URL + pathTo(route, id), { ...init, signal }).catch(unreachable);
-      const text = await response.text().catch(unreachable);
+    async (deadline) => {
+      if (cancel?.aborted) cutOff();
+      for (const signal of [deadline, cancel]) signal?.addEventListener('abort', () => controller.abort());
+      const response = await fetch(BACKEND_URL + pathTo(route, id), init).catch(cutOff);
+      const text = await response.text().catch(cutOff);
       if (response.ok) return read(route.reply, text);
       const { error } = read(errorReplySchema, text);
-      throw new BackendError(error.code, error.message);
+      throw new BackendError(error.code, error.message, error.fields);
     },
   );
 }

@@ -1,5 +1,4 @@
 import * as ImagePicker from 'expo-image-picker';
-import { Platform } from 'react-native';
 
 import { discardCopy } from './files';
 import { stripPhoto } from './strip';
@@ -7,14 +6,13 @@ import { stripPhoto } from './strip';
 /** `uris` are stripped copies. The rest of the choice could not be read, or was more than there is room for. */
 export type Picked = { uris: string[]; unreadable: number; leftOut: number };
 
+/** The system's picker needs no permission on either phone, so the app asks for none. It still respects a refusal. */
 export async function isPhotoAccessRefused(): Promise<boolean> {
   const { status } = await ImagePicker.getMediaLibraryPermissionsAsync();
   return status === ImagePicker.PermissionStatus.DENIED;
 }
 
 async function choose(room: number): Promise<ImagePicker.ImagePickerAsset[]> {
-  // Android's picker needs no permission, and before Android 13 asking would be for two that this app leaves out.
-  if (Platform.OS === 'ios' && !(await ImagePicker.requestMediaLibraryPermissionsAsync()).granted) return [];
   const { assets } = await ImagePicker.launchImageLibraryAsync({
     mediaTypes: 'images',
     allowsMultipleSelection: room > 1,

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACE } from '../../theme/tokens';
+import { usePalette } from '../../theme/usePalette';
+import { Words } from '../../ui/Words';
+import type { Pin } from './mapProps';
+
+// Any larger, and tags cover each other and the map. The list has the same facts at full size.
+const MAX_TEXT_SCALE = 1.2;
+
+/** A pin drawn as words, centered on its point. */
+export function PinTag({ title, detail }: NonNullable<Pin['tag']>): ReactElement {
+  const palette = usePalette();
+  return (
+    <View style={[styles.tag, { backgroundColor: palette.card, borderColor: palette.primary }]}>
+      <Words kind="captionStrong" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        {title}
+      </Words>
+      <Words kind="label" muted maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        {detail}
+      </Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tag: { alignItems: 'center', borderWidth: 2, borderRadius: RADIUS.control, padding: SPACE.xs },
+});
