@@ -4,6 +4,8 @@ import { feature } from 'topojson-client';
 
 import { movedBy, offsetFrom } from '../../src/lib/geo/flatMap';
 import { milesToLines, US_OUTLINES } from '../../src/lib/geo/outlines';
+import { LAND_ABROAD, WATER_ABROAD } from '../../src/lib/shore/format';
+import { patchAround } from '../../src/lib/shore/waterMap';
 import { sharedJson } from './shared';
 
 // Further than this from any US land, a point in no zone is open sea or abroad.
@@ -39,7 +41,15 @@ function edgesOf({ polygons }) {
     });
 }
 
-/** NWS's marine zones, to answer as `/zones` would and to find shores. */
+// us-atlas can be miles out, so the border is OpenStreetMap's, as the app's own map has it.
+const isAbroad = (point) => [LAND_ABROAD, WATER_ABROAD].includes(patchAround(point, 0)?.cells[0]);
+
+const REGIONS = { atlantic: /^A/, gulf: /^G/, lakes: /^[LS]/, pacific: /^PZ/, alaska: /^PK/, islands: /^P[HMS]/ };
+export const regionOf = ({ id }) => Object.keys(REGIONS).find((name) => REGIONS[name].test(id));
+
+const share = fc.noBias(fc.integer({ min: 0, max: RESOLUTION - 1 })).map((step) => step / RESOLUTION);
+
+/** NWS's marine zones, to answer as `/points` would and to find shores. */
 export function marineZones() {
   const zones = sharedJson('data/marine-zones.geojson').features.map(({ properties: { id, name }, geometry }) => ({
     id,
@@ -55,9 +65,24 @@ export function marineZones() {
   const zonesAt = (point) => zones.filter(({ polygons }) => holds(polygons, point));
   const isLand = (point) => zonesAt(point).length === 0 && (holds(land, point) || isInshore(point));
 
-  /** Up to `count` land points for each zone: evenly along its outline, and evenly up to a mile to the side. */
-  function shorePoints(count, seed) {
-    const share = fc.noBias(fc.integer({ min: 0, max: RESOLUTION - 1 })).map((step) => step / RESOLUTION);
+  /** 'marine', 'land', or 'abroad' where `/points` answers 404. */
+  function typeAt(point) {
+    if (zonesAt(point).length > 0) return 'marine';
+    return isAbroad(point) ? 'abroad' : 'land';
+  }
+
+  /** The zone whose outline is nearest, and how far that is, for a point within a few miles of one. */
+  function nearestZone(point) {
+    const isClose = ({ bbox: [west, south, east, north] }) =>
+      point.lon > west - 0.2 && point.lon < east + 0.2 && point.lat > south - 0.1 && point.lat < north + 0.1;
+    const ringsOf = ({ polygons }) => polygons.filter(isClose).flatMap(({ coordinates }) => coordinates);
+    return zones
+      .map((zone) => ({ zone, miles: milesToLines(point, ringsOf(zone)) }))
+      .reduce((a, b) => (b.miles < a.miles ? b : a));
+  }
+
+  /** Up to `count` points for each zone that pass `isWanted`: evenly along its outline, and evenly to either side. */
+  function besideOutlines(count, seed, asideMi, isWanted) {
     return zones.flatMap((zone, index) => {
       const edges = edgesOf(zone);
       const points = [];
@@ -65,16 +90,41 @@ export function marineZones() {
       for (const [along, aside] of draws) {
         const target = along * edges.at(-1).reach;
         const { from, step, miles, reach } = edges.find((edge) => edge.reach > target);
-        const [ahead, out] = [1 - (reach - target) / miles, (aside * 2 - 1) / miles];
+        const [ahead, out] = [1 - (reach - target) / miles, ((aside * 2 - 1) * asideMi) / miles];
         const point = movedBy(from, {
           eastMi: step.eastMi * ahead + step.northMi * out,
           northMi: step.northMi * ahead - step.eastMi * out,
         });
-        if (isLand(point) && points.push({ point, zone }) === count) break;
+        const mirrored = movedBy(from, {
+          eastMi: step.eastMi * ahead - step.northMi * out,
+          northMi: step.northMi * ahead + step.eastMi * out,
+        });
+        if (isWanted(point, mirrored) && points.push({ point, zone }) === count) break;
       }
       return points;
     });
   }
 
-  return { zonesAt, shorePoints };
+  /** Up to `count` points for each zone, in no zone and within a mile of that one. A few are abroad. */
+  const shorePoints = (count, seed) => besideOutlines(count, seed, 1, isLand);
+
+  /** Up to `count` points for each zone, in a zone and within a mile of US land. */
+  const afloatPoints = (count, seed) =>
+    besideOutlines(
+      count,
+      seed,
+      1,
+      (point, across) => zonesAt(point).length > 0 && holds(land, across) && typeAt(across) === 'land',
+    );
+
+  /** `count` points evenly over the land of the lower 48. */
+  function landPoints(count, seed) {
+    return fc
+      .sample(fc.tuple(share, share), { seed, numRuns: count * 3 })
+      .map(([north, east]) => ({ lat: 24.5 + 24.5 * north, lon: -125 + 58 * east }))
+      .filter((point) => holds(land, point) && typeAt(point) === 'land')
+      .slice(0, count);
+  }
+
+  return { zonesAt, typeAt, nearestZone, shorePoints, afloatPoints, landPoints };
 }

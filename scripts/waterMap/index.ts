@@ -37,7 +37,8 @@ const FRAMES = {
 
 const sources = readSources();
 const regions = Object.entries(FRAMES).map(([name, frame]) => {
-  const region = buildRegion(frame, sources);
+  // Alaska's tundra has more ponds than the file has room for.
+  const region = buildRegion(frame, name === 'Alaska' ? 2 : 15, sources);
   console.log(`${name}: ${Math.round(JSON.stringify(region).length / 1000)} KB`);
   return { name, ...region };
 });

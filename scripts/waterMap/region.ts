@@ -17,10 +17,11 @@ const IS_OPEN = 64;
 /** In a lake or river that is large enough for wind off the shore. */
 const IS_LARGE = 128;
 
-// The furthest marine zone from a sea or Great Lake is the St. Lawrence at Massena.
-const COASTAL_MI = 72;
-// Within this, water with no mapped way to the sea may still be a lagoon.
-const SEASIDE_MI = 3;
+// Further from the sea than this, only large lakes are kept.
+const COASTAL_MI = 65;
+// Joined water that is this close to the sea, and about a mile wide, is a bay or lagoon and counts as sea.
+const BAY_MI = 25;
+const BAY_CELLS = 3;
 // About 1.5 km², not counting the cells along the shore.
 const LARGE_CELLS = 30;
 // How far from open water a large lake's coves are kept.
@@ -36,7 +37,8 @@ function paint(frame: format.Frame, sources: Sources): Raster {
   return raster;
 }
 
-function markJoinedAndLarge(raster: Raster): void {
+/** Returns the cells of open water that are not sea. */
+function markJoinedAndLarge(raster: Raster): number[] {
   const { columns } = raster.frame;
   const around = [-1, 1, -columns, columns, -columns - 1, -columns + 1, columns - 1, columns + 1];
   const seaShore: number[] = [];
@@ -54,6 +56,20 @@ function markJoinedAndLarge(raster: Raster): void {
   const bodies = open.map((index) => raster.spread([index], IS_OPEN, IS_LARGE));
   for (const index of bodies.filter(({ length }) => length < LARGE_CELLS).flat()) raster.clear(index, IS_LARGE);
   raster.spread(bodies.filter(({ length }) => length >= LARGE_CELLS).flat(), IS_WATER, IS_LARGE, COVE_CELLS);
+  return open;
+}
+
+function markBays(raster: Raster, open: number[]): void {
+  const { columns } = raster.frame;
+  const tiles = shrink(raster, TILE);
+  const around = [-1, 1, -columns, columns, -columns - 1, -columns + 1, columns - 1, columns + 1];
+  const middles = open.filter(
+    (index) =>
+      raster.has(index, IS_JOINED) &&
+      around.every((offset) => raster.has(index + offset * (BAY_CELLS - 1), IS_OPEN)) &&
+      isNear(tiles, Math.floor((index % columns) / TILE), Math.floor(index / columns / TILE), IS_SEA, BAY_MI),
+  );
+  raster.spread(middles, IS_WATER, IS_SEA, BAY_CELLS + COVE_CELLS);
 }
 
 /** A raster with a cell for each square of `size` cells, which holds all of their flags. Sea abroad is left out. */
@@ -119,9 +135,10 @@ function layerOf({ columns, rows }: format.Frame, tileAt: (column: number, row: 
   });
 }
 
-export function buildRegion(frame: format.Frame, sources: Sources): format.Region {
+/** Within `smallWaterMi` of the sea every water is kept, since the source breaks tidal creeks into pieces. */
+export function buildRegion(frame: format.Frame, smallWaterMi: number, sources: Sources): format.Region {
   const fine = paint(frame, sources);
-  markJoinedAndLarge(fine);
+  markBays(fine, markJoinedAndLarge(fine));
   const coarse = shrink(fine, COARSE);
   const tiles = shrink(fine, TILE);
   const coarseAt = (x: number, y: number): number =>
@@ -135,7 +152,7 @@ export function buildRegion(frame: format.Frame, sources: Sources): format.Regio
       return {
         valueAt: (x, y) =>
           valueOf(fine.cells[y * frame.columns + x] ?? 0, isCoastal, () =>
-            isNear(coarse, Math.floor(x / COARSE), Math.floor(y / COARSE), IS_SEA, SEASIDE_MI),
+            isNear(coarse, Math.floor(x / COARSE), Math.floor(y / COARSE), IS_SEA, smallWaterMi),
           ),
         unstored: coarseAt((column * TILE) / COARSE, (row * TILE) / COARSE),
       };

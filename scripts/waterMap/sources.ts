@@ -22,6 +22,8 @@ const INLAND_SEAS = {
   Erie: [-81.5, 42.1],
   'Ontario, west': [-79.2, 43.45],
   'Ontario, east': [-77.8, 43.6],
+  'St. Lawrence, Thousand Islands': [-75.82, 44.45],
+  'St. Lawrence, above Massena': [-75.15, 44.9],
   Okeechobee: [-80.8, 26.95],
   Pontchartrain: [-90.1, 30.2],
 };

@@ -3,6 +3,8 @@ import { isWater, LAND } from './format';
 import { type Patch, patchAround } from './waterMap';
 
 const SHORE_MI = 1;
+// A mile, and half as much again because the map can put a lake's shore that far out.
+const BEHIND_MI = 1.5;
 const FETCH_MI = 2;
 // Narrower water is a river, where a bank is always close.
 const WIDE_MI = 0.6;
@@ -10,6 +12,7 @@ const STEP_MI = 0.05;
 const BEARINGS = 36;
 
 const SHORE_STEPS = Math.round(SHORE_MI / STEP_MI);
+const BEHIND_STEPS = Math.round(BEHIND_MI / STEP_MI);
 const FETCH_STEPS = Math.round(FETCH_MI / STEP_MI);
 const WIDE_STEPS = Math.round(WIDE_MI / STEP_MI);
 
@@ -43,7 +46,7 @@ function hasOpenWaterAhead(isWet: Sounding): boolean {
 }
 
 function hasLandBehind(isWet: Sounding): boolean {
-  for (let step = 0; step <= SHORE_STEPS; step++) if (!isWet(-step)) return true;
+  for (let step = 0; step <= BEHIND_STEPS; step++) if (!isWet(-step)) return true;
   return false;
 }
 

@@ -1,9 +1,10 @@
 // Aims the questions that find the other side of the shoreline. NWS decides what is marine; the map only picks points.
 import { movedBy } from '../geo/flatMap';
 import type { Point } from '../geo/point';
-import { milesToNearEdge, milesToNearest, type Spot, spotsOf, takeSpread } from './aim';
-import { APART, JOINED, SEA } from './format';
-import { patchAround, roughMilesToSea, toFourDecimals } from './waterMap';
+import { type Aim, choose, MARGIN_MI, type Spot, spotsOf } from './aim';
+import { milesToNearEdge, milesToNearest } from './distances';
+import { APART, JOINED, LAND, SEA } from './format';
+import { type Patch, patchAround, roughMilesToSea, toFourDecimals } from './waterMap';
 
 export type Probe = {
   /** To ask /points about; it has four decimals. */
@@ -26,58 +27,107 @@ export type SurveyPlan = {
 };
 
 const REACH_MI = 3;
-const MARGIN_MI = 0.45;
 const COASTAL_MI = 65;
-const FIRST = 3;
-const WIDER = 5;
-const ASHORE = 5;
-const BLIND_RINGS = [
-  { miles: 0.5, count: 6 },
-  { miles: 1.25, count: 6 },
-  { miles: 2.5, count: 6 },
-];
+// A zone is expected this near the sea, or further up where there is water at hand.
+const SEASIDE_MI = 5;
+const TIDAL_MI = 15;
+const AT_HAND_MI = 1;
+// How far mapped land is tried as water, when the sea is in reach.
+const FLATS_MI = 1.6;
+// This near mapped water, NWS may call the place itself marine.
+const EDGE_MI = 0.05;
+// How far the map's shore is often out. Its lakes and rivers are rougher than its cells.
+const MAP_ERROR_MI = 0.25;
 
-function blindProbes(place: Point): Probe[] {
-  return BLIND_RINGS.flatMap(({ miles, count }, ring) =>
-    Array.from({ length: count }, (_, step) => {
-      const angle = (2 * Math.PI * (step + ring / 2)) / count;
+// The weights are fitted to NWS's zone outlines; see docs/water-map.md.
+const FIRST: Aim[] = [
+  // The nearest sure water, then broad water away from that, then another direction.
+  { narrow: 7.6, cramped: 0.9, apart: 0.2, dry: 2.6, far: 0.3, close: 4.9, crowded: 0, crowdMi: 1.2, sameWay: 0 },
+  { narrow: 0.1, cramped: 5.4, apart: 2.4, dry: 2.6, far: 0.4, close: 4, crowded: 4.7, crowdMi: 1.2, sameWay: 1.2 },
+  { narrow: 1.7, cramped: 2.5, apart: 1.7, dry: 2.9, far: 0.1, close: 0, crowded: 4.2, crowdMi: 1.2, sameWay: 3.2 },
+];
+const CREEK: Aim = {
+  narrow: 3,
+  cramped: 0.3,
+  apart: 0,
+  dry: 1,
+  far: 0,
+  close: 0,
+  crowded: 1,
+  crowdMi: 0.2,
+  sameWay: 0,
+};
+const LANDFALL: Aim = {
+  narrow: 2,
+  cramped: 3,
+  apart: 0,
+  dry: 0,
+  far: 0,
+  close: 0.5,
+  crowded: 1,
+  crowdMi: 0.5,
+  sameWay: 0,
+};
+const WIDER = Array<Aim>(8).fill(CREEK);
+const ASHORE = Array<Aim>(5).fill(LANDFALL);
+const RING_MILES = [0.5, 1.25, 2.5];
+const RING_PROBES = 6;
+
+/** Where the map shows no water, the shore could be anywhere on the way. */
+const blindProbe = (point: Point, miles: number): Probe => ({ point, shoreMi: miles / 2 });
+
+function blindRings(place: Point): Probe[] {
+  return RING_MILES.flatMap((miles, ring) =>
+    Array.from({ length: RING_PROBES }, (_, step) => {
+      const angle = (2 * Math.PI * (step + ring / 2)) / RING_PROBES;
       const { lat, lon } = movedBy(place, { eastMi: miles * Math.sin(angle), northMi: miles * Math.cos(angle) });
-      return {
-        point: { lat: toFourDecimals(lat), lon: toFourDecimals(lon) },
-        shoreMi: BLIND_RINGS[ring - 1]?.miles ?? 0,
-      };
+      return blindProbe({ lat: toFourDecimals(lat), lon: toFourDecimals(lon) }, miles);
     }),
   );
+}
+
+function aimedProbe(patch: Patch, { index }: Spot): Probe {
+  return { point: patch.centerOf(index), shoreMi: Math.max(0, milesToNearEdge(patch, index) - MAP_ERROR_MI) };
+}
+
+/** From the land among `spots` if there is any, which saves a second pass over the patch. */
+function landfall(spots: Spot[], allLand: () => Spot[]): Spot[] {
+  const near = spots.filter(({ cell }) => cell === LAND);
+  return choose(near.length > 0 ? near : allLand(), 'land', [LANDFALL]);
 }
 
 export function surveyPlan(place: Point): SurveyPlan {
   const patch = patchAround(place, REACH_MI + MARGIN_MI);
   if (patch === null) return { first: [], wider: () => [], ashore: () => [], seaMi: Infinity, expectsZone: false };
-  const probeAt = (spot: Spot): Probe => ({ point: patch.centerOf(spot.index), shoreMi: milesToNearEdge(patch, spot) });
-  const land = (count: number): Probe[] => takeSpread(spotsOf(patch, 'land', REACH_MI), count).map(probeAt);
-  const ashore = (): Probe[] => land(ASHORE).sort((a, b) => a.shoreMi - b.shoreMi);
+  const forLand = (spot: Spot): Probe => aimedProbe(patch, spot);
+  const forWater = (spot: Spot): Probe =>
+    spot.cell === LAND ? blindProbe(patch.centerOf(spot.index), spot.miles) : aimedProbe(patch, spot);
 
-  const nearSeaMi = milesToNearest(patch, (cell) => cell === SEA);
+  const nearSeaMi = milesToNearest(patch, SEA);
   const seaMi = nearSeaMi <= REACH_MI ? nearSeaMi : Math.max(REACH_MI, roughMilesToSea(place, COASTAL_MI));
-  if (seaMi === Infinity && !patch.cells.includes(JOINED)) {
-    return { first: [], wider: () => [], ashore, seaMi, expectsZone: false };
-  }
-  const waterMi = milesToNearest(patch, (cell) => cell >= APART);
-  const water = spotsOf(patch, 'water', REACH_MI);
-  const across = waterMi === 0 ? land(1) : [];
+  const waterMi = Math.min(nearSeaMi, milesToNearest(patch, JOINED), milesToNearest(patch, APART));
+  const isCoastal = seaMi <= COASTAL_MI;
+  const isSeaside = seaMi <= SEASIDE_MI;
+  const hasWaterAtHand = waterMi <= AT_HAND_MI;
+
+  const land = (): Spot[] => spotsOf(patch, 0, REACH_MI);
+  const spots = isCoastal && waterMi <= REACH_MI ? spotsOf(patch, REACH_MI, nearSeaMi <= REACH_MI ? FLATS_MI : 0) : [];
+  // On the water, or at its edge, a probe on land takes the first aim's turn.
+  const onLand = isCoastal && waterMi <= EDGE_MI ? landfall(spots, land) : [];
+  const unasked = spots.filter(({ index }) => index !== onLand[0]?.index);
+  const onWater = choose(unasked, 'water', FIRST.slice(onLand.length));
+
   return {
-    first: [...takeSpread(water, FIRST - across.length).map(probeAt), ...across],
+    first: [...onWater.map(forWater), ...onLand.map(forLand)],
     wider: () => [
-      ...(waterMi <= 1
-        ? takeSpread(
-            water.map((spot) => ({ ...spot })),
-            WIDER,
-          ).map(probeAt)
-        : []),
-      ...(seaMi <= 5 ? blindProbes(place) : []),
+      ...(hasWaterAtHand ? choose(unasked, 'water', WIDER, onWater).map(forWater) : []),
+      ...(isSeaside ? blindRings(place) : []),
     ],
-    ashore,
+    ashore: () =>
+      choose(land(), 'land', ASHORE, onLand)
+        .sort((a, b) => a.miles - b.miles)
+        .map(forLand),
     seaMi,
-    expectsZone: seaMi <= 5 || (waterMi <= 1 && seaMi <= 15),
+    expectsZone: isSeaside || (hasWaterAtHand && seaMi <= TIDAL_MI),
   };
 }
