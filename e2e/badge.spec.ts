@@ -9,16 +9,14 @@ test('a calm day is Green, with the weather, the sun and the line to verify', as
   await expectBadge(page, 'Green', 'Wind up to 6 mph');
   await expect(page.getByTestId('badge.timing')).toHaveText('Rest of today');
   // The phone is in New York; every time is Seattle's.
-  await expect(page.getByTestId('badge.footer')).toHaveText('Near Seattle, WA · Checked 9:10 am');
-  await expect(page.getByTestId('weather.card')).toContainText(
-    /Wind6mph.*Gusts9mph.*FromSW.*Air68°F.*UV\destimate.*Overcast/,
-  );
-  await expect(page.getByTestId('weather.measured')).toHaveText(
+  await expect(page.getByTestId('page.caption')).toHaveText('Near Seattle, WA · Checked 9:10 am');
+  await expect(page.getByTestId('weather.wind')).toContainText('6 mphFrom SWGusts 9');
+  await expect(page.getByTestId('weather.air')).toContainText(/68 °FOvercastUV \d \(est\.\)/);
+  await expect(page.getByTestId('weather.water')).toContainText(/65 °F2 mi awayWaves 1 ft/);
+  await expect(page.getByTestId('weather.measured')).toContainText(
     'Measured: wind 5 mphSample Airport, 3 mi away, 20 min ago',
   );
-  await expect(page.getByTestId('sun.golden')).toHaveText(
-    /^Golden hour: 5:3\d am to 6:3\d am, and 7:3\d pm to 8:3\d pm$/,
-  );
+  await expect(page.getByTestId('sun.golden')).toHaveText('Golden hour: 5:36 to 6:36 am, and 7:36 to 8:36 pm');
   await expect(page.getByTestId('sun.left')).toHaveText(/^Daylight remaining: 11 h 2\d min$/);
   await expect(page.getByTestId('home.verify')).toContainText('National Weather Service and the Coast Guard');
   await expect(page.getByTestId('sample.mark')).toHaveCount(0);
@@ -35,54 +33,114 @@ test('a calm morning before a windy afternoon is Red, and says when and why', as
   const weather = (ahead) => (ahead >= 4 ? { windMph: 14, gustMph: 25 } : {});
   await app.open({ scene: { ...RAMP, weather }, time: MORNING });
   await expectBadge(page, 'Red', 'Gusts 25 mph');
-  await expect(page.getByTestId('badge.timing')).toHaveText('From 1 pm');
-  await expect(page.getByTestId('hours.better')).toHaveText('Green until 1 pm');
-  await expect(page.getByTestId('hours.cell')).toHaveCount(12);
-  await expect(page.getByRole('img', { name: '1 pm: Red. Wind 14 mph, gusts 25 mph' })).toBeVisible();
+  await expect(page.getByTestId('badge.timing')).toHaveText('Red from 1 pm');
+  await expect(page.getByTestId('badge.window')).toHaveText('Green now until 1 pm');
+  await expect(page.getByTestId('hours.bar.green')).toHaveCount(4);
+  await expect(page.getByTestId('hours.bar.red')).toHaveCount(8);
+  await expect(page.getByTestId('hours.card')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId('hours.card')).toHaveAccessibleName(
+    'Hours: Green now until 1 pm; Red 1 to 9 pm. Wind up to 14 mph, gusts up to 25 mph.',
+  );
   await inspect(page, 'home-windy-afternoon');
 
-  await page.getByRole('button', { name: 'Red: Gusts 25 mph; From 1 pm; Near Seattle, WA · Checked 9:10 am.' }).click();
-  await expect(page.getByTestId('why.gust')).toContainText(
-    'Gusts: 25 mphRed · From 1 pmYellow from 15 mph, Red from 20 mph. National Weather Service forecast',
+  await page.getByTestId('hours.card').click();
+  await expect(page.getByTestId('day.window')).toHaveText('Green now until 1 pm');
+  await expect(page.getByTestId('day.hour')).toHaveCount(12);
+  await expect(page.getByTestId('day.hour').nth(4)).toHaveAccessibleName(
+    '1 pm: Red, Gusts. Wind 14 mph from the SW, gusts 25 mph, air 68°F, rain 10%',
   );
-  await expect(page.getByTestId('why.wind')).toContainText('Sustained wind: 14 mphYellow · From 1 pm');
-  await expect(page.getByTestId('why.air')).toContainText('Yellow at 54°F or less, Red under 40°F');
-  await expect(page.getByTestId('why.sheet')).toContainText('Waves, current, river level');
+  await inspect(page, 'day');
+  await app.back();
+
+  await page.getByRole('button', { name: 'Red: Gusts 25 mph; Red from 1 pm.' }).click();
+  await expect(page.getByTestId('why.key')).toHaveCount(3);
+  await expect(page.getByTestId('why.fired')).toContainText([
+    'Gusts 25 mphRed from 1 pmYellow from 15 mph, Red from 20 mph.',
+    'Wind 14 mphYellow from 1 pm',
+  ]);
+  await expect(page.getByTestId('why.passed')).toContainText('No advisories · Air 68°F');
+  await expect(page.getByTestId('why.unchecked').last()).toHaveText('Current and river level');
   await inspect(page, 'why');
   await page.getByRole('button', { name: 'Close' }).click();
   await expect(page.getByTestId('why.sheet')).toHaveCount(0);
 });
 
-test('a Small Craft Advisory beside a ramp is Red, and its chip opens the whole text', async ({ page, app }) => {
+test('a Small Craft Advisory beside a ramp is Red, and its name opens the whole text', async ({ page, app }) => {
   await app.open({ scene: SCENARIOS['small-craft'], time: MORNING });
   await expectBadge(page, 'Red', 'Small Craft Advisory');
-  await expect(page.getByTestId('advisory.chip')).toContainText('Puget Sound and Hood Canal');
+  await expect(page.getByTestId('badge.advisory')).toContainText('Puget Sound and Hood Canal');
   await inspect(page, 'home-small-craft');
 
-  await page.getByTestId('advisory.chip').click();
+  await page.getByTestId('badge.advisory').click();
   await expect(page.getByTestId('advisory.severity')).toHaveText('Minor');
-  await expect(page.getByTestId('advisory.starts')).toHaveText('Today, 8 am');
-  await expect(page.getByTestId('advisory.ends')).toHaveText('Tomorrow, 3 pm');
+  await expect(page.getByTestId('advisory.starts')).toHaveText('From 8 am');
+  await expect(page.getByTestId('advisory.ends')).toHaveText('Until 3 pm tomorrow');
   await expect(page.getByTestId('advisory.text')).toContainText(
     /wrapped at a fixed width.*Nowhere real.*real advisories/s,
   );
   await inspect(page, 'advisory');
 });
 
-test('measured wind raises the present hour, and names its station', async ({ page, app }) => {
-  await app.open({ scene: { ...RAMP, station: { windMph: 9, gustMph: 25, minutesOld: 40 } }, time: MORNING });
-  await expectBadge(page, 'Red', 'Gusts 25 mph');
-  await expect(page.getByTestId('badge.timing')).toHaveText('Now until 10 am');
-  await page.getByTestId('badge.level').click();
-  await expect(page.getByTestId('why.gust')).toContainText('Measured at Sample Airport');
+test('three cautions at once leave the day Green, each with its hours, and the best time avoids the thunder', async ({
+  page,
+  app,
+}) => {
+  await app.open({ scene: SCENARIOS.cautions, time: '2027-05-12T14:00:00Z' });
+  await expectBadge(page, 'Green', 'Wind up to 8 mph');
+  await expect(page.getByTestId('badge.window')).toHaveText('Best now until 2 pm, and from 6 pm');
+  await expect(page.getByTestId('badge.caution')).toHaveText([
+    'Chance of thunderstorms, 2 to 6 pm',
+    'Water 45°F: dress for immersion',
+    'Wind blows away from the shore, rest of today',
+  ]);
+  await inspect(page, 'home-cautions');
+});
+
+test('a statement without an end has the same one on the card and in its detail, and its gusts are Red', async ({
+  page,
+  app,
+}) => {
+  const wire = { ends: null, expires: '2027-05-12T09:45:00-07:00', parameters: { maxWindGust: ['50 MPH'] } };
+  await app.open({
+    scene: { ...RAMP, alerts: [{ event: 'Special Weather Statement', on: 'land', wire }] },
+    time: MORNING,
+  });
+  await expectBadge(page, 'Red', 'Gusts 50 mph');
+  await expect(page.getByTestId('badge.advisory')).toContainText('Until 9:45 am');
+  await page.getByTestId('badge.advisory').click();
+  await expect(page.getByTestId('advisory.ends')).toHaveText('Until 9:45 am');
+});
+
+test('in the evening tomorrow shows beside today, and left open overnight it becomes today', async ({
+  page,
+  app,
+  sources,
+}) => {
+  const weather = (ahead) => (ahead >= 17 && ahead < 20 ? { gustMph: 24, kind: 'thunderstorms' } : {});
+  await app.open({ scene: { ...RAMP, weather }, time: '2027-05-12T19:00-07:00' });
+  await expect(page.getByTestId('hours.card')).toBeVisible();
+  await expect(page.getByTestId('tomorrow.window')).toHaveText('Green 5:35 am to noon, and from 3 pm');
+  await expect(page.getByTestId('tomorrow.caution')).toHaveText('Chance of thunderstorms, noon to 3 pm');
+  await page.getByTestId('tomorrow.card').scrollIntoViewIfNeeded();
+  await inspect(page, 'home-evening');
+  await page.getByTestId('tomorrow.card').click();
+  await expect(page.getByRole('heading', { name: 'Tomorrow' })).toBeVisible();
+
+  Object.assign(sources, { scene: RAMP, now: Date.parse('2027-05-13T05:00-07:00') });
+  await page.clock.fastForward('10:00:00');
+  await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
+  await expect(page.getByTestId('day.timing')).toHaveText('Rest of today');
+  await app.back();
+  await expect(page.getByTestId('sun.left')).toHaveText(/^Time until sunset: 15 h/);
 });
 
 test('after sunset it warns of the dark and gives tomorrow', async ({ page, app }) => {
   const weather = (ahead) => (ahead > 6 ? { windMph: 12 } : {});
   await app.open({ scene: { ...RAMP, weather }, time: '2027-05-13T04:10:00Z' });
   await expectBadge(page, 'Green', 'Wind up to 6 mph');
-  await expect(page.getByTestId('badge.caution')).toHaveText('It is dark: you need a white light');
-  await expect(page.getByTestId('hours.tomorrow')).toHaveText('Tomorrow: Yellow. Wind 12 mph');
+  await expect(page.getByTestId('badge.caution')).toHaveText('It is dark: show a white light');
+  await expect(page.getByTestId('tomorrow.card')).toContainText('Yellow: Wind 12 mph');
+  await expect(page.getByTestId('hours.card')).toHaveCount(0);
   await inspect(page, 'home-night');
 });
 
@@ -104,6 +162,6 @@ test('Forecast agrees with Home on today', async ({ page, app }) => {
   await page.getByTestId('weather.card').click();
   await expect(page.getByTestId('forecast.level')).toHaveText(['Yellow', 'Green', 'Red']);
   await expect(page.getByTestId('forecast.reason')).toHaveText(['Wind 12 mph', 'Wind up to 6 mph', 'Gusts 30 mph']);
-  await expect(page.getByTestId('forecast.day').last()).toContainText(/Fri, May 14.*Precip.10%High50°FLow50°F/);
+  await expect(page.getByTestId('forecast.day').last()).toContainText(/Fri.*50° \/ 50° · wind 6, gusts 30 · rain 10%/);
   await inspect(page, 'forecast');
 });

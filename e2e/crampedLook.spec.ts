@@ -36,7 +36,7 @@ for (const textScale of [1, 2]) {
       await app.setOffline(false);
       await subscribe(page);
       await searchFor(page, '98043', 'Mountlake Terrace');
-      await expect(page.getByTestId('badge.footer')).toContainText('Mountlake Terrace');
+      await expect(page.getByTestId('page.caption')).toContainText('Mountlake Terrace');
       await look('home-place', page.getByTestId('home.place'));
       await app.tab('Launches');
       await look('launches-place', paddler.heading(/^No launches within 16.1 km of Mountlake/));

@@ -184,7 +184,7 @@ test('with a place chosen, a new pin starts where the phone is now', async ({ pa
   await subscribe(page);
   sources.scene = RAMP;
   await searchFor(page, 'seattle', 'Seattle, WA');
-  await expect(page.getByTestId('badge.footer')).toContainText('Seattle, WA');
+  await expect(page.getByTestId('page.caption')).toContainText('Seattle, WA');
   await app.moveTo({ lat: 40.1, lon: -85.7 });
   await app.tab('Hazards');
   await paddler.tap('Add hazard');

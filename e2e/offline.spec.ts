@@ -1,12 +1,11 @@
 import { nwsPart } from '../fixtures/nws';
 import { INLAND, RAMP, SCENARIOS } from '../fixtures/scenarios';
 import { expect, test } from './support/app';
-import { expectBadge, MORNING, watchBadge } from './support/badge';
+import { CALM, expectBadge, MORNING, watchBadge } from './support/badge';
 import { inspect } from './support/inspect';
 import { gate } from './support/sources';
 import { expectSaved, savedPlaces, subscribe } from './support/subscriber';
 
-const CALM = ['Green', 'Wind up to 6 mph'];
 const hoursOn = (hours) => Date.parse(MORNING) + hours * 3_600_000;
 const north = (miles) => ({ lat: INLAND.place.lat + miles / 69, lon: INLAND.place.lon });
 
@@ -21,12 +20,12 @@ test('acceptance 5: offline, a subscriber sees the saved data under a stale bann
   await saveAPlace(page, app);
   await page.clock.setSystemTime(hoursOn(0.5));
   await app.reopenOffline();
-  await expect(page.getByTestId('stale.banner')).toHaveText('Showing data from 09:10 (offline)');
+  await expect(page.getByTestId('stale.banner')).toHaveText('Showing data from 09:10 PDT (offline)');
   await expectBadge(page, ...CALM);
   await expect(page.getByTestId('badge.card')).toBeInViewport({ ratio: 1 });
   await expect(page.getByTestId('tides.row')).toHaveCount(2);
   await expect(page.getByTestId('water.gauge')).toBeVisible();
-  await expect(page.getByTestId('advisories.card')).toContainText('None when last checked');
+  await expect(page.getByTestId('advisories.card')).toContainText('No advisories when last checked');
   await inspect(page, 'home-saved');
 
   for (const [card, screen, row, count] of [
@@ -34,14 +33,16 @@ test('acceptance 5: offline, a subscriber sees the saved data under a stale bann
     ['tides.card', 'tides.screen', 'tides.day', 2],
   ]) {
     await page.getByTestId(card).click();
-    await expect(page.getByTestId(screen).getByTestId('stale.banner')).toHaveText('Showing data from 09:10 (offline)');
+    await expect(page.getByTestId(screen).getByTestId('stale.banner')).toHaveText(
+      'Showing data from 09:10 PDT (offline)',
+    );
     await expect(page.getByTestId(row)).toHaveCount(count);
     await inspect(page, `${screen}-saved`);
     await app.back();
   }
 });
 
-test('a Green saved in the morning is Yellow by the afternoon, and grey once its forecast has run out', async ({
+test('a Green saved in the morning is Yellow by the afternoon, and its week and gauge are there the next day', async ({
   page,
   app,
 }) => {
@@ -55,10 +56,13 @@ test('a Green saved in the morning is Yellow by the afternoon, and grey once its
 
   await page.clock.setSystemTime(hoursOn(24));
   await page.reload();
-  await expectBadge(page, 'Insufficient data', 'The latest forecast was issued 1 day ago');
-  await expect(page.getByTestId('stale.banner')).toHaveText('Showing data from Wed, May 12, 09:10 (offline)');
+  await expectBadge(page, 'Yellow', 'Advisories unavailable');
+  await expect(page.getByTestId('water.gauge')).toContainText('1 day ago');
+  await expect(page.getByTestId('stale.banner')).toHaveText('Showing data from Wed, May 12, 09:10 PDT (offline)');
   await expect(page.getByTestId('tides.row')).toHaveCount(2);
-  await inspect(page, 'home-saved-run-out');
+  await inspect(page, 'home-saved-next-day');
+  await page.getByTestId('home.forecast').click();
+  await expect(page.getByTestId('forecast.day')).toHaveCount(7);
 });
 
 test('sources that are down overwrite nothing, and a saved advisory still counts', async ({ page, app, sources }) => {
@@ -68,13 +72,25 @@ test('sources that are down overwrite nothing, and a saved advisory still counts
   sources.scene = { ...RAMP, faults };
   await page.clock.setSystemTime(hoursOn(2));
   await page.reload();
-  await expect(page.getByTestId('stale.banner').first()).toHaveText('Showing data from 09:10 (source unavailable)');
+  await expect(page.getByTestId('stale.banner')).toHaveText('Showing data from 09:10 PDT (source unavailable)');
   await expectBadge(page, 'Red', 'Small Craft Advisory');
   await expect(page.getByTestId('tides.retry')).toBeVisible();
   await expect(page.getByTestId('tides.row')).toHaveCount(2);
   await page.setViewportSize({ width: 390, height: 1900 });
   await inspect(page, 'home-saved-sources-down');
-  expect(await savedPlaces(page)).toEqual([before]);
+  const kept = ({ sources: { forecast, advisories, tides, water } }) => ({ forecast, advisories, tides, water });
+  expect((await savedPlaces(page)).map(kept)).toEqual([kept(before)]);
+
+  // A slow retry stays in the one card, and shows that it is trying.
+  const held = gate();
+  Object.assign(sources, {
+    scene: { ...RAMP, faults: { grid: 'down' } },
+    override: (url) => (nwsPart(url) ? undefined : held.opened),
+  });
+  await page.getByTestId('tides.retry').click();
+  await expect(page.getByTestId('tides.card')).toHaveText(/High 1 pm.*Showing data from 09:10.*Loading tides/);
+  held.open();
+  await expect(page.getByTestId('tides.saved')).toHaveCount(0);
 });
 
 test('a cold start at a saved place takes one round trip, and shows no saved Green meanwhile', async ({
@@ -93,36 +109,53 @@ test('a cold start at a saved place takes one round trip, and shows no saved Gre
   held.open();
   await expectBadge(page, 'Red', 'Small Craft Advisory');
   expect(await words()).toEqual(['Red']);
-  expect(sources.requests.map(nwsPart).filter((part) => part === 'points' || part === 'zones')).toEqual([]);
+  expect(sources.requests.map(nwsPart).filter((part) => part === 'points')).toEqual([]);
 });
 
-test('drift keeps one place, ten are kept, and each is reachable offline but passes for no other', async ({
+test('offline, a mile on or with no fix, the saved place stands in, and its advisory is dated', async ({
+  page,
+  context,
+  app,
+}) => {
+  await saveAPlace(page, app, SCENARIOS['small-craft']);
+  await app.setOffline(true);
+  await app.moveTo({ ...RAMP.place, lat: RAMP.place.lat + 1.2 / 69 });
+  await expect(page.getByTestId('stale.place')).toHaveText('Saved for Seattle, WA, 1.2 mi away');
+  await expectBadge(page, 'Red', 'Small Craft Advisory');
+  await inspect(page, 'home-saved-elsewhere');
+
+  await context.clearPermissions();
+  await page.clock.setSystemTime(hoursOn(7));
+  await app.reopenOffline();
+  await expect(page.getByTestId('stale.place')).toHaveText('Saved for Seattle, WA. There is no location fix.');
+  await page.getByTestId('badge.advisory').click();
+  await expect(page.getByTestId('advisory.screen').getByTestId('stale.banner')).toHaveText(
+    'Showing data from 09:10 PDT (offline)',
+  );
+  await inspect(page, 'advisory-saved');
+});
+
+test('a journey takes one slot, a stay takes another, and each is reachable offline', async ({
   page,
   app,
   sources,
 }) => {
   await saveAPlace(page, app, INLAND);
-  await app.moveTo(north(0.6));
-  await page.reload();
-  await expectBadge(page, ...CALM);
-  await page.clock.runFor(1000);
-  await expectSaved(page, 1);
-
-  for (let place = 1; place <= 10; place += 1) {
-    sources.scene = { place: { ...INLAND.place, city: `Town ${place}` }, weather: () => ({ windMph: 15 + place }) };
-    await app.moveTo(north(5 * place));
-    await expect
-      .poll(async () => (await savedPlaces(page)).map(({ site }) => site.name))
-      .toContain(`Town ${place}, IN`);
+  const names = async () => (await savedPlaces(page)).map(({ site }) => site.name).sort();
+  async function arriveAt(town, miles) {
+    sources.scene = { place: { ...INLAND.place, city: town }, weather: () => ({ windMph: 15 + miles }) };
+    await app.moveTo(north(miles));
+    await expect.poll(names).toContain(`${town}, IN`);
   }
-  expect(await savedPlaces(page)).toHaveLength(10);
+  await page.clock.fastForward('16:00');
+  for (const miles of [5, 7, 11, 13]) await arriveAt(`Mile ${miles}`, miles);
+  expect(await names()).toEqual(['Indianapolis, IN', 'Mile 13, IN']);
 
-  await app.moveTo(north(0));
-  await app.reopenOffline();
+  await app.setOffline(true);
+  await app.moveTo(north(40));
   await expect(page.getByTestId('badge.card')).toContainText('No connection');
   await page.getByTestId('home.place').click();
-  await expect(page.getByTestId('search.saved')).toHaveCount(10);
   await inspect(page, 'search-saved');
-  await page.getByRole('button', { name: 'Near Town 3, IN' }).click();
-  await expectBadge(page, 'Red', 'Wind 18 mph');
+  await page.getByRole('button', { name: 'Near Indianapolis, IN' }).click();
+  await expectBadge(page, ...CALM);
 });

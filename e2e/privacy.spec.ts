@@ -24,7 +24,7 @@ test("a free user's visit reaches no host but the sources, and leaves no trace o
   await expect(page.getByTestId('tides.row')).toHaveCount(2);
   await page.getByTestId('badge.level').click();
   await page.getByRole('button', { name: 'Close' }).click();
-  for (const card of ['advisory.chip', 'weather.card', 'tides.card']) {
+  for (const card of ['badge.advisory', 'hours.card', 'weather.card', 'tides.card']) {
     await page.getByTestId(card).click();
     await app.back();
   }
@@ -42,7 +42,7 @@ test("a free user's visit reaches no host but the sources, and leaves no trace o
 
   await page.waitForFunction(() => localStorage.getItem('rulesState')?.includes('WA'));
   const { cookies, origins: stored } = await context.storageState({ indexedDB: true });
-  const { tideStations, ...rest } = Object.fromEntries(
+  const { tideStations, thermometerStations, ...rest } = Object.fromEntries(
     stored[0].localStorage.map(({ name, value }) => [name.split(' ')[0], JSON.parse(value).value]),
   );
   expect(rest).toEqual({
@@ -50,7 +50,7 @@ test("a free user's visit reaches no host but the sources, and leaves no trace o
     rulesState: { last: 'WA', picks: { phone: null, searched: null } },
   });
   expect(Object.keys(tideStations).sort()).toEqual(['loadedAt', 'stations']);
-  expect(JSON.stringify(tideStations)).not.toMatch(/47\.6037|122\.331[45]|miles/);
+  expect(JSON.stringify([tideStations, thermometerStations])).not.toMatch(/47\.6037|122\.331[45]|miles/);
   expect([cookies, stored.length, stored[0].indexedDB]).toEqual([[], 1, []]);
   expect(await page.evaluate(async () => [sessionStorage.length, await caches.keys(), location.href])).toEqual([
     0,

@@ -39,7 +39,7 @@ test('acceptance 4: a searched zip code applies on Home, Forecast and Tides, wit
 }) => {
   await app.open({ scene: INLAND, time: MORNING });
   await subscribe(page);
-  await expect(page.getByTestId('badge.footer')).toHaveText('Near Indianapolis, IN · Checked 12:10 pm');
+  await expect(page.getByTestId('page.caption')).toHaveText('Near Indianapolis, IN · Checked 12:10 pm');
 
   await page.getByTestId('home.place').click();
   await page.getByLabel('City or zip code').fill(' 98101-1234 ');
@@ -49,10 +49,8 @@ test('acceptance 4: a searched zip code applies on Home, Forecast and Tides, wit
   await page.getByTestId('search.suggestion').first().click();
 
   await expectBadge(page, 'Yellow', 'Wind 11 mph');
-  await expect(page.getByTestId('badge.footer')).toHaveText(/^Seattle, WA 98101 · Checked 9:1\d am$/);
-  expect(sources.requests.findLast(({ pathname }) => pathname.startsWith('/points/')).pathname).toMatch(
-    /47\.6\d*,-122\.3/,
-  );
+  await expect(page.getByTestId('page.caption')).toHaveText(/^Seattle, WA 98101 · Checked 9:1\d am$/);
+  expect(sources.requests.findLast(({ searchParams }) => searchParams.has('point')).search).toMatch(/47\.6\d*,-122\.3/);
   await inspect(page, 'home-subscriber');
   await page.getByTestId('weather.card').click();
   await expect(page.getByTestId('forecast.screen')).toContainText('Seattle, WA 98101');
@@ -70,7 +68,7 @@ test('acceptance 4: a searched zip code applies on Home, Forecast and Tides, wit
   sources.scene = INLAND;
   await page.getByTestId('home.place').click();
   await page.getByRole('button', { name: 'Use my location' }).click();
-  await expect(page.getByTestId('badge.footer')).toContainText('Near Indianapolis, IN');
+  await expect(page.getByTestId('page.caption')).toContainText('Near Indianapolis, IN');
 });
 
 test('acceptance 7: ads are on Home and Launch Points only, and nowhere after a purchase', async ({ page, app }) => {
@@ -155,7 +153,7 @@ test('expiry with the app open and offline reverts to free; places are locked, t
 
   Object.assign(sources, { scene: INLAND, now: Date.parse(MORNING) + 31 * DAY_MS });
   await app.setOffline(false);
-  await expect(page.getByTestId('badge.footer')).toContainText('Near Indianapolis, IN');
+  await expect(page.getByTestId('page.caption')).toContainText('Near Indianapolis, IN');
   await expect.poll(() => savedPlaces(page)).toEqual([]);
   expect(await page.evaluate(() => localStorage.getItem('chosenPlace'))).toBeNull();
 });

@@ -1,19 +1,20 @@
 import { RAMP, SCENARIOS } from '../fixtures/scenarios';
 import { expect, test } from './support/app';
 import { expectBadge, MORNING } from './support/badge';
-import { inspect } from './support/inspect';
+import { inspect, screenshot } from './support/inspect';
 
 test('the gauge shows its name, distance, age and readings', async ({ page, app }) => {
   await app.open({ scene: RAMP, time: MORNING });
   const card = page.getByTestId('water.card');
-  await expect(card).toContainText('Temp65°FGage4.37ftpH7.8Oxygen9.4mg/LTurbidity3.1FNU');
+  await expect(card).toContainText('Temp 65°F · Level 4.37 ft · pH 7.8 · Oxygen 9.4 mg/L · Turbidity 3.1 FNU');
   await expect(card).toContainText('SAMPLE RIVER AT SEATTLE, WA, 2 mi away, 25 min ago. Provisional');
-  await expect(page.getByTestId('badge.card')).not.toContainText('Cold water');
+  await expect(page.getByTestId('badge.card')).not.toContainText('immersion');
 });
 
-test('there is no card where no gauge reports', async ({ page, app }) => {
+test('there is no card where no gauge reports, and the temperature is said to be unknown', async ({ page, app }) => {
   await app.open({ scene: SCENARIOS['no-gauge'], time: MORNING });
   await expect(page.getByTestId('tides.row')).toHaveCount(2);
+  await expect(page.getByTestId('weather.water')).toContainText('Unknown');
   await expect(page.getByTestId('water.card')).toHaveCount(0);
 });
 
@@ -23,7 +24,7 @@ test('cold water is a caution that leaves the color alone, and the badge still f
 }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await app.open({ scene: SCENARIOS['cold-water'], time: MORNING });
-  await expect(page.getByTestId('badge.card')).toContainText('Cold water: 48°F at a gauge 2 mi away');
+  await expect(page.getByTestId('badge.card')).toContainText('Water 48°F: dress for immersion');
   await expectBadge(page, 'Green', 'Wind up to 6 mph');
   await expect(page.getByTestId('badge.card')).toBeInViewport({ ratio: 1 });
   await inspect(page, 'home-cold-water');
@@ -36,7 +37,7 @@ test("USGS's limit fails the water card alone, and its retry recovers", async ({
   await expect(page.getByTestId('tides.row')).toHaveCount(2);
   sources.scene = RAMP;
   await page.getByTestId('water.retry').click();
-  await expect(page.getByTestId('water.temp')).toHaveText('Temp65°F');
+  await expect(page.getByTestId('water.readings')).toContainText('Temp 65°F');
 });
 
 test('metric units and knots reach the badge, the weather, tides and water', async ({ page, app }) => {
@@ -46,11 +47,30 @@ test('metric units and knots reach the badge, the weather, tides and water', asy
   await page.getByRole('radio', { name: 'Knots' }).click();
   await app.tab('Home');
   await expectBadge(page, 'Red', 'Gusts 19 kn');
-  await expect(page.getByTestId('badge.card')).toContainText('Cold water: 9°C at a gauge 3.2 km away');
-  await expect(page.getByTestId('water.card')).toContainText('Temp9°CGage1.33m');
+  await expect(page.getByTestId('badge.card')).toContainText('Water 9°C: dress for immersion');
+  await expect(page.getByTestId('water.card')).toContainText('Temp 9°C · Level 1.33 m');
   await expect(page.getByTestId('tides.row').first()).toContainText('3.42 m');
   await expect(page.getByTestId('home.screen')).not.toContainText(/mph|°F|\d ?(ft|mi\b)/);
   await page.getByTestId('tides.card').click();
   await expect(page.getByTestId('tides.station')).toContainText('1.5 km away');
   await expect(page.getByTestId('tides.screen')).not.toContainText(/\d ft/);
 });
+
+for (const [name, level, reason, testId, text] of [
+  ['windy-water', 'Red', 'Wind 16 mph', 'badge.timing', /, on the water$/],
+  ['water-forecast-down', 'Yellow', 'Wind on the water unavailable', 'badge.retry', 'Retry'],
+  ['waves', 'Green', 'Wind up to 6 mph', 'badge.caution', 'Waves up to 4 ft, rest of today'],
+  ['offshore-wind', 'Green', 'Wind up to 6 mph', 'badge.caution', 'Wind blows away from the shore, rest of today'],
+  ['cold-lake', 'Green', 'Wind up to 6 mph', 'weather.water', /45 °F3\.\d mi away/],
+  ['iced-lake-gauge', 'Green', 'Wind up to 6 mph', 'water.readings', /Surface elevation \(ice\)/],
+  ['afloat', 'Red', 'Severe Thunderstorm Warning', 'badge.timing', 'Red now until 11 am'],
+  ['measured-gusts', 'Red', 'Gusts 28 mph', 'badge.timing', 'Red now, as measured at Sample Airport'],
+]) {
+  test(`${name} is ${level}, and says why`, async ({ page, app }) => {
+    await app.open({ scene: SCENARIOS[name], time: MORNING });
+    await expectBadge(page, level, reason);
+    await expect(page.getByTestId(testId)).toContainText(text);
+    await expect(page.getByTestId('hours.card')).toBeVisible();
+    await screenshot(page, `home-${name}.light`);
+  });
+}

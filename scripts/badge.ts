@@ -1,46 +1,54 @@
-// Prints the badge for a point, through the app's own clients and rules.
-import { noticeDetail } from '../src/features/advisories/wording';
-import { ruleTexts, uncheckedTexts } from '../src/features/badge/explanation';
+// Prints the badge for a point, through the app's own controller and rules.
+import { explain } from '../src/features/badge/explanation';
+import { noticeDetail, placeLabel, waveText } from '../src/features/badge/phrases';
 import { summarize } from '../src/features/badge/summary';
 import { comingTideText, stationText, tideHeightText } from '../src/features/tides/wording';
-import { gaugeText, readingWords } from '../src/features/water/wording';
+import { gaugeText, readingText } from '../src/features/water/wording';
 import { t } from '../src/i18n';
-import type { Local } from '../src/i18n/format';
-import { outlookFor } from '../src/lib/badge/outlook';
+import { formatDistance, formatTemperature, type Local } from '../src/i18n/format';
 import { readCoordinates } from '../src/lib/geo/coordinateText';
-import type { Point } from '../src/lib/geo/point';
 import { nextTides } from '../src/lib/tides/report';
 import { phoneZone } from '../src/lib/time/zone';
 import { US_UNITS } from '../src/lib/units/convert';
-import { nearestGauge } from '../src/lib/water/report';
-import { IS_SAMPLE_DATA, SOURCE_URLS, USER_AGENT } from '../src/services/addresses';
-import { createLoader } from '../src/store/conditions/loader';
-import { type Conditions, SOURCES } from '../src/store/conditions/state';
+import { IS_SAMPLE_DATA } from '../src/services/addresses';
+import type { ConditionsView } from '../src/store/conditions/view';
+import { conditionsAt } from './lib/conditionsAt';
 
 const USAGE = 'Usage: npm run badge -- <lat> <lon>, in decimal degrees with west negative, such as 47.603 -122.33';
 
-function badgeLines(state: Conditions, point: Point, local: Local): string[] {
-  const viewer = { now: local.now, point, accuracyMi: null, isPointInDoubt: false, isOnline: true, keepsSaved: false };
-  const outlook = outlookFor(state, viewer);
-  if (outlook.state === 'offline' || outlook.state === 'checking') return [t('badge.offline')];
-  const lacksMarineZone = state.advisories.value?.lacksMarineZone === true;
-  const { word, reason, timing, warnings, gaps, cautions } = summarize(outlook, lacksMarineZone, local);
-  const lines = [`${word}: ${reason}`, ...(timing === null ? [] : [timing]), ...warnings, ...gaps, ...cautions];
-  if (state.site !== null) lines.push(`${t('badge.near', { name: state.site.name ?? '?' })} (${state.site.zone})`);
-  lines.push(...outlook.notices.map((notice) => `Advisory: ${notice.event} · ${noticeDetail(notice, local)}`));
-  if (outlook.state === 'noForecast') return lines;
+function section(title: string, lines: string[]): string[] {
+  return lines.length === 0 ? [] : [`\n${title}`, ...lines.map((line) => `  ${line}`)];
+}
+
+function badgeLines({ outlook, site, waterTemp }: ConditionsView, local: Local): string[] {
+  const summary = summarize(outlook, local);
+  if (summary === null) return [t('badge.offline')];
+  const { word, reason, timing, window, gaps, cautions } = summary;
+  const card = [
+    `${word}: ${reason}`,
+    timing,
+    window?.text,
+    ...outlook.notices.map((notice) => `Advisory: ${notice.event} · ${noticeDetail(notice, local)}`),
+    ...gaps,
+    ...cautions.map(({ text }) => text),
+    site && `${placeLabel(null, site) ?? '?'} (${site.zone})`,
+  ].filter((line) => typeof line === 'string');
+  if (outlook.state !== 'judged') return card;
+  const { fired, passed, sources, unchecked } = explain(outlook, waterTemp, local);
   return [
-    ...lines,
-    '\nRules',
-    ...ruleTexts(outlook, local).map(
-      ({ level, title, when }) => `  ${(level ?? '-').padEnd(7)}${title}${when ? ` (${when})` : ''}`,
+    ...card,
+    ...section(
+      t('why.fired'),
+      fired.map(({ title, when }) => `${title} (${when})`),
     ),
-    ...uncheckedTexts(outlook, lacksMarineZone, local).map((line) => `  -      ${line}`),
+    ...section(t('why.passed'), passed),
+    ...section(t('why.sources'), sources),
+    ...section(t('why.notChecked'), unchecked),
   ];
 }
 
-function tideLines({ tides, site }: Conditions, local: Local): string[] {
-  if (tides.value === null) return ['Unavailable'];
+function tideLines({ sources: { tides }, site }: ConditionsView, local: Local): string[] {
+  if (!('value' in tides)) return ['Unavailable'];
   const coming = nextTides(tides.value, local.now);
   return [
     stationText(tides.value, local.units),
@@ -49,14 +57,15 @@ function tideLines({ tides, site }: Conditions, local: Local): string[] {
   ];
 }
 
-function waterLines({ water }: Conditions, local: Local): string[] {
-  if (water.value === null) return ['Unavailable'];
-  const gauge = nearestGauge(water.value, local.now);
-  if (gauge === null) return ['No gauge reports nearby'];
-  const readings = gauge.readings.map((reading) => readingWords(reading, local.units));
+function waterLines({ outlook, gauge, waterTemp }: ConditionsView, local: Local): string[] {
+  const { units } = local;
+  const waveFt = (outlook.state === 'judged' ? outlook.today.hours[0]?.waveFt : null) ?? null;
+  const temp =
+    waterTemp && `${formatTemperature(waterTemp.tempF, units)}, ${formatDistance(waterTemp.miles, units)} away`;
   return [
-    gaugeText(gauge, local),
-    ...readings.map(({ label, value, unit = '' }) => `${label} ${value} ${unit}`.trim()),
+    `Temperature ${temp ?? 'unknown'}`,
+    `Waves ${waveFt === null ? 'unknown' : waveText(waveFt, units)}`,
+    ...(gauge ? [gaugeText(gauge, local), ...gauge.readings.map((reading) => readingText(reading, units))] : []),
   ];
 }
 
@@ -66,20 +75,21 @@ async function main(): Promise<void> {
     console.error(USAGE);
     process.exit(2);
   }
-  const access = { urls: SOURCE_URLS, fetch, headers: { 'User-Agent': USER_AGENT }, perHost: Infinity };
-  const loader = createLoader(access, Date.now);
-  await loader.load(point);
-
-  const state = loader.store.getState();
-  const local = { now: Date.now(), zone: state.site?.zone ?? phoneZone(), units: US_UNITS };
-  if (IS_SAMPLE_DATA) console.log(t('common.sampleData'));
-  console.log(badgeLines(state, point, local).join('\n'));
-  console.log(['\nTides', ...tideLines(state, local)].join('\n  '));
-  console.log(['\nWater', ...waterLines(state, local)].join('\n  '));
-  console.log('\nSources');
-  for (const source of SOURCES) console.log(`  ${source.padEnd(12)}${state[source].failure ?? 'ok'}`);
-  console.log(`  ${'feeds'.padEnd(12)}${Object.keys(state.advisories.value?.feeds ?? {}).join(', ') || 'none'}`);
-  if (SOURCES.some((source) => state[source].failure !== null)) process.exitCode = 1;
+  const view = await conditionsAt(point);
+  const local = { now: view.now, zone: view.site?.zone ?? phoneZone(), units: US_UNITS };
+  const statuses = Object.entries(view.sources);
+  const outcomes = statuses.map(
+    ([name, status]) => name.padEnd(13) + ('failure' in status ? status.failure.cause : 'ok'),
+  );
+  const lines = [
+    ...(IS_SAMPLE_DATA ? [t('common.sampleData')] : []),
+    ...badgeLines(view, local),
+    ...section('Tides', tideLines(view, local)),
+    ...section('Water', waterLines(view, local)),
+    ...section('Requests', outcomes),
+  ];
+  console.log(lines.join('\n'));
+  if (statuses.some(([, { state }]) => state === 'failed')) process.exitCode = 1;
 }
 
 void main();

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { getPosition } from 'suncalc';
 
-import { hoursLeftToday, hoursOfDay } from '../../src/lib/badge/judgedHours';
+import { judgedHours } from '../../src/lib/badge/day';
 import { daylightLeftMs, goldenHours, sunOn } from '../../src/lib/sun/daylight';
 import { estimateUv } from '../../src/lib/sun/uv';
 import { HOUR_MS, MINUTE_MS, splitIntoHours } from '../../src/lib/time/span';
@@ -90,8 +90,8 @@ describe('the sun', () => {
         const day = localDay(now, ALASKA);
         const isUp = (instant) => getPosition(new Date(instant), lat, lon).altitude > 0.1;
         const lit = (start) => splitIntoHours({ ...day, start }).filter((hour) => isUp(hour.start) || isUp(hour.end));
-        expect(hoursLeftToday(day, { lat, lon }, now)).toEqual(expect.arrayContaining(lit(now)));
-        expect(hoursOfDay(day, { lat, lon })).toEqual(expect.arrayContaining(lit(day.start)));
+        expect(judgedHours(day, { lat, lon }, now)).toEqual(expect.arrayContaining(lit(now)));
+        expect(judgedHours(day, { lat, lon }, day.start - 1)).toEqual(expect.arrayContaining(lit(day.start)));
       }),
       { seed: 1, numRuns: 1000 },
     );

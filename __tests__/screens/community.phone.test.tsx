@@ -13,7 +13,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { communityScreens, communityTabs } from '../../src/navigation/routes/community';
 import { queryClient } from '../../src/services/backend/queryClient';
-import { usePlace } from '../../src/store/place';
+import { conditions } from '../../src/store/conditions';
 import { useSessionStore } from '../../src/store/session';
 import { ToastOutlet } from '../../src/ui/Toast';
 import { phoneBackend } from '../support/phoneBackend';
@@ -101,7 +101,7 @@ beforeEach(() => {
   jest.clearAllMocks();
   queryClient.clear();
   process.env.EXPO_PUBLIC_ANDROID_MAPS_KEY = 'key';
-  usePlace.setState({ fix: { point: HERE, accuracyMi: 0.01 }, chosen: null });
+  conditions.store.setState({ fix: { point: HERE, isVague: false }, chosen: null });
   useSessionStore.setState({ session: SESSION });
   setPhotoAccess('undetermined');
   backend.answer(ROUTES.searchLaunches, { launches: [LAUNCH], truncated: false, cached: false });
@@ -169,7 +169,7 @@ describe('the maps', () => {
   });
 
   test('a chosen place is searched and named, and a cut-off result says so', async () => {
-    usePlace.setState({ chosen: { point: POST, accuracyMi: null, name: 'Speedway, IN' } });
+    conditions.store.setState({ chosen: { point: POST, name: 'Speedway, IN' } });
     backend.answer(ROUTES.searchHazards, { hazards: [HAZARD], truncated: true });
     await open('Hazards');
     expect(JSON.parse(backend.calls[0].body)).toMatchObject({ lat: 39.8, lon: -86.2 });

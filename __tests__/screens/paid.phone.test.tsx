@@ -92,7 +92,7 @@ describe('choosing a suggestion', () => {
     await press('button', 'Oakdale, NY (Columbia County)');
     await press('button', 'Use my location');
     expect(screen.getByRole('button', { name: 'My location' })).toBeOnTheScreen();
-    expect(screen.getByTestId('badge.footer')).toHaveTextContent(/Near Indianapolis, IN/);
+    expect(screen.getByTestId('page.caption')).toHaveTextContent(/Near Indianapolis, IN/);
     expect(await stored('chosenPlace')).toBeUndefined();
   });
 
@@ -126,7 +126,7 @@ describe('when the subscription runs out', () => {
 
     await sleepFor(31);
     expectFreeTier();
-    expect(screen.getByTestId('badge.footer')).toHaveTextContent(/Near Indianapolis, IN/);
+    expect(screen.getByTestId('page.caption')).toHaveTextContent(/Near Indianapolis, IN/);
     expect([savedFiles(), await stored('chosenPlace'), await stored('entitlement')]).toEqual([
       [],
       undefined,
@@ -149,7 +149,7 @@ describe('when the subscription runs out', () => {
     jest.setSystemTime(MORNING + 31 * DAY_MS);
     await phone.restart();
     expectFreeTier();
-    expect(screen.getByTestId('badge.footer')).toHaveTextContent(/Near Indianapolis, IN/);
+    expect(screen.getByTestId('page.caption')).toHaveTextContent(/Near Indianapolis, IN/);
   });
 
   test('with Location Search open, it offers the plans instead', async () => {

@@ -37,11 +37,25 @@ const HERE = ['47.603', '-122.33'];
 
 test.concurrent('it prints the badge, its rules and each outcome, and names itself to NWS', async () => {
   const { code, stdout, asked } = await badge(SCENARIOS['small-craft'], HERE);
-  expect(stdout).toMatch(/^Sample data, not real conditions\nRed: Small Craft Advisory\nRest of today\n/);
-  expect(stdout).toMatch(/Advisory: Small Craft Advisory · Puget Sound.*green +Sustained wind: 6 mph/s);
-  expect(stdout).toMatch(/forecast +ok\n +advisories +ok\n +station +ok/);
+  expect(stdout).toMatch(
+    /^Sample data, not real conditions\nRed: Small Craft Advisory\nRed now, for the rest of today\n/,
+  );
+  expect(stdout).toMatch(/Advisory: Small Craft Advisory · Puget Sound.*Rules that passed\n +Wind 6 mph/s);
+  expect(stdout).toMatch(/forecast +ok\n +advisories +ok\n +otherSide +ok\n +station +ok/);
   expect(asked.filter(({ agent }) => !agent.startsWith('PaddlingConditions/'))).toEqual([]);
   expect(code).toBe(0);
+});
+
+test.concurrent.each([
+  ['windy-water', /Red: Wind 16 mph\n.*, on the water\n/],
+  ['water-forecast-down', /Yellow: Wind on the water unavailable.*otherSide +refused/s],
+  ['waves', /Waves up to 4 ft.*Waves 4 ft/s],
+  ['cautions', /Water 45°F: dress for immersion\nWind blows away from the shore.*Water temperature from NOAA/s],
+  ['iced-lake-gauge', /Surface elevation \(ice\)/],
+  ['no-gauge', /Temperature unknown/],
+])('it reports the scenario %s', async (name, expected) => {
+  const { lat, lon } = SCENARIOS[name].place;
+  expect((await badge(SCENARIOS[name], [String(lat), String(lon)])).stdout).toMatch(expected);
 });
 
 test.concurrent('a source that fails is named, and fails the command', async () => {
@@ -54,7 +68,7 @@ test.concurrent("the machine's time zone changes neither the colour nor the time
   const zones = ['Pacific/Guam', 'Asia/Kolkata'];
   const runs = await Promise.all(zones.map((TZ) => badge(SCENARIOS['windy-afternoon'], HERE, { TZ })));
   const [guam, india] = runs.map(({ stdout }) => stdout.split('\n').slice(1, 3));
-  expect(guam).toEqual(['Red: Gusts 25 mph', expect.stringMatching(/^From (\d+ [ap]m|noon|midnight)/)]);
+  expect(guam).toEqual(['Red: Gusts 25 mph', expect.stringMatching(/^Red from (\d+ [ap]m|noon|midnight)/)]);
   expect(india).toEqual(guam);
 });
 

@@ -6,7 +6,7 @@ import { whereaboutsOf } from '../../src/lib/rules/settleState';
 import { deviceId } from '../../src/services/deviceId';
 import { storedListing } from '../../src/services/tides/storedListing';
 import { restoreChosenPlace } from '../../src/store/chosenPlace';
-import { usePlace } from '../../src/store/place';
+import { conditions } from '../../src/store/conditions';
 import { restorePreferences, usePreferences } from '../../src/store/preferences';
 import { notePlace, restoreKnownStates, useKnownStates } from '../../src/store/rulesState';
 import { currentSession } from '../../src/store/session';
@@ -54,7 +54,7 @@ describe('what release 0.1.0 stored opens:', () => {
 
   test('the chosen place', async () => {
     await restoreChosenPlace();
-    expect(usePlace.getState().chosen).toMatchObject({
+    expect(conditions.store.getState().chosen).toMatchObject({
       name: 'Seattle, WA 98101',
       point: { lat: 47.6114, lon: -122.3305 },
     });

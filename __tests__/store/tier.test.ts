@@ -2,17 +2,21 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { DAY_MS } from '../../src/lib/time/span';
 import { useCheckout } from '../../src/store/checkout';
-import { useConnection } from '../../src/store/connection';
+import { conditions } from '../../src/store/conditions';
 import { billing, checkEntitlement, purchase, restoreTier, useTier } from '../../src/store/tier';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+// Local billing fails while the phone is offline, which is all that it reads of the controller.
+jest.mock('../../src/store/conditions', () => ({
+  conditions: { store: jest.requireActual('zustand/vanilla').createStore(() => ({ isOnline: true })) },
+}));
 jest.useFakeTimers();
 
 useCheckout.subscribe(({ asking }) => asking?.answer(true));
 const standing = () => useTier.getState().standing;
-const setOnline = (isOnline) => useConnection.setState({ isOnline });
+const setOnline = (isOnline) => conditions.store.setState({ isOnline });
 
 async function restart() {
   useTier.setState(useTier.getInitialState());

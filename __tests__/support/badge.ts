@@ -1,7 +1,10 @@
 import { summarize } from '../../src/features/badge/summary';
-import { outlookFor } from '../../src/lib/badge/outlook';
+import { pointAt } from '../../src/lib/geo/point';
 import { HOUR_MS } from '../../src/lib/time/span';
 import { US_UNITS } from '../../src/lib/units/convert';
+import { NO_ADVISORIES } from '../../src/lib/weather/model';
+import { initialConditions } from '../../src/store/conditions/state';
+import { viewOf } from '../../src/store/conditions/view';
 
 /** Hours from midnight on 12 May 2027 in Seattle, where the sun rises at 5:36 am and sets at 8:36 pm. */
 export const at = (hour, minute = 0) => Date.parse('2027-05-12T00:00-07:00') + (hour * 60 + minute) * 60_000;
@@ -9,7 +12,16 @@ export const at = (hour, minute = 0) => Date.parse('2027-05-12T00:00-07:00') + (
 export const NOW = at(9, 10);
 export const SEATTLE = { point: { lat: 47.603, lon: -122.33 }, zone: 'America/Los_Angeles' };
 
-const CALM = { windMph: 6, gustMph: 9, windFromDeg: 230, tempF: 68, skyPct: 90, precipPct: 10, visibilityMi: 10 };
+const CALM = {
+  windMph: 6,
+  gustMph: 9,
+  windFromDeg: 230,
+  tempF: 68,
+  skyPct: 90,
+  precipPct: 10,
+  visibilityMi: 10,
+  waveFt: 0,
+};
 
 /** A spell of weather between two of Seattle's hours. */
 export const spell = (from, until, values) => ({ ...values, start: at(from), end: at(until) });
@@ -29,7 +41,11 @@ export function forecastOf(weather = {}, now = NOW, overrides = {}) {
     issuedAt: now - HOUR_MS,
     elevationKm: 0,
     ...Object.fromEntries(Object.keys(CALM).map((name) => [name, layer(name)])),
-    thunder: spans('thunder'),
+    highF: [],
+    lowF: [],
+    thunder: hours
+      .filter(({ values }) => values.thunder)
+      .map(({ span, values }) => ({ ...span, chance: values.thunder })),
     fog: spans('fog'),
     ...overrides,
   };
@@ -38,6 +54,9 @@ export function forecastOf(weather = {}, now = NOW, overrides = {}) {
 export const advisory = (event, overrides = {}) => ({
   id: `${event} ${overrides.start ?? ''}`,
   hazardIds: [],
+  areaIds: [],
+  sentAt: at(3),
+  gustMph: null,
   event,
   severity: 'Minor',
   start: at(6),
@@ -49,58 +68,88 @@ export const advisory = (event, overrides = {}) => ({
   ...overrides,
 });
 
-export const feed = (listed, water = null) => ({
-  query: 'point=0,0',
-  water,
-  seen: listed.map((each) => ({ advisory: each, wasAbsent: false })),
+export const listing = (each, overrides = {}) => ({
+  advisory: each,
+  feed: 'here',
+  water: null,
+  listedAt: NOW,
+  listedNear: SEATTLE.point,
+  wasAbsent: false,
+  ...overrides,
 });
 
 export const loaded = (value, loadedAt = NOW) => ({ value, loadedAt, failure: null, pending: false });
-export const advisoriesOf = (listed = []) => ({ feeds: { here: feed(listed) }, lacksMarineZone: false });
 
-/** The outlook with everything just loaded. `slots` overrides fields of the slots, and `sources` whole ones. */
-export function outlook({ now = NOW, place = SEATTLE, weather, grid, listed, station, ...overrides } = {}) {
-  const { slots = {}, sources, viewer } = overrides;
-  const reading = station && { name: 'Pier', miles: 2, measuredAt: now, windMph: null, gustMph: null, ...station };
-  return outlookFor(
-    {
+export const advisoriesOf = (listed = [], listedAt = NOW) => ({
+  ...NO_ADVISORIES,
+  listings: listed.map((each) => listing(each, { listedAt })),
+});
+
+/** The cell across the shoreline, which lies to the west. */
+export const otherSideOf = (forecast, shoreMi = 0.2) => ({
+  point: pointAt(SEATTLE.point, shoreMi + 0.3, 270),
+  shoreMi,
+  forecast,
+});
+
+/**
+ * The controller's state with everything just loaded. `across` is the weather across the shoreline, if there is one.
+ * `slots` overrides fields of the slots, and `state` fields of the state.
+ */
+export function stateOf({ now = NOW, place = SEATTLE, weather, grid, listed, station, across, ...given } = {}) {
+  const { slots = {}, state, shoreMi, isAfloat = false, beforeReload = null, isSubscriber } = given;
+  const values = {
+    forecast: forecastOf(weather, now, grid),
+    otherSide: across === undefined ? null : otherSideOf(across && forecastOf(across, now), shoreMi),
+    advisories: advisoriesOf(listed, now),
+    station: station ? { name: 'Pier', miles: 2, measuredAt: now, windMph: null, gustMph: null, ...station } : null,
+    tides: { station: null, tides: [], until: now },
+    water: { gauges: [] },
+    thermometer: null,
+  };
+  return {
+    ...initialConditions(),
+    now,
+    fix: { point: place.point, isVague: false },
+    snapshots: isSubscriber ? [] : null,
+    loaded: {
       anchor: place.point,
-      site: { name: null, zone: place.zone, gridPath: '/gridpoints/TST/1,1', isMarine: false },
-      forecast: { ...loaded(forecastOf(weather, now, grid), now), ...slots.forecast },
-      advisories: { ...loaded(advisoriesOf(listed), now), ...slots.advisories },
-      station: loaded(reading ?? null, now),
-      water: loaded(null, now),
-      beforeReload: null,
-      isUnreachable: false,
-      ...sources,
+      site: { name: null, zone: place.zone, gridPath: '/gridpoints/TST/1,1', isMarine: isAfloat, areaIds: [] },
+      slots: Object.fromEntries(
+        Object.entries(values).map(([name, value]) => [name, { ...loaded(value, now), ...slots[name] }]),
+      ),
+      beforeReload,
     },
-    { ...viewerAt(place.point, now), ...viewer },
-  );
+    ...state,
+  };
 }
 
-export const viewerAt = (point, now) => ({
-  now,
-  point,
-  accuracyMi: null,
-  isPointInDoubt: false,
-  isOnline: true,
-  keepsSaved: false,
-});
+export const outlook = (given) => viewOf(stateOf(given)).outlook;
 
 export const localOf = ({ now = NOW, place = SEATTLE, units = US_UNITS } = {}) => ({ now, zone: place.zone, units });
 
+/** A summary with its window and cautions as plain text. */
+export const inWords = (summary) =>
+  summary && { ...summary, window: summary.window?.text ?? null, cautions: summary.cautions.map(({ text }) => text) };
+
 /** All that the card says. */
-export const card = (given = {}) => summarize(outlook(given), given.lacksMarineZone ?? false, localOf(given));
+export const card = (given = {}) => inWords(summarize(outlook(given), localOf(given)));
 
 /** "Red: Gusts 22 mph", or the state that shows in place of a badge. */
 export function headline(shown, local) {
-  if (shown.state === 'checking' || shown.state === 'offline') return shown.state;
-  const { word, reason } = summarize(shown, false, local);
-  return `${word}: ${reason}`;
+  const summary = summarize(shown, local);
+  return summary === null ? shown.state : `${summary.word}: ${summary.reason}`;
 }
 
 export const badge = (given = {}) => headline(outlook(given), localOf(given));
 
+/** A slot whose first load is under way, or has failed. */
+export const AWAITED = { value: undefined, loadedAt: null, failure: null, pending: true };
+export const failed = (cause) => ({ ...AWAITED, failure: { cause }, pending: false });
+export const REFUSED = { failure: { cause: 'refused' } };
+
 export const GREEN = 'Green: Wind up to 6 mph';
 export const NO_WIND = 'Insufficient data: No wind forecast for some or all hours';
 export const UNCHECKED = 'Yellow: Advisories unavailable';
+export const DOWN = 'Insufficient data: The National Weather Service forecast is down';
+export const LATE = 'Insufficient data: The National Weather Service did not answer in time';

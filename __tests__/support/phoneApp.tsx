@@ -7,14 +7,8 @@ import { AppState } from 'react-native';
 import { App } from '../../App';
 import { answer } from '../../fixtures/answer';
 import { RAMP } from '../../fixtures/scenarios';
-import { keepOnly } from '../../src/services/saved/snapshotFiles';
-import { conditions } from '../../src/store/conditions';
-import { useConnection } from '../../src/store/connection';
-import { usePlace } from '../../src/store/place';
-import { usePreferences } from '../../src/store/preferences';
-import { useKnownStates } from '../../src/store/rulesState';
-import { useSavedPlaces } from '../../src/store/savedPlaces';
-import { useTier } from '../../src/store/tier';
+import { queryClient } from '../../src/services/backend/queryClient';
+import { deleteSavedPlaces } from '../../src/store/savedPlaces';
 
 export const MORNING = Date.parse('2027-05-12T16:10:00Z');
 
@@ -30,17 +24,8 @@ export function phoneApp() {
   const phone = {
     /** Starts the app as a new process would: with nothing in memory. */
     async start() {
-      for (const store of [
-        usePlace,
-        usePreferences,
-        useKnownStates,
-        useTier,
-        useSavedPlaces,
-        useConnection,
-        conditions.store,
-      ]) {
-        store.setState(store.getInitialState());
-      }
+      for (const store of globalThis.zustandStores) store.setState(store.getInitialState(), true);
+      queryClient.clear();
       render(<App />);
       await pass();
     },
@@ -64,7 +49,7 @@ export function phoneApp() {
     jest.setSystemTime(MORNING);
     jest.spyOn(console, 'info').mockImplementation(() => {});
     await AsyncStorage.clear();
-    keepOnly([]);
+    deleteSavedPlaces();
     Object.assign(phone, {
       scene: RAMP,
       requests: [],

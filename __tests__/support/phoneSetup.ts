@@ -8,3 +8,15 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// Notes every store, so that a test can start the app with nothing left in memory.
+globalThis.zustandStores = new Set();
+jest.mock('zustand/vanilla', () => {
+  const { createStore } = jest.requireActual('zustand/vanilla');
+  const create = (initializer) => {
+    const store = createStore(initializer);
+    globalThis.zustandStores.add(store);
+    return store;
+  };
+  return { createStore: (initializer) => (initializer ? create(initializer) : create) };
+});

@@ -50,9 +50,8 @@ export function repliesOf(folder) {
     points: read('points.json') || { properties: madeUp },
     grid: read('gridpoint.json'),
     alerts: alerts ? alertsFor(alerts) : none,
-    zones: none,
     stations: read('stations.json') || none,
-    observation: (id) => read(`observations-${id}.json`).features?.[0],
+    observation: (id) => read(`observations-${id}.json`),
   };
 }
 

@@ -2,18 +2,21 @@ import { setMaxListeners } from 'node:events';
 
 import { answer } from '../../fixtures/answer';
 import { nwsPart } from '../../fixtures/nws';
-import { outlookFor } from '../../src/lib/badge/outlook';
-import { createLoader } from '../../src/store/conditions/loader';
-import { headline, localOf, NOW, viewerAt } from './badge';
+import { UNSTORED_LISTING } from '../../src/services/tides/stations';
+import { createController } from '../../src/store/conditions/controller';
+import { viewOf } from '../../src/store/conditions/view';
+import { headline, localOf, NOW } from './badge';
 
 const NWS = 'http://nws.invalid';
 const OTHERS = 'http://others.invalid';
-const NOT_FOUND = { status: 404, body: '' };
 
 /** For a file whose worlds run on Jest's clock. */
 export function onFakeClock() {
   beforeEach(() => jest.useFakeTimers({ now: NOW }));
-  afterEach(() => jest.useRealTimers());
+  afterEach(() => {
+    jest.clearAllTimers();
+    jest.useRealTimers();
+  });
 }
 
 function wait(ms, signal) {
@@ -27,55 +30,98 @@ function wait(ms, signal) {
 }
 
 /**
- * The real loader, with NWS's requests answered in memory. A test may change `scene`, `latency(request)`, and
- * `override(request)`, which may give fields of another reply, or 'abort'. `shown` is each badge in turn, however brief.
+ * The real controller, with its requests answered in memory. A test may change `scene`, `latency(request)`, `problem`
+ * (why there is no fix) and `override(request)`, which may give fields of another reply, or 'abort'.
+ * `requests` holds those to NWS, and `shown` each badge in turn, however brief.
  */
-export function worldOf(scene, { perHost = Infinity, viewer = {}, watches = true, ...settings } = {}) {
+export function worldOf(scene, { perHost = Infinity, isSubscriber = false, watches = true, ...settings } = {}) {
   const fetch = async (address, { signal }) => {
     const url = new URL(address);
     const request = { url, part: nwsPart(url), sentAt: Date.now() };
-    if (url.origin === NWS) world.requests.push(request);
+    (url.origin === NWS ? world.requests : world.otherRequests).push(request);
     const change = world.override(request);
     if (change === 'abort') throw new TypeError('Failed to connect');
-    const usual = () => (url.origin === NWS ? answer(world.scene, url, Date.now()) : NOT_FOUND);
+    const usual = () => answer(world.scene, url, Date.now());
     const { status, body, delayMs, bodyDelayMs } = change?.status ? change : { ...usual(), ...change };
     await wait(delayMs ?? world.latency(request), signal);
     return { ok: status === 200, status, text: () => wait(bodyDelayMs, signal).then(() => body) };
   };
-  const urls = { nws: NWS, tides: OTHERS, water: OTHERS };
-  const loader = createLoader({ urls, fetch, headers: {}, perHost }, () => Date.now());
+  const fix = () => ({ point: world.point, isVague: false });
+  const watchers = new Set();
+  const controller = createController({
+    access: { urls: { nws: NWS, tides: OTHERS, water: OTHERS }, fetch, headers: {}, perHost },
+    listings: { tides: UNSTORED_LISTING, thermometers: UNSTORED_LISTING },
+    isOfflineCertain: settings.isOfflineCertain ?? false,
+    findFix: async (isByUser) => {
+      world.searches.push(isByUser);
+      if (world.fixDelayMs) await new Promise((resolve) => setTimeout(resolve, world.fixDelayMs));
+      return world.problem ?? { fix: fix(), isCoarse: world.isCoarse };
+    },
+    watchFixes: (onFix) => {
+      watchers.add(onFix);
+      return () => watchers.delete(onFix);
+    },
+  });
+  const isBusy = ({ isLocating, loaded }) =>
+    isLocating || Object.values(loaded?.slots ?? {}).some(({ pending }) => pending);
   const world = {
     scene,
-    loader,
+    controller,
+    watchers,
     point: { lat: scene.place.lat, lon: scene.place.lon },
+    problem: null,
+    isCoarse: false,
+    fixDelayMs: 0,
+    searches: [],
     requests: [],
+    otherRequests: [],
     shown: [],
     shownAt: null,
+    stop: null,
     latency: () => 0,
     override: () => undefined,
     ...settings,
-    state: () => loader.store.getState(),
+    state: () => controller.store.getState(),
+    slots: () => world.state().loaded.slots,
+    view: () => viewOf(world.state()),
     asked: (part) => world.requests.filter((request) => request.part === part),
-    outlook: () => outlookFor(world.state(), { ...viewerAt(world.point, Date.now()), ...viewer }),
-    badge: () => headline(world.outlook(), localOf({ now: Date.now(), place: world.scene.place })),
-    /** Lets every reply and time limit pass, and gives the badge. */
-    async settle() {
-      await jest.runAllTimersAsync();
+    outlook: () => world.view().outlook,
+    local: () => localOf({ now: world.state().now, place: world.scene.place }),
+    badge: () => (world.view() === null ? 'no place' : headline(world.outlook(), world.local())),
+    /** Lets some time pass, and gives the badge. */
+    async pass(ms) {
+      await jest.advanceTimersByTimeAsync(ms);
       return world.badge();
     },
-    start(changes = {}, point = world.point) {
-      Object.assign(world, { point, scene: { ...world.scene, ...changes }, requests: [], shown: [] });
-      void loader.load(point);
+    /** Lets every reply and time limit pass, and gives the badge. */
+    async settle() {
+      await jest.advanceTimersByTimeAsync(0);
+      while (isBusy(world.state())) await jest.advanceTimersToNextTimerAsync();
+      return world.badge();
+    },
+    /** The phone moves, and says so. */
+    moveTo({ lat, lon }) {
+      world.point = { lat, lon };
+      if (world.problem === null) for (const onFix of [...watchers]) onFix(fix());
+    },
+    /** Opens the app or, once it is open, taps refresh. */
+    start(changes = {}, point = undefined) {
+      Object.assign(world, { scene: { ...world.scene, ...changes }, requests: [], shown: [] });
+      if (point) world.moveTo(point);
+      if (world.stop === null) world.stop = controller.start();
+      else void controller.reload(true);
     },
     load(changes, point) {
       world.start(changes, point);
       return world.settle();
     },
   };
+  if (isSubscriber) controller.setSnapshots([]);
   if (watches) {
-    loader.store.subscribe(() => {
+    controller.store.subscribe(() => {
       const badge = world.badge();
-      if (badge !== world.shown.at(-1)) Object.assign(world, { shown: [...world.shown, badge], shownAt: Date.now() });
+      if (badge === 'no place' || badge === world.shown.at(-1)) return;
+      Object.assign(world, { shown: [...world.shown, badge], shownAt: Date.now() });
     });
   }
   return world;

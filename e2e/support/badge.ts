@@ -8,6 +8,15 @@ export async function expectBadge(page, level, reason) {
   await expect(page.getByTestId('badge.reason')).toHaveText(reason);
 }
 
+export const CALM = ['Green', 'Wind up to 6 mph'];
+
+export const settled = (page) => expect(page.getByTestId('home.refresh')).toHaveAttribute('aria-busy', 'false');
+
+/** Stops the page's clock, so that nothing heals by itself before the test has acted. */
+export async function holdClock(page) {
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 500);
+}
+
 /** Records each word that the badge ever shows, however briefly. Call it before opening the app. */
 export async function watchBadge(page) {
   await page.addInitScript(() => {

@@ -24,6 +24,9 @@ export function savedPlaces(page) {
 
 /** Waits until the place on show is saved with every source. */
 export function expectSaved(page, count = 1) {
-  const whole = async () => (await savedPlaces(page)).filter(({ tides, water }) => tides.value && water.value).length;
+  const whole = async () =>
+    (await savedPlaces(page)).filter(
+      ({ sources }) => sources.tides && sources.water && sources.thermometer && sources.station,
+    ).length;
   return expect.poll(whole).toBe(count);
 }

@@ -7,7 +7,7 @@ import { nearestFirst } from '../lib/geo/nearest';
 import type { Point } from '../lib/geo/point';
 import type { Found, Search } from '../services/backend/browse';
 import type { PostKind } from '../services/backend/posts';
-import { useIsOnline } from '../store/connection';
+import { useIsOnline } from '../store/conditions';
 
 /** `found` is null while loading and after a failure, so that old results never pass for current ones. */
 type Nearby<T> = { query: UseQueryResult<unknown>; found: Found<T & { miles: number }> | null };

@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 
 import type { StateCode } from '../lib/rules/book';
 import { type SettledState, settleState, whereaboutsOf } from '../lib/rules/settleState';
-import { type Place, useActivePlace } from '../store/place';
+import { type Place, useActivePlace } from '../store/conditions';
 import { notePlace, pickState, type PlaceKind, restoreKnownStates, useKnownStates } from '../store/rulesState';
 
 type RulesState = {

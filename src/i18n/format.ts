@@ -1,14 +1,15 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../lib/time/span';
-import { dateLabel, daysBetween, wallClock } from '../lib/time/zone';
-import { type Amount, distanceIn, temperatureIn, type Units, windIn } from '../lib/units/convert';
+import { DAY_MS, HOUR_MS, MINUTE_MS, type Span } from '../lib/time/span';
+import { dateLabel, daysBetween, foreignZoneLabel, wallClock, weekdayLabel } from '../lib/time/zone';
+import { type Amount, distanceIn, temperatureIn, type UnitName, type Units } from '../lib/units/convert';
 import { t } from './index';
 
 /** What wording needs to know of its reader. */
 export type Local = { now: number; zone: string; units: Units };
 
-export function formatAmount({ value, unit }: Amount): string {
+export function formatAmount({ value, unit }: Amount<UnitName | null>): string {
+  if (unit === null) return formatNumber(value);
   const symbol = t(`unit.${unit}`);
-  return `${formatNumber(value)}${symbol.startsWith('°') ? '' : ' '}${symbol}`;
+  return `${formatNumber(value)}${/^[°%]/.test(symbol) ? '' : ' '}${symbol}`;
 }
 
 /** With a true minus sign, which a hyphen-sized dash would hide in sunlight. */
@@ -16,7 +17,6 @@ export function formatNumber(value: number): string {
   return String(value).replace('-', '−');
 }
 
-export const formatWind = (mph: number, units: Units): string => formatAmount(windIn(mph, units));
 export const formatTemperature = (tempF: number, units: Units): string => formatAmount(temperatureIn(tempF, units));
 export const formatDistance = (miles: number, units: Units): string => formatAmount(distanceIn(miles, units));
 
@@ -34,29 +34,38 @@ export function formatClockInWords(instant: number, zone: string): string {
   return t(hour === 0 ? 'time.midnight' : 'time.noon');
 }
 
-/** "Today", "Tomorrow" or "Fri, Jan 8". */
-export function formatDay(instant: number, now: number, zone: string): string {
-  const ahead = daysBetween(now, instant, zone);
-  if (ahead === 0) return t('time.today');
-  return ahead === 1 ? t('time.tomorrow') : dateLabel(instant, zone);
+/** "2 to 6 pm", "7 am to noon". */
+export function formatRange({ start, end }: Span, zone: string): string {
+  const [from, to] = [formatClockInWords(start, zone), formatClockInWords(end, zone)];
+  const [figure = from, half] = from.split(' ');
+  const isSameHalf = half !== undefined && to.endsWith(half) && end - start < DAY_MS / 2;
+  return t('time.range', { from: isSameHalf ? figure : from, to });
 }
 
-export function formatDayAndClock(instant: number, now: number, zone: string): string {
-  return t('time.dayAndTime', { day: formatDay(instant, now, zone), time: formatClock(instant, zone) });
+/** "Today", "Tomorrow" or "Fri, Jan 8"; when `isShort`, "Fri". */
+export function formatDay(instant: number, now: number, zone: string, isShort = false): string {
+  const ahead = daysBetween(now, instant, zone);
+  if (ahead === 0) return t('time.today');
+  return ahead === 1 ? t('time.tomorrow') : (isShort ? weekdayLabel : dateLabel)(instant, zone);
 }
 
 /** For the middle of a sentence: "3 pm", "3 pm tomorrow" or "3 pm on Fri, Jan 8". */
 export function formatClockAndDay(instant: number, now: number, zone: string): string {
-  const time = formatClock(instant, zone);
-  const ahead = daysBetween(now, instant, zone);
+  const time = formatClockInWords(instant, zone);
+  // People speak of a midnight as the end of the day before.
+  const isMidnight = time === t('time.midnight');
+  const onDay = isMidnight ? instant - MINUTE_MS : instant;
+  const ahead = daysBetween(now, onDay, zone);
   if (ahead === 0) return time;
-  return t(ahead === 1 ? 'time.timeTomorrow' : 'time.timeOnDay', { time, day: dateLabel(instant, zone) });
+  const when = ahead === 1 ? 'Tomorrow' : 'OnDay';
+  return t(`time.${isMidnight ? 'midnight' : 'time'}${when}`, { time, day: dateLabel(onDay, zone) });
 }
 
-/** "14:05", after the date when it is not today. */
+/** "14:05", after the date when it is not today, and before the zone when it is not the phone's. */
 export function formatStamp(instant: number, now: number, zone: string): string {
   const { hour, minute } = wallClock(instant, zone);
-  const time = [hour, minute].map((part) => String(part).padStart(2, '0')).join(':');
+  const clock = [hour, minute].map((part) => String(part).padStart(2, '0')).join(':');
+  const time = [clock, foreignZoneLabel(instant, zone)].filter(Boolean).join(' ');
   return daysBetween(instant, now, zone) === 0 ? time : t('time.dayAndTime', { day: dateLabel(instant, zone), time });
 }
 

@@ -1,29 +1,34 @@
 import type { ReactElement } from 'react';
 
-import { LocationPrompt } from '../features/location/LocationPrompt';
+import { windUnitText } from '../features/badge/phrases';
+import { DayRow } from '../features/forecast/DayRow';
+import { useForecastDays, WithForecast } from '../features/forecast/WithForecast';
 import { LockedDaysRow } from '../features/paywall/PaywallRows';
-import { PlaceName } from '../features/search/PlaceName';
-import { DayList } from '../features/weather/DayList';
 import { t } from '../i18n';
-import { useActivePlace } from '../store/place';
+import { useUnits } from '../store/preferences';
 import { useIsSubscriber } from '../store/tier';
 import { Page } from '../ui/Page';
+import { RowList } from '../ui/Rows';
 import { Words } from '../ui/Words';
 
-const FREE_DAYS = 3;
-const SUBSCRIBER_DAYS = 7;
-
 export function ForecastScreen(): ReactElement {
-  const place = useActivePlace();
+  const days = useForecastDays();
   const isSubscriber = useIsSubscriber();
-  const days = isSubscriber ? SUBSCRIBER_DAYS : FREE_DAYS;
+  const units = useUnits();
   return (
     <Page testID="forecast.screen">
-      <PlaceName />
-      {place === null ? <LocationPrompt /> : <DayList place={place} days={days} />}
+      <WithForecast>
+        {(evidence) => (
+          <RowList>
+            {Array.from({ length: days }, (_, daysAhead) => (
+              <DayRow key={daysAhead} evidence={evidence} daysAhead={daysAhead} />
+            ))}
+          </RowList>
+        )}
+      </WithForecast>
       {!isSubscriber && <LockedDaysRow />}
       <Words kind="caption" muted>
-        {t('forecast.note')}
+        {t('forecast.note', { unit: windUnitText(units) })}
       </Words>
     </Page>
   );

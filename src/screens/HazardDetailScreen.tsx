@@ -12,7 +12,7 @@ import { PostPage } from '../features/posting/PostPage';
 import { usePost } from '../hooks/usePosts';
 import { t } from '../i18n';
 import { HAZARDS } from '../services/backend/posts';
-import { useNow } from '../store/clock';
+import { useNow } from '../store/conditions';
 import { PageTitle } from '../ui/Page';
 import { Panel } from '../ui/Panel';
 import { Words } from '../ui/Words';

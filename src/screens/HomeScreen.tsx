@@ -1,30 +1,55 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { AdBanner } from '../features/ads/AdBanner';
-import { ConditionCards } from '../features/home/ConditionCards';
-import { LocationPrompt } from '../features/location/LocationPrompt';
+import { placeLabel } from '../features/badge/phrases';
+import { HomeCards } from '../features/home/HomeCards';
 import { PlaceChip } from '../features/search/PlaceChip';
-import { useRefresh } from '../hooks/useRefresh';
+import { WithView } from '../features/sources/SourceStates';
 import { t } from '../i18n';
-import { useActivePlace } from '../store/place';
+import { formatClockAndDay } from '../i18n/format';
+import { conditions, type ConditionsView, reloadByUser, useConditions } from '../store/conditions';
+import { viewOf } from '../store/conditions/view';
 import { IconButton } from '../ui/IconButton';
 import { Page } from '../ui/Page';
 
+function subtitleOf(view: ConditionsView | null): string {
+  if (view === null || view.outlook.state === 'offline') return '';
+  const { outlook, place, site, now } = view;
+  const checked =
+    outlook.state === 'judged' &&
+    t('badge.checked', { time: formatClockAndDay(outlook.checkedAt, now, outlook.evidence.zone) });
+  return [placeLabel(place.name, site), checked].filter(Boolean).join(' · ');
+}
+
 export function HomeScreen(): ReactElement {
-  const place = useActivePlace();
-  const { isBusy, isPulled, press, pull } = useRefresh();
+  const subtitle = useConditions((state) => subtitleOf(viewOf(state)));
+  const isBusy = useConditions((state) => viewOf(state)?.isBusy ?? state.isLocating);
+  // The pull's own spinner moves the page, so a timed reload must not raise it.
+  const [isPulled, setPulled] = useState(false);
+  const onPull = (): void => {
+    setPulled(true);
+    void conditions.reload(true).finally(() => setPulled(false));
+  };
   return (
     <Page
       title={t('home.title')}
+      caption={subtitle}
       action={
-        <IconButton icon="refresh" label={t('home.refresh')} busy={isBusy} onPress={press} testID="home.refresh" />
+        <IconButton
+          icon="refresh"
+          label={t('home.refresh')}
+          busy={isBusy}
+          onPress={reloadByUser}
+          testID="home.refresh"
+        />
       }
-      pull={{ refreshing: isPulled, onRefresh: pull }}
+      pull={{ refreshing: isPulled, onRefresh: onPull }}
       footer={<AdBanner />}
+      isDense
       testID="home.screen"
     >
       <PlaceChip />
-      {place === null ? <LocationPrompt /> : <ConditionCards place={place} />}
+      <WithView offlineTestID="badge.card">{(view) => <HomeCards view={view} />}</WithView>
     </Page>
   );
 }

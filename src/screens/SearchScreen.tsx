@@ -3,10 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import * as v from 'valibot';
 
-import { SavedPlaces } from '../features/saved/SavedPlaces';
+import { SavedPlaces } from '../features/search/SavedPlaces';
 import { Suggestions } from '../features/search/Suggestions';
 import { t } from '../i18n';
-import { choosePlace, type NamedPoint, resetToGps } from '../store/chosenPlace';
+import { choosePlace, resetToGps } from '../store/chosenPlace';
+import type { NamedPlace } from '../store/conditions';
 import { useIsSubscriber } from '../store/tier';
 import { ActionButton } from '../ui/ActionButton';
 import { Blank } from '../ui/Blank';
@@ -17,7 +18,7 @@ export function SearchScreen(): ReactElement {
   const navigation = useNavigation();
   const [text, setText] = useState('');
   const request = v.safeParse(placeSearchRequestSchema, { query: text });
-  const choose = (place: NamedPoint | null): void => {
+  const choose = (place: NamedPlace | null): void => {
     if (place === null) resetToGps(true);
     else choosePlace(place);
     navigation.goBack();

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { LocationPrompt } from '../features/location/LocationPrompt';
+import { WithView } from '../features/sources/SourceStates';
 import { TideTable } from '../features/tides/TideTable';
-import { useActivePlace } from '../store/place';
 import { Page } from '../ui/Page';
 
 export function TidesScreen(): ReactElement {
-  const place = useActivePlace();
-  return <Page testID="tides.screen">{place === null ? <LocationPrompt /> : <TideTable place={place} />}</Page>;
+  return (
+    <Page testID="tides.screen">
+      <WithView offlineTestID="tides.offline">{(view) => <TideTable view={view} />}</WithView>
+    </Page>
+  );
 }

@@ -1,3 +1,5 @@
+import type { Point } from '../lib/geo/point';
+
 const OFFICIAL = {
   nws: 'https://api.weather.gov',
   tides: 'https://api.tidesandcurrents.noaa.gov',
@@ -19,3 +21,8 @@ export const BACKEND_URL: string = process.env.EXPO_PUBLIC_BACKEND_URL || 'http:
 export const USER_AGENT = `PaddlingConditions/0.1 ${process.env.EXPO_PUBLIC_CONTACT ?? ''}`.trim();
 
 export const IS_SAMPLE_DATA: boolean = JSON.stringify(SOURCE_URLS) !== JSON.stringify(OFFICIAL);
+
+/** NWS's own forecast page. Its cells are 1.5 mi across, so the position is rounded. */
+export function forecastPageUrl({ lat, lon }: Point): string {
+  return `https://forecast.weather.gov/MapClick.php?lat=${lat.toFixed(3)}&lon=${lon.toFixed(3)}`;
+}

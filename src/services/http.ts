@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
-import type { Failure } from '../lib/loading/slot';
+import type { Failure, FailureCause } from '../lib/loading/slot';
 import { SECOND_MS } from '../lib/time/span';
 import type { SourceUrls } from './addresses';
-import { withDeadline } from './deadline';
+import { type Scope, withDeadline } from './deadline';
 
 /** How this platform reaches the official sources. */
 export type Access = {
@@ -21,7 +21,7 @@ const MAX_REPLY_CHARS = 10_000_000;
 /** Its message is the failure alone, since an address or a body could hold a coordinate. */
 export class SourceError extends Error {
   constructor(
-    readonly failure: Failure,
+    readonly failure: FailureCause,
     readonly status = 0,
     readonly body = '',
   ) {
@@ -29,13 +29,20 @@ export class SourceError extends Error {
   }
 }
 
+export class OutdatedError extends SourceError {
+  constructor(readonly issuedAt: number) {
+    super('outdated');
+  }
+}
+
 export function failureOf(error: unknown): Failure {
-  return error instanceof SourceError ? error.failure : 'malformed';
+  if (error instanceof OutdatedError) return { cause: error.failure, issuedAt: error.issuedAt };
+  return { cause: error instanceof SourceError ? error.failure : 'malformed' };
 }
 
 /** A source's 10 s, for all of its requests, retries and bodies. */
-export function withSourceLimit<T>(work: (signal: AbortSignal) => Promise<T>): Promise<T> {
-  return withDeadline(SOURCE_LIMIT_MS, () => new SourceError('timeout'), work);
+export function withSourceLimit<T>(work: (signal: AbortSignal) => Promise<T>, scope?: Scope): Promise<T> {
+  return withDeadline(SOURCE_LIMIT_MS, () => new SourceError('timeout'), work, scope);
 }
 
 /** The reply as `schema` reads it; anything else is a `SourceError`. */
@@ -53,7 +60,7 @@ export async function getJson(
   signal: AbortSignal,
   accept = 'application/json',
 ): Promise<unknown> {
-  const fail = (failure: Failure) => (): never => {
+  const fail = (failure: FailureCause) => (): never => {
     throw new SourceError(signal.aborted ? 'timeout' : failure);
   };
   const init: RequestInit = { signal, cache: 'no-store', credentials: 'omit' };

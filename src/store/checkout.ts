@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import type { Plan } from '../services/billing/billing';
 import { createLocalBilling } from '../services/billing/localBilling';
-import { useConnection } from './connection';
+import { conditions } from './conditions';
 
 /** The purchase that local billing is asking the user to confirm, if any. */
 export const useCheckout = create<{ asking: { plan: Plan; answer: (isConfirmed: boolean) => void } | null }>(() => ({
@@ -11,7 +11,7 @@ export const useCheckout = create<{ asking: { plan: Plan; answer: (isConfirmed: 
 
 export const localBilling = createLocalBilling({
   clock: () => Date.now(),
-  isOnline: () => useConnection.getState().isOnline,
+  isOnline: () => conditions.store.getState().isOnline,
   confirm: (plan) =>
     new Promise((resolve) => {
       const answer = (isConfirmed: boolean): void => {

@@ -1,33 +1,29 @@
+// Keeps a subscriber's chosen place from one start to the next.
 import * as v from 'valibot';
 
 import { t } from '../i18n';
-import type { Point } from '../lib/geo/point';
-import { PointSchema } from '../lib/weather/model';
+import { pointSchema } from '../lib/geo/point';
 import { storedValue } from '../services/storedValue';
+import { conditions, type NamedPlace } from './conditions';
 import { reportFailure } from './failures';
-import { locate, usePlace } from './place';
 
-export type NamedPoint = { name: string; point: Point };
-
-const stored = storedValue('chosenPlace', 1, v.object({ name: v.string(), point: PointSchema }));
+const stored = storedValue('chosenPlace', 1, v.object({ name: v.string(), point: pointSchema }));
 
 const sayNotSaved = (): void => reportFailure(t('common.saveFailed'));
 
 export async function restoreChosenPlace(): Promise<void> {
   const chosen = await stored.read();
-  if (chosen !== null) usePlace.setState({ chosen: { ...chosen, accuracyMi: null } });
+  if (chosen !== null) conditions.choose(chosen);
 }
 
-export function choosePlace({ name, point }: NamedPoint): void {
-  usePlace.setState({ chosen: { name, point, accuracyMi: null } });
-  stored.write({ name, point }).catch(sayNotSaved);
+export function choosePlace({ name, point: { lat, lon } }: NamedPlace): void {
+  const place = { name, point: { lat, lon } };
+  conditions.choose(place);
+  stored.write(place).catch(sayNotSaved);
 }
 
-/** `mayAsk` is for the user's own choice to go back to GPS; an expiry raises no dialog. */
-export function resetToGps(mayAsk: boolean): void {
+/** Only the user's own choice may raise the permission dialog; an expiry does not. */
+export function resetToGps(isByUser: boolean): void {
+  conditions.choose(null, isByUser);
   stored.remove().catch(sayNotSaved);
-  if (usePlace.getState().chosen === null) return;
-  // The phone was not followed while a place was chosen, so its last fix is dropped.
-  usePlace.setState({ chosen: null, fix: null });
-  void locate(mayAsk);
 }

@@ -1,62 +1,80 @@
-import { create } from 'zustand';
+// Keeps the controller's snapshots on the phone, a file each.
+import * as v from 'valibot';
 
 import { t } from '../i18n';
-import { isMadeFor, sharesAnchor, type Snapshot, snapshotFor, takeSnapshot } from '../lib/saved/snapshot';
-import { keepOnly, readSnapshots, type SavedFile, writeSnapshot } from '../services/saved/snapshotFiles';
+import { listFiles, readFile, removeFile, writeNewFile } from '../services/saved/folder';
 import { conditions } from './conditions';
+import { snapshotFileSchema } from './conditions/snapshotMigration';
+import { newestPlaces, type Snapshot } from './conditions/snapshots';
 import { reportFailure } from './failures';
-import { activePlace, type Place, usePlace } from './place';
 import { isSubscriber } from './tier';
 
-/** `files` is null while the saved places are locked, as they are for anyone but a subscriber. */
-export const useSavedPlaces = create<{ files: SavedFile[] | null }>(() => ({ files: null }));
+// Lets the badge be drawn first, and makes one write of replies that come together.
+const SAVE_DELAY_MS = 100;
 
-function snapshots(): Snapshot[] {
-  return useSavedPlaces.getState().files?.map(({ snapshot }) => snapshot) ?? [];
-}
+/** Files are numbered in the order written, so that a name tells nothing of a place. */
+const fileNames = new WeakMap<Snapshot, string>();
+const numberOf = (name: string): number => Number(/^(\d+)\.json$/.exec(name)?.[1] ?? 0);
 
-/** Storage that fails is told once, and never stops the live badge. */
+/** False if the folder could not be read. Nothing is written then, since that would delete the files unseen. */
+let isFolderRead = false;
 let hasToldOfFailure = false;
 
+/** Storage that fails is reported once, and never stops the live badge. */
 function tellOfFailure(): void {
   if (!hasToldOfFailure) reportFailure(t('saved.failed'));
   hasToldOfFailure = true;
 }
 
-export async function unlockSavedPlaces(): Promise<void> {
-  const files = await readSnapshots().catch(tellOfFailure);
-  if (files && isSubscriber()) useSavedPlaces.setState({ files });
+/** A file that cannot be read costs only its own place. */
+async function readSnapshots(): Promise<Snapshot[]> {
+  const names = listFiles()
+    .filter((name) => numberOf(name) > 0)
+    .sort((a, b) => numberOf(b) - numberOf(a));
+  const read = await Promise.all(
+    names.map(async (name) => {
+      const parsed = v.safeParse(snapshotFileSchema, await readFile(name).catch(() => null));
+      if (parsed.success) fileNames.set(parsed.output, name);
+      return parsed.success ? [parsed.output] : [];
+    }),
+  );
+  return newestPlaces(read.flat());
 }
 
-export function lockSavedPlaces(): void {
-  useSavedPlaces.setState({ files: null });
+/** New files are in place before the old ones go, so a crash between the two loses nothing. */
+function writeSnapshots(snapshots: Snapshot[]): void {
+  try {
+    for (const snapshot of snapshots.filter((each) => !fileNames.has(each))) {
+      const name = `${Math.max(0, ...listFiles().map(numberOf)) + 1}.json`;
+      writeNewFile(name, JSON.stringify(snapshot));
+      fileNames.set(snapshot, name);
+    }
+    for (const name of listFiles()) if (!snapshots.some((each) => fileNames.get(each) === name)) removeFile(name);
+  } catch {
+    tellOfFailure();
+  }
+}
+
+export async function unlockSavedPlaces(): Promise<void> {
+  const snapshots = await readSnapshots().catch(tellOfFailure);
+  isFolderRead = snapshots !== undefined;
+  if (isSubscriber()) conditions.setSnapshots(snapshots ?? []);
 }
 
 export function deleteSavedPlaces(): void {
-  try {
-    keepOnly([]);
-  } catch {
-    tellOfFailure();
-  }
+  writeSnapshots([]);
 }
 
-export function savedFor(place: Place): Snapshot | undefined {
-  return snapshotFor(snapshots(), place);
-}
-
-/** Saves the place on show, if it has anything new. */
-export function savePlace(): void {
-  const { files } = useSavedPlaces.getState();
-  const loaded = conditions.store.getState();
-  const place = activePlace(usePlace.getState());
-  const facts = conditions.facts();
-  if (files === null || facts === null || place === null || !isMadeFor(loaded.anchor, place)) return;
-  const previous = snapshots().find((snapshot) => sharesAnchor(loaded, snapshot));
-  const snapshot = takeSnapshot(loaded, { name: place.name, facts, now: Date.now() }, previous);
-  if (snapshot === null || JSON.stringify(snapshot) === JSON.stringify(previous)) return;
-  try {
-    useSavedPlaces.setState({ files: writeSnapshot(snapshot, files) });
-  } catch {
-    tellOfFailure();
-  }
+/** Writes each change of the snapshots, until the returned function is called. */
+export function keepSnapshotsSaved(): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const unsubscribe = conditions.store.subscribe(({ snapshots }, before) => {
+    if (snapshots === before.snapshots) return;
+    clearTimeout(timer);
+    if (snapshots !== null && isFolderRead) timer = setTimeout(() => writeSnapshots(snapshots), SAVE_DELAY_MS);
+  });
+  return () => {
+    clearTimeout(timer);
+    unsubscribe();
+  };
 }

@@ -60,6 +60,7 @@ export const TYPE = {
   title: { fontFamily: FONT.bold, fontSize: 28, lineHeight: 34 },
   value: { fontFamily: FONT.bold, fontSize: 22, lineHeight: 28 },
   heading: { fontFamily: FONT.bold, fontSize: 18, lineHeight: 24 },
+  bold: { fontFamily: FONT.bold, fontSize: 15, lineHeight: 22 },
   strong: { fontFamily: FONT.semibold, fontSize: 15, lineHeight: 22 },
   body: { fontFamily: FONT.regular, fontSize: 15, lineHeight: 22 },
   captionStrong: { fontFamily: FONT.semibold, fontSize: 13, lineHeight: 18 },

@@ -10,14 +10,25 @@ type Props = {
   label: string;
   onPress: () => void;
   look?: 'filled' | 'outlined' | 'destructive';
+  /** Shows a spinner, and cannot be pressed. */
   busy?: boolean;
+  /** Shows a spinner, and can still be pressed. */
+  working?: boolean;
   disabled?: boolean;
   /** For a screen reader, where several buttons share a label. */
   spokenLabel?: string;
   testID?: string;
 };
 
-export function ActionButton({ label, look = 'filled', busy, disabled, spokenLabel, ...rest }: Props): ReactElement {
+export function ActionButton({
+  label,
+  look = 'filled',
+  busy,
+  working,
+  disabled,
+  spokenLabel,
+  ...rest
+}: Props): ReactElement {
   const palette = usePalette();
   const { fill, edge, ink } = {
     filled: { fill: palette.primary, edge: palette.primary, ink: palette.onPrimary },
@@ -28,11 +39,11 @@ export function ActionButton({ label, look = 'filled', busy, disabled, spokenLab
     <Tappable
       {...rest}
       aria-label={spokenLabel ?? label}
-      aria-busy={busy}
+      aria-busy={busy || working}
       disabled={disabled || busy}
       style={[styles.button, { backgroundColor: fill, borderColor: edge }]}
     >
-      {busy && <ActivityIndicator color={ink} aria-hidden />}
+      {(busy || working) && <ActivityIndicator color={ink} aria-hidden />}
       <Words kind="strong" color={ink} centered>
         {label}
       </Words>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTextScale } from '../theme/textScale';
@@ -7,20 +7,32 @@ import { usePalette } from '../theme/usePalette';
 import { Icon, type IconName } from './Icon';
 import { Words } from './Words';
 
-type Props = { icon: IconName; text: string; kind?: keyof typeof TYPE; color?: string; testID?: string };
+type Props = PropsWithChildren<{
+  icon: IconName | ReactElement;
+  text?: string;
+  kind?: keyof typeof TYPE;
+  color?: string;
+  testID?: string;
+}>;
 
-export function IconLine({ icon, text, kind = 'body', color, testID }: Props): ReactElement {
+/** An icon beside the first line of some text. Its children go under `text`, or in place of it. */
+export function IconLine({ icon, text, kind = 'body', color, testID, children }: Props): ReactElement {
   const palette = usePalette();
   const { lineHeight } = TYPE[kind];
   const scale = useTextScale().wanted;
   return (
     <View style={styles.line}>
       <View style={[styles.icon, { height: lineHeight * scale }]}>
-        <Icon name={icon} size={lineHeight} color={color ?? palette.muted} />
+        {typeof icon === 'string' ? <Icon name={icon} size={lineHeight} color={color ?? palette.muted} /> : icon}
       </View>
-      <Words kind={kind} color={color} testID={testID}>
-        {text}
-      </Words>
+      <View style={styles.text}>
+        {text !== undefined && (
+          <Words kind={kind} color={color} testID={testID}>
+            {text}
+          </Words>
+        )}
+        {children}
+      </View>
     </View>
   );
 }
@@ -28,4 +40,5 @@ export function IconLine({ icon, text, kind = 'body', color, testID }: Props): R
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.sm },
   icon: { justifyContent: 'center' },
+  text: { flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { PAGE_MAX_WIDTH, SPACE, TOUCH_SIZE } from '../theme/tokens';
+import { PAGE_MAX_WIDTH, SPACE, TOUCH_SIZE, TYPE } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 import { ScreenShield } from './TapShield';
 import { useTopOnScreen } from './useTopOnScreen';
@@ -12,6 +12,10 @@ type Props = PropsWithChildren<{
   /** A tab's own title. A pushed screen leaves it out, and has the navigator's header bar instead. */
   title?: string;
   subtitle?: string;
+  /** A small line that sits close under the title. It keeps its room while empty, so that the page does not jump. */
+  caption?: string;
+  /** Less space between the cards. */
+  isDense?: boolean;
   /** Beside the title. */
   action?: ReactNode;
   /** Pinned under the scrolling part. */
@@ -27,7 +31,7 @@ type Props = PropsWithChildren<{
 const MAX_PINNED_TITLE_SCALE = 1.15;
 
 export function Page(props: Props): ReactElement {
-  const { title, subtitle, action, footer, scrolls = true, pull, scrollRef, testID, children } = props;
+  const { title, subtitle, caption, action, footer, scrolls = true, isDense, pull, scrollRef, testID, children } = props;
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { top, ...measured } = useTopOnScreen();
@@ -38,13 +42,14 @@ export function Page(props: Props): ReactElement {
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
-  const column = [styles.column, { paddingBottom: SPACE.lg + (isTab ? 0 : insets.bottom) }];
+  const column = [styles.column, isDense && styles.dense, { paddingBottom: SPACE.lg + (isTab ? 0 : insets.bottom) }];
   const content = (
     <>
       {isTab && (
         <PageTitle
           title={title}
           subtitle={subtitle}
+          caption={caption}
           action={action}
           maxScale={scrolls ? undefined : MAX_PINNED_TITLE_SCALE}
         />
@@ -77,15 +82,22 @@ export function Page(props: Props): ReactElement {
   );
 }
 
-type TitleProps = Pick<Props, 'title' | 'subtitle' | 'action'> & { maxScale?: number };
+type TitleProps = Pick<Props, 'title' | 'subtitle' | 'caption' | 'action'> & { maxScale?: number };
 
-export function PageTitle({ title, subtitle, action, maxScale }: TitleProps): ReactElement {
+export function PageTitle({ title, subtitle, caption, action, maxScale }: TitleProps): ReactElement {
   return (
     <View>
       <View style={styles.titleRow}>
-        <Words kind="title" role="heading" aria-level={1} maxFontSizeMultiplier={maxScale}>
-          {title}
-        </Words>
+        <View style={styles.fill}>
+          <Words kind="title" role="heading" aria-level={1} maxFontSizeMultiplier={maxScale}>
+            {title}
+          </Words>
+          {caption !== undefined && (
+            <Words kind="caption" muted style={styles.caption} testID="page.caption">
+              {caption}
+            </Words>
+          )}
+        </View>
         {action}
       </View>
       {subtitle !== undefined && <Words muted>{subtitle}</Words>}
@@ -98,6 +110,8 @@ const styles = StyleSheet.create({
   // A list pads its own end, or its rows would be cut off short of the page's.
   toTheEdge: { paddingBottom: 0 },
   column: { width: '100%', maxWidth: PAGE_MAX_WIDTH, alignSelf: 'center', padding: SPACE.lg, gap: SPACE.lg },
+  dense: { paddingTop: SPACE.sm, gap: SPACE.md },
+  caption: { minHeight: TYPE.caption.lineHeight },
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',

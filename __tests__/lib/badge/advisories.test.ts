@@ -1,20 +1,32 @@
-import { noticeDetail, unwrap } from '../../../src/features/advisories/wording';
-import { advisoryLevel } from '../../../src/lib/badge/advisoryLevel';
-import { absorbReply } from '../../../src/lib/badge/feed';
-import { noticesFrom } from '../../../src/lib/badge/notices';
-import { advisory, at, badge, card, feed, GREEN, localOf, NOW, outlook } from '../../support/badge';
+import { noticeDetail } from '../../../src/features/badge/phrases';
+import { noticesOnCard } from '../../../src/features/badge/summary';
+import { carriedTo, noteReply, noteWholeCheck } from '../../../src/lib/badge/feed';
+import { advisoryLevel, noticesFrom } from '../../../src/lib/badge/notices';
+import { pointAt } from '../../../src/lib/geo/point';
+import { advisory, at, badge, card, GREEN, listing, localOf, NOW, outlook, SEATTLE } from '../../support/badge';
 
+const feed = (listed, water = null) => listed.map((each) => listing(each, { water }));
 const SMALL_CRAFT = 'Small Craft Advisory';
-const chips = (...listed) => noticesFrom([feed(listed)], NOW);
+const chips = (...listed) => noticesFrom(feed(listed), NOW);
 const details = (...listed) => chips(...listed).map((notice) => noticeDetail(notice, localOf()));
 const window = (from, until, overrides) => advisory(SMALL_CRAFT, { start: at(from), ends: at(until), ...overrides });
 
 describe('by name', () => {
   test.each([
-    ['red', [SMALL_CRAFT, 'Brisk Wind Advisory', 'Tsunami Advisory', 'Evacuation Immediate', 'SMALL CRAFT ADVISORY']],
+    [
+      'red',
+      [
+        SMALL_CRAFT,
+        'Brisk Wind Advisory',
+        'Lake Wind Advisory',
+        'Tsunami Advisory',
+        'Evacuation Immediate',
+        'SMALL CRAFT ADVISORY',
+      ],
+    ],
     ['red', ['Gale Warning', 'Tornado Warning', 'Special Marine Warning', 'Never Heard Of Warning']],
     ['yellow', ['Red Flag Warning', 'Freeze Warning', 'Extreme Heat Warning', 'Avalanche Warning']],
-    ['yellow', ['Tornado Watch', 'Lake Wind Advisory', 'Never Heard Of', 'Warning Siren Outage', 'Test Of Nerve']],
+    ['yellow', ['Tornado Watch', 'Wind Advisory', 'Never Heard Of', 'Warning Siren Outage', 'Test Of Nerve']],
     [null, ['Child Abduction Emergency', 'Blue Alert', '911 Telephone Outage', 'Administrative Message', 'Test']],
   ])('%s: %j', (level, events) => {
     expect(events.map(advisoryLevel)).toEqual(events.map(() => level));
@@ -53,29 +65,49 @@ describe('by time', () => {
     expect(chips(advisory(event, { ends: null, ...times }))).toMatchObject([{ end, isEndKnown }]);
   });
 
-  test('a chip gives the end, or the start if that is to come, and goes when it ends', () => {
-    expect(details(window(6, 20), window(30, 40), window(2, 3))).toEqual(['Until 8 pm', 'From 6 am tomorrow']);
+  test('each has its own hours, and goes when it ends', () => {
+    expect(details(window(6, 20), window(30, 40), window(2, 3))).toEqual([
+      'Until 8 pm',
+      'From 6 am tomorrow until 4 pm tomorrow',
+    ]);
+    expect(details(window(6, 24), window(36, 48))).toEqual([
+      'Until midnight',
+      'From noon tomorrow until midnight tomorrow night',
+    ]);
+    expect(details(window(60, 0, { ends: null }))).toEqual(['From noon on Fri, May 14']);
     expect(details(advisory('Flood Warning', { ends: null }))).toEqual(['Until further notice']);
     expect(details(advisory(SMALL_CRAFT, { ends: NOW }))).toEqual([]);
   });
 
   test.each([
-    [[window(6, 15)], 'Now until 3 pm'],
-    [[window(13.5, 40)], 'From 1:30 pm'],
-    [[window(6, 21)], 'Rest of today'],
-    [[window(6, 14), window(14, 40)], 'Rest of today'],
-    [
-      [window(6, 11), window(14, 16, { severity: 'Severe' }), window(30, 40)],
-      'Now until 11 am, and from 2 pm until 4 pm',
-    ],
-    [[window(6, 11), advisory('Heat Advisory')], 'Now until 11 am'],
-    [[window(6, 17), window(12, 14, { event: 'Gale Warning', severity: 'Severe' })], 'Now until 5 pm'],
-    [
-      [window(10.5, 10.75, { event: 'Tornado Warning', severity: 'Extreme' }), window(10, 10.25)],
-      'From 10 am until 10:15 am, and from 10:30 am until 10:45 am',
-    ],
-  ])('the timing line covers every advisory of the leading colour in the judged hours: %#', (listed, timing) => {
-    expect(card({ listed }).timing).toBe(timing);
+    ['absent from the last check', { expires: at(9) }, { wasAbsent: true }, []],
+    ['last listed an hour ago', { expires: at(8) }, { listedAt: at(8, 10) }, [at(10, 10)]],
+    ['last listed longer ago', { expires: at(9) }, { listedAt: at(8, 9) }, []],
+    ['just expiring, and still listed', { expires: NOW }, {}, [at(10, 10)]],
+    ['expiring as it starts', { start: at(15), expires: at(15) }, { wasAbsent: true }, [at(16)]],
+    ['absent, and without `expires`', { expires: null }, { wasAbsent: true, listedAt: at(9) }, [at(10)]],
+  ])('a Yellow one with no end that is %s', (_name, times, seen, ends) => {
+    const listed = listing(advisory('Air Quality Alert', { ends: null, ...times }), seen);
+    expect(noticesFrom([listed], NOW).map(({ end }) => end)).toEqual(ends);
+  });
+
+  test('a statement ends when it expires, and its gusts are Red in its hours alone', () => {
+    const statement = advisory('Special Weather Statement', { ends: null, expires: at(13, 45), gustMph: 50 });
+    const longer = advisory('Special Weather Statement', { id: 'longer', start: at(5), ends: at(17) });
+    expect(noticeDetail(outlook({ now: at(13, 10), listed: [statement] }).notices[0], localOf())).toBe('Until 1:45 pm');
+    expect(card({ now: at(13, 10), listed: [statement, longer] })).toMatchObject({
+      reason: 'Gusts 50 mph',
+      timing: 'Red now until 2 pm',
+    });
+  });
+
+  test('the card names those in force or due in 12 hours, those that color today, and when grey every Red one', () => {
+    const later = (event, hour, minute) => advisory(event, { start: at(hour, minute) });
+    const listed = [later('A Watch', 21, 10), later('B Watch', 21, 11), later('C Warning', 40)];
+    const named = (given) => noticesOnCard(outlook(given), given.now ?? NOW).map(({ event }) => event);
+    expect(named({ listed })).toEqual(['A Watch']);
+    expect(named({ listed, weather: { windMph: null } })).toEqual(['C Warning', 'A Watch']);
+    expect(named({ listed: [later('D Watch', 19)], now: at(2) })).toEqual(['D Watch']);
   });
 });
 
@@ -125,12 +157,12 @@ describe('among several', () => {
 
   test('one message in several feeds is one chip that names each water, in any order of arrival', () => {
     const [a, b] = [window(6, 20, { id: 'a' }), window(6, 20, { id: 'b' })];
-    const feeds = [feed([b, a], 'Sandy Hook'), feed([b]), feed([a], 'New York Harbor'), feed([b], 'Sandy Hook')];
+    const feeds = [feed([b, a], 'Sandy Hook'), feed([b]), feed([a], 'New York Harbor'), feed([b], 'Sandy Hook')].flat();
     const notices = noticesFrom(feeds, NOW);
     expect(notices).toMatchObject([{ messages: [a, b] }]);
     expect(noticeDetail(notices[0], localOf())).toBe('New York Harbor · Sandy Hook · Until 8 pm');
     expect(noticesFrom(feeds.toReversed(), NOW)).toEqual(notices);
-    expect(noticesFrom([feed([a], 'Sandy Hook'), feed([b], 'Hudson')], NOW)[0].waters).toEqual([
+    expect(noticesFrom([...feed([a], 'Sandy Hook'), ...feed([b], 'Hudson')], NOW)[0].waters).toEqual([
       'Hudson',
       'Sandy Hook',
     ]);
@@ -138,34 +170,111 @@ describe('among several', () => {
 });
 
 describe('a feed that flickers', () => {
-  const gale = advisory('Gale Warning', { id: 'gale', hazardIds: ['GL.W.1', 'GL.W.2'] });
-  const reply = (overrides) => ({ live: [], replacedIds: [], hazardIds: [], isWhole: true, ...overrides });
-  const [listed, absent, unreadable] = [reply({ live: [gale] }), reply(), reply({ isWhole: false })];
-  const after = (replies, now = NOW) =>
-    replies.reduce((seen, each) => absorbReply(seen, each, now), []).map((each) => each.advisory.id);
+  const message = (id, overrides) => ({
+    ...advisory('Gale Warning', { id, hazardIds: ['GL.1', 'GL.2'], areaIds: ['A', 'B'], ...overrides }),
+    areaNames: [],
+  });
+  const gale = message('gale');
+  const reply = (overrides) => ({ live: [], replacedIds: [], cancellations: [], isWhole: true, ...overrides });
+  const cancel = (overrides) => ({ messageIds: [], hazardIds: ['GL.2'], areaIds: ['A'], sentAt: at(4), ...overrides });
+  const FEED = { name: 'A', areaIds: ['A'], marineZone: 'A' };
+  const note = (listings, each, feedOverrides, listedAt = NOW) =>
+    noteReply(listings, { ...FEED, ...feedOverrides }, each, { listedAt, listedNear: SEATTLE.point });
+  const ids = (listings) => listings.map((each) => each.advisory.id);
+  const seen = note([], reply({ live: [gale] }));
+
+  test('keeps an advisory through one whole check without it, and drops it at the second in a row', () => {
+    const absent = (listings) => noteWholeCheck(listings, () => false);
+    expect([ids(absent(seen)), ids(absent(absent(seen)))]).toEqual([['gale'], []]);
+    expect(ids(absent(note(absent(seen), reply({ live: [gale] }))))).toEqual(['gale']);
+    expect(noteWholeCheck(seen, () => true)).toEqual(seen);
+  });
 
   test.each([
-    ['absent once', [listed, absent], ['gale']],
-    ['absent twice in a row', [listed, absent, absent], []],
-    ['absent twice, but not in a row', [listed, absent, listed, absent], ['gale']],
-    ['absent from replies that were not whole', [listed, absent, unreadable, unreadable, absent], ['gale']],
-    ['listed again, and twice over', [listed, reply({ live: [gale, gale] })], ['gale']],
-    ['replaced by id', [listed, reply({ live: [advisory('x', { id: 'new' })], replacedIds: ['gale'] })], ['new']],
-    ['replaced within one reply', [reply({ live: [gale], replacedIds: ['gale'] })], []],
-    ['withdrawn by its hazard code', [listed, reply({ hazardIds: ['GL.W.2'] })], []],
-    ['absent, with news of others', [listed, reply({ hazardIds: ['SC.Y.1'], replacedIds: ['other'] })], ['gale']],
-  ])('%s', (_name, replies, expected) => {
-    expect(after(replies)).toEqual(expected);
+    ['absent', {}, ['gale']],
+    ['listed again, and twice over', { live: [gale, gale] }, ['gale']],
+    ['replaced by id', { live: [message('new', { hazardIds: [] })], replacedIds: ['gale'] }, ['new']],
+    ['replaced, though still listed', { live: [gale], replacedIds: ['gale'] }, []],
+    ['continued by a new message', { live: [message('new', { hazardIds: ['GL.2'] })] }, ['new']],
+    [
+      'absent, with news of others',
+      { live: [message('new', { hazardIds: ['SC.1'] })], replacedIds: ['other'] },
+      ['gale', 'new'],
+    ],
+    ['cancelled by its hazard', { cancellations: [cancel({ sentAt: null })] }, []],
+    ['cancelled, and still listed', { live: [gale], cancellations: [cancel()] }, []],
+    [
+      'cancelled by id, and still listed',
+      { live: [gale], cancellations: [cancel({ hazardIds: [], messageIds: ['gale'] })] },
+      [],
+    ],
+    [
+      'cancelled with no zones named',
+      { live: [gale], cancellations: [cancel({ areaIds: [] }), cancel({ areaIds: ['B'] })] },
+      [],
+    ],
+    ['cancelled for the next zone only', { live: [gale], cancellations: [cancel({ areaIds: ['B'] })] }, ['gale']],
+    [
+      'listed beside the cancellation of another hazard',
+      { live: [gale], cancellations: [cancel({ hazardIds: ['SC.1'] })] },
+      ['gale'],
+    ],
+    [
+      'sent together with the cancellation',
+      { live: [gale], cancellations: [cancel({ sentAt: gale.sentAt })] },
+      ['gale'],
+    ],
+    ['listed beside an undated cancellation', { live: [gale], cancellations: [cancel({ sentAt: null })] }, ['gale']],
+    [
+      'undated, and listed beside a cancellation',
+      { live: [message('gale', { sentAt: null })], cancellations: [cancel()] },
+      ['gale'],
+    ],
+  ])('%s', (_name, next, expected) => {
+    expect(ids(note(seen, reply(next)))).toEqual(expected);
+  });
+
+  test.each([
+    ['are not yet known', null, ['A'], ['A', 'B'], ['gale']],
+    ['are not yet known', null, ['A', 'B'], ['A', 'B'], []],
+    ['are not among its own', ['C'], ['A'], ['A', 'B'], []],
+    ['are not among its own', ['C'], ['D'], ['A', 'B'], ['gale']],
+    ['are not among its own', ['C'], ['D'], [], []],
+    ['are both its own', ['A', 'B'], ['A'], ['A', 'B'], ['gale']],
+  ])(
+    "where the feed's areas %s (%j), a cancellation for %j of a message for %j leaves %j",
+    (_name, asked, cancelled, areaIds, expected) => {
+      const both = reply({ live: [message('gale', { areaIds })], cancellations: [cancel({ areaIds: cancelled })] });
+      expect(ids(note([], both, { areaIds: asked }))).toEqual(expected);
+    },
+  );
+
+  test("another feed's reply takes it down only by cancelling all of it", () => {
+    const after = (next) => note(seen, reply(next), { name: 'B', areaIds: ['B'] }).map((each) => each.feed);
+    expect(after({ live: [gale] })).toEqual(['A', 'B']);
+    expect(after({ replacedIds: ['gale'], cancellations: [cancel({ areaIds: ['B'] })] })).toEqual(['A']);
+    expect(after({ cancellations: [cancel({ areaIds: ['A', 'B'], sentAt: at(2) })] })).toEqual(['A']);
+    expect(after({ cancellations: [cancel({ areaIds: ['A', 'B'] })] })).toEqual([]);
+  });
+
+  test("names the feed's own water", () => {
+    const named = reply({ live: [{ ...gale, areaNames: ['Harbor', 'Sound'] }] });
+    expect(['A', 'B', null].map((marineZone) => note([], named, { marineZone })[0].water)).toEqual([
+      'Harbor',
+      'Sound',
+      null,
+    ]);
   });
 
   test('keeps an advisory to its end, and one with no end for good', () => {
-    const both = reply({ live: [gale, advisory('Flood Warning', { id: 'flood', ends: null })] });
-    expect([after([both], gale.ends - 1), after([both], gale.ends)]).toEqual([['gale', 'flood'], ['flood']]);
+    const both = reply({ live: [gale, message('flood', { ends: null })] });
+    expect([gale.ends - 1, gale.ends].map((now) => ids(note([], both, {}, now)))).toEqual([
+      ['gale', 'flood'],
+      ['flood'],
+    ]);
   });
-});
 
-test('hard-wrapped text is joined, and keeps its paragraphs and items', () => {
-  expect(unwrap('* WHAT...Winds 20\nto 25 kt.\n\n* WHERE...Here.\n- One\n')).toBe(
-    '* WHAT...Winds 20 to 25 kt.\n\n* WHERE...Here.\n- One',
-  );
+  test('carries it 3 mi from where it was last listed', () => {
+    expect([2.99, 3.01].map((miles) => ids(carriedTo(seen, pointAt(SEATTLE.point, miles, 0))))).toEqual([['gale'], []]);
+  });
 });

@@ -1,119 +1,161 @@
+import { canRetry, noticesOnCard } from '../../../src/features/badge/summary';
 import { judgeDay } from '../../../src/lib/badge/day';
 import { pointAt } from '../../../src/lib/geo/point';
-import { EMPTY_SLOT } from '../../../src/lib/loading/slot';
-import { HOUR_MS, MINUTE_MS } from '../../../src/lib/time/span';
+import { statusOf } from '../../../src/lib/loading/slot';
+import { MINUTE_MS } from '../../../src/lib/time/span';
 import {
   advisoriesOf,
   advisory,
   at,
+  AWAITED,
   badge,
   card,
+  DOWN,
+  failed,
   forecastOf,
   GREEN,
+  LATE,
   loaded,
   NO_WIND,
   NOW,
+  otherSideOf,
   outlook,
+  REFUSED,
   SEATTLE,
+  spell,
   UNCHECKED,
 } from '../../support/badge';
 
 const YELLOW = { windMph: 12 };
 const RED = { gustMph: 25 };
-const DOWN = 'Insufficient data: The National Weather Service forecast is down';
+const NO_WATER_WIND = 'Yellow: Wind on the water unavailable';
 const smallCraft = [advisory('Small Craft Advisory')];
 const ago = (minutes, ms = 0) => NOW - minutes * MINUTE_MS - ms;
-const both = (slot) => ({ forecast: slot, advisories: slot });
-const failed = (failure) => ({ ...EMPTY_SLOT, failure, pending: false });
+const all = (slot) => ({ forecast: slot, otherSide: slot, advisories: slot });
+const fixAt = (miles, bearing) => ({ fix: { point: pointAt(SEATTLE.point, miles, bearing), isVague: false } });
+
+describe('how a source stands', () => {
+  const good = loaded('value', ago(5));
+  const unreachable = { ...good, failure: { cause: 'unreachable' } };
+
+  test.each([
+    ['never loaded', AWAITED, {}, { state: 'loading' }],
+    ['partly loaded', { ...AWAITED, value: 'part' }, {}, { state: 'loading' }],
+    ['loaded', good, {}, { state: 'live', value: 'value', loadedAt: ago(5) }],
+    ['loaded as nothing', loaded(null), {}, { state: 'live', value: null }],
+    ['reloading', { ...good, pending: true }, {}, { state: 'live' }],
+    ['failed', { ...good, ...REFUSED }, {}, { state: 'failed', ...REFUSED }],
+    ['failed, and being retried', { ...good, ...REFUSED, pending: true }, {}, { state: 'failed' }],
+    [
+      'failed, for a subscriber',
+      { ...good, ...REFUSED },
+      { isSubscriber: true },
+      { state: 'saved', because: 'sourceDown' },
+    ],
+    ['failed with nothing saved', failed('refused'), { isSubscriber: true }, { state: 'failed' }],
+    [
+      'offline',
+      { ...good, pending: true },
+      { isOffline: true },
+      { state: 'failed', failure: { cause: 'unreachable' } },
+    ],
+    [
+      'offline, for a subscriber',
+      good,
+      { isOffline: true, isSubscriber: true },
+      { state: 'saved', because: 'offline' },
+    ],
+    ['out of reach alone', unreachable, {}, { state: 'failed' }],
+    ['reconnecting', { ...unreachable, pending: true }, {}, { state: 'loading' }],
+    [
+      'reconnecting, for a subscriber',
+      { ...unreachable, pending: true },
+      { isSubscriber: true },
+      { state: 'saved', because: 'offline' },
+    ],
+  ])('%s', (_name, slot, viewer, expected) => {
+    expect(statusOf(slot, { now: NOW, isOffline: false, isSubscriber: false, ...viewer })).toMatchObject(expected);
+  });
+});
 
 describe('a first load', () => {
   test.each([
-    ['nothing', { slots: both(EMPTY_SLOT) }, 'checking'],
-    ['a Red advisory, before the wind', { listed: smallCraft, slots: { forecast: EMPTY_SLOT } }, 'checking'],
-    ['a calm grid', { slots: { advisories: EMPTY_SLOT } }, 'checking'],
-    ['a Yellow grid', { weather: YELLOW, slots: { advisories: EMPTY_SLOT } }, 'checking'],
-    ['a Red grid', { weather: RED, slots: { advisories: EMPTY_SLOT } }, 'Red: Gusts 25 mph'],
-    ['a grid without wind', { weather: { windMph: null }, slots: { advisories: EMPTY_SLOT } }, NO_WIND],
-    ['all but the station and the water', { sources: { station: EMPTY_SLOT, water: EMPTY_SLOT } }, GREEN],
+    ['nothing', { slots: all(AWAITED) }, 'checking'],
+    ['a Red advisory, before the wind', { listed: smallCraft, slots: { forecast: AWAITED } }, 'checking'],
+    ['a calm grid', { slots: { advisories: AWAITED } }, 'checking'],
+    ['a calm grid and no advisories', { slots: { otherSide: AWAITED } }, 'checking'],
+    ['all but a far cell', { across: {}, shoreMi: 2, slots: { otherSide: { pending: true } } }, 'checking'],
+    ['a Yellow grid', { weather: YELLOW, slots: { advisories: AWAITED } }, 'checking'],
+    ['a Red grid', { weather: RED, slots: { advisories: AWAITED, otherSide: AWAITED } }, 'Red: Gusts 25 mph'],
+    ['a grid without wind', { weather: { windMph: null }, slots: { otherSide: AWAITED } }, 'checking'],
+    ['all but the station and the water', { slots: { station: AWAITED, water: AWAITED, tides: AWAITED } }, GREEN],
   ])('with %s in', (_name, given, expected) => {
     expect(badge(given)).toBe(expected);
   });
 
-  test('an early Red says that more is coming, and no hour or later day is Green yet', () => {
-    const given = { listed: [advisory('Gale Warning', { ends: at(10) })], slots: { advisories: { pending: true } } };
-    const { today, evidence, isEarly } = outlook(given);
-    expect([isEarly, today.hours.at(-1).level, judgeDay(evidence, 1).level]).toEqual([true, 'yellow', 'yellow']);
-    expect(today.gaps).toEqual(['noAdvisories']);
-    expect(card(given).gaps).toEqual(['Still checking for more']);
+  test('an early Red says that more is coming, offers no retry, and no hour or later day is Green yet', () => {
+    const given = { weather: spell(9, 10, RED), slots: { advisories: AWAITED } };
+    const { today, evidence } = outlook(given);
+    expect([today.hours.at(-1).level, judgeDay(evidence, 1).level]).toEqual(['yellow', 'yellow']);
+    expect([card(given).gaps, canRetry(outlook(given))]).toEqual([['Still checking for more'], false]);
   });
 
-  test('chips show while the badge waits', () => {
+  test('advisories show while the badge waits', () => {
     const listed = [advisory('Heat Advisory')];
     const waiting = { state: 'checking', notices: [{ event: 'Heat Advisory' }] };
-    expect(outlook({ listed, slots: { forecast: EMPTY_SLOT } })).toMatchObject(waiting);
+    expect(outlook({ listed, slots: { forecast: AWAITED } })).toMatchObject(waiting);
     expect(outlook({ listed, slots: { advisories: { pending: true } } })).toMatchObject(waiting);
   });
 
-  test('once all is in, the badge is final, and dated from its forecast', () => {
-    const shown = outlook({ slots: { forecast: { loadedAt: ago(5) } } });
-    expect(shown).toMatchObject({ state: 'judged', isEarly: false, savedBecause: null, checkedAt: ago(5) });
-  });
+  test.each(['forecast', 'advisories', 'otherSide'])(
+    '"Checked" is the time of the %s when that is the oldest',
+    (source) => {
+      expect(outlook({ across: {}, slots: { [source]: { loadedAt: ago(5) } } })).toMatchObject({
+        saved: null,
+        checkedAt: ago(5),
+      });
+    },
+  );
 });
 
 describe('no forecast', () => {
   test.each([
-    ['refused', DOWN],
-    ['timeout', 'Insufficient data: The National Weather Service did not answer in time'],
-    ['noGrid', 'Insufficient data: The National Weather Service has no forecast for this spot'],
-    ['outsideCoverage', 'Insufficient data: Outside National Weather Service coverage'],
-  ])('%s is grey, with its cause', (failure, expected) => {
-    expect(badge({ slots: { forecast: failed(failure) } })).toBe(expected);
+    ['refused', DOWN, true],
+    ['timeout', LATE, true],
+    ['noGrid', 'Insufficient data: The National Weather Service has no forecast for this spot', true],
+    ['outsideCoverage', 'Insufficient data: Outside National Weather Service coverage', false],
+  ])('%s is grey, with its cause', (cause, expected, hasRetry) => {
+    const given = { slots: { forecast: failed(cause), advisories: AWAITED } };
+    expect([badge(given), canRetry(outlook(given))]).toEqual([expected, hasRetry]);
   });
 
-  test('a failed reload is grey for a free user, and its retry is neutral', () => {
-    expect(badge({ slots: { forecast: { failure: 'refused' } } })).toBe(DOWN);
-    expect(badge({ slots: { forecast: { failure: 'refused', pending: true } } })).toBe('checking');
-  });
-
-  test('a grid with no site to give its time zone is grey', () => {
-    expect(outlook({ sources: { site: null } })).toMatchObject({ state: 'noForecast', cause: 'malformed' });
-  });
-
-  test.each([
-    [NOW - 18 * HOUR_MS, GREEN],
-    [NOW - 18 * HOUR_MS - 1, 'Insufficient data: The latest forecast was issued 18 h ago'],
-    [NOW - 72 * HOUR_MS, 'Insufficient data: The latest forecast was issued 3 days ago'],
-    [NOW + 3 * HOUR_MS, GREEN],
-    [NOW + 3 * HOUR_MS + 1, "Insufficient data: Your phone's date or time looks wrong"],
-  ])('a calm grid issued at %i is %s', (issuedAt, expected) => {
-    expect(badge({ grid: { issuedAt } })).toBe(expected);
+  test('a failed reload is grey for a free user, and stays so while it is retried', () => {
+    expect(badge({ slots: { forecast: REFUSED } })).toBe(DOWN);
+    expect(badge({ slots: { forecast: { ...REFUSED, pending: true } } })).toBe(DOWN);
   });
 
   test.each([
     ['down', { slots: { forecast: failed('refused') } }],
-    ['old', { grid: { issuedAt: at(-30) } }],
     ['without wind', { weather: { windMph: null } }],
   ])('when the forecast is %s, the grey card names each Red advisory', (_name, given) => {
-    const listed = [...smallCraft, advisory('Heat Advisory'), advisory('Gale Warning', { start: at(50) })];
-    expect(card({ ...given, listed })).toMatchObject({
-      word: 'Insufficient data',
-      warnings: ['Small Craft Advisory', 'Gale Warning'],
-    });
+    const shown = outlook({ ...given, listed: [...smallCraft, advisory('Gale Warning', { start: at(50) })] });
+    expect(noticesOnCard(shown, NOW).map(({ event }) => event)).toEqual(['Small Craft Advisory', 'Gale Warning']);
+    expect(canRetry(shown)).toBe(true);
   });
 });
 
 describe('advisories not checked', () => {
   test.each([
     ['at all', { slots: { advisories: failed('timeout') } }, UNCHECKED],
-    ['since a good check a moment ago', { slots: { advisories: { failure: 'refused' } } }, UNCHECKED],
+    ['since a good check a moment ago', { slots: { advisories: REFUSED } }, UNCHECKED],
     [
-      'but seen before',
-      { listed: smallCraft, slots: { advisories: { failure: 'refused' } } },
-      'Red: Small Craft Advisory',
+      'since a good check a moment ago, for a subscriber',
+      { isSubscriber: true, slots: { advisories: REFUSED } },
+      UNCHECKED,
     ],
-    ['and being retried', { slots: { advisories: { failure: 'refused', pending: true } } }, 'checking'],
+    ['but seen before', { listed: smallCraft, slots: { advisories: REFUSED } }, 'Red: Small Craft Advisory'],
   ])('%s', (_name, given, expected) => {
-    expect(badge(given)).toBe(expected);
+    expect([badge(given), canRetry(outlook(given))]).toEqual([expected, true]);
   });
 
   test.each([YELLOW, RED])('is said when %j leads', (weather) => {
@@ -121,160 +163,251 @@ describe('advisories not checked', () => {
   });
 });
 
-describe('the place', () => {
-  const away = (miles) => ({ viewer: { point: pointAt(SEATTLE.point, miles, 90) } });
+describe('the other side of the shoreline', () => {
+  test.each([
+    [
+      'a windy lake beside a calm ramp',
+      { across: { windMph: 16 } },
+      'Red: Wind 16 mph',
+      'Red now, for the rest of today, on the water',
+    ],
+    ['its gusts', { across: spell(12, 14, RED) }, 'Red: Gusts 25 mph', 'Red from noon until 2 pm, on the water'],
+    ['a little more wind there', { across: { windMph: 9 } }, 'Green: Wind up to 9 mph', 'Rest of today, on the water'],
+    ['the same wind there', { across: {} }, GREEN, 'Rest of today'],
+    ['a calm there', { weather: YELLOW, across: {} }, 'Yellow: Wind 12 mph', 'Yellow now, for the rest of today'],
+    ['cold and rain there', { across: { tempF: 30, precipPct: 90 } }, GREEN, 'Rest of today'],
+    ['a mile from the shore', { across: RED, shoreMi: 1 }, 'Red: Gusts 25 mph', expect.any(String)],
+    ['further from it', { across: RED, shoreMi: 1.01 }, GREEN, 'Rest of today'],
+    [
+      'having walked toward it',
+      { across: RED, shoreMi: 1.5, state: fixAt(0.6, 270) },
+      'Red: Gusts 25 mph',
+      expect.any(String),
+    ],
+    ['having walked along it', { across: RED, shoreMi: 1.5, state: fixAt(0.6, 0) }, GREEN, 'Rest of today'],
+    [
+      'having walked away from it',
+      { across: RED, shoreMi: 0.9, state: fixAt(0.6, 90) },
+      'Red: Gusts 25 mph',
+      expect.any(String),
+    ],
+    [
+      'afloat, with wind ashore',
+      { isAfloat: true, across: RED },
+      'Red: Gusts 25 mph',
+      'Red now, for the rest of today',
+    ],
+    [
+      'afloat, with wind there',
+      { isAfloat: true, weather: RED, across: {} },
+      'Red: Gusts 25 mph',
+      'Red now, for the rest of today, on the water',
+    ],
+    [
+      'afloat, with the air from the land',
+      { isAfloat: true, weather: { tempF: null }, across: { tempF: 38 }, shoreMi: 2 },
+      'Red: Air 38°F',
+      expect.any(String),
+    ],
+    ['afloat and cold', { isAfloat: true, weather: { tempF: 38 } }, 'Red: Air 38°F', 'Red now, for the rest of today'],
+  ])('%s', (_name, given, expected, timing) => {
+    expect([badge(given), card(given).timing]).toEqual([expected, timing]);
+  });
 
   test.each([
-    [{ viewer: { accuracyMi: 3 } }, GREEN],
-    [{ viewer: { accuracyMi: 3.01 } }, 'Yellow: Location is approximate'],
-    [{ viewer: { accuracyMi: 50 }, weather: RED }, 'Red: Gusts 25 mph'],
-    [away(0.99), GREEN],
-  ])('%j gives %s', (given, expected) => {
+    ['was never found', { slots: { otherSide: failed('refused') } }, NO_WATER_WIND],
+    ['fails', { across: {}, slots: { otherSide: REFUSED } }, NO_WATER_WIND],
+    ['fails after a Red', { across: RED, slots: { otherSide: REFUSED } }, 'Red: Gusts 25 mph'],
+    ['fails 2 mi off', { across: {}, shoreMi: 2, weather: { precipPct: null }, slots: { otherSide: REFUSED } }, GREEN],
+    [
+      'fails where there is none',
+      { weather: { tempF: null }, slots: { otherSide: REFUSED } },
+      'Yellow: Temperature unavailable',
+    ],
+    [
+      'fails, and lent the air',
+      { isAfloat: true, weather: { tempF: null }, across: {}, shoreMi: 2, slots: { otherSide: REFUSED } },
+      'Yellow: Forecast for the shore unavailable',
+    ],
+    ['lacks one hour of wind', { across: spell(12, 13, { windMph: null }) }, NO_WATER_WIND],
+    [
+      'is the land, and lacks one hour of wind',
+      { isAfloat: true, across: spell(12, 13, { windMph: null }) },
+      'Yellow: Forecast for the shore unavailable',
+    ],
+    ['has the hour that this side lacks', { weather: spell(12, 13, { windMph: null }), across: {} }, NO_WIND],
+  ])('when it %s', (_name, given, expected) => {
     expect(badge(given)).toBe(expected);
   });
 
-  test.each([away(1.01), { viewer: { isPointInDoubt: true } }, { sources: { anchor: null } }])(
+  test.each([
+    ['has no grid', { across: null }, true],
+    ['has no wind in its grid', { across: { windMph: null, gustMph: null } }, true],
+    ['is under the boat, and has no wind', { isAfloat: true, weather: { windMph: null }, across: {} }, true],
+    ['has wind', { across: {} }, false],
+    ['is under the boat, and has wind', { isAfloat: true }, false],
+    ['is 2 mi off', { across: null, shoreMi: 2 }, false],
+    ['is nowhere near', {}, false],
+  ])('where the water %s, the color stands', (_name, given, lacksWaterWind) => {
+    expect(outlook(given)).toMatchObject({ today: { level: 'green', gaps: [] }, lacksWaterWind });
+  });
+
+  test('a grid that failed is not said to be absent', () => {
+    expect(outlook({ slots: { otherSide: { ...failed('refused'), value: otherSideOf(null) } } }).lacksWaterWind).toBe(
+      false,
+    );
+  });
+});
+
+describe('the place', () => {
+  const vague = { fix: { point: SEATTLE.point, isVague: true } };
+
+  test.each([
+    [{ state: vague }, 'Yellow: Location is approximate'],
+    [{ state: { isCoarse: true } }, 'Yellow: Location is approximate'],
+    [{ state: vague, weather: RED }, 'Red: Gusts 25 mph'],
+    [
+      { state: { ...vague, isCoarse: true, isFixInDoubt: true, chosen: { name: 'Here', point: SEATTLE.point } } },
+      GREEN,
+    ],
+    [{ state: fixAt(0.99, 90) }, GREEN],
+  ])('%j gives %s', (given, expected) => {
+    expect([badge(given), canRetry(outlook(given))]).toEqual([expected, false]);
+  });
+
+  test.each([fixAt(1.01, 90), { isFixInDoubt: true }, { loaded: null }])(
     'nothing from elsewhere is shown: %j',
-    (given) => {
-      expect(outlook({ ...given, listed: smallCraft })).toEqual({ state: 'checking', notices: [] });
+    (state) => {
+      expect(outlook({ state, listed: smallCraft })).toEqual({ state: 'checking', notices: [] });
     },
   );
 });
 
 describe('a reload', () => {
   /** The new grid is in, and the advisories are awaited. */
-  function reloading(before, weather, { age = 10, ...given } = {}) {
-    const old = { forecast: loaded(forecastOf(before), ago(age)), advisories: loaded(advisoriesOf(), ago(age)) };
-    const slots = { advisories: { loadedAt: ago(age), pending: true } };
-    return { weather, slots, sources: { beforeReload: old }, ...given };
+  function reloading(before, weather, age = 10, old = {}) {
+    const slots = {
+      otherSide: loaded(null, ago(age)),
+      advisories: { ...loaded(advisoriesOf(), ago(age)), pending: true },
+    };
+    return { weather, slots, beforeReload: { ...slots, forecast: loaded(forecastOf(before), ago(age)), ...old } };
   }
 
   test.each([
     [{}, { windMph: 8 }, GREEN],
     [{}, YELLOW, 'checking'],
+    [{}, { gustMph: null }, 'checking'],
     [{}, RED, 'Red: Gusts 25 mph'],
-    [{}, { windMph: null }, NO_WIND],
+    [{}, { windMph: null }, 'checking'],
     [YELLOW, {}, 'Yellow: Wind 12 mph'],
     [RED, {}, 'Red: Gusts 25 mph'],
     [RED, YELLOW, 'Red: Gusts 25 mph'],
-    [{ windMph: null }, {}, 'checking'],
+    [RED, { gustMph: 30 }, 'Red: Gusts 30 mph'],
+    [{ windMph: null }, {}, NO_WIND],
+    [{ windMph: null }, { windMph: null }, NO_WIND],
   ])('from %j to %j shows %s until the advisories are in', (before, weather, expected) => {
     expect(badge(reloading(before, weather))).toBe(expected);
   });
 
-  test('hides a Green or Yellow that is over 15 minutes old', () => {
-    expect(badge(reloading({}, {}, { age: 15 }))).toBe(GREEN);
-    expect(badge(reloading({}, {}, { age: 15.001 }))).toBe('checking');
-    expect(badge(reloading(YELLOW, YELLOW, { age: 16 }))).toBe('checking');
+  test('hides a Green or Yellow that will be over 15 minutes old before the minute is out', () => {
+    expect(badge(reloading({}, {}, 14))).toBe(GREEN);
+    expect(badge(reloading({}, {}, 14.001))).toBe('checking');
+    expect(badge(reloading(YELLOW, YELLOW, 16))).toBe('checking');
+    expect(badge(reloading({}, {}, 16, { forecast: loaded(forecastOf()) }))).toBe('checking');
   });
 
-  test('gives an old Red the new value', () => {
-    expect(badge(reloading(RED, { gustMph: 30 }, { age: 16 }))).toBe('Red: Gusts 30 mph');
-  });
-
-  test('does not bring back a failure that it has mended', () => {
-    const beforeReload = { forecast: failed('refused'), advisories: loaded(advisoriesOf()) };
-    expect(badge(reloading({}, {}, { sources: { beforeReload } }))).toBe('checking');
+  test('does not bring back a failure that it has mended, nor go Green before the advisories', () => {
+    expect(badge(reloading({}, {}, 1, { forecast: failed('refused') }))).toBe('checking');
   });
 
   test.each([
     ['grid', { forecast: { pending: true } }],
     ['grid, from 16 minutes ago', { forecast: { loadedAt: ago(16) } }],
     ['advisories, from 16 minutes ago', { advisories: { loadedAt: ago(16) } }],
-    ['sources, dated by a clock since set back', both({ loadedAt: ago(-16) })],
+    ['water, from 16 minutes ago', { otherSide: { loadedAt: ago(16) } }],
+    ['sources, dated by a clock since set back', all({ loadedAt: ago(-1) })],
   ])('is not Green or grey on the old %s alone', (_name, slots) => {
-    expect(badge({ slots })).toBe('checking');
-    if (slots.forecast) expect(badge({ slots, weather: { windMph: null } })).toBe('checking');
+    expect(badge({ slots, across: {} })).toBe('checking');
+    expect(badge({ slots, across: { windMph: null }, weather: { windMph: null } })).toBe('checking');
+  });
+
+  test("keeps a subscriber's saved badge up, under its banner, unless the new grid is worse", () => {
+    const old = (value) => ({ ...loaded(value, ago(40)), ...REFUSED, pending: true });
+    const beforeReload = { forecast: old(forecastOf()), otherSide: old(null), advisories: old(advisoriesOf()) };
+    const given = { isSubscriber: true, beforeReload, slots: { advisories: beforeReload.advisories } };
+    expect(outlook(given)).toMatchObject({ today: { level: 'green' }, saved: { loadedAt: ago(40) } });
+    expect(badge({ ...given, weather: YELLOW })).toBe('checking');
   });
 });
 
-describe('offline', () => {
-  test.each([{ viewer: { isOnline: false } }, { sources: { isUnreachable: true } }])(
-    'free: %j shows nothing',
-    (given) => {
-      expect(outlook({ ...given, listed: smallCraft })).toEqual({ state: 'offline', notices: [] });
-    },
-  );
+test.each([{ isOnline: false }, { isUnreachable: true }])('a free user with %j sees nothing', (state) => {
+  expect(outlook({ state, listed: smallCraft })).toEqual({ state: 'offline', notices: [] });
 });
 
 describe.each([
   ['offline', { isOnline: false }, {}],
-  ['sourceDown', {}, { failure: 'refused' }],
-])("a subscriber's saved view: %s", (savedBecause, viewer, slot) => {
+  ['sourceDown', {}, REFUSED],
+])("a subscriber's saved view: %s", (because, state, slot) => {
   const saved = (loadedAt, given = {}) => ({
+    across: {},
     ...given,
-    viewer: { ...viewer, keepsSaved: true, ...given.viewer },
-    slots: {
-      forecast: { ...slot, loadedAt, ...given.slots?.forecast },
-      advisories: { ...slot, loadedAt, ...given.slots?.advisories },
-    },
+    state,
+    isSubscriber: true,
+    slots: Object.fromEntries(Object.keys(all()).map((name) => [name, { ...slot, loadedAt, ...given.slots?.[name] }])),
   });
 
-  test('stays Green for 60 minutes, marked as saved', () => {
-    expect(outlook(saved(ago(60)))).toMatchObject({ savedBecause, checkedAt: ago(60), today: { level: 'green' } });
+  test('stays Green within the hour, marked as saved', () => {
+    const shown = outlook(saved(ago(59)));
+    expect(shown).toMatchObject({
+      saved: { because, loadedAt: ago(59) },
+      checkedAt: ago(59),
+      today: { level: 'green' },
+    });
+    expect(canRetry(shown)).toBe(because === 'sourceDown');
   });
 
-  test('is Yellow if its advisories had failed when its forecast last loaded', () => {
-    const given = saved(ago(10), { slots: { advisories: { loadedAt: ago(20) } } });
-    expect(card(given)).toMatchObject({ level: 'yellow', reason: 'Advisories unavailable' });
+  test.each([
+    ['advisories', UNCHECKED],
+    ['otherSide', NO_WATER_WIND],
+  ])('is Yellow if its %s had failed when its forecast last loaded, or had never passed', (source, expected) => {
+    expect(badge(saved(ago(10), { slots: { [source]: { loadedAt: ago(20) } } }))).toBe(expected);
+    expect(badge(saved(ago(10), { slots: { [source]: { loadedAt: null } } }))).toBe(expected);
   });
 
-  test('is Yellow after 60 minutes', () => {
-    expect(card(saved(ago(60, 1)))).toMatchObject({ reason: 'Advisories unavailable', gaps: ['Forecast not updated'] });
+  test('is Yellow if an entry has been unreadable since', () => {
+    expect(badge(saved(ago(1), { slots: { advisories: { value: { ...advisoriesOf(), hasUnreadable: true } } } }))).toBe(
+      UNCHECKED,
+    );
+  });
+
+  test('is Yellow after that, and says so once', () => {
+    const given = saved(ago(59, 1));
+    expect(card(given)).toMatchObject({ reason: 'Advisories unavailable', gaps: ['Forecast not updated'] });
+    expect(outlook(given).advisoriesCheckedAt).toBe(ago(59, 1));
     expect(badge(saved(ago(61), { slots: { advisories: { loadedAt: NOW } } }))).toBe('Yellow: Forecast not updated');
   });
 
-  test('is Yellow at once if the advisories were never checked in full', () => {
-    expect(badge(saved(ago(1), { slots: { advisories: { loadedAt: null } } }))).toBe(UNCHECKED);
-  });
-
-  test('is judged again for the present, and its advisories still count', () => {
+  test('is judged again for the present, however old its forecast, and its advisories still count', () => {
     const listed = [advisory('Gale Warning', { start: at(22) })];
     expect(badge(saved(NOW, { listed, now: at(9, 30) }))).toBe(GREEN);
     expect(badge(saved(NOW, { listed, now: at(20, 10) }))).toBe('Red: Gale Warning');
-  });
-
-  test('is grey once the forecast is 18 hours old', () => {
-    expect(outlook(saved(at(-9), { grid: { issuedAt: at(-10) } }))).toMatchObject({ cause: 'outdated' });
-  });
-
-  test('is not shown for another place', () => {
-    const { state } = outlook(saved(NOW, { viewer: { point: pointAt(SEATTLE.point, 2, 0) } }));
-    expect(state).toBe(savedBecause === 'offline' ? 'offline' : 'checking');
+    expect(badge(saved(at(-40), { grid: { issuedAt: at(-41) }, weather: RED }))).toBe('Red: Gusts 25 mph');
   });
 });
 
 describe('a subscriber', () => {
-  const viewer = { keepsSaved: true };
-  const offline = { ...viewer, isOnline: false };
-
   test('with nothing saved is told so, like anyone', () => {
-    expect(badge({ viewer: offline, slots: both(EMPTY_SLOT) })).toBe('offline');
-    expect(badge({ viewer, slots: { forecast: failed('refused') } })).toBe(DOWN);
+    expect(badge({ isSubscriber: true, state: { isOnline: false }, slots: all(AWAITED) })).toBe('offline');
+    expect(badge({ isSubscriber: true, slots: { forecast: failed('refused') } })).toBe(DOWN);
   });
 
   test('who is offline does not wait for a reload that cannot end well', () => {
-    const slots = both({ loadedAt: ago(30), pending: true });
-    expect(badge({ viewer: offline, slots })).toBe(GREEN);
-    expect(outlook({ viewer: offline, slots, grid: { issuedAt: at(-10) } }).state).toBe('noForecast');
-  });
-
-  test('who is online sees no saved view while the forecast is good, or is being asked for again', () => {
-    expect(outlook({ viewer }).savedBecause).toBeNull();
-    expect(badge({ viewer, slots: { advisories: { failure: 'refused' } } })).toBe(UNCHECKED);
-    expect(badge({ viewer, slots: { forecast: { failure: 'refused', pending: true } } })).toBe('checking');
-  });
-
-  test('is not shown a saved Green once the grid is back and the advisories are awaited', () => {
-    const old = (value) => ({ ...loaded(value, ago(40)), failure: 'refused' });
-    const beforeReload = { forecast: old(forecastOf()), advisories: old(advisoriesOf()) };
-    const slots = { advisories: { loadedAt: ago(40), pending: true } };
-    expect(badge({ viewer, slots, sources: { beforeReload } })).toBe('checking');
+    expect(
+      badge({ isSubscriber: true, state: { isOnline: false }, slots: all({ loadedAt: ago(30), pending: true }) }),
+    ).toBe(GREEN);
   });
 
   test('waits for advisories that are still coming when the grid fails', () => {
-    expect(badge({ viewer, slots: { forecast: { failure: 'refused' }, advisories: { pending: true } } })).toBe(
-      'checking',
-    );
+    expect(badge({ isSubscriber: true, slots: { forecast: REFUSED, advisories: { pending: true } } })).toBe('checking');
   });
 });

@@ -1,20 +1,17 @@
-import { ruleTexts, uncheckedTexts } from '../../../src/features/badge/explanation';
-import { betterText, reasonText, timingText } from '../../../src/features/badge/phrases';
-import { spoken } from '../../../src/features/badge/summary';
-import { judgeDay } from '../../../src/lib/badge/day';
-import { isBetter } from '../../../src/lib/badge/level';
-import { bestStretch } from '../../../src/lib/badge/timing';
+import { reasonText } from '../../../src/features/badge/phrases';
+import { summarizeDay } from '../../../src/features/badge/summary';
+import { highAndLow, judgeDay } from '../../../src/lib/badge/day';
+import { judgeHour, worstOf } from '../../../src/lib/badge/hour';
+import { isBetter, MEASURES } from '../../../src/lib/badge/rules';
 import { wallClock } from '../../../src/lib/time/zone';
 import { US_UNITS } from '../../../src/lib/units/convert';
-import { readingsFor } from '../../../src/lib/weather/readings';
 import {
   advisory,
   at,
   badge,
   card,
-  forecastOf,
   GREEN,
-  loaded,
+  advisoriesOf,
   localOf,
   NO_WIND,
   NOW,
@@ -67,7 +64,7 @@ describe('thresholds', () => {
   test('UV is taken at the highest sun of each hour, and is never Red', () => {
     const given = { place: MIAMI, now: Date.parse('2027-06-21T10:00-04:00'), weather: { skyPct: 0 } };
     // On the hour from 11 am: 7.6, 10.0, 11.4, then 11.5 at solar noon, 11.2, 9.6, 7.0, 4.1, 1.8, 0.4.
-    expect(outlook(given).today.hours.map(({ readings }) => readings.uv)).toEqual([
+    expect(outlook(given).today.hours.map(({ findings }) => worstOf(findings, 'uv').value)).toEqual([
       8, 10, 11, 11, 11, 10, 7, 4, 2, 0, 0,
     ]);
     expect(badge(given)).toBe('Yellow: UV 11');
@@ -78,6 +75,14 @@ describe('thresholds', () => {
     expect(badge({ weather: { windMph: 15 }, units: metric })).toBe('Red: Wind 24 km/h');
     expect(badge({ weather: { windMph: 15 }, units: { ...metric, windInKnots: true } })).toBe('Red: Wind 13 kn');
     expect(badge({ weather: { tempF: 40 }, units: metric })).toBe('Yellow: Air 4°C');
+  });
+
+  test.each([
+    [{ gustMph: 19 }, 'Yellow: Gusts 16 kn'],
+    [{ gustMph: 20 }, 'Red: Gusts 17 kn'],
+    [{ tempF: 39 }, 'Red: Air 3°C'],
+  ])('in knots and Celsius, %j is %s, on its own side of the limit', (weather, expected) => {
+    expect(badge({ weather, units: { system: 'metric', windInKnots: true } })).toBe(expected);
   });
 
   test('no verdict is neither better nor worse than a colour', () => {
@@ -121,20 +126,16 @@ describe('the judged hours', () => {
 
   test.each([
     ['in the morning: to the hour of sunset', { now: at(9, 10) }, range(9, 20)],
-    ['at night: this hour, the next two, and the daylight', { now: at(1, 30) }, [1, 2, 3, ...range(5, 20)]],
+    ['at night: without a gap, through the daylight', { now: at(1, 30) }, range(1, 20)],
     ['a minute before sunset: this hour and the next two', { now: at(20, 35) }, [20, 21, 22]],
     ['at sunset: on to midnight', { now: at(20, 36) }, range(20, 23)],
     ['late: the next two cross midnight', { now: at(23, 59) }, [23, 0, 1]],
-    ['when the clocks go forward', on('2027-03-14T00:30-08:00'), [0, 1, 3, ...range(7, 19)]],
-    ['when the clocks go back', on('2027-11-07T00:30-07:00'), [0, 1, 1, ...range(7, 16)]],
+    ['when the clocks go forward', on('2027-03-14T00:30-08:00'), [0, 1, ...range(3, 19)]],
+    ['when the clocks go back', on('2027-11-07T00:30-07:00'), [0, 1, ...range(1, 16)]],
     ['on the evening of the 25-hour day', on('2027-11-07T17:30-08:00'), range(17, 23)],
     ['on the evening of the 23-hour day', on('2027-03-14T19:30-07:00'), range(19, 23)],
     ['on Guam, where it is tomorrow', on('2027-05-12T21:10Z', GUAM), range(7, 18)],
-    [
-      'on Attu, past 180°',
-      on('2027-05-12T01:10-09:00', place(52.84, 173.18, 'America/Adak')),
-      [1, 2, 3, ...range(7, 23)],
-    ],
+    ['on Attu, past 180°', on('2027-05-12T01:10-09:00', place(52.84, 173.18, 'America/Adak')), range(1, 23)],
     ['in Samoa', on('2027-05-12T09:10-11:00', place(-14.28, -170.7, 'Pacific/Pago_Pago')), range(9, 18)],
     ['in polar night', on('2027-01-06T09:10-09:00', UTQIAGVIK), range(9, 23)],
     ['in polar day', on('2027-06-21T00:10-08:00', UTQIAGVIK), range(0, 23)],
@@ -162,23 +163,38 @@ describe('the judged hours', () => {
     expect(badge({ weather })).toBe(expected);
   });
 
-  test('a dark hour between the judged ones neither colours the day nor greys it', () => {
-    expect(badge({ now: at(1, 30), weather: spell(4, 5, GALE) })).toBe(GREEN);
-    expect(badge({ now: at(1, 30), weather: spell(4, 5, { windMph: null }) })).toBe(GREEN);
+  test('at 2 am, a blow before dawn is Red', () => {
+    expect(card({ now: at(2), weather: spell(4, 5, GALE) })).toMatchObject({
+      level: 'red',
+      timing: 'Red from 4 am until 5 am',
+    });
+    expect(
+      badge({
+        now: Date.parse('2027-01-06T02:00-08:00'),
+        weather: {
+          gustMph: 35,
+          start: Date.parse('2027-01-06T05:00-08:00'),
+          end: Date.parse('2027-01-06T07:00-08:00'),
+        },
+      }),
+    ).toBe('Red: Gusts 35 mph');
   });
 
   test('a later day has its own colour, reason and timing', () => {
     const { evidence } = outlook({ weather: spell(24, 36, { windMph: 12 }), station: { gustMph: 40 } });
     const [tomorrow, after] = [1, 2].map((ahead) => judgeDay(evidence, ahead));
-    expect([tomorrow.level, reasonText(tomorrow, US_UNITS)]).toEqual(['yellow', 'Wind 12 mph']);
-    expect(timingText(tomorrow.reason, tomorrow, localOf())).toBe('Until noon');
-    expect([after.level, timingText(after.reason, after, localOf())]).toEqual(['green', 'All day']);
+    expect([tomorrow.level, reasonText(tomorrow.reason, US_UNITS)]).toEqual(['yellow', 'Wind 12 mph']);
+    expect(summarizeDay(tomorrow, evidence, localOf()).timing).toBe('Yellow until noon');
+    expect(summarizeDay(after, evidence, localOf())).toMatchObject({ level: 'green', timing: 'All day' });
   });
 });
 
 describe('an hour of the grid', () => {
   const hour = { start: at(10), end: at(11) };
-  const read = (layers) => readingsFor(hour, forecastOf({}, NOW, layers), SEATTLE.point, at(13));
+  const read = (layers) => {
+    const judged = judgeHour(hour, outlook({ grid: layers }).evidence, at(13));
+    return { ...judged, ...Object.fromEntries(MEASURES.map((each) => [each, worstOf(judged.findings, each)?.value])) };
+  };
 
   test('takes the worst of entries that overlap it', () => {
     const two = [
@@ -186,10 +202,10 @@ describe('an hour of the grid', () => {
       { start: at(10, 30), end: at(11), value: 60 },
     ];
     expect(read({ windMph: two, gustMph: two, precipPct: two, tempF: two, skyPct: two })).toMatchObject({
-      windMph: 60,
-      gustMph: 60,
-      precipPct: 60,
-      tempF: 20,
+      wind: 60,
+      gust: 60,
+      precipitation: 60,
+      air: 20,
       skyPct: 20,
       windFromDeg: 230,
     });
@@ -199,7 +215,7 @@ describe('an hour of the grid', () => {
     [at(10, 1), at(12)],
     [at(9), at(10, 59)],
   ])('is missing unless all of it is forecast', (start, end) => {
-    expect(read({ windMph: [{ start, end, value: 3 }] }).windMph).toBeNull();
+    expect(read({ windMph: [{ start, end, value: 3 }] })).toMatchObject({ wind: undefined, missing: ['wind'] });
   });
 });
 
@@ -230,9 +246,9 @@ describe('missing weather', () => {
     expect(card({ weather: { gustMph: null, tempF: null } }).gaps).toEqual(['Temperature unavailable']);
     expect(card({ weather: { windMph: 20, gustMph: null } }).gaps).toEqual(['Gusts unavailable']);
     expect(card({ weather: { windMph: null, gustMph: 30 } }).gaps).toEqual(['Wind unavailable for some hours']);
-    expect(card({ lacksMarineZone: true })).toMatchObject({
+    expect(card({ slots: { advisories: { value: { ...advisoriesOf(), lacksMarineZone: true } } } })).toMatchObject({
       word: 'Green',
-      gaps: ['No marine forecast zone found here'],
+      gaps: ['No marine forecast covers the water here'],
     });
   });
 
@@ -256,8 +272,35 @@ describe('measured wind', () => {
     expect(badge({ station })).toBe(expected);
   });
 
-  test('raises this hour alone', () => {
-    expect(card({ station: { windMph: 18 } }).timing).toBe('Now until 10 am');
+  test('raises this hour and the next, is said to be measured, and is promised no end and no window', () => {
+    const given = { now: at(8, 56), station: { gustMph: 28 } };
+    expect(
+      outlook(given)
+        .today.hours.slice(0, 3)
+        .map(({ level }) => level),
+    ).toEqual(['red', 'red', 'green']);
+    expect(card(given)).toMatchObject({ reason: 'Gusts 28 mph', timing: 'Red now, as measured at Pier', window: null });
+  });
+
+  test('is named with its value when a stronger forecast is the reason', () => {
+    expect(card({ station: { gustMph: 28 }, weather: spell(13, 15, GALE) }).timing).toBe(
+      'Red now. Gusts 28 mph, as measured at Pier',
+    );
+  });
+
+  test('takes the window away when it beats the forecast, and only then', () => {
+    const station = { windMph: 12 };
+    expect(card({ station, weather: spell(15, 30, GALE) })).toMatchObject({ timing: 'Red from 3 pm', window: null });
+    expect(card({ station, weather: [spell(9, 11, { windMph: 11 }), spell(15, 30, GALE)] }).window).toBe(
+      'Green 11 am to 3 pm',
+    );
+    expect(card({ station: { gustMph: 25 }, weather: spell(9, 11, { windMph: null }) })).toMatchObject({
+      level: 'red',
+      window: null,
+    });
+    expect(card({ weather: [spell(9, 11, { windMph: null }), spell(15, 30, GALE)] }).window).toBe(
+      'Green 11 am to 3 pm',
+    );
   });
 
   test('never lowers the colour, nor stands in for the forecast', () => {
@@ -268,138 +311,30 @@ describe('measured wind', () => {
   });
 });
 
-describe('timing', () => {
-  test.each([
-    [{}, 'Rest of today'],
-    [GALE, 'Rest of today'],
-    [spell(0, 15, GALE), 'Now until 3 pm'],
-    [spell(13, 30, GALE), 'From 1 pm'],
-    [spell(12, 14, GALE), 'From noon until 2 pm'],
-    [[spell(0, 11, GALE), spell(16, 21, GALE)], 'Now until 11 am, and from 4 pm'],
-    [[{ gustMph: 17 }, spell(13, 15, { gustMph: 25 })], 'From 1 pm until 3 pm'],
-    [[{ tempF: 30 }, spell(13, 15, { gustMph: 25 })], 'From 1 pm until 3 pm'],
-    [spell(18, 30, { gustMph: null }), 'From 6 pm'],
-  ])('of %j reads "%s"', (weather, expected) => {
-    expect(card({ weather }).timing).toBe(expected);
-  });
-
-  test('runs through the dark hours between the judged ones, and leaves out a blow that is all in them', () => {
-    expect(card({ now: at(0, 30), weather: spell(0, 4, GALE) }).timing).toBe('Now until 4 am');
-    expect(card({ now: at(0, 30), weather: [spell(3, 4, GALE), spell(13, 30, GALE)] }).timing).toBe('From 1 pm');
-  });
-});
-
-describe('the best stretch', () => {
-  function best(weather, now = NOW) {
-    const stretch = bestStretch(outlook({ weather, now }).today);
-    return stretch && betterText(stretch, SEATTLE.zone);
-  }
-
-  test.each([
-    [{}, null],
-    [GALE, null],
-    [spell(12, 13, { windMph: null }), null],
-    [spell(12, 30, GALE), 'Green until noon'],
-    [spell(11, 14, GALE), 'Green from 2 pm'],
-    [spell(17, 19, GALE), 'Green until 5 pm'],
-    [spell(14, 16, GALE), 'Green until 2 pm'],
-    [[{ windMph: 12 }, spell(12, 30, GALE)], 'Yellow until noon'],
-    [[spell(10, 11, { windMph: 12 }), spell(12, 30, GALE)], 'Yellow or better until noon'],
-    [[{ windMph: 12 }, spell(13, 15, { windMph: 5 })], 'Green from 1 pm until 3 pm'],
-    [[spell(10, 11, { windMph: null }), spell(14, 30, GALE)], 'Green from 11 am until 2 pm'],
-  ])('of %j is %s', (weather, expected) => {
-    expect(best(weather)).toBe(expected);
-  });
-
-  test('is measured in judged hours', () => {
-    expect(best(spell(5, 17, GALE), at(0, 30))).toBe('Green from 5 pm');
-  });
-});
-
-describe('cautions', () => {
-  const THUNDER = 'Thunderstorms in the forecast';
-  const FOG = 'Fog or low visibility in the forecast';
-  const DARK = 'It is dark: you need a white light';
-  const later = (event, start) => ({ listed: [advisory(event, { start })] });
-  const gauge = { id: 'A', name: null, miles: 4, readings: [{ parameter: 'temp', value: 48, time: NOW }] };
-
-  test.each([
-    ['nothing', {}, []],
-    [
-      'thunder in the judged hours',
-      { weather: [spell(2, 8, { thunder: 1 }), spell(20, 21, { thunder: 1 })] },
-      [THUNDER],
+describe("the day's high and low", () => {
+  const daily = {
+    highF: [
+      { start: at(7), end: at(20), value: 76 },
+      { start: at(31), end: at(44), value: 90 },
     ],
-    ['thunder after them', { weather: spell(21, 30, { thunder: true }) }, []],
-    ['fog', { weather: spell(7, 10, { fog: true }) }, [FOG]],
-    ['fog that has lifted', { weather: spell(7, 9, { fog: true }) }, []],
-    ['visibility under a mile', { weather: spell(12, 13, { visibilityMi: 0.99 }) }, [FOG]],
-    ['visibility of a mile', { weather: { visibilityMi: 1 } }, []],
-    ['cold water', { sources: { water: loaded({ gauges: [gauge] }) } }, ['Cold water: 48°F at a gauge 4 mi away']],
-    ['a minute before sunrise', { now: at(5, 35) }, [DARK]],
-    ['sunrise', { now: at(5, 36) }, []],
-    ['over two hours of light left', { now: at(18, 35) }, []],
-    ['two hours of light left', { now: at(18, 36) }, ['Dark after 8:36 pm: you need a white light']],
-    ['sunset', { now: at(20, 36) }, [DARK]],
-    ['polar night', { place: UTQIAGVIK, now: Date.parse('2027-01-06T13:30-09:00') }, [DARK]],
-    ['the midnight sun', { place: UTQIAGVIK, now: Date.parse('2027-06-21T01:30-08:00') }, []],
-    ['a Red advisory 12 hours off', later('Gale Warning', at(21, 10)), ['Gale Warning from 9:10 pm']],
-    ['a Red advisory further off', later('Gale Warning', at(21, 11)), []],
-    ['a Yellow advisory after the judged hours', later('Wind Advisory', at(21)), []],
-  ])('for %s, which leaves the day Green', (_name, given, cautions) => {
-    expect(card(given)).toMatchObject({ word: 'Green', cautions });
+    lowF: [
+      { start: at(-5), end: at(9), value: 50 },
+      { start: at(19), end: at(33), value: 30 },
+      { start: at(-29), end: at(0), value: 20 },
+    ],
+  };
+  const figures = (given, ahead = 0) => {
+    const { evidence } = outlook(given);
+    return highAndLow(judgeDay(evidence, ahead), evidence);
+  };
+
+  test('come from the daily layers too when the hours start late, and only then', () => {
+    expect(figures({ now: at(22), grid: daily })).toEqual({ highF: 76, lowF: 50 });
+    expect(figures({ now: at(2), grid: daily, weather: spell(23, 24, { tempF: 9 }) })).toEqual({ highF: 68, lowF: 9 });
+    expect(figures({ now: at(22), grid: daily }, 1)).toEqual({ highF: 68, lowF: 68 });
   });
 
-  test('a more severe advisory later in the night does not hide one that starts sooner', () => {
-    const gale = advisory('Gale Warning', { start: at(28), severity: 'Moderate' });
-    expect(card({ now: at(17), listed: [advisory('Small Craft Advisory', { start: at(21) }), gale] }).cautions).toEqual(
-      ['Gale Warning from 4 am', 'Small Craft Advisory from 9 pm'],
-    );
-  });
-
-  test('an advisory in the judged hours is the reason, and not a caution as well', () => {
-    expect(card(later('Gale Warning', at(20)))).toMatchObject({ word: 'Red', cautions: [] });
-  });
-
-  test('a screen reader hears them in one sentence with the rest', () => {
-    expect(spoken(card({ weather: { windMph: 20, gustMph: null, thunder: true } }), 'Checked 9:10 am')).toBe(
-      `Red: Wind 20 mph; Rest of today; Gusts unavailable; ${THUNDER}; Checked 9:10 am.`,
-    );
-  });
-});
-
-describe('Why', () => {
-  const rules = (given) => ruleTexts(outlook(given), localOf(given));
-
-  test('gives each rule its colour, value and hours', () => {
-    const weather = [spell(13, 30, { gustMph: 25 }), spell(0, 11, { tempF: 50 })];
-    const given = { weather, listed: [advisory('Heat Advisory', { start: at(12) })] };
-    expect(rules(given).map(({ level, title, when }) => [level, title, when])).toEqual([
-      ['yellow', 'Advisories: Heat Advisory', 'From noon'],
-      ['green', 'Sustained wind: 6 mph', 'Rest of today'],
-      ['red', 'Gusts: 25 mph', 'From 1 pm'],
-      ['yellow', 'Air temperature: 50°F', 'Now until 11 am'],
-      ['green', 'Precipitation chance: 10%', 'Rest of today'],
-      ['green', 'UV index: 2', 'Rest of today'],
-    ]);
-  });
-
-  test('names the station only for a value that it measured', () => {
-    const sources = (station) => rules({ station }).map(({ source }) => source.startsWith('Measured at Pier'));
-    expect(sources({ windMph: 16 })).toEqual([false, true, false, false, false, false]);
-    expect(sources({ gustMph: 16 })).toEqual([false, false, true, false, false, false]);
-  });
-
-  test('never calls a rule Green that was not checked for every hour', () => {
-    const weather = spell(15, 16, { gustMph: null, precipPct: null, skyPct: null });
-    const given = { weather, slots: { advisories: { failure: 'refused' } } };
-    expect(rules(given).map(({ level }) => level)).toEqual([null, 'green', null, 'green', null, 'green']);
-    expect(uncheckedTexts(outlook(given), false, localOf())).toEqual([
-      'Advisories unavailable',
-      'Gusts unavailable',
-      'Precipitation chance unavailable for some or all hours',
-      'Cloud cover unavailable, so UV assumes a clear sky',
-      'No current wind reading within 10 mi',
-    ]);
+  test('are missing without any temperature', () => {
+    expect(figures({ weather: { tempF: null } })).toEqual({ highF: null, lowF: null });
   });
 });

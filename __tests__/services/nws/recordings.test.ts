@@ -1,21 +1,21 @@
 import { json } from '../../../fixtures/reply';
 import { RAMP } from '../../../fixtures/scenarios';
-import { noticeDetail } from '../../../src/features/advisories/wording';
-import { levelWord, reasonText } from '../../../src/features/badge/phrases';
+import { levelWord, noticeDetail, reasonText } from '../../../src/features/badge/phrases';
 import { summarize } from '../../../src/features/badge/summary';
-import { advisoryLevel } from '../../../src/lib/badge/advisoryLevel';
-import { judgeDay } from '../../../src/lib/badge/day';
-import { noticesFrom } from '../../../src/lib/badge/notices';
+import { highAndLow, judgeDay } from '../../../src/lib/badge/day';
+import { advisoryLevel, noticesFrom } from '../../../src/lib/badge/notices';
+import { windowOf } from '../../../src/lib/badge/timing';
 import { HOUR_MS } from '../../../src/lib/time/span';
 import { US_UNITS } from '../../../src/lib/units/convert';
-import { valuesDuring } from '../../../src/lib/weather/readings';
+import { valuesDuring } from '../../../src/lib/weather/model';
 import { parseAlerts } from '../../../src/services/nws/parse/alerts';
 import { parseGrid } from '../../../src/services/nws/parse/grid';
-import { parseSite } from '../../../src/services/nws/parse/places';
-import { parseObservation, parseStations } from '../../../src/services/nws/parse/stations';
-import { feed, GREEN, localOf, UNCHECKED } from '../../support/badge';
+import { parseSite } from '../../../src/services/nws/parse/site';
+import { parseObservations, parseStations } from '../../../src/services/nws/parse/stations';
+import { GREEN, listing, localOf, UNCHECKED } from '../../support/badge';
 import { alertsFor, NATIONAL, RECORDED, recording, replay, repliesOf } from '../../support/recordings';
 import { hasShared } from '../../support/shared';
+import { expectedWindow } from '../../support/windowOracle';
 import { onFakeClock, worldOf } from '../../support/world';
 
 // Worked out from the raw grids by a separate program with its own sun, without advisories or stations. `days` are the
@@ -177,15 +177,65 @@ withRecordings.each(Object.entries(EXPECTED))('the grid of %s', (folder, { days,
   test('gives each later day its colour', async () => {
     const { evidence } = (await replayed(folder, GRID_ALONE)).outlook();
     const judged = days.map((_, ahead) => judgeDay(evidence, ahead));
-    expect(judged.map((day) => `${levelWord(day.level)}: ${reasonText(day, US_UNITS)}`)).toEqual(days);
+    expect(judged.map((day) => `${levelWord(day.level)}: ${reasonText(day.reason, US_UNITS)}`)).toEqual(days);
   });
 
   test.each(later)('%i hours on is %s', async (hours, expected) => {
     expect((await replayed(folder, GRID_ALONE, hours)).badge()).toBe(expected);
   });
 
+  test.each([0, 15])(
+    'has on every day the window that is worked out apart from the app, %i hours on',
+    async (hours) => {
+      const { evidence } = (await replayed(folder, GRID_ALONE, hours)).outlook();
+      const { properties } = repliesOf(folder).grid;
+      for (let ahead = 0; ahead < days.length; ahead += 1) {
+        const window = windowOf(judgeDay(evidence, ahead), evidence);
+        const expected = expectedWindow(properties, RECORDED[folder].place, evidence.now, ahead);
+        // The two suns may differ by a minute or two.
+        const near = (instant) => expect.closeTo(instant / 240_000, 0);
+        expect([
+          ahead,
+          window?.kind,
+          window?.spans.flatMap(({ start, end }) => [start / 240_000, end / 240_000]),
+        ]).toEqual([ahead, expected?.kind, expected?.spans.flat().map(near)]);
+      }
+    },
+  );
+
   test('is too old after 19 hours', async () => {
-    expect((await replayed(folder, GRID_ALONE, 19)).outlook().cause).toBe('outdated');
+    expect((await replayed(folder, GRID_ALONE, 19)).outlook().failure.cause).toBe('outdated');
+  });
+});
+
+withRecordings('recorded days', () => {
+  test('Taunton at 6 am is Red from noon, and Green until 11', async () => {
+    const world = await replayed('taunton-2026-07-15', { alerts: { features: [] } }, 14);
+    expect(summarize(world.outlook(), localTo(world))).toMatchObject({
+      timing: 'Red from noon until 7 pm',
+      window: { text: 'Green now until 11 am' },
+    });
+  });
+
+  test("Florida's high at 10:30 pm is the day's 76 °F", async () => {
+    const { today, evidence } = (await replayed('florida-gulf-2022-02-04', {}, 0.25)).outlook();
+    expect(highAndLow(today, evidence).highF).toBe(76);
+  });
+
+  test.each([
+    // Gusts of 42.6 km/h, and 2.13 m.
+    ['off-n-california-2021-07-06', /^Red: (Wind|Gusts) 2\d mph$/, 7],
+    // 9.26 km/h, and 0.61 m.
+    ['off-san-diego-ca-2021-06-18', /^Green: Wind up to 6 mph$/, 2],
+  ])('the marine cell %s, beside a calm ramp, gives its wind and waves', async (name, badge, waveFt) => {
+    const grid = recording(`marine-cells-2021/${name}.json`);
+    jest.setSystemTime(Date.parse(grid.properties.updateTime) + 4 * HOUR_MS);
+    const world = worldOf(
+      { ...RAMP, weather: () => ({ windMph: 2 }) },
+      { override: ({ part }) => (part === 'waterGrid' ? json(grid) : undefined) },
+    );
+    expect(await world.load()).toMatch(badge);
+    expect([world.outlook().today.reason.origin, world.outlook().today.hours[0].waveFt]).toEqual(['water', waveFt]);
   });
 });
 
@@ -223,7 +273,7 @@ withRecordings('recorded alerts', () => {
     expect(smallCraft).toHaveLength(71);
     expect(smallCraft.some(({ expires }) => expires < NATIONAL.time)).toBe(true);
     for (const each of smallCraft) {
-      expect(noticesFrom([feed([each])], NATIONAL.time)).toMatchObject([{ level: 'red', end: each.ends }]);
+      expect(noticesFrom([listing(each)], NATIONAL.time)).toMatchObject([{ level: 'red', end: each.ends }]);
     }
   });
 
@@ -235,7 +285,13 @@ withRecordings('recorded alerts', () => {
       Storm Surge, Storm, Tornado, Tropical Storm, Tsunami, Typhoon, Volcano, Winter Storm`;
     const red = [
       ...warnings.split(/,\s+/).map((name) => `${name} Warning`),
-      ...['Brisk Wind Advisory', 'Evacuation Immediate', 'Small Craft Advisory', 'Tsunami Advisory'],
+      ...[
+        'Brisk Wind Advisory',
+        'Evacuation Immediate',
+        'Lake Wind Advisory',
+        'Small Craft Advisory',
+        'Tsunami Advisory',
+      ],
     ];
     const ignored = [
       '911 Telephone Outage',
@@ -250,7 +306,7 @@ withRecordings('recorded alerts', () => {
       111,
       red.sort(),
       ignored,
-      64,
+      63,
     ]);
   });
 
@@ -259,14 +315,16 @@ withRecordings('recorded alerts', () => {
     expect(chipsOf(world)).toEqual([
       'Tornado Watch: Until 9 pm',
       'Flood Watch: Until 9 pm',
-      'Flood Watch: From 3:43 pm on Thu, May 23',
+      expect.stringMatching(/^Flood Watch: From 3:43 pm on Thu, May 23 until /),
     ]);
-    expect(summarize(world.outlook(), false, localTo(world)).cautions).toEqual(['Thunderstorms in the forecast']);
+    expect(summarize(world.outlook(), localTo(world)).cautions).toEqual([
+      { kind: 'thunder', text: expect.stringMatching(/^Occasional thunderstorms, /) },
+    ]);
   });
 
   test("Taunton's three Air Quality Alerts make one chip, and turn its Green evening Yellow", async () => {
     const world = await replayed('taunton-2026-07-15', {}, 6);
-    expect(chipsOf(world)).toEqual(['Air Quality Alert: Until 12 am tomorrow']);
+    expect(chipsOf(world)).toEqual(['Air Quality Alert: Until midnight']);
     expect(world.badge()).toBe('Yellow: Air Quality Alert');
   });
 
@@ -307,17 +365,21 @@ withRecordings('recorded places', () => {
     ['marine-2026-11-08/points-battery.json', 'New York, NY', 'America/New_York', '/gridpoints/OKX/33,41', true],
     ['marine-2026-11-08/points-offshore.json', 'East Quogue, NY', 'America/New_York', null, true],
   ])('%s', (file, name, zone, gridPath, isMarine) => {
-    expect(parseSite(recording(file))).toEqual({ name, zone, gridPath, isMarine });
+    expect(parseSite(recording(file))).toMatchObject({ name, zone, gridPath, isMarine });
+    expect(parseSite(recording(file)).areaIds).toHaveLength(isMarine ? 1 : 2);
   });
 
   test('the Battery is on water, and its chip names the harbor', async () => {
     jest.setSystemTime(Date.parse('2026-11-08T14:22:15Z'));
     const files = {
       points: 'points-battery',
-      zones: 'zones-coastal-point-battery',
-      marineAlerts: 'alerts-zone-ANZ338',
+      alerts: 'alerts-zone-ANZ338',
     };
-    const override = ({ part }) => files[part] && json(recording(`marine-2026-11-08/${files[part]}.json`));
+    const override = ({ part, url }) =>
+      (files[part] &&
+        url.href.endsWith('40.7033,-74.017') &&
+        json(recording(`marine-2026-11-08/${files[part]}.json`))) ||
+      undefined;
     const world = worldOf({ place: { lat: 40.7033, lon: -74.017, zone: 'America/New_York' } }, { override });
     expect(await world.load()).toBe('Red: Small Craft Advisory');
     expect(chipsOf(world)).toEqual(['Small Craft Advisory: New York Harbor · Until 6 pm tomorrow']);
@@ -333,7 +395,6 @@ withRecordings('recorded places', () => {
     ['grid', 'errors/500-unexpected-problem.json', 'Insufficient data: The National Weather Service forecast is down'],
     ['alerts', 'errors/500-unexpected-problem.json', UNCHECKED],
     ['alerts', 'errors/alerts-400-out-of-bounds.json', UNCHECKED],
-    ['zones', 'errors/alerts-400-out-of-bounds.json', GREEN],
   ])('%s answered with %s', async (spoiled, file, expected) => {
     const body = recording(file);
     const world = worldOf(RAMP, { override: ({ part }) => (part === spoiled ? json(body, body.status) : undefined) });
@@ -345,6 +406,8 @@ withRecordings('recorded stations', () => {
   test.each([
     // 10.224 and 19.044 km/h, and nearer than the station that reads 0.
     ['berkeley-2026-03-04', { name: 'Berkeley Lab', windMph: 6, gustMph: 12, miles: expect.closeTo(1.3, 1) }],
+    // Its wind is null, and its raw report says 13 kt.
+    ['tuscaloosa-2024-02-23', { windMph: 15, gustMph: null }],
     // 9.252 km/h.
     ['seattle-2026-03-04', { name: expect.stringContaining('Boeing Field'), windMph: 6, gustMph: null }],
   ])('%s is measured at its nearest', async (folder, expected) => {
@@ -354,9 +417,8 @@ withRecordings('recorded stations', () => {
   test.each([
     ['taunton-2026-07-15', 'its nearest is 10.7 mi away'],
     ['cedar-rapids-2024-05-21', 'its reading is 94 minutes old'],
-    ['tuscaloosa-2024-02-23', 'its wind is null'],
   ])('%s has none, since %s', async (folder) => {
-    expect((await replayed(folder)).state().station).toMatchObject({ value: null, failure: null });
+    expect((await replayed(folder)).slots().station).toMatchObject({ value: null, failure: null });
   });
 
   test('Central Park reads 9 mph with gusts of 25, and Anchorage a true calm', () => {
@@ -364,7 +426,7 @@ withRecordings('recorded stations', () => {
       lat: 40.7128,
       lon: -74.006,
     });
-    const read = (file) => parseObservation(recording(file), park);
+    const read = (file) => parseObservations({ features: [recording(file)] }, park)[0];
     expect([park.id, others.length]).toEqual(['KNYC', 40]);
     expect(read('new-york-2026-01-20/observation-latest-KNYC.json')).toMatchObject({ windMph: 9, gustMph: 25 });
     expect(read('anchorage-2026-01-20/observation-latest-PAMR.json')).toMatchObject({ windMph: 0, gustMph: null });

@@ -2,28 +2,32 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useLocalTime } from '../../hooks/useLocalTime';
-import { useOutlook } from '../../hooks/useOutlook';
 import { t } from '../../i18n';
-import { formatDayAndClock } from '../../i18n/format';
-import type { Place } from '../../store/place';
+import { formatClockAndDay } from '../../i18n/format';
+import type { ConditionsView } from '../../store/conditions';
 import { Blank } from '../../ui/Blank';
 import { Panel } from '../../ui/Panel';
 import { Spinner } from '../../ui/Spinner';
 import { Words } from '../../ui/Words';
 import { LevelShape, toneOf } from '../badge/LevelShape';
-import { NoConnection } from '../badge/NoConnection';
-import { endText, unwrap } from './wording';
+import { SourceNote } from '../sources/SourceStates';
+import { StaleBanner } from '../sources/StaleBanner';
 
-type Props = { place: Place; event: string; start: number };
+type Props = { view: ConditionsView; event: string; start: number };
 
-export function AdvisoryDetail({ place, event, start }: Props): ReactElement {
+/** NWS wraps its text for a teleprinter. Paragraphs and list items keep their own lines. */
+function unwrap(text: string): string {
+  return text.trim().replace(/(?<!\n)\n(?![\n*-])/g, ' ');
+}
+
+export function AdvisoryDetail({ view, event, start }: Props): ReactElement {
   const local = useLocalTime();
-  const { state, notices } = useOutlook(place);
+  const { state, notices } = view.outlook;
+  const status = view.sources.advisories;
   // Each update has a new id and may have a new start, so follow the event itself.
   const [notice] = notices
     .filter((candidate) => candidate.event === event)
     .sort((a, b) => Math.abs(a.start - start) - Math.abs(b.start - start));
-  if (state === 'offline') return <NoConnection testID="advisory.offline" />;
   if (notice === undefined && state === 'checking') return <Spinner />;
   if (notice === undefined) {
     return <Blank icon="bell-off-outline" title={t('advisories.gone')} body={t('advisories.goneBody')} />;
@@ -31,13 +35,20 @@ export function AdvisoryDetail({ place, event, start }: Props): ReactElement {
 
   const facts = [
     { id: 'severity', value: notice.severity },
-    { id: 'starts', value: formatDayAndClock(notice.start, local.now, local.zone) },
-    { id: 'ends', value: endText(notice, local) },
+    { id: 'starts', value: t('advisories.from', { from: formatClockAndDay(notice.start, local.now, local.zone) }) },
+    {
+      id: 'ends',
+      value: notice.isEndKnown
+        ? t('advisories.until', { until: formatClockAndDay(notice.end, local.now, local.zone) })
+        : t('advisories.untilNotice'),
+    },
     { id: 'water', value: notice.waters.join('; ') },
   ] as const;
   const texts = new Map(notice.messages.map((message) => [`${message.description} ${message.instruction}`, message]));
   return (
     <>
+      {status.state === 'saved' && status.because === 'offline' && <StaleBanner view={view} saved={status} />}
+      <SourceNote view={view} source="advisories" title={t('advisories.title')} loading={t('advisories.checking')} />
       <Panel tone={toneOf(notice.level)}>
         <LevelShape level={notice.level} size={32} />
         <Words kind="value" role="heading" aria-level={2}>

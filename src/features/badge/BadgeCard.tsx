@@ -1,70 +1,134 @@
 import { type ReactElement, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { useLocalTime } from '../../hooks/useLocalTime';
 import { t } from '../../i18n';
-import { formatClock } from '../../i18n/format';
-import type { Outlook } from '../../lib/badge/outlook';
-import { conditions, useConditions } from '../../store/conditions';
+import { reloadByUser, type ConditionsView } from '../../store/conditions';
+import { RADIUS, SPACE } from '../../theme/tokens';
+import { usePalette } from '../../theme/usePalette';
 import { ActionButton } from '../../ui/ActionButton';
-import { Panel } from '../../ui/Panel';
+import { IconLine } from '../../ui/IconLine';
 import { Spinner } from '../../ui/Spinner';
 import { Tappable } from '../../ui/Tappable';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { showLocationSettings } from '../location/showLocationSettings';
-import { BadgeFace } from './BadgeFace';
-import { toneOf } from './LevelShape';
-import { isOutsideCoverage, spoken, summarize } from './summary';
+import { Words } from '../../ui/Words';
+import { showLocationSettings } from '../location/LocationPrompt';
+import { LevelShape, toneOf } from './LevelShape';
+import { canRetry, noticesOnCard, spoken, summarize, type Summary } from './summary';
+import { AdvisoryLink, CautionLines, GapLines, WindowLine } from './SummaryLines';
 import { WhySheet } from './WhySheet';
 
-type Props = { outlook: Exclude<Outlook, { state: 'offline' }>; placeName?: string };
+const SHAPE_SIZE = 40;
+// Phones are told by an announcement, which a browser does not have.
+const LIVE = Platform.OS === 'web' ? 'polite' : undefined;
 
-export function BadgeCard({ outlook, placeName }: Props): ReactElement {
-  const local = useLocalTime();
-  const [isWhyOpen, setWhyOpen] = useState(false);
-  const nearby = useConditions((state) => state.site?.name);
-  const lacksMarineZone = useConditions((state) => state.advisories.value?.lacksMarineZone === true);
-  const judged = outlook.state === 'judged' ? outlook : null;
-  const summary = outlook.state === 'checking' ? null : summarize(outlook, lacksMarineZone, local);
-  const footer = [
-    placeName ?? (nearby && t('badge.near', { name: nearby })),
-    judged && t('badge.checked', { time: formatClock(judged.checkedAt, local.zone) }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
-  const sentence = summary === null ? '' : spoken(summary, footer);
-  useAnnouncement(summary?.word, sentence);
-
-  if (summary === null) {
-    return (
-      <Panel tone="neutral" testID="badge.card">
-        <Spinner label={t('badge.checking')} />
-      </Panel>
-    );
-  }
-  const face = <BadgeFace summary={summary} footer={footer} hasWhy={judged !== null} />;
+/** The solid band, the reason and the timing. A screen reader hears them as one sentence. */
+function Verdict({ summary, onWhy }: { summary: Summary; onWhy?: () => void }): ReactElement {
+  const { level, word, reason, timing } = summary;
+  const { solid, onSolid } = usePalette()[toneOf(level)];
+  const face = (
+    <>
+      <View style={[styles.band, { backgroundColor: solid }]}>
+        <View style={styles.verdict} aria-live={LIVE}>
+          <LevelShape level={level} size={SHAPE_SIZE} isOnBand />
+          <Words kind={level === null ? 'value' : 'verdict'} color={onSolid} testID="badge.level">
+            {word}
+          </Words>
+        </View>
+        {onWhy && <IconLine icon="information-outline" kind="strong" color={onSolid} text={t('badge.why')} />}
+      </View>
+      <View style={styles.reason}>
+        <Words kind={level === null ? 'strong' : 'value'} testID="badge.reason">
+          {reason}
+        </Words>
+        {timing !== null && <Words testID="badge.timing">{timing}</Words>}
+      </View>
+    </>
+  );
+  if (onWhy === undefined) return <View accessible>{face}</View>;
   return (
-    <Panel tone={toneOf(summary.level)} testID="badge.card">
-      {judged === null ? (
-        face
-      ) : (
-        <Tappable aria-label={sentence} accessibilityHint={t('badge.whyHint')} onPress={() => setWhyOpen(true)}>
-          {face}
-        </Tappable>
-      )}
-      {summary.level === null && !isOutsideCoverage(outlook) && (
-        <ActionButton
-          look="outlined"
-          label={t('common.retry')}
-          onPress={() => void conditions.retry('forecast')}
-          testID="badge.retry"
-        />
-      )}
-      {judged?.today.gaps.includes('vagueLocation') && (
-        <ActionButton look="outlined" label={t('location.allowPrecise')} onPress={() => showLocationSettings('app')} />
-      )}
-      {isWhyOpen && judged !== null && (
-        <WhySheet judged={judged} lacksMarineZone={lacksMarineZone} onClose={() => setWhyOpen(false)} />
-      )}
-    </Panel>
+    <Tappable aria-label={spoken(summary)} accessibilityHint={t('badge.whyHint')} onPress={onWhy}>
+      {face}
+    </Tappable>
   );
 }
+
+export function BadgeCard({ view }: { view: ConditionsView }): ReactElement {
+  const { outlook, isBusy } = view;
+  const palette = usePalette();
+  const local = useLocalTime();
+  const [isWhyOpen, setWhyOpen] = useState(false);
+  const summary = summarize(outlook, local);
+  useAnnouncement(summary?.word, summary ? spoken(summary) : '');
+
+  const notices = noticesOnCard(outlook, local.now);
+  const hasRetry = canRetry(outlook);
+  const isApproximate = outlook.state === 'judged' && outlook.today.gaps.includes('approximate');
+  const hasDetails = notices.length > 0 || hasRetry || isApproximate || !!summary?.window || !!summary?.gaps.length;
+  const edge = summary === null ? palette.border : palette[toneOf(summary.level)].solid;
+  return (
+    <View style={[styles.card, { backgroundColor: palette.card, borderColor: edge }]} testID="badge.card">
+      {summary === null ? (
+        <View style={styles.waiting}>
+          <Spinner label={t('badge.checking')} />
+        </View>
+      ) : (
+        <Verdict summary={summary} onWhy={outlook.state === 'judged' ? () => setWhyOpen(true) : undefined} />
+      )}
+      {hasDetails && (
+        <View style={[styles.details, { borderColor: palette.border }]}>
+          {summary && <WindowLine summary={summary} id="badge" />}
+          {notices.map((notice) => (
+            <AdvisoryLink
+              key={`${notice.event} ${notice.start}`}
+              notice={notice}
+              local={local}
+              testID="badge.advisory"
+            />
+          ))}
+          {summary && <GapLines summary={summary} id="badge" />}
+          {hasRetry && (
+            <ActionButton
+              look="outlined"
+              label={t('common.retry')}
+              working={isBusy}
+              onPress={reloadByUser}
+              testID="badge.retry"
+            />
+          )}
+          {isApproximate && (
+            <ActionButton
+              look="outlined"
+              label={t('location.allowPrecise')}
+              onPress={() => showLocationSettings('app')}
+            />
+          )}
+        </View>
+      )}
+      {summary !== null && summary.cautions.length > 0 && (
+        <View style={[styles.cautions, { backgroundColor: palette.caution.tint, borderColor: palette.border }]}>
+          <CautionLines summary={summary} id="badge" />
+        </View>
+      )}
+      {isWhyOpen && <WhySheet view={view} summary={summary} onClose={() => setWhyOpen(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderWidth: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
+  waiting: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xxl },
+  band: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm + 2,
+  },
+  verdict: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', flexShrink: 1, columnGap: SPACE.sm },
+  reason: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  details: { marginHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: SPACE.sm, borderTopWidth: 1 },
+  cautions: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: SPACE.xs, borderTopWidth: 1 },
+});

@@ -1,16 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Level } from '../../lib/badge/level';
+import type { Level } from '../../lib/badge/rules';
 import type { Tone } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { Icon } from '../../ui/Icon';
 
-type Props = { level: Level | null; size: number };
+type Props = {
+  level: Level | null;
+  size: number;
+  /** Drawn on a band of its own color. */
+  isOnBand?: boolean;
+};
 
 const LOOKS = {
   green: { tone: 'good', icon: 'check-circle' },
-  yellow: { tone: 'caution', icon: 'triangle' },
+  yellow: { tone: 'caution', icon: 'alert' },
   red: { tone: 'danger', icon: 'close-octagon' },
   grey: { tone: 'neutral', icon: 'help-box-outline' },
 } as const;
@@ -19,19 +24,20 @@ export function toneOf(level: Level | null): Tone {
   return LOOKS[level ?? 'grey'].tone;
 }
 
-/** Each verdict has a shape of its own, so that none rests on colour. */
-export function LevelShape({ level, size }: Props): ReactElement {
+/** Each verdict has a shape of its own, so that none rests on color. */
+export function LevelShape({ level, size, isOnBand }: Props): ReactElement {
   const { tone, icon } = LOOKS[level ?? 'grey'];
-  const colors = usePalette()[tone];
+  const palette = usePalette();
+  const { solid, onSolid } = palette[tone];
+  if (level !== 'yellow' || isOnBand || palette.isDark)
+    return <Icon name={icon} size={size} color={isOnBand ? onSolid : solid} />;
+  // Yellow alone has no edge against a pale card.
   return (
-    <View testID={`shape.${icon}`}>
-      <Icon name={icon} size={size} color={colors.solid} />
-      {level === 'yellow' && (
-        // Yellow alone has no edge against a pale card.
-        <View style={StyleSheet.absoluteFill}>
-          <Icon name="alert-outline" size={size} color={colors.onSolid} />
-        </View>
-      )}
+    <View>
+      <Icon name="triangle" size={size} color={solid} />
+      <View style={StyleSheet.absoluteFill}>
+        <Icon name="alert-outline" size={size} color={onSolid} />
+      </View>
     </View>
   );
 }

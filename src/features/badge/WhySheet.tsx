@@ -1,62 +1,97 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useLocalTime } from '../../hooks/useLocalTime';
 import { t } from '../../i18n';
 import { formatClockInWords } from '../../i18n/format';
 import type { Judged } from '../../lib/badge/outlook';
-import { SPACE } from '../../theme/tokens';
+import type { WaterTemp } from '../../lib/water/temperature';
+import type { ConditionsView } from '../../store/conditions';
 import { IconLine } from '../../ui/IconLine';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Sheet } from '../../ui/Sheet';
+import { Spinner } from '../../ui/Spinner';
 import { Words } from '../../ui/Words';
-import { type RuleText, ruleTexts, uncheckedTexts } from './explanation';
+import { explain } from './explanation';
 import { LevelShape } from './LevelShape';
 import { levelWord } from './phrases';
+import type { Summary } from './summary';
+import { CautionLines } from './SummaryLines';
 
-type Props = { judged: Judged; lacksMarineZone: boolean; onClose: () => void };
+const SHAPE_SIZE = 22;
 
-function Rule({ id, level, title, when, limit, source }: RuleText): ReactElement {
-  return (
-    <View accessible style={styles.rule} testID={`why.${id}`}>
-      <LevelShape level={level} size={24} />
-      <View style={styles.words}>
-        <Words kind="strong">{title}</Words>
-        {level !== null && <Words>{[levelWord(level), when].filter(Boolean).join(' · ')}</Words>}
-        <Words kind="caption" muted>
-          {`${limit}. ${source}.`}
-        </Words>
-      </View>
-    </View>
-  );
-}
+type ReasonsProps = { judged: Judged; summary: Summary; waterTemp: WaterTemp | null };
 
-export function WhySheet({ judged, lacksMarineZone, onClose }: Props): ReactElement {
+function Reasons({ judged, summary, waterTemp }: ReasonsProps): ReactElement {
   const local = useLocalTime();
-  const unchecked = uncheckedTexts(judged, lacksMarineZone, local);
+  const { fired, passed, sources, unchecked } = explain(judged, waterTemp, local);
   return (
-    <Sheet title={t('why.title')} onClose={onClose} testID="why.sheet">
-      <Words muted>{t('why.judged', { until: formatClockInWords(judged.today.window.end, local.zone) })}</Words>
-      {ruleTexts(judged, local).map((rule) => (
-        <Rule key={rule.id} {...rule} />
+    <>
+      <Words muted>{t('why.judged', { until: formatClockInWords(judged.today.span.end, local.zone) })}</Words>
+      {fired.length > 0 && <SectionTitle title={t('why.fired')} />}
+      {fired.map(({ id, level, title, when, limit }) => (
+        <View key={id} accessible testID="why.fired">
+          <IconLine icon={<LevelShape level={level} size={SHAPE_SIZE} />}>
+            <Words kind="bold">{title}</Words>
+            <Words>{when}</Words>
+            <Words kind="caption" muted>
+              {limit}
+            </Words>
+          </IconLine>
+        </View>
       ))}
-      {(local.units.system !== 'us' || local.units.windInKnots) && (
-        <Words kind="caption" muted>
-          {t('why.usLimits')}
-        </Words>
+      {passed.length > 0 && (
+        <>
+          <SectionTitle title={t('why.passed')} />
+          <IconLine
+            icon={<LevelShape level="green" size={SHAPE_SIZE} />}
+            text={passed.join(' · ')}
+            testID="why.passed"
+          />
+        </>
       )}
+      {summary.cautions.length > 0 && (
+        <>
+          <SectionTitle title={t('why.cautions')} />
+          <CautionLines summary={summary} id="why" />
+          <Words kind="caption" muted>
+            {t('why.cautionsNote')}
+          </Words>
+        </>
+      )}
+      <SectionTitle title={t('why.sources')} />
+      {sources.map((line) => (
+        <Words key={line} kind="caption" testID="why.source">
+          {line}
+        </Words>
+      ))}
       <SectionTitle title={t('why.notChecked')} />
-      {unchecked.length === 0 && <Words>{t('why.allChecked')}</Words>}
       {unchecked.map((line) => (
         <IconLine key={line} icon="help-circle-outline" text={line} testID="why.unchecked" />
       ))}
-      <SectionTitle title={t('why.neverTitle')} />
-      <Words>{t('why.never')}</Words>
-    </Sheet>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  rule: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.md },
-  words: { flex: 1 },
-});
+type Props = { view: ConditionsView; summary: Summary | null; onClose: () => void };
+
+/** It stays open while the badge reloads under it. */
+export function WhySheet({ view: { outlook, waterTemp }, summary, onClose }: Props): ReactElement {
+  return (
+    <Sheet title={t('why.title')} onClose={onClose} testID="why.sheet">
+      {(['green', 'yellow', 'red'] as const).map((level) => (
+        <IconLine key={level} icon={<LevelShape level={level} size={SHAPE_SIZE} />}>
+          <Words testID="why.key">
+            <Words kind="bold">{`${levelWord(level)}: `}</Words>
+            {t(`why.key.${level}`)}
+          </Words>
+        </IconLine>
+      ))}
+      {summary === null && <Spinner label={t('badge.checking')} />}
+      {summary !== null && outlook.state !== 'judged' && <Words kind="bold">{summary.reason}</Words>}
+      {summary !== null && outlook.state === 'judged' && (
+        <Reasons judged={outlook} summary={summary} waterTemp={waterTemp} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,79 +1,108 @@
+// The words of Why. Free of React Native, so that the command line says the same.
 import { t } from '../../i18n';
 import { formatAge, formatDistance, type Local } from '../../i18n/format';
-import type { Level } from '../../lib/badge/level';
-import { LIMITS, type Measure } from '../../lib/badge/limits';
+import { type Finding, type MeasureFinding, worstOf } from '../../lib/badge/hour';
 import type { Judged } from '../../lib/badge/outlook';
-import { leadingAdvisory, worstOf } from '../../lib/badge/reason';
-import { STATION_RANGE_MI } from '../../lib/weather/readings';
-import { measureText, timingText } from './phrases';
+import { isBetter, type Level, type Measure, MEASURES, RULES } from '../../lib/badge/rules';
+import { timingOf } from '../../lib/badge/timing';
+import { overlaps } from '../../lib/time/span';
+import type { WaterTemp } from '../../lib/water/temperature';
+import { STATION_RANGE_MI, UNCHECKED_SEA_MI } from '../../lib/weather/model';
+import { gapText, levelWord, measureText, noticeDetail, timingText } from './phrases';
 
-/** A null level is a rule that could not be checked in full, and did not fire. */
-export type RuleText = {
-  id: string;
-  level: Level | null;
-  title: string;
-  when: string | null;
-  limit: string;
-  source: string;
-};
+export type FiredRule = { id: string; level: Level; title: string; when: string; limit: string };
 
-const READING = { wind: 'windMph', gust: 'gustMph', air: 'tempF', precipitation: 'precipPct', uv: 'uv' } as const;
-const MEASURES: Measure[] = ['wind', 'gust', 'air', 'precipitation', 'uv'];
+export type Explanation = { fired: FiredRule[]; passed: string[]; sources: string[]; unchecked: string[] };
+
+const OPEN_WATER_MI = 1;
 
 function limitText(measure: Measure, { units }: Local): string {
-  const { yellow, red } = LIMITS[measure];
-  const text = (value: number): string => measureText(measure, value, units);
-  if (red === Infinity) return t('why.yellowOnly', { yellow: text(yellow) });
-  if (measure === 'air') return t('why.falling', { yellow: text(yellow), red: text(red + 1) });
-  return t('why.rising', { yellow: text(yellow), red: text(red) });
+  const { worse, yellow, red } = RULES[measure];
+  const limits = { yellow: measureText(measure, yellow, units), red: measureText(measure, red ?? yellow, units) };
+  return t(`why.${worse}.${red === null ? 'yellowOnly' : 'both'}`, limits);
 }
 
-function measureRule(measure: Measure, { today, evidence }: Judged, local: Local): RuleText {
-  const worst = worstOf(today.findings, measure);
-  const isWhole = today.hours.every(({ readings }) => readings[READING[measure]] !== null);
-  const hasVerdict = worst !== undefined && (isWhole || worst.level !== 'green');
-  let source = t('why.fromForecast', { age: formatAge(evidence.forecast.issuedAt, local.now) });
-  if (measure === 'uv') source = t('why.fromEstimate');
-  if (worst?.isMeasured && evidence.station) source = t('why.fromStation', { name: evidence.station.name });
-  const value = hasVerdict ? measureText(measure, worst.value, local.units) : t('why.unchecked');
-  return {
-    id: measure,
-    level: hasVerdict ? worst.level : null,
-    title: t('why.rule', { name: t(`why.${measure}`), value }),
-    when: hasVerdict ? timingText(worst, today, local) : null,
-    limit: limitText(measure, local),
-    source,
-  };
+function valueText({ measure, value }: MeasureFinding, { units }: Local): string {
+  return t(`measure.${measure}.reason`, { value: measureText(measure, value, units) });
 }
 
-function advisoryRule({ today }: Judged, local: Local): RuleText {
-  const leading = leadingAdvisory(today.findings);
-  const isChecked = !today.gaps.includes('noAdvisories');
-  const events = new Set(today.findings.flatMap((finding) => ('notice' in finding ? finding.notice.event : [])));
-  const value = [...events].join(', ') || t(isChecked ? 'why.none' : 'why.unchecked');
-  return {
-    id: 'advisory',
-    level: leading?.level ?? (isChecked ? 'green' : null),
-    title: t('why.rule', { name: t('why.advisory'), value }),
-    when: leading ? timingText(leading, today, local) : null,
-    limit: t('why.advisoryLimit'),
-    source: t('why.fromAlerts'),
-  };
+function firedRules({ today, evidence }: Judged, worst: MeasureFinding[], local: Local): FiredRule[] {
+  const advisories = evidence.notices
+    .filter((notice) => overlaps(notice, today.span))
+    .map((notice) => ({
+      id: `advisory ${notice.event} ${notice.start}`,
+      level: notice.level,
+      title: notice.event,
+      when: `${levelWord(notice.level)} · ${noticeDetail(notice, local)}`,
+      limit: t('why.advisoryLimit'),
+    }));
+  const measures = worst
+    .filter(({ level }) => level !== 'green')
+    .map((finding) => {
+      const { measure, level, origin } = finding;
+      const isSameRule = (each: Finding): boolean => each.kind === 'measure' && each.measure === measure;
+      const timing = timingText(timingOf(today, level, isSameRule), finding, today, evidence, local.units);
+      const when = origin === 'advisory' ? t('why.announced', { timing }) : timing;
+      return { id: measure, level, title: valueText(finding, local), when, limit: limitText(measure, local) };
+    });
+  return [...advisories, ...measures].sort(
+    (a, b) => Number(isBetter(a.level, b.level)) - Number(isBetter(b.level, a.level)),
+  );
 }
 
-export function ruleTexts(judged: Judged, local: Local): RuleText[] {
-  return [advisoryRule(judged, local), ...MEASURES.map((measure) => measureRule(measure, judged, local))];
-}
-
-export function uncheckedTexts({ today, evidence }: Judged, lacksMarineZone: boolean, { units }: Local): string[] {
-  const lacks = (reading: 'precipPct' | 'skyPct'): boolean =>
-    today.hours.some(({ readings }) => readings[reading] === null);
+function sourceTexts(
+  { evidence, advisoriesCheckedAt }: Judged,
+  waterTemp: WaterTemp | null,
+  { now, units }: Local,
+): string[] {
+  const { own, other, station, coldWater } = evidence;
+  const reading = (name: string | null, miles: number, time: number): Record<string, string> => ({
+    name: name ?? '',
+    distance: formatDistance(miles, units),
+    age: formatAge(time, now),
+  });
+  const temps = [...new Set([waterTemp, coldWater])].filter((temp) => temp !== null);
   return [
-    !today.isWindKnown && t('cause.noWind'),
-    ...today.gaps.map((gap) => t(`reason.${gap}`)),
-    lacksMarineZone && t('badge.noMarineZone'),
-    lacks('precipPct') && t('why.noPrecipitation'),
-    lacks('skyPct') && t('why.noSky'),
-    evidence.station === null && t('why.noStation', { range: formatDistance(STATION_RANGE_MI, units) }),
+    ...[own, ...(other ? [other] : [])].map(({ side, forecast }) =>
+      t(`why.source.${side}`, { age: formatAge(forecast.issuedAt, now) }),
+    ),
+    advisoriesCheckedAt !== null && t('why.source.advisories', { age: formatAge(advisoriesCheckedAt, now) }),
+    station !== null && t('why.source.station', reading(station.name, station.miles, station.measuredAt)),
+    ...temps.map(({ source, name, miles, time }) => t(`why.source.${source}`, reading(name, miles, time))),
+    t('why.source.uv'),
   ].filter((line) => line !== false);
+}
+
+function uncheckedTexts(judged: Judged, waterTemp: WaterTemp | null, { units }: Local): string[] {
+  const { today, evidence } = judged;
+  return [
+    ...[...new Set([...today.gaps, ...today.missing])].map(gapText),
+    judged.lacksMarineZone && t('badge.noMarineZone'),
+    judged.isSeaUnchecked && t('why.seaUnchecked', { distance: formatDistance(UNCHECKED_SEA_MI.from, units) }),
+    judged.lacksWaterWind && t('why.noWaterWind'),
+    today.hours.some(({ skyPct }) => skyPct === null) && t('why.noSky'),
+    evidence.station === null && t('why.noStation', { range: formatDistance(STATION_RANGE_MI, units) }),
+    today.hours.some(({ waveFt }) => waveFt === null) && t('why.noWaves'),
+    evidence.isOffshoreWind === null && t('why.noOffshoreWind', { distance: formatDistance(OPEN_WATER_MI, units) }),
+    waterTemp === null && t('why.noWaterTemp'),
+    t('why.never'),
+  ].filter((line) => line !== false);
+}
+
+export function explain(judged: Judged, waterTemp: WaterTemp | null, local: Local): Explanation {
+  const { findings, missing, gaps } = judged.today;
+  const worst = MEASURES.flatMap((measure) => worstOf(findings, measure) ?? []);
+  const hasNoAdvisories =
+    !gaps.includes('advisories') && !gaps.includes('checking') && findings.every(({ kind }) => kind !== 'advisory');
+  return {
+    fired: firedRules(judged, worst, local),
+    passed: [
+      ...(hasNoAdvisories ? [t('why.noAdvisories')] : []),
+      ...worst
+        .filter(({ level, measure }) => level === 'green' && !missing.includes(measure))
+        .map((each) => valueText(each, local)),
+    ],
+    sources: sourceTexts(judged, waterTemp, local),
+    unchecked: uncheckedTexts(judged, waterTemp, local),
+  };
 }

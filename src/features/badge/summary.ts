@@ -1,50 +1,83 @@
+// All that is said of a day, on the card and wherever else the day is shown.
 import { t } from '../../i18n';
 import type { Local } from '../../i18n/format';
-import { cautionsFor } from '../../lib/badge/cautions';
-import type { Level } from '../../lib/badge/level';
-import type { Judged, NoForecast, Outlook } from '../../lib/badge/outlook';
-import { causeText, cautionText, gapTexts, levelWord, reasonText, timingText } from './phrases';
+import { type Caution, cautionsFor } from '../../lib/badge/cautions';
+import type { Day } from '../../lib/badge/day';
+import type { Evidence } from '../../lib/badge/hour';
+import { isDueSoon, type Notice } from '../../lib/badge/notices';
+import type { Outlook } from '../../lib/badge/outlook';
+import { type Gap, type Level, RULES } from '../../lib/badge/rules';
+import { type GoWindow, timingOf, windowOf } from '../../lib/badge/timing';
+import { overlaps } from '../../lib/time/span';
+import { cautionText, failureText, gapText, levelWord, reasonText, timingText, windowText } from './phrases';
 
-/** All that the card says. */
 export type Summary = {
   level: Level | null;
   word: string;
   reason: string;
   timing: string | null;
-  /** Red advisories, which a grey card must still name. */
-  warnings: string[];
+  window: { kind: GoWindow['kind']; text: string } | null;
+  /** What was not checked, unless the reason has said it. */
   gaps: string[];
-  cautions: string[];
+  cautions: { kind: Caution['kind']; text: string }[];
 };
 
-export function summarize(outlook: Outlook & (Judged | NoForecast), lacksMarineZone: boolean, local: Local): Summary {
-  const warnings = [...new Set(outlook.notices.filter(({ level }) => level === 'red').map(({ event }) => event))];
-  const grey = { level: null, word: levelWord(null), timing: null, warnings, gaps: [], cautions: [] };
-  if (outlook.state === 'noForecast') return { ...grey, reason: causeText(outlook, local.now) };
+// Asking again does nothing for these.
+const NO_RETRY_GAPS: Gap[] = ['approximate', 'checking'];
 
-  const { today, evidence, isEarly } = outlook;
-  const reason = reasonText(today, local.units);
-  const cautions = cautionsFor(evidence, today).map((caution) => cautionText(caution, local));
-  if (today.level === null || today.reason === undefined) return { ...grey, reason, cautions };
-
-  const gaps = [...gapTexts(today), ...(lacksMarineZone ? [t('badge.noMarineZone')] : [])];
+export function summarizeDay(day: Day, evidence: Evidence, local: Local): Summary {
+  const { level, reason } = day;
+  const window = windowOf(day, evidence);
+  const withoutWind = level === null ? [] : day.missing.filter((measure) => RULES[measure].ifMissing === 'grey');
   return {
-    level: today.level,
-    word: levelWord(today.level),
-    reason,
-    timing: timingText(today.reason, today, local),
-    warnings: [],
-    gaps: isEarly ? [t('badge.stillChecking')] : gaps,
-    cautions,
+    level,
+    word: levelWord(level),
+    reason: reasonText(reason, local.units),
+    timing: reason ? timingText(timingOf(day, reason.level), reason, day, evidence, local.units) : null,
+    window: window && { kind: window.kind, text: windowText(window, local) },
+    gaps: [...withoutWind, ...day.gaps].filter((gap) => reason?.kind !== 'gap' || reason.gap !== gap).map(gapText),
+    cautions: cautionsFor(day, evidence).map((each) => ({ kind: each.kind, text: cautionText(each, day, local) })),
   };
 }
 
-/** No retry can help there. */
-export function isOutsideCoverage(outlook: Outlook): boolean {
-  return outlook.state === 'noForecast' && outlook.cause === 'outsideCoverage';
+/** Null while there is nothing to say yet. */
+export function summarize(outlook: Outlook, local: Local): Summary | null {
+  if (outlook.state === 'checking' || outlook.state === 'offline') return null;
+  if (outlook.state === 'noForecast') {
+    const reason = failureText(outlook.failure, local.now);
+    return { level: null, word: levelWord(null), reason, timing: null, window: null, gaps: [], cautions: [] };
+  }
+  const summary = summarizeDay(outlook.today, outlook.evidence, local);
+  return outlook.lacksMarineZone ? { ...summary, gaps: [...summary.gaps, t('badge.noMarineZone')] } : summary;
 }
 
-/** The card as a screen reader hears it, in one breath. */
-export function spoken({ word, reason, timing, warnings, gaps, cautions }: Summary, footer?: string): string {
-  return `${word}: ${[reason, timing, ...warnings, ...gaps, ...cautions, footer].filter(Boolean).join('; ')}.`;
+/** Those in force or due soon, those that color today, and with no verdict every Red one. */
+export function noticesOnCard(outlook: Outlook, now: number): Notice[] {
+  const today = outlook.state === 'judged' && outlook.today.level !== null ? outlook.today : null;
+  return outlook.notices.filter(
+    (notice) => isDueSoon(notice, now) || (today === null ? notice.level === 'red' : overlaps(notice, today.span)),
+  );
+}
+
+export function isOutsideCoverage(outlook: Outlook): boolean {
+  return outlook.state === 'noForecast' && outlook.failure.cause === 'outsideCoverage';
+}
+
+/** Whether something went unchecked that asking again could mend. */
+export function canRetry(outlook: Outlook): boolean {
+  if (outlook.state !== 'judged') return outlook.state === 'noForecast' && !isOutsideCoverage(outlook);
+  const { today, saved } = outlook;
+  const lacksWind = today.missing.some((measure) => RULES[measure].ifMissing === 'grey');
+  return lacksWind || saved?.because === 'sourceDown' || today.gaps.some((gap) => !NO_RETRY_GAPS.includes(gap));
+}
+
+/** The band, the reason and the timing, as a screen reader hears them. */
+export function spoken({ word, reason, timing }: Summary): string {
+  return `${word}: ${[reason, timing].filter(Boolean).join('; ')}.`;
+}
+
+/** The same with every line under them, for a day that is one button. */
+export function spokenInFull(summary: Summary): string {
+  const lines = [summary.window?.text, ...summary.gaps, ...summary.cautions.map(({ text }) => text)];
+  return [spoken(summary), ...lines.filter(Boolean).map((line) => `${line}.`)].join(' ');
 }

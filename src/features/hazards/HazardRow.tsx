@@ -2,7 +2,7 @@ import { type Hazard, tidyLine } from '@paddling/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { useNow } from '../../store/clock';
+import { useNow } from '../../store/conditions';
 import { useUnits } from '../../store/preferences';
 import { LinkRow } from '../../ui/Rows';
 import { distanceText, factLine } from '../nearby/wording';

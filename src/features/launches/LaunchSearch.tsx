@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useNearby } from '../../hooks/useNearby';
 import { t } from '../../i18n';
 import { searchLaunches } from '../../services/backend/browse';
-import type { Place } from '../../store/place';
+import type { Place } from '../../store/conditions';
 import { useUnits } from '../../store/preferences';
 import { RowList } from '../../ui/Rows';
 import { NearbyResults } from '../nearby/NearbyResults';

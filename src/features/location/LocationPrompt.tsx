@@ -2,20 +2,25 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 
 import { t } from '../../i18n';
-import { locate, usePlace } from '../../store/place';
+import { openLocationSettings } from '../../services/location/systemSettings';
+import { reloadByUser, useConditions } from '../../store/conditions';
 import { useIsSubscriber } from '../../store/tier';
 import { ActionButton } from '../../ui/ActionButton';
 import { Blank } from '../../ui/Blank';
 import { Panel } from '../../ui/Panel';
 import { Spinner } from '../../ui/Spinner';
-import { showLocationSettings } from './showLocationSettings';
+import { showToast } from '../../ui/Toast';
+
+export function showLocationSettings(scope: 'app' | 'device'): void {
+  openLocationSettings(scope).catch(() => showToast(t('location.settingsByHand')));
+}
 
 /** What a screen shows while it has no place. Its children are further ways out. */
 export function LocationPrompt({ children }: PropsWithChildren): ReactElement {
   const navigation = useNavigation();
   const isSubscriber = useIsSubscriber();
-  const problem = usePlace((state) => state.problem);
-  const isLocating = usePlace((state) => state.isLocating);
+  const problem = useConditions((state) => state.locationProblem);
+  const isLocating = useConditions((state) => state.isLocating);
   if (problem === null) {
     return (
       <Panel tone="neutral" testID="location.finding">
@@ -33,7 +38,7 @@ export function LocationPrompt({ children }: PropsWithChildren): ReactElement {
             onPress={() => showLocationSettings(problem === 'off' ? 'device' : 'app')}
           />
         )}
-        <ActionButton look="outlined" label={t('common.retry')} busy={isLocating} onPress={() => void locate(true)} />
+        <ActionButton look="outlined" label={t('common.retry')} busy={isLocating} onPress={reloadByUser} />
         {isSubscriber && (
           <ActionButton look="outlined" label={t('search.open')} onPress={() => navigation.navigate('Search')} />
         )}

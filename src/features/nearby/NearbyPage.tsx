@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { t } from '../../i18n';
 import type { PostKind } from '../../services/backend/posts';
-import { type Place, useActivePlace } from '../../store/place';
+import { type Place, useActivePlace } from '../../store/conditions';
 import { IconButton } from '../../ui/IconButton';
 import { Page } from '../../ui/Page';
 import { LocationPrompt } from '../location/LocationPrompt';

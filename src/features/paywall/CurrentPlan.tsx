@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { t } from '../../i18n';
 import { fullDateLabel, phoneZone } from '../../lib/time/zone';
 import type { Entitlement } from '../../services/billing/billing';
-import { useNow } from '../../store/clock';
+import { useNow } from '../../store/conditions';
 import { Panel } from '../../ui/Panel';
 import { Words } from '../../ui/Words';
 

@@ -6,7 +6,7 @@ import { t } from '../../i18n';
 import { readCoordinates, writeCoordinates } from '../../lib/geo/coordinateText';
 import type { Point } from '../../lib/geo/point';
 import { canShowMaps } from '../../services/maps';
-import { locate, usePlace } from '../../store/place';
+import { conditions } from '../../store/conditions';
 import { useTextScale } from '../../theme/textScale';
 import { Field, TextField } from '../../ui/Field';
 import { SpotMap } from '../map/WaterMap';
@@ -19,7 +19,7 @@ const ONE_LINE_MAX_SCALE = 1.15;
 
 /** Where a new pin starts: at the phone, else at the chosen place. */
 export function startingPoint(): Point {
-  const { fix, chosen } = usePlace.getState();
+  const { fix, chosen } = conditions.store.getState();
   return (fix ?? chosen)?.point ?? NOWHERE;
 }
 
@@ -27,14 +27,14 @@ export function startingPoint(): Point {
 function useLateFix(isWanted: boolean, onFix: (point: Point) => void): void {
   const report = useEffectEvent(onFix);
   useEffect(() => {
-    const { fix: known, chosen } = usePlace.getState();
+    const { fix: known, chosen } = conditions.store.getState();
     if (!isWanted || (known !== null && chosen === null)) return;
-    const stop = usePlace.subscribe(({ fix }) => {
+    const stop = conditions.store.subscribe(({ fix }) => {
       if (fix === null || fix === known) return;
       stop();
       report(fix.point);
     });
-    void locate(false);
+    void conditions.locate();
     return stop;
   }, [isWanted]);
 }

@@ -14,7 +14,7 @@ import {
   savePost,
 } from '../../services/backend/posts';
 import { BackendError, explain, failedWith, mayHaveWorked } from '../../services/backend/request';
-import { useIsOnline } from '../../store/connection';
+import { useIsOnline } from '../../store/conditions';
 import { asUser, useSession } from '../../store/session';
 import { showToast } from '../../ui/Toast';
 

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { t } from '../../i18n';
 import { STATE_RULES, type StateCode } from '../../lib/rules/book';
 import type { SettledState } from '../../lib/rules/settleState';
-import { useActivePlace } from '../../store/place';
+import { useActivePlace } from '../../store/conditions';
 import { ActionButton } from '../../ui/ActionButton';
 import { Blank } from '../../ui/Blank';
 import { Panel } from '../../ui/Panel';

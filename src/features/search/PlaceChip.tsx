@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { t } from '../../i18n';
-import { usePlace } from '../../store/place';
+import { useConditions } from '../../store/conditions';
 import { useIsSubscriber } from '../../store/tier';
 import { Pill } from '../../ui/Pill';
 
 export function PlaceChip(): ReactElement | null {
   const navigation = useNavigation();
-  const name = usePlace((state) => state.chosen?.name);
+  const name = useConditions((state) => state.chosen?.name);
   if (!useIsSubscriber()) return null;
   return (
     <Pill

@@ -5,14 +5,14 @@ import type { ReactElement } from 'react';
 import { t } from '../../i18n';
 import { searchPlaces } from '../../services/backend/browse';
 import { explain } from '../../services/backend/request';
-import type { NamedPoint } from '../../store/chosenPlace';
+import type { NamedPlace } from '../../store/conditions';
 import { Blank } from '../../ui/Blank';
 import { LinkRow, RowList } from '../../ui/Rows';
 import { Spinner } from '../../ui/Spinner';
 import { Trouble } from '../../ui/Trouble';
 import { Words } from '../../ui/Words';
 
-type Props = { query: string; onChoose: (place: NamedPoint) => void };
+type Props = { query: string; onChoose: (place: NamedPlace) => void };
 
 const TYPING_PAUSE_MS = 120;
 

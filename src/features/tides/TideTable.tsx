@@ -1,33 +1,44 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useLocalTime } from '../../hooks/useLocalTime';
-import { useOutlook } from '../../hooks/useOutlook';
-import { useIsOffline } from '../../hooks/useSavedSource';
-import { useTides } from '../../hooks/useTides';
 import { t } from '../../i18n';
 import { formatDay, formatDistance } from '../../i18n/format';
-import { TIDE_STATION_REACH_MI, tideDays } from '../../lib/tides/report';
-import type { Place } from '../../store/place';
+import { type Tide, TIDE_STATION_REACH_MI, tideDays } from '../../lib/tides/report';
+import type { ConditionsView } from '../../store/conditions';
+import { useTextScale } from '../../theme/textScale';
+import { SPACE } from '../../theme/tokens';
 import { Blank } from '../../ui/Blank';
+import { IconLine } from '../../ui/IconLine';
 import { Panel } from '../../ui/Panel';
 import { Words } from '../../ui/Words';
-import { NoConnection } from '../badge/NoConnection';
-import { WaitingCard } from '../home/WaitingCard';
-import { SourceDownNote } from '../saved/SourceDownNote';
-import { StaleBanner } from '../saved/StaleBanner';
-import { TideRow } from './TideRow';
-import { tideText } from './wording';
+import { SourceNote } from '../sources/SourceStates';
+import { StaleBanner } from '../sources/StaleBanner';
+import { tideHeightText, tideText } from './wording';
 
-type Props = { place: Place };
+// With less room than this for the words, the height moves to a line of its own.
+const MIN_WORDS_WIDTH = 120;
 
-export function TideTable({ place }: Props): ReactElement {
-  const outlook = useOutlook(place);
-  const isOffline = useIsOffline();
-  const shown = useTides(place);
+function TideRow({ tide }: { tide: Tide }): ReactElement {
+  const { zone, units } = useLocalTime();
+  const flexBasis = MIN_WORDS_WIDTH * useTextScale().wanted;
+  return (
+    <View accessible style={styles.row} testID="tides.row">
+      <View style={[styles.words, { flexBasis }]}>
+        <IconLine icon={tide.type === 'H' ? 'arrow-up' : 'arrow-down'} kind="strong" text={tideText(tide, zone)} />
+      </View>
+      <Words kind="value">{tideHeightText(tide, units)}</Words>
+    </View>
+  );
+}
+
+export function TideTable({ view }: { view: ConditionsView }): ReactElement {
   const { now, zone, units, isPhoneZone } = useLocalTime();
-  if (outlook.state === 'offline') return <NoConnection testID="tides.offline" />;
-  if (shown.state !== 'ready') return <WaitingCard source="tides" state={shown.state} />;
-  const { station } = shown.value;
+  const { place, sources } = view;
+  const status = sources.tides;
+  const note = <SourceNote view={view} source="tides" title={t('tides.title')} loading={t('tides.loading')} />;
+  if (!('value' in status)) return <Panel title={t('tides.title')}>{note}</Panel>;
+  const { station } = status.value;
   if (station === null) {
     const distance = formatDistance(TIDE_STATION_REACH_MI, units);
     return <Blank icon="waves" title={t('tides.none')} body={t('tides.noneBody', { distance })} />;
@@ -35,18 +46,19 @@ export function TideTable({ place }: Props): ReactElement {
   const distance = formatDistance(station.miles, units);
   return (
     <>
-      {isOffline ? <StaleBanner source="tides" /> : <SourceDownNote source="tides" />}
+      {status.state === 'saved' && status.because === 'offline' && <StaleBanner view={view} saved={status} />}
       <Panel tone="neutral" title={t('tides.station')} testID="tides.station">
         <Words kind="heading">{station.name}</Words>
         <Words>
           {place.name === undefined ? t('tides.away', { distance }) : t('tides.from', { distance, place: place.name })}
         </Words>
         {isPhoneZone && <Words kind="caption">{t('time.phoneZone')}</Words>}
+        {note}
       </Panel>
-      {tideDays(shown.value, now, zone).map(({ start, tides, isWhole }) => (
+      {tideDays(status.value, now, zone).map(({ start, tides, isWhole }) => (
         <Panel key={start} title={formatDay(start, now, zone)} testID="tides.day">
           {tides.map((tide) => (
-            <TideRow key={tide.time} tide={tide} text={tideText(tide, zone)} />
+            <TideRow key={tide.time} tide={tide} />
           ))}
           {(!isWhole || tides.length === 0) && <Words muted>{t(isWhole ? 'tides.emptyDay' : 'tides.partDay')}</Words>}
         </Panel>
@@ -57,3 +69,8 @@ export function TideTable({ place }: Props): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.md },
+  words: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,23 +1,28 @@
 // Free of React Native, so that the command line says the same.
 import { t } from '../../i18n';
-import { formatAge, formatDistance, formatNumber, type Local } from '../../i18n/format';
-import { heightIn, roundTo, temperatureIn, type Units } from '../../lib/units/convert';
+import {
+  formatAge,
+  formatAmount,
+  formatDistance,
+  formatNumber,
+  formatTemperature,
+  type Local,
+} from '../../i18n/format';
+import { heightIn, roundTo, type Units } from '../../lib/units/convert';
 import type { Gauge, WaterReading } from '../../lib/water/report';
 
 const GAGE_FEET_DECIMALS = 2;
 
-export function readingWords(
-  { parameter, value, isIceAffected }: WaterReading,
-  units: Units,
-): { label: string; value: string; unit?: string } {
+/** "Level 4.37 ft". */
+export function readingText({ parameter, value, isIceAffected }: WaterReading, units: Units): string {
   const name = t(`water.parameter.${parameter}`);
   const label = isIceAffected ? t('water.withIce', { name }) : name;
-  if (parameter === 'temp' || parameter === 'gage' || parameter === 'elevation') {
-    const amount = parameter === 'temp' ? temperatureIn(value, units) : heightIn(value, units, GAGE_FEET_DECIMALS);
-    return { label, value: formatNumber(amount.value), unit: t(`unit.${amount.unit}`) };
+  if (parameter === 'temp') return `${label} ${formatTemperature(value, units)}`;
+  if (parameter === 'gage' || parameter === 'elevation') {
+    return `${label} ${formatAmount(heightIn(value, units, GAGE_FEET_DECIMALS))}`;
   }
-  const unit = parameter === 'ph' ? undefined : t(`water.unit.${parameter}`);
-  return { label, value: formatNumber(roundTo(value, 1)), unit };
+  const unit = parameter === 'ph' ? '' : ` ${t(`water.unit.${parameter}`)}`;
+  return `${label} ${formatNumber(roundTo(value, 1))}${unit}`;
 }
 
 export function gaugeText({ id, name, miles, readings }: Gauge, { now, units }: Local): string {

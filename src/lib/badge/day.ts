@@ -1,42 +1,101 @@
-import { sunOn } from '../sun/daylight';
-import { type Span, splitIntoHours } from '../time/span';
-import { localDay } from '../time/zone';
-import { type Evidence, type Finding, type Gap, GAPS, type Hour, judgeHour, verdictOn } from './hour';
-import { hoursLeftToday, hoursOfDay } from './judgedHours';
-import type { Level } from './level';
-import { reasonFor } from './reason';
+import type { Point } from '../geo/point';
+import { isAfterSunset, lightAround, sunOn } from '../sun/daylight';
+import { HOUR_MS, nextHour, overlaps, type Span, splitIntoHours } from '../time/span';
+import { localDay, wallClock } from '../time/zone';
+import { valuesDuring } from '../weather/model';
+import { cellWith, type Evidence, type Finding, type Hour, isSpeed, judgeHour, verdictOn, worstOf } from './hour';
+import { byPriority } from './notices';
+import { type Gap, GAPS, isBetter, type Level, type Measure, MEASURES, RULES } from './rules';
 
 export type Day = {
+  daysAhead: number;
   /** Midnight to midnight. */
   date: Span;
   /** From the start of the first judged hour to the end of the last. */
-  window: Span;
-  /** The judged hours. */
+  span: Span;
+  /** The judged hours. Today's first starts now. */
   hours: Hour[];
-  /** Those and any dark hours between them, so that a time such as "until 5 am" never skips one. */
-  timeline: Hour[];
+  /** The hour that follows them, which tells whether the day's color ends with them. */
+  hourAfter: Hour;
+  /** When the sun is up, on this day and its neighbors. */
+  light: Span[];
   findings: Finding[];
   /** Null when there is too little wind data for a verdict. */
   level: Level | null;
   reason: Finding | undefined;
   gaps: Gap[];
-  isWindKnown: boolean;
+  /** The measures that the forecast leaves out for some hour. */
+  missing: Measure[];
 };
 
-/** A day takes the colour of its worst judged hour. */
+// A trip that starts now lasts into these, light or dark.
+const NEXT_HOURS = 2;
+
+/** Today: from now to the last daylight, or after sunset to midnight. A later day: its daylight, or all of it if it has none. */
+export function judgedHours(date: Span, point: Point, now: number): Span[] {
+  const light = lightAround(date, point);
+  const hours = splitIntoHours(date);
+  const lit = hours.filter((hour) => light.some((span) => overlaps(span, hour)));
+  if (now < date.start) return lit.length > 0 ? lit : hours;
+  const lastLight = isAfterSunset(date, point, now) ? date.end : Math.max(...lit.map(({ end }) => end));
+  return splitIntoHours({ start: now, end: Math.max(lastLight, nextHour(now) + NEXT_HOURS * HOUR_MS) });
+}
+
+/** The first rule that has the color, at its worst. Green is explained by its strongest wind. */
+export function reasonFor(level: Level | null, findings: Finding[]): Finding | undefined {
+  if (level === 'green') return worstOf(findings, 'wind');
+  const causes = findings.filter((finding) => finding.level === level);
+  const advisories = causes.filter((each) => each.kind === 'advisory').sort((a, b) => byPriority(a.notice, b.notice));
+  const measures = MEASURES.flatMap((measure) => worstOf(causes, measure) ?? []);
+  // Speeds go by their fraction of the Red limit. They are reversed first, so that a tie goes to the gust.
+  const speeds = measures
+    .filter(isSpeed)
+    .reverse()
+    .sort((a, b) => b.value * RULES[a.measure].red - a.value * RULES[b.measure].red);
+  const gaps = GAPS.flatMap((gap) => causes.filter((each) => each.kind === 'gap' && each.gap === gap));
+  return advisories[0] ?? speeds[0] ?? measures[0] ?? gaps[0];
+}
+
+/** A day takes the color of its worst judged hour. */
 export function judgeDay(evidence: Evidence, daysAhead: number): Day {
   const { now, zone, point } = evidence;
   const date = localDay(now, zone, daysAhead);
-  const spans = daysAhead === 0 ? hoursLeftToday(date, point, now) : hoursOfDay(date, point);
-  const starts = spans.map(({ start }) => start);
-  const window = { start: Math.min(...starts), end: Math.max(...spans.map(({ end }) => end)) };
+  const light = lightAround(date, point);
   const { solarNoon } = sunOn(date, point);
-  const timeline = splitIntoHours(window).map((span) => judgeHour(span, evidence, solarNoon));
-  const hours = timeline.filter(({ start }) => starts.includes(start));
+  const hours = judgedHours(date, point, now).map((hour) => judgeHour(hour, evidence, solarNoon));
+  const span = { start: Math.min(...hours.map(({ start }) => start)), end: Math.max(...hours.map(({ end }) => end)) };
+  const hourAfter = judgeHour({ start: span.end, end: span.end + HOUR_MS }, evidence, solarNoon);
   const findings = hours.flatMap((hour) => hour.findings);
-  const isWindKnown = hours.every(({ readings }) => readings.windMph !== null);
-  const level = verdictOn(findings, isWindKnown);
-  const gaps = GAPS.filter((gap) => findings.some(({ factor }) => factor === gap));
-  const reason = level === null ? undefined : reasonFor(level, findings);
-  return { date, window, hours, timeline, findings, level, reason, gaps, isWindKnown };
+  const missing = MEASURES.filter((measure) => hours.some((hour) => hour.missing.includes(measure)));
+  const level = verdictOn(findings, missing);
+  const gaps = GAPS.filter((gap) => findings.some((each) => each.kind === 'gap' && each.gap === gap));
+  const reason = reasonFor(level, findings);
+  return { daysAhead, date, span, hours, hourAfter, light, findings, level, reason, gaps, missing };
+}
+
+/** Whether a station measures enough wind to give some hour a worse color than the forecast does. */
+export function isRaisedByStation({ hours }: Day): boolean {
+  return hours.some(({ level, findings, missing }) => {
+    const forecast = findings.filter((each) => each.kind !== 'measure' || each.origin !== 'station');
+    const without = verdictOn(forecast, missing);
+    return without === null ? level !== null : isBetter(without, level);
+  });
+}
+
+/** For the whole date. Late in the day the hourly layer has lost its earlier hours, so the daily layers fill in. */
+export function highAndLow({ date }: Day, evidence: Evidence): { highF: number | null; lowF: number | null } {
+  const { tempF, highF, lowF } = cellWith('tempF', evidence).forecast;
+  const startsLate = tempF.every(({ start }) => start > date.start);
+  // A day's high runs into its evening, and its low into its morning, so each belongs to the date on which it ends.
+  const daily = [...highF, ...lowF].filter(({ end }) => startsLate && end > date.start && end <= date.end);
+  const values = [...valuesDuring(tempF, date), ...daily.map(({ value }) => value)].sort((a, b) => a - b);
+  return { highF: values.at(-1) ?? null, lowF: values[0] ?? null };
+}
+
+const EVENING = { fromHour: 18, beforeSunsetMs: 2 * HOUR_MS };
+
+/** Whether people are now planning for tomorrow: from two hours before sunset, or from 6 pm if that is earlier. */
+export function isEvening({ date }: Day, { now, zone, point }: Evidence): boolean {
+  const sunset = sunOn(date, point).sunset ?? Infinity;
+  return now >= sunset - EVENING.beforeSunsetMs || wallClock(now, zone).hour >= EVENING.fromHour;
 }

@@ -1,62 +1,99 @@
-import { HOUR_MS, type Span } from '../time/span';
-import type { Advisory, Feed } from '../weather/model';
-import { advisoryLevel } from './advisoryLevel';
+import { HOUR_MS, isRecent, type Span } from '../time/span';
+import type { Advisory, Listing } from '../weather/model';
 
-/** One chip: every message about one event in one unbroken time. `end` is Infinity until further notice. */
+/** One advisory as the user sees it: every message about one event in one unbroken time. */
 export type Notice = Span & {
   event: string;
   level: 'red' | 'yellow';
   severity: string;
-  /** False where `end` is our own floor rather than a time that NWS gave. */
+  /** False where NWS gave no end. `end` is then Infinity for a Red one, and a rolling hour for a Yellow one. */
   isEndKnown: boolean;
   waters: string[];
+  /** The gusts that its messages announce, each for its own message's time. */
+  gusts: (Span & { mph: number })[];
   messages: Advisory[];
 };
 
+const RED = [
+  'small craft advisory',
+  'brisk wind advisory',
+  'lake wind advisory',
+  'tsunami advisory',
+  'evacuation immediate',
+];
+const MILD_WARNINGS = ['red flag warning', 'freeze warning', 'extreme heat warning', 'avalanche warning'];
+const IGNORED = ['child abduction emergency', 'blue alert', '911 telephone outage', 'administrative message', 'test'];
 const SEVERITIES = ['Minor', 'Moderate', 'Severe', 'Extreme'];
+const DUE_SOON_MS = 12 * HOUR_MS;
 
-const weight = ({ severity }: Notice): number => SEVERITIES.indexOf(severity);
-
-function toNotice(advisory: Advisory, water: string | null, now: number): Notice[] {
-  const { event, severity, start, ends, expires } = advisory;
-  const level = advisoryLevel(event);
-  if (level === null) return [];
-  // `expires` is only when the message is due to be sent again.
-  const openEnd = level === 'red' ? Infinity : Math.max(expires ?? now, start + HOUR_MS, now + HOUR_MS);
-  const end = ends ?? openEnd;
-  const isEndKnown = end === (ends ?? expires);
-  const waters = water === null ? [] : [water];
-  return end > now ? [{ event, level, severity, start, end, isEndKnown, waters, messages: [advisory] }] : [];
+/** Null for a message that has nothing to do with conditions. An unknown name always gets a color. */
+export function advisoryLevel(event: string): Notice['level'] | null {
+  const name = event.toLowerCase();
+  if (IGNORED.includes(name)) return null;
+  const isSevereWarning = name.endsWith('warning') && !MILD_WARNINGS.includes(name);
+  return isSevereWarning || RED.includes(name) ? 'red' : 'yellow';
 }
 
-function absorb(into: Notice, other: Notice): void {
+/** For a Yellow message with no `ends`. Its `expires` is only when it is due to be sent again, and NWS can be late. */
+function openEnd({ advisory: { start, expires }, listedAt, wasAbsent }: Listing, now: number): number {
+  if (expires !== null && expires > Math.max(start, now)) return expires;
+  const isStillListed = !wasAbsent && isRecent(listedAt, now, HOUR_MS);
+  if (isStillListed) return Math.max(start, now) + HOUR_MS;
+  return expires !== null && expires > start ? expires : Math.max(start, listedAt) + HOUR_MS;
+}
+
+function toNotice(listing: Listing, now: number): Notice[] {
+  const { advisory, water } = listing;
+  const { event, severity, start, ends, expires, gustMph } = advisory;
+  const level = advisoryLevel(event);
+  const end = ends ?? (level === 'red' ? Infinity : openEnd(listing, now));
+  if (level === null || end <= now) return [];
+  const isEndKnown = end === (ends ?? expires);
+  const waters = water === null ? [] : [water];
+  const gusts = gustMph === null ? [] : [{ start, end, mph: gustMph }];
+  return [{ event, level, severity, start, end, isEndKnown, waters, gusts, messages: [advisory] }];
+}
+
+const severityRank = ({ severity }: Notice): number => SEVERITIES.indexOf(severity);
+
+function merge(into: Notice, other: Notice): void {
   if (other.end > into.end) Object.assign(into, { end: other.end, isEndKnown: other.isEndKnown });
-  if (weight(other) > weight(into)) into.severity = other.severity;
+  if (severityRank(other) > severityRank(into)) into.severity = other.severity;
   into.waters = [...new Set([...into.waters, ...other.waters])].sort();
+  into.gusts.push(...other.gusts);
   into.messages.push(...other.messages.filter(({ id }) => !into.messages.some((message) => message.id === id)));
 }
 
 /** Red first, then the most severe, then the earliest. */
 export function byPriority(a: Notice, b: Notice): number {
-  return a.level.localeCompare(b.level) || weight(b) - weight(a) || a.start - b.start || a.event.localeCompare(b.event);
+  return (
+    a.level.localeCompare(b.level) ||
+    severityRank(b) - severityRank(a) ||
+    a.start - b.start ||
+    a.event.localeCompare(b.event)
+  );
 }
 
 /** What is in force or still to come, whatever order the feeds answered in. */
-export function noticesFrom(feeds: Feed[], now: number): Notice[] {
-  const singles = feeds
-    .flatMap(({ seen, water }) => seen.map(({ advisory }) => ({ advisory, water })))
+export function noticesFrom(listings: Listing[], now: number): Notice[] {
+  const singles = [...listings]
     .sort((a, b) => a.advisory.start - b.advisory.start || a.advisory.id.localeCompare(b.advisory.id))
-    .flatMap(({ advisory, water }) => toNotice(advisory, water, now));
+    .flatMap((listing) => toNotice(listing, now));
   const latest = new Map<string, Notice>();
   const merged: Notice[] = [];
   for (const single of singles) {
     const earlier = latest.get(single.event);
     if (earlier !== undefined && single.start < earlier.end) {
-      absorb(earlier, single);
+      merge(earlier, single);
     } else {
       merged.push(single);
       latest.set(single.event, single);
     }
   }
   return merged.sort(byPriority);
+}
+
+/** In force, or starting within 12 hours. */
+export function isDueSoon({ start }: Notice, now: number): boolean {
+  return start <= now + DUE_SOON_MS;
 }

@@ -1,134 +1,145 @@
 import { milesBetween, type Point } from '../geo/point';
-import type { Failure, Slot } from '../loading/slot';
-import { HOUR_MS, isRecent, MINUTE_MS } from '../time/span';
-import { coldWater, type WaterReport } from '../water/report';
-import type { Advisories, Forecast, Site, StationWind } from '../weather/model';
-import { isCurrentWind } from '../weather/readings';
+import { type Failure, isLoadedWithin, type Saved, type Slot, statusOf, type Viewer } from '../loading/slot';
+import { MINUTE_MS } from '../time/span';
+import { type Advisories, type Forecast, NO_ADVISORIES, type OtherSide, type Site } from '../weather/model';
 import { type Day, judgeDay } from './day';
-import type { Evidence, Gap } from './hour';
-import { isBetter } from './level';
+import type { Evidence } from './hour';
 import { type Notice, noticesFrom } from './notices';
+import { type Gap, isBetter, MEASURES, RULES, worstLevel } from './rules';
 
-export type BadgeSlots = { forecast: Slot<Forecast>; advisories: Slot<Advisories> };
+/** The sources that Green and Yellow wait for. */
+export type BadgeSlots = { forecast: Slot<Forecast>; otherSide: Slot<OtherSide | null>; advisories: Slot<Advisories> };
 
-/** What has been loaded for the place at `anchor`. */
-export type BadgeSources = BadgeSlots & {
-  anchor: Point | null;
-  site: Site | null;
-  station: Slot<StationWind | null>;
-  water: Slot<WaterReport>;
-  /** The slots as they stood when the reload now running began. */
-  beforeReload: BadgeSlots | null;
-  /** Every request failed to connect. */
-  isUnreachable: boolean;
-};
+export type BadgeInputs = BadgeSlots &
+  Viewer &
+  Pick<Evidence, 'point' | 'station' | 'coldWater' | 'isOffshoreWind'> & {
+    /** Where the sources were asked about, within a mile of `point`. */
+    anchor: Point;
+    site: Site | null;
+    /** The slots as they stood before the reload that is running. Null during a place's first load. */
+    beforeReload: BadgeSlots | null;
+    /** Why the data may not be for where the user is. */
+    placeGap: Extract<Gap, 'approximate' | 'elsewhere' | 'noFix'> | null;
+  };
 
-type Viewer = {
-  now: number;
-  point: Point;
-  accuracyMi: number | null;
-  /** The phone may have travelled since its last fix, and a new one is on its way. */
-  isPointInDoubt: boolean;
-  isOnline: boolean;
-  keepsSaved: boolean;
-};
-
-export type Judged = {
+export type Judged = Pick<Advisories, 'lacksMarineZone' | 'isSeaUnchecked'> & {
   state: 'judged';
   evidence: Evidence;
   today: Day;
+  /** The time of the oldest reply that the color rests on. */
   checkedAt: number;
-  /** Shown ahead of the advisories or of a reload, so the rest of the day is not to be told yet. */
-  isEarly: boolean;
-  /** Why saved data is on show, if it is. */
-  savedBecause: 'offline' | 'sourceDown' | null;
+  advisoriesCheckedAt: number | null;
+  /** A marine zone is near, but NWS gives no wind for it. */
+  lacksWaterWind: boolean;
+  /** Set while the forecast on show is a saved one. */
+  saved: Saved | null;
 };
 
-export type NoForecast = { state: 'noForecast' } & ({ cause: Failure } | { cause: 'outdated'; issuedAt: number });
+export type Outlook = { notices: Notice[] } & (
+  { state: 'offline' } | { state: 'checking' } | { state: 'noForecast'; failure: Failure } | Judged
+);
 
-export type Outlook = { notices: Notice[] } & ({ state: 'offline' } | { state: 'checking' } | NoForecast | Judged);
-
-const SAME_PLACE_MI = 1;
-const VAGUE_FIX_MI = 3;
-const FRESH_MS = 15 * MINUTE_MS;
+const LIVE_TRUSTED_MS = 15 * MINUTE_MS;
 const SAVED_TRUSTED_MS = 60 * MINUTE_MS;
-const FORECAST_MAX_AGE_MS = 18 * HOUR_MS;
-// A forecast from the future means that the phone's clock is wrong, and with it the hours that we would judge.
-const CLOCK_SLACK_MS = 3 * HOUR_MS;
+/** Within this of the shoreline, each hour takes the worse wind of the two sides. */
+export const NEAR_SHORE_MI = 1;
 
-export function isSamePlace(anchor: Point | null, point: Point): boolean {
-  return anchor !== null && milesBetween(anchor, point) < SAME_PLACE_MI;
+export function isReloading({ forecast, otherSide, advisories }: BadgeSlots): boolean {
+  return forecast.pending || otherSide.pending || advisories.pending;
 }
 
-export function isCurrentForecast({ issuedAt }: Forecast, now: number): boolean {
-  return now - issuedAt <= FORECAST_MAX_AGE_MS && issuedAt - now <= CLOCK_SLACK_MS;
+/** The user may have walked toward the shore since it was found. */
+function isNear({ point, shoreMi }: OtherSide, inputs: BadgeInputs): boolean {
+  const gainedMi = Math.max(0, milesBetween(inputs.anchor, point) - milesBetween(inputs.point, point));
+  return shoreMi - gainedMi <= NEAR_SHORE_MI;
 }
 
-function gapsIn({ forecast, advisories }: BadgeSlots, { now, accuracyMi }: Viewer, isSaved: boolean): Gap[] {
-  const gaps: Gap[] = [];
-  // Saved advisories older than their forecast had failed by then. Losing the forecast too must not lift that Yellow.
-  const hadLoaded = isSaved ? Number(advisories.loadedAt) >= Number(forecast.loadedAt) : advisories.failure === null;
-  if (!hadLoaded || !isRecent(advisories.loadedAt, now, SAVED_TRUSTED_MS)) gaps.push('noAdvisories');
-  if (isSaved && !isRecent(forecast.loadedAt, now, SAVED_TRUSTED_MS)) gaps.push('oldForecast');
-  if ((accuracyMi ?? 0) > VAGUE_FIX_MI) gaps.push('vagueLocation');
-  return gaps;
+function lacksNeededLayer(forecast: Forecast): boolean {
+  return MEASURES.map((measure) => RULES[measure]).some(
+    ({ layer, ifMissing }) => layer !== null && ifMissing !== 'unchanged' && forecast[layer].length === 0,
+  );
 }
 
-function isFresh({ loadedAt, pending }: Slot<unknown>, now: number): boolean {
-  return !pending && isRecent(loadedAt, now, FRESH_MS);
-}
+/** What the slots say as they stand, with every check that has not passed marked as a gap. */
+function judge(inputs: BadgeInputs): Outlook {
+  const { now, point, site, otherSide, advisories, station, coldWater, isOffshoreWind, placeGap } = inputs;
+  const forecast = statusOf(inputs.forecast, inputs, LIVE_TRUSTED_MS);
+  if (forecast.state === 'failed' && inputs.isOffline) return { state: 'offline', notices: [] };
+  const { listings, hasUnreadable, lacksMarineZone, isSeaUnchecked } = advisories.value ?? NO_ADVISORIES;
+  const notices = noticesFrom(listings, now);
+  if (forecast.state === 'failed') return { state: 'noForecast', failure: forecast.failure, notices };
+  if (forecast.state === 'loading' || site === null) return { state: 'checking', notices };
 
-/** While replies are awaited, the badge may worsen but not improve, and only Red may be news. */
-function whileWaiting(latest: Outlook & Judged, sources: BadgeSources, viewer: Viewer): Outlook {
-  const { level } = latest.today;
-  if (sources.beforeReload !== null) {
-    const before = outlookFor({ ...sources, ...sources.beforeReload, beforeReload: null }, viewer);
-    const stands = before.state === 'judged' && !before.isEarly && before.savedBecause === null;
-    if (stands && (level === before.today.level || isBetter(level, before.today.level))) return before;
-  }
-  const isFinal = level === 'red' || (level === null && isFresh(sources.forecast, viewer.now));
-  if (!isFinal) return { state: 'checking', notices: latest.notices };
-  // With the advisories marked as unchecked, no hour or later day can be Green yet.
-  const evidence: Evidence = { ...latest.evidence, gaps: ['noAdvisories'] };
-  return { ...latest, evidence, today: judgeDay(evidence, 0), isEarly: true };
-}
+  const saved = forecast.state === 'saved' ? { loadedAt: forecast.loadedAt, because: forecast.because } : null;
+  const gaps: Gap[] = placeGap === null ? [] : [placeGap];
+  const passedAt = [forecast.loadedAt];
+  const check = (slot: Slot<unknown>, gap: Gap): void => {
+    const { state } = statusOf(slot, inputs, LIVE_TRUSTED_MS);
+    // A check older than the saved forecast had already failed by then. Losing the forecast too must not clear that.
+    const wasGood = Number(slot.loadedAt) >= forecast.loadedAt && isLoadedWithin(slot.loadedAt, now, SAVED_TRUSTED_MS);
+    if (saved === null ? state === 'live' : wasGood) passedAt.push(Number(slot.loadedAt));
+    else gaps.push(saved === null && state === 'loading' ? 'checking' : gap);
+  };
+  check(advisories, 'advisories');
+  if (hasUnreadable) gaps.push('advisories');
+  const across = otherSide.value;
+  const isAcrossNear = !!across && isNear(across, inputs);
+  // Until the other side is found or ruled out (null), it may be near.
+  const restsOnAcross = across === undefined || isAcrossNear || (across !== null && lacksNeededLayer(forecast.value));
+  const isSavedOld = saved !== null && !isLoadedWithin(saved.loadedAt, now, SAVED_TRUSTED_MS);
+  // An old saved forecast is old on both sides, and one line says so.
+  if (isSavedOld) gaps.push('oldForecast');
+  else if (restsOnAcross) check(otherSide, site.isMarine ? 'shoreWind' : 'waterWind');
 
-/** What the badge shows: Green only when every Red rule was checked, on fresh data, and none fired. */
-export function outlookFor(sources: BadgeSources, viewer: Viewer): Outlook {
-  const { forecast, advisories, site } = sources;
-  const { now, point } = viewer;
-  const isOffline = !viewer.isOnline || sources.isUnreachable;
-  const isHere = isSamePlace(sources.anchor, point);
-  const hasForecast = isHere && forecast.value !== null;
-  const isSaved = viewer.keepsSaved && hasForecast && (isOffline || (forecast.failure !== null && !forecast.pending));
-  if (isOffline && !isSaved) return { state: 'offline', notices: [] };
-  if (!isHere || viewer.isPointInDoubt) return { state: 'checking', notices: [] };
-
-  const notices = noticesFrom(Object.values(advisories.value?.feeds ?? {}), now);
-  const without = (reason: NoForecast): Outlook =>
-    forecast.pending && !isOffline ? { state: 'checking', notices } : { ...reason, notices };
-  if (forecast.value === null || site === null || (forecast.failure !== null && !isSaved)) {
-    return without({ state: 'noForecast', cause: forecast.failure ?? 'malformed' });
-  }
-  if (!isCurrentForecast(forecast.value, now)) {
-    return without({ state: 'noForecast', cause: 'outdated', issuedAt: forecast.value.issuedAt });
-  }
-
-  const station = isCurrentWind(sources.station.value, now) ? sources.station.value : null;
-  const gaps = gapsIn(sources, viewer, isSaved);
-  const cold = sources.water.value && coldWater(sources.water.value, now);
-  const evidence = { now, point, zone: site.zone, forecast: forecast.value, notices, station, coldWater: cold, gaps };
-  const savedBecause = isOffline ? 'offline' : 'sourceDown';
-  const latest: Outlook = {
+  const [ownSide, farSide] = site.isMarine ? (['water', 'land'] as const) : (['land', 'water'] as const);
+  const evidence: Evidence = {
+    now,
+    point,
+    zone: site.zone,
+    own: { side: ownSide, forecast: forecast.value },
+    other: across?.forecast ? { side: farSide, forecast: across.forecast, isNear: isAcrossNear } : null,
+    notices,
+    station,
+    coldWater,
+    isOffshoreWind,
+    gaps,
+  };
+  const waterWind = site.isMarine ? forecast.value.windMph : across?.forecast?.windMph;
+  return {
     state: 'judged',
     notices,
     evidence,
     today: judgeDay(evidence, 0),
-    checkedAt: forecast.loadedAt ?? now,
-    isEarly: false,
-    savedBecause: isSaved ? savedBecause : null,
+    checkedAt: Math.min(...passedAt),
+    advisoriesCheckedAt: gaps.includes('advisories') && saved === null ? null : advisories.loadedAt,
+    lacksWaterWind: (site.isMarine || (isAcrossNear && otherSide.loadedAt !== null)) && !waterWind?.length,
+    lacksMarineZone,
+    isSeaUnchecked,
+    saved,
   };
-  const areAdvisoriesIn = advisories.failure === null ? isFresh(advisories, now) : !advisories.pending;
-  const isSettled = isOffline || (areAdvisoriesIn && (isSaved || isFresh(forecast, now)));
-  return isSettled ? latest : whileWaiting(latest, sources, viewer);
+}
+
+/** Whether the replies that are in so far call for a worse color than `before`, or take its verdict away. */
+function hasWorsened(before: Judged, { today, evidence }: Judged): boolean {
+  if (today.level === null) return before.today.level !== null;
+  const news = today.findings.filter((each) => each.kind !== 'gap' || !evidence.gaps.includes(each.gap));
+  return isBetter(before.today.level, worstLevel(news.map(({ level }) => level)));
+}
+
+/**
+ * What the badge shows: Green only when every Red rule was checked, on fresh data, and none fired.
+ * Red shows as soon as it is known. Any other change waits for the whole reload, so that no order of replies can flash it.
+ */
+export function outlookFor(inputs: BadgeInputs): Outlook {
+  const latest = judge(inputs);
+  const checking: Outlook = { state: 'checking', notices: latest.notices };
+  const isPartial = (outlook: Judged): boolean => outlook.evidence.gaps.includes('checking');
+  if (latest.state === 'noForecast' || latest.state === 'offline') return latest;
+  if (latest.state === 'judged' && latest.today.level === 'red') return latest;
+  if (inputs.isOffline || !isReloading(inputs))
+    return latest.state === 'judged' && isPartial(latest) ? checking : latest;
+
+  const before = inputs.beforeReload && judge({ ...inputs, ...inputs.beforeReload });
+  if (before?.state !== 'judged' || isPartial(before)) return checking;
+  return latest.state === 'judged' && hasWorsened(before, latest) ? checking : before;
 }

@@ -1,11 +1,16 @@
 import { destination } from '@turf/destination';
 import { distance } from '@turf/distance';
+import * as v from 'valibot';
 
-export type Point = { lat: number; lon: number };
+export const pointSchema = v.object({ lat: v.number(), lon: v.number() });
+export type Point = v.InferOutput<typeof pointSchema>;
 
 export function milesBetween(a: Point, b: Point): number {
   return distance([a.lon, a.lat], [b.lon, b.lat], { units: 'miles' });
 }
+
+/** A move of this much loads a place afresh. */
+export const SAME_PLACE_MI = 1;
 
 export const MILES_PER_DEGREE = milesBetween({ lat: 0, lon: 0 }, { lat: 1, lon: 0 });
 

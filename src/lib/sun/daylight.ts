@@ -1,7 +1,7 @@
 import { getTimes } from 'suncalc';
 
 import type { Point } from '../geo/point';
-import { DAY_MS, HOUR_MS, MINUTE_MS, type Span } from '../time/span';
+import { DAY_MS, HOUR_MS, middleOf, MINUTE_MS, type Span } from '../time/span';
 
 type SunDay = {
   /** Null in polar day and night. A sunset can fall after midnight. */
@@ -22,7 +22,7 @@ function toMinute(date: Date | null): number | null {
 /** The sun on a calendar day. */
 export function sunOn(day: Span, { lat, lon }: Point): SunDay {
   // From the middle of the day, since near midnight suncalc answers for a neighbouring one.
-  const times = getTimes(new Date((day.start + day.end) / 2), lat, lon);
+  const times = getTimes(new Date(middleOf(day)), lat, lon);
   const [sunrise, sunset, solarNoon] = [toMinute(times.sunrise), toMinute(times.sunset), times.solarNoon.getTime()];
   const isDark = sunrise === null && sunset === null && !times.alwaysUp;
   // Where the sun stays up, a little over half a day each way, so that one day's light joins the next.

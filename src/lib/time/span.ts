@@ -25,3 +25,7 @@ export function splitIntoHours({ start, end }: Span): Span[] {
 export function nextHour(instant: number): number {
   return (Math.floor(instant / HOUR_MS) + 1) * HOUR_MS;
 }
+
+export function middleOf({ start, end }: Span): number {
+  return (start + end) / 2;
+}

@@ -6,6 +6,8 @@ type WallClock = { year: number; month: number; day: number; hour: number; minut
 const STYLES = {
   parts: { year: 'numeric', month: 'numeric', day: 'numeric', hour: 'numeric', minute: 'numeric', hour12: false },
   date: { weekday: 'short', month: 'short', day: 'numeric' },
+  weekday: { weekday: 'short' },
+  zoneName: { timeZoneName: 'short' },
   fullDate: { month: 'short', day: 'numeric', year: 'numeric' },
 } as const;
 
@@ -54,6 +56,18 @@ export function wallClock(instant: number, zone: string): WallClock {
 /** "Fri, Jan 8". */
 export function dateLabel(instant: number, zone: string): string {
   return formatter('date', zone).format(instant);
+}
+
+/** "Fri". */
+export function weekdayLabel(instant: number, zone: string): string {
+  return formatter('weekday', zone).format(instant);
+}
+
+/** "PDT", or null where the zone's clock reads the same as the phone's. */
+export function foreignZoneLabel(instant: number, zone: string): string | null {
+  if (wallAsUtc(instant, zone) === wallAsUtc(instant, phoneZone())) return null;
+  const parts = formatter('zoneName', zone).formatToParts(instant);
+  return parts.find(({ type }) => type === 'timeZoneName')?.value ?? zone;
 }
 
 /** "Jan 8, 2027". */

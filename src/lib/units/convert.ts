@@ -1,14 +1,14 @@
 export const SYSTEMS = ['us', 'metric'] as const;
 
 export type Units = { system: (typeof SYSTEMS)[number]; windInKnots: boolean };
-export type UnitName = 'mph' | 'kmh' | 'knots' | 'fahrenheit' | 'celsius' | 'mi' | 'km' | 'ft' | 'm';
-export type Amount = { value: number; unit: UnitName };
+export type UnitName = 'mph' | 'kmh' | 'knots' | 'fahrenheit' | 'celsius' | 'mi' | 'km' | 'ft' | 'm' | 'percent';
+export type Amount<U = UnitName> = { value: number; unit: U };
 
 export const US_UNITS: Units = { system: 'us', windInKnots: false };
 
 export const KM_PER_MILE = 1.609344;
 export const KM_PER_NAUTICAL_MILE = 1.852;
-const METRES_PER_FOOT = 0.3048;
+export const METRES_PER_FOOT = 0.3048;
 
 export function celsiusToFahrenheit(celsius: number): number {
   return celsius * 1.8 + 32;
@@ -36,6 +36,7 @@ export function distanceIn(miles: number, units: Units): Amount {
 }
 
 export function heightIn(feet: number, units: Units, decimals: number): Amount {
-  if (units.system === 'metric') return { value: roundTo(feet * METRES_PER_FOOT, 2), unit: 'm' };
+  if (units.system === 'metric')
+    return { value: roundTo(feet * METRES_PER_FOOT, Math.min(decimals + 1, 2)), unit: 'm' };
   return { value: roundTo(feet, decimals), unit: 'ft' };
 }

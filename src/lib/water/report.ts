@@ -4,8 +4,6 @@ import { HOUR_MS, isRecent } from '../time/span';
 
 export const GAUGE_REACH_MI = 25;
 export const READING_FRESH_HOURS = 6;
-const COLD_WATER_REACH_MI = 10;
-const COLD_WATER_BELOW_F = 60;
 
 /** In °F, feet, feet, pH, mg/L and FNU. Lakes and estuaries give their surface's elevation in place of a gage height. */
 export const PARAMETERS = ['temp', 'gage', 'elevation', 'ph', 'do', 'turbidity'] as const;
@@ -34,7 +32,6 @@ export type Parameter = (typeof PARAMETERS)[number];
 export type WaterReading = v.InferOutput<typeof readingSchema>;
 export type Gauge = v.InferOutput<typeof gaugeSchema>;
 export type WaterReport = v.InferOutput<typeof waterReportSchema>;
-export type ColdWater = { tempF: number; miles: number };
 
 export function isFreshReading({ time }: { time: number }, now: number): boolean {
   return isRecent(time, now, READING_FRESH_HOURS * HOUR_MS);
@@ -52,12 +49,4 @@ function reporting({ gauges }: WaterReport, now: number): Gauge[] {
  */
 export function nearestGauge(report: WaterReport, asOf: number): Gauge | null {
   return reporting(report, asOf)[0] ?? null;
-}
-
-/** The nearest fresh reading of cold water. It is rounded first, so that the number judged is the number shown. */
-export function coldWater(report: WaterReport, now: number): ColdWater | null {
-  const temperatures = reporting(report, now).flatMap(({ miles, readings }) =>
-    readings.filter(({ parameter }) => parameter === 'temp').map(({ value }) => ({ tempF: Math.round(value), miles })),
-  );
-  return temperatures.find(({ tempF, miles }) => miles <= COLD_WATER_REACH_MI && tempF < COLD_WATER_BELOW_F) ?? null;
 }

@@ -1,4 +1,5 @@
 import { AdvisoryScreen } from '../../screens/AdvisoryScreen';
+import { DayScreen } from '../../screens/DayScreen';
 import { ForecastScreen } from '../../screens/ForecastScreen';
 import { HomeScreen } from '../../screens/HomeScreen';
 import { tab, titled } from '../options';
@@ -9,5 +10,6 @@ export const badgeTabs = {
 
 export const badgeScreens = {
   Advisory: { screen: AdvisoryScreen, options: titled('advisories.screen') },
+  Day: { screen: DayScreen, options: titled('hours.title') },
   Forecast: { screen: ForecastScreen, options: titled('forecast.title') },
 };

@@ -8,18 +8,16 @@ const ACCURACY = {
   accuracy: Platform.OS === 'android' ? Location.Accuracy.High : Location.Accuracy.Balanced,
   mayShowUserSettingsDialog: false,
 };
-const RECENT_FIX_ACCURACY_M = 1000;
 // Only Android reads the time, which lets its receiver rest between fixes.
-const REPORT_PACE = { distanceInterval: 200, timeInterval: 30 * SECOND_MS };
+const REPORT_EVERY = { distanceInterval: 200, timeInterval: 30 * SECOND_MS };
 
-export async function recentPosition(maxAge: number): Promise<Location.LocationObject> {
-  const recent = await Location.getLastKnownPositionAsync({ maxAge, requiredAccuracy: RECENT_FIX_ACCURACY_M });
-  return recent ?? Location.getCurrentPositionAsync(ACCURACY);
+export async function recentPosition(recent: Location.LocationLastKnownOptions): Promise<Location.LocationObject> {
+  return (await Location.getLastKnownPositionAsync(recent)) ?? Location.getCurrentPositionAsync(ACCURACY);
 }
 
 /** Reports each move until the returned function is called. */
 export function watchPositions(onMove: (position: Location.LocationObject) => void): () => void {
   // A failure is left to the timed reload, which asks for a fix too and tells the user if it gets none.
-  const watching = Location.watchPositionAsync({ ...ACCURACY, ...REPORT_PACE }, onMove).catch(() => null);
+  const watching = Location.watchPositionAsync({ ...ACCURACY, ...REPORT_EVERY }, onMove).catch(() => null);
   return () => void watching.then((subscription) => subscription?.remove());
 }

@@ -1,13 +1,13 @@
 // In a browser, expo-location repeats its first fix, and its watcher mixes its own ids up with the browser's.
-import type { LocationObject } from 'expo-location';
+import type { LocationLastKnownOptions, LocationObject } from 'expo-location';
 
 const WATCHED_WAIT_MS = 1000;
 
 let watched: LocationObject | null = null;
 
-export function recentPosition(maximumAge: number): Promise<LocationObject> {
+export function recentPosition({ maxAge }: LocationLastKnownOptions): Promise<LocationObject> {
   // While it is being watched, a browser has nothing new to say until it moves.
-  const options = { maximumAge, timeout: watched === null ? undefined : WATCHED_WAIT_MS };
+  const options = { maximumAge: maxAge, timeout: watched === null ? undefined : WATCHED_WAIT_MS };
   return new Promise((resolve, reject) =>
     navigator.geolocation.getCurrentPosition(resolve, (error) => (watched ? resolve(watched) : reject(error)), options),
   );

@@ -1,81 +1,87 @@
-import { absorbReply } from '../../lib/badge/feed';
-import type { Point } from '../../lib/geo/point';
-import type { Advisories, Feed } from '../../lib/weather/model';
-import { failureOf, SourceError } from '../http';
-import { isOutOfBounds, pointText } from './ask';
+import { type Feed, noteReply, noteWholeCheck } from '../../lib/badge/feed';
+import { milesBetween, type Point } from '../../lib/geo/point';
+import { type Advisories, NO_ADVISORIES, type Site, UNCHECKED_SEA_MI } from '../../lib/weather/model';
+import { SourceError } from '../http';
+import { pointText } from './ask';
 import { parseAlerts } from './parse/alerts';
-import { type NwsPlace, siteOf } from './place';
-import { surveyShore } from './shore';
+import type { NwsSession } from './session';
+import { isAcrossFrom, surveyShore } from './shore';
 
 type Request = {
-  place: NwsPlace;
-  /** Where the user is now, which may be a little way from the place's anchor. */
+  nws: NwsSession;
+  /** Where the user is now, which may be up to a mile from the place's anchor. */
   point: Point;
   now: number;
-  known: Advisories | null;
+  signal: AbortSignal;
+  known: () => Advisories | undefined;
   /** Hears each reply as it comes, so that one slow feed cannot hide another's warning. */
-  onProgress: (advisories: Advisories, isWhole: boolean) => void;
+  update: (advisories: Advisories) => void;
 };
 
-const HERE = 'here';
-const ASHORE = 'ashore';
-const ANCHOR = 'anchor';
+// A fix wanders this far while the phone lies still.
+const JITTER_MI = 0.05;
+
+function areasOf(site: Site | null): Omit<Feed, 'name'> {
+  return { areaIds: site?.areaIds ?? null, marineZone: (site?.isMarine ? site.areaIds[0] : null) ?? null };
+}
 
 /** Both sides of the shoreline: a point on land gets no marine alerts, and one on water none for land. */
-export async function loadAdvisories(request: Request, signal: AbortSignal): Promise<Advisories> {
-  const { place, point, now, known, onProgress } = request;
-  let advisories = known ?? { feeds: {}, lacksMarineZone: false };
+export async function loadAdvisories({ nws, point, now, signal, known, update }: Request): Promise<Advisories> {
+  const current = (): Advisories => known() ?? NO_ADVISORIES;
+  const hasMoved = milesBetween(nws.anchor, point) > JITTER_MI;
   const errors: unknown[] = [];
   const asked = new Map<string, Promise<unknown>>();
+  const listed = new Set<string>();
 
-  const read = async (key: string, { query, water }: Omit<Feed, 'seen'>): Promise<void> => {
-    const reply = parseAlerts(await place.ask(`/alerts/active?${query}`, signal));
-    const seen = absorbReply(advisories.feeds[key]?.seen ?? [], reply, now);
-    advisories = { ...advisories, feeds: { ...advisories.feeds, [key]: { query, water, seen } } };
-    onProgress(advisories, reply.isWhole);
+  async function read(name: string, query: string, site: Site | Promise<Site>): Promise<void> {
+    const reply = parseAlerts(await nws.ask(`/alerts/active?${query}`, signal));
+    for (const { id } of reply.live) listed.add(`${name} ${id}`);
+    const note = (about: Site | null): void => {
+      const { listings, hasUnreadable, ...rest } = current();
+      update({
+        ...rest,
+        listings: noteReply(listings, { name, ...areasOf(about) }, reply, { listedAt: now, listedNear: point }),
+        hasUnreadable: hasUnreadable || !reply.isWhole,
+      });
+    };
+    // On a first load the user's own alerts can come before `/points`, and a warning must not wait for that.
+    if (site instanceof Promise) note(null);
+    note(await site);
     if (!reply.isWhole) throw new SourceError('malformed');
-  };
-  const once = (key: string, work: () => Promise<void>): void => {
-    if (!asked.has(key))
-      asked.set(
-        key,
-        work().catch((error: unknown) => errors.push(error)),
-      );
-  };
-  const readAshore = async ([nearest, ...others]: Point[]): Promise<void> => {
-    if (nearest === undefined) return;
-    await read(ASHORE, { query: `point=${pointText(nearest)}`, water: null }).catch((error: unknown) => {
-      if (!isOutOfBounds(error)) throw error;
-      return readAshore(others);
-    });
-  };
+  }
+  function ask(name: string, query: string, site: Site | Promise<Site>): void {
+    if (asked.has(name)) return;
+    asked.set(
+      name,
+      read(name, query, site).catch((error: unknown) => errors.push(error)),
+    );
+  }
 
-  once(HERE, () => read(HERE, { query: `point=${pointText(point)}`, water: null }));
-  // A feed that holds something is asked until it clears, or nothing could ever take its advisory down.
-  for (const [key, feed] of Object.entries(advisories.feeds))
-    if (feed.seen.length > 0) once(key, () => read(key, feed));
+  const own = nws.ownSite();
+  ask('here', `point=${pointText(hasMoved ? point : nws.anchor)}`, nws.facts.sites[pointText(nws.anchor)] ?? own);
+  const [site, answers] = await Promise.all([
+    own.catch((error: unknown) => void errors.push(error)),
+    surveyShore(nws, (answer, ownSite) => {
+      const zone = areasOf(answer.site).marineZone;
+      // One request a zone: a list of zones is in NWS's schema, but has not been seen to work.
+      if (answer.site && zone && zone !== areasOf(ownSite).marineZone) ask(zone, `zone=${zone}`, answer.site);
+    }),
+  ]);
 
-  // Without `/points` we cannot tell land from water, so ask as if afloat.
-  const afloat = siteOf(place).then(
-    ({ isMarine }) => isMarine,
-    () => true,
-  );
-  const survey = await surveyShore(
-    place,
-    // One request a zone: a list of zones is in NWS's schema, but has not been seen to work.
-    ({ id, name }) => once(id, () => read(id, { query: `zone=${id}`, water: name })),
-    signal,
-  );
-  const { zones, land, isClose } = survey.shore;
-  // All that is known of land and water is known of the anchor, and the user may have launched or landed since.
-  const anchor = pointText(place.anchor);
-  const mayHaveCrossed = anchor !== pointText(point) && zones.length + land.length > 0;
-  if (mayHaveCrossed) once(ANCHOR, () => read(ANCHOR, { query: `point=${anchor}`, water: null }));
-  const isAfloat = land.length > 0 && (await afloat);
-  if (isAfloat) once(ASHORE, () => readAshore(land));
+  const hasZone = site?.isMarine || answers.some((answer) => answer.site?.isMarine);
+  // Land and water were told apart at the anchor, and the user may have launched or landed since.
+  if (site && hasMoved && hasZone) ask('anchor', `point=${pointText(nws.anchor)}`, site);
+  const land = site?.isMarine ? answers.find((answer) => isAcrossFrom(site, answer)) : undefined;
+  if (land?.site) ask('ashore', `point=${pointText(land.point)}`, land.site);
 
   await Promise.all(asked.values());
-  const [error] = [...errors, ...survey.errors];
-  if (error !== undefined) throw new SourceError(failureOf(error));
-  return { ...advisories, lacksMarineZone: isClose && zones.length === 0 && !isAfloat };
+  errors.push(...answers.flatMap((answer) => answer.errors));
+  if (errors.length > 0) throw errors[0];
+  const { seaMi, expectsZone } = nws.plan;
+  return {
+    listings: noteWholeCheck(current().listings, ({ feed, advisory }) => listed.has(`${feed} ${advisory.id}`)),
+    hasUnreadable: false,
+    lacksMarineZone: !hasZone && expectsZone,
+    isSeaUnchecked: !hasZone && seaMi >= UNCHECKED_SEA_MI.from && seaMi <= UNCHECKED_SEA_MI.to,
+  };
 }

@@ -7,8 +7,11 @@ import { type Access, getJson, SourceError } from '../http';
 // Where the platform queues requests, what the badge waits on longest goes first.
 const PRIORITY = { badge: 2, probe: 1, station: 0 };
 const RETRY_PAUSES_MS = [150, 600];
+// A reload asks at most 12 things of an NWS that is failing, so with these it sends at most 30 requests.
+const RETRIES_PER_RELOAD = 18;
 
-export type AskNws = (path: string, signal: AbortSignal, purpose?: keyof typeof PRIORITY) => Promise<unknown>;
+export type Purpose = keyof typeof PRIORITY;
+export type AskNws = (path: string, signal: AbortSignal, purpose?: Purpose) => Promise<unknown>;
 
 /** NWS redirects a point with more than four decimals. */
 export function pointText({ lat, lon }: Point): string {
@@ -19,28 +22,35 @@ export function isRefusal(error: unknown, status: number, words = ''): boolean {
   return error instanceof SourceError && error.status === status && error.body.includes(words);
 }
 
-/** NWS's answer for a point abroad, as a probe from a border shore can be. */
-export function isOutOfBounds(error: unknown): boolean {
-  return isRefusal(error, 400, 'out of bounds');
+/** Sends each request once, in order of priority where the platform limits how many run together. */
+export function queuedAsker(access: Access): AskNws {
+  const all = new PQueue({ concurrency: access.perHost });
+  // Probes and stations may not fill every slot, or a few that hang would hold up the grid and the advisories.
+  const extras = new PQueue({ concurrency: Math.max(1, access.perHost - 1) });
+  return (path, signal, purpose = 'badge') => {
+    const options = { priority: PRIORITY[purpose] };
+    const request = async (): Promise<unknown> => {
+      if (signal.aborted) throw new SourceError('timeout');
+      return getJson(access, access.urls.nws + path, signal, 'application/geo+json');
+    };
+    const send = (): Promise<unknown> => all.add(request, options);
+    return purpose === 'badge' ? send() : extras.add(send, options);
+  };
 }
 
-export function nwsAsker(access: Access): AskNws {
-  const queue = new PQueue({ concurrency: access.perHost });
-  // One place is kept from probes and stations, or a few that hang would hold up the grid and the advisories.
-  const extras = new PQueue({ concurrency: Math.max(1, access.perHost - 1) });
-  return async (path, signal, purpose = 'badge') => {
-    const request = (): Promise<unknown> => getJson(access, access.urls.nws + path, signal, 'application/geo+json');
-    const turn = { priority: PRIORITY[purpose] };
-    const send = (): Promise<unknown> => queue.add(request, turn);
-    const attempt = purpose === 'badge' ? send : (): Promise<unknown> => extras.add(send, turn);
+/** For one reload: tries again after a 5xx, until the reload's retries are spent. */
+export function retryingAsker(ask: AskNws): AskNws {
+  let retriesLeft = RETRIES_PER_RELOAD;
+  return async (path, signal, purpose) => {
     for (const pauseMs of RETRY_PAUSES_MS) {
       try {
-        return await attempt();
+        return await ask(path, signal, purpose);
       } catch (error) {
-        if (!(error instanceof SourceError && error.status >= 500)) throw error;
+        if (!(error instanceof SourceError && error.status >= 500) || retriesLeft === 0) throw error;
+        retriesLeft -= 1;
         await new Promise((resolve) => setTimeout(resolve, pauseMs));
       }
     }
-    return attempt();
+    return ask(path, signal, purpose);
   };
 }

@@ -1,87 +1,47 @@
-import { milesToCoast } from '../../lib/geo/coast';
-import { type Point, pointAt } from '../../lib/geo/point';
-import type { MarineZone, Shore } from '../../lib/weather/model';
-import { isOutOfBounds, pointText } from './ask';
-import { parseZones } from './parse/places';
-import type { NwsPlace } from './place';
+// NWS has no call for the nearest marine zone. So the map of the water picks some points, and NWS is asked about each.
+import type { Probe } from '../../lib/shore/plan';
+import type { Site } from '../../lib/weather/model';
+import type { NwsSession } from './session';
 
-// Lake Okeechobee is a marine zone, and the outlines put its west shore 60 mi from the sea.
-const SURELY_INLAND_MI = 65;
-const CLOSE_MI = 5;
-// From here out the first probes will probably miss, so the second go with them and save a round trip.
-const LIKELY_MISS_MI = 2.5;
-const BEARINGS = [0, 60, 120, 180, 240, 300];
+/** `site` is null for a point abroad, and when the request failed. */
+export type Answer = Probe & { site: Site | null; errors: unknown[] };
 
-type Ring = { miles: number; turnDeg: number };
-type Probe = { point: Point; miles: number };
-type Answer = Probe & { zones: MarineZone[] | null; errors: unknown[] };
-
-const FIRST: Ring[] = [
-  { miles: 1, turnDeg: 0 },
-  { miles: 3, turnDeg: 30 },
-];
-const SECOND: Ring[] = [
-  { miles: 0.4, turnDeg: 30 },
-  { miles: 5, turnDeg: 0 },
-];
-
-async function askProbe(place: NwsPlace, probe: Probe, signal: AbortSignal): Promise<Answer> {
-  const key = pointText(probe.point);
-  try {
-    if (!place.probed.has(key)) {
-      place.probed.set(key, parseZones(await place.ask(`/zones?type=coastal&point=${key}`, signal, 'probe')));
-    }
-  } catch (error) {
-    if (!isOutOfBounds(error)) return { ...probe, zones: null, errors: [error] };
-    place.probed.set(key, null);
-  }
-  return { ...probe, zones: place.probed.get(key) ?? null, errors: [] };
-}
-
-function askRings(place: NwsPlace, rings: Ring[], signal: AbortSignal): Promise<Answer>[] {
-  return rings.flatMap(({ miles, turnDeg }) =>
-    BEARINGS.map((bearing) =>
-      askProbe(place, { point: pointAt(place.anchor, miles, bearing + turnDeg), miles }, signal),
-    ),
+export function askProbe(nws: NwsSession, probe: Probe): Promise<Answer> {
+  return nws.lookUp(probe.point).then(
+    (site) => ({ ...probe, site, errors: [] }),
+    (error: unknown) => ({ ...probe, site: null, errors: [error] }),
   );
 }
 
+export const byShoreDistance = (a: Probe, b: Probe): number => a.shoreMi - b.shoreMi;
+
+export function isAcrossFrom(own: Site, { site }: Answer): boolean {
+  return site !== null && site.isMarine !== own.isMarine;
+}
+
 /**
- * NWS has no call for the nearest marine zone, so ask which zone holds each of some points around the place.
- * `onZone` hears of each zone as it is found. Only a survey without errors is remembered.
+ * Every probe's answer, nearest first; `onAnswer` hears each as it comes. More probes are sent only if the first all
+ * answered, and none was across the shoreline. Any number of sources can call this for the price of one.
  */
 export async function surveyShore(
-  place: NwsPlace,
-  onZone: (zone: MarineZone) => void,
-  signal: AbortSignal,
-): Promise<{ shore: Shore; errors: unknown[] }> {
-  if (place.facts.shore !== null) {
-    place.facts.shore.zones.forEach(onZone);
-    return { shore: place.facts.shore, errors: [] };
+  nws: NwsSession,
+  onAnswer?: (answer: Answer, own: Site | null) => void,
+): Promise<Answer[]> {
+  const answers: Answer[] = [];
+  const ownOrNull = nws.ownSite().catch(() => null);
+  const hear = async (probe: Probe): Promise<void> => {
+    const answer = await askProbe(nws, probe);
+    answers.push(answer);
+    onAnswer?.(answer, await ownOrNull);
+  };
+  const [own] = await Promise.all([ownOrNull, ...nws.plan.first.map(hear)]);
+  const needsMore = (): boolean =>
+    own !== null && !answers.some((answer) => answer.errors.length > 0 || isAcrossFrom(own, answer));
+  if (own?.isMarine) {
+    for (const probe of needsMore() ? nws.plan.ashore() : []) if (needsMore()) await hear(probe);
+  } else if (needsMore()) {
+    await Promise.all(nws.plan.wider().map(hear));
   }
-  const hear = (asked: Promise<Answer>[]): Promise<Answer[]> =>
-    Promise.all(
-      asked.map(async (asking) => {
-        const answer = await asking;
-        answer.zones?.forEach(onZone);
-        return answer;
-      }),
-    );
-
-  const coastMi = milesToCoast(place.anchor);
-  const isClose = coastMi <= CLOSE_MI;
-  const first = coastMi > SURELY_INLAND_MI ? [] : askRings(place, FIRST, signal);
-  const early = isClose && coastMi > LIKELY_MISS_MI ? askRings(place, SECOND, signal) : null;
-  const answers = await hear(first);
-  if (isClose && !answers.some(({ zones }) => zones?.length)) {
-    answers.push(...(await hear(early ?? askRings(place, SECOND, signal))));
-  }
-
-  answers.sort((a, b) => a.miles - b.miles);
-  const zones = new Map(answers.flatMap((answer) => answer.zones ?? []).map((zone) => [zone.id, zone]));
-  const land = answers.filter((answer) => answer.zones?.length === 0).map(({ point }) => point);
-  const shore = { zones: [...zones.values()], land, isClose };
-  const errors = answers.flatMap((answer) => answer.errors);
-  if (errors.length === 0) place.facts.shore = shore;
-  return { shore, errors };
+  // Ties are settled by position, so that the order of the replies changes nothing.
+  return answers.sort((a, b) => byShoreDistance(a, b) || a.point.lat - b.point.lat || a.point.lon - b.point.lon);
 }

@@ -13,7 +13,7 @@ import { GAUGE_TEMP_REACH_MI } from '../../lib/water/temperature';
 import { withDeadline } from '../deadline';
 import { type Access, SourceError } from '../http';
 import { loadReadings, type SensorReading } from './readings';
-import { loadSites, MAX_SITES, type Site } from './sites';
+import { loadSites, MAX_SITES, type GaugeSite } from './sites';
 
 const NEAREST_KEPT = 50;
 // Short, so that names which never come do not run the readings out of time.
@@ -51,7 +51,7 @@ export async function loadWater(access: Access, point: Point, now: number, signa
     () => new SourceError('timeout'),
     (namesSignal) => loadSites(access, ids, namesSignal),
     // The readings stand without the sites' names and types.
-  ).catch(() => new Map<string, Site>());
+  ).catch(() => new Map<string, GaugeSite>());
   return {
     gauges: gauges
       .filter(({ id }) => sites.get(id)?.isSurface ?? true)

@@ -1,22 +1,16 @@
-import type { Slot } from '../../lib/loading/slot';
-import { HOUR_MS, isRecent, MINUTE_MS } from '../../lib/time/span';
+import { HOUR_MS, isRecent } from '../../lib/time/span';
 import { SourceError } from '../http';
 
 // USGS limits requests per address per hour, and many phones can share a carrier's address.
-const REUSE_MS = 15 * MINUTE_MS;
 const HOLD_MS = HOUR_MS;
 const TOO_MANY_REQUESTS = 429;
 
-type WaterQuota = {
+export type WaterQuota = {
   /** Runs `ask`, unless USGS has said within the hour that it has had too many requests. */
   spend: <T>(now: number, ask: () => Promise<T>) => Promise<T>;
   /** For the user's own retry. */
   release: () => void;
 };
-
-export function canReuseWater({ loadedAt, failure }: Slot<unknown>, now: number): boolean {
-  return failure === null && isRecent(loadedAt, now, REUSE_MS);
-}
 
 export function waterQuota(): WaterQuota {
   let limitedAt: number | null = null;

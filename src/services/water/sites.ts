@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { type Access, getJson, readReply } from '../http';
 import { readRows } from '../replyParts';
 
-export type Site = { name: string; isSurface: boolean };
+export type GaugeSite = { name: string; isSurface: boolean };
 
 export const MAX_SITES = 100;
 
@@ -15,7 +15,7 @@ const featureSchema = v.object({ id: v.string(), properties: propertiesSchema })
 const replySchema = v.object({ features: v.array(v.unknown()) });
 
 /** Names and kinds, by whole id: two agencies can share a number. */
-export async function loadSites(access: Access, ids: string[], signal: AbortSignal): Promise<Map<string, Site>> {
+export async function loadSites(access: Access, ids: string[], signal: AbortSignal): Promise<Map<string, GaugeSite>> {
   const query = [
     'f=json',
     `id=${ids.map(encodeURIComponent).join()}`,

@@ -1,26 +1,49 @@
+// The app's one controller, and the hooks that read it.
 import { useStore } from 'zustand';
 
 import { IS_OFFLINE_CERTAIN } from '../../services/connection';
 import { deviceAccess } from '../../services/deviceAccess';
-import { storedListing } from '../../services/tides/storedListing';
-import { tick } from '../clock';
-import { useConnection } from '../connection';
-import { createLoader } from './loader';
-import type { Conditions } from './state';
+import { findFix, watchFixes } from '../../services/location/fix';
+import { storedListing, storedThermometerListing } from '../../services/tides/storedListing';
+import { createController } from './controller';
+import { activePlace, type Conditions, type Place } from './state';
+import { type ConditionsView, viewOf } from './view';
 
-/** A reply outranks the phone's word that it is offline. */
-async function fetchAndNote(url: string, init: RequestInit): Promise<Response> {
-  if (IS_OFFLINE_CERTAIN && !useConnection.getState().isOnline) throw new Error('Offline');
-  const response = await deviceAccess.fetch(url, init);
-  if (!IS_OFFLINE_CERTAIN) useConnection.setState({ isOnline: true });
-  return response;
+export type { NamedPlace, Place } from './state';
+export type { ConditionsView } from './view';
+
+export const conditions = createController({
+  access: deviceAccess,
+  listings: { tides: storedListing, thermometers: storedThermometerListing },
+  isOfflineCertain: IS_OFFLINE_CERTAIN,
+  findFix,
+  watchFixes,
+});
+
+/** What every refresh and retry button of the badge, the weather and the location does. */
+export function reloadByUser(): void {
+  void conditions.reload(true);
 }
-
-export const conditions = createLoader({ ...deviceAccess, fetch: fetchAndNote }, () => Date.now(), storedListing);
-
-// A reply is judged at the time that it arrives, even if the phone has slept since it was asked for.
-conditions.store.subscribe(tick);
 
 export function useConditions<T>(select: (state: Conditions) => T): T {
   return useStore(conditions.store, select);
+}
+
+export function useView(): ConditionsView | null {
+  return useConditions(viewOf);
+}
+
+/** Where launches, hazards and rules are looked up: the chosen place, else the phone's. */
+export function useActivePlace(): Place | null {
+  return useConditions(activePlace);
+}
+
+/** The present, to the minute. */
+export function useNow(): number {
+  return useConditions((state) => state.now);
+}
+
+/** What the phone says. A request can still fail to connect. */
+export function useIsOnline(): boolean {
+  return useConditions((state) => state.isOnline);
 }

@@ -1,29 +1,63 @@
-import { EMPTY_SLOT } from '../../lib/loading/slot';
-import type { Loaded, Snapshot } from '../../lib/saved/snapshot';
+import type { Point } from '../../lib/geo/point';
+import type { Fix, LocationProblem } from '../../services/location/fix';
+import type { Snapshot } from './snapshots';
+import type { Loaded } from './sources';
 
-export const SOURCES = ['forecast', 'advisories', 'station', 'water', 'tides'] as const;
-export type Source = (typeof SOURCES)[number];
+/** Where the app looks. It has a name if a subscriber chose it, and none if it is where the phone is. */
+export type Place = { point: Point; name?: string };
+export type NamedPlace = Required<Place>;
 
-export type Conditions = Loaded;
+/** Everything that the controller knows. Screens read it through `viewOf`. */
+export type Conditions = {
+  /** The present. It moves on once a minute, so that every part of a screen shows the same moment. */
+  now: number;
 
-export const NO_CONDITIONS: Conditions = {
-  anchor: null,
-  site: null,
-  forecast: EMPTY_SLOT,
-  advisories: EMPTY_SLOT,
-  station: EMPTY_SLOT,
-  water: EMPTY_SLOT,
-  tides: EMPTY_SLOT,
-  beforeReload: null,
-  isUnreachable: false,
+  chosen: NamedPlace | null;
+  fix: Fix | null;
+  /** The user allows only an approximate location. */
+  isCoarse: boolean;
+  /** The app has been away long enough for the phone to have traveled, and no new fix has come. */
+  isFixInDoubt: boolean;
+  isLocating: boolean;
+  locationProblem: LocationProblem | null;
+
+  /** What the phone says. */
+  isOnline: boolean;
+  /** Every request of the last reload failed to connect. */
+  isUnreachable: boolean;
+
+  /** Null until there is a place. */
+  loaded: Loaded | null;
+  /** Newest first. Null for anyone but a subscriber. */
+  snapshots: Snapshot[] | null;
 };
 
-/** Saved values, with every source still to be asked. */
-export function fromSnapshot(saved: Snapshot): Conditions {
-  const slots = Object.fromEntries(SOURCES.map((source) => [source, { ...EMPTY_SLOT, ...saved[source] }]));
-  return { ...NO_CONDITIONS, ...slots, anchor: saved.anchor, site: saved.site };
+export function initialConditions(): Conditions {
+  return {
+    now: Date.now(),
+    chosen: null,
+    fix: null,
+    isCoarse: false,
+    isFixInDoubt: false,
+    isLocating: false,
+    locationProblem: null,
+    isOnline: true,
+    isUnreachable: false,
+    loaded: null,
+    snapshots: null,
+  };
 }
 
-export function isLoading(conditions: Conditions): boolean {
-  return SOURCES.some((source) => conditions[source].pending);
+/** The chosen place, else the phone's. */
+export function activePlace({ chosen, fix }: Conditions): Place | null {
+  return chosen ?? fix;
+}
+
+/** The same, but null while the phone may have moved since its last fix. */
+export function trustedPlace(state: Conditions): Place | null {
+  return state.chosen === null && state.isFixInDoubt ? null : activePlace(state);
+}
+
+export function isOffline({ isOnline, isUnreachable }: Conditions): boolean {
+  return !isOnline || isUnreachable;
 }

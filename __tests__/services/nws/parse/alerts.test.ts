@@ -27,7 +27,7 @@ const parse = (...overrides) => parseAlerts({ features: overrides.map(message) }
 const coded = (...actions) => ({
   parameters: { VTEC: actions.map((action, index) => `/O.${action}.KOKX.SC.Y.010${index}.000000T0000Z-270513T0300Z/`) },
 });
-const NOTHING = { live: [], replacedIds: [], hazardIds: [], isWhole: true };
+const NOTHING = { live: [], replacedIds: [], cancellations: [], isWhole: true };
 
 test('an empty list is a whole reply with nothing in force', () => {
   expect(parse()).toEqual(NOTHING);
@@ -37,6 +37,10 @@ test('a message covers its onset to its end, whenever it expires', () => {
   const advisory = {
     id: 'a',
     hazardIds: ['KOKX.SC.Y.0100'],
+    areaIds: [],
+    areaNames: [],
+    sentAt: null,
+    gustMph: null,
     event: 'Small Craft Advisory',
     severity: 'Minor',
     start: instant('13:00'),
@@ -46,7 +50,7 @@ test('a message covers its onset to its end, whenever it expires', () => {
     description: 'Description',
     instruction: 'Instruction',
   };
-  expect(parse(coded('NEW'))).toEqual({ ...NOTHING, live: [advisory], hazardIds: ['KOKX.SC.Y.0100'] });
+  expect(parse(coded('NEW'))).toEqual({ ...NOTHING, live: [advisory] });
 });
 
 test.each([
@@ -71,8 +75,8 @@ test.each([
 test.each([{ parameters: null, references: null }, { parameters: { VTEC: ['not a code'] } }])(
   'with %j it names no hazard and replaces nothing, so it cannot take another advisory down',
   (overrides) => {
-    const { live, hazardIds, replacedIds } = parse(overrides);
-    expect([live[0].hazardIds, hazardIds, replacedIds]).toStrictEqual([[], [], []]);
+    const { live, cancellations, replacedIds } = parse(overrides);
+    expect([live[0].hazardIds, cancellations, replacedIds]).toStrictEqual([[], [], []]);
   },
 );
 
@@ -103,13 +107,49 @@ test.each([
   expect(parse(overrides).live).toHaveLength(1);
 });
 
-test('a reply names the messages and hazards that it replaces, and a message cannot replace itself', () => {
+test('a reply names the messages that it replaces, and a message cannot replace itself', () => {
   const references = [{ identifier: 'old' }, { identifier: 'a' }];
-  expect(parse({ references, ...coded('CAN') }, { id: 'b', references: null })).toMatchObject({
-    live: [{ id: 'b' }],
+  expect(parse({ references }, { id: 'b', references: null })).toMatchObject({
     replacedIds: ['old'],
-    hazardIds: ['KOKX.SC.Y.0100'],
+    cancellations: [],
   });
+});
+
+test('a cancellation names its messages, hazard, zones and time, and replaces nothing beyond them', () => {
+  const expiredReferences = [`nws,older,${time('01:00')} nws,oldest,${time('00:00')} junk`];
+  const parameters = { ...coded('CAN').parameters, expiredReferences };
+  const sent = { references: [{ identifier: 'old' }], parameters, geocode: { UGC: ['ANZ338'] }, sent: time('04:00') };
+  expect(parse(sent, { messageType: 'Cancel', parameters: null })).toEqual({
+    ...NOTHING,
+    cancellations: [
+      {
+        messageIds: ['old', 'older', 'oldest'],
+        hazardIds: ['KOKX.SC.Y.0100'],
+        areaIds: ['ANZ338'],
+        sentAt: instant('04:00'),
+      },
+      { messageIds: [], hazardIds: [], areaIds: [], sentAt: null },
+    ],
+  });
+});
+
+test.each([
+  [['50 MPH'], 50],
+  [['Up to 40mph', '60 MPH'], 60],
+  [['40 KTS'], 46],
+  [['34 Knots'], 39],
+  [['strong', '900 MPH'], null],
+  ['50 MPH and not a list', null],
+])('a maxWindGust of %j is %s mph', (maxWindGust, gustMph) => {
+  expect(parse({ parameters: { maxWindGust } }).live[0].gustMph).toBe(gustMph);
+});
+
+test.each([
+  ['Sandy Hook; New York Harbor', ['Sandy Hook', 'New York Harbor']],
+  ['Sandy Hook; out 20 nm; New York Harbor', []],
+])('the areas "%s" are named only if they line up with the zones', (areaDesc, areaNames) => {
+  const areaIds = ['ANZ355', 'ANZ338'];
+  expect(parse({ areaDesc, geocode: { UGC: areaIds } }).live).toMatchObject([{ areaIds, areaNames }]);
 });
 
 test.each([

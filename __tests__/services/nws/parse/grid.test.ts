@@ -17,6 +17,9 @@ describe('values are converted and rounded once; an impossible one is missing', 
     skyCover: 'skyPct',
     probabilityOfPrecipitation: 'precipPct',
     visibility: 'visibilityMi',
+    waveHeight: 'waveFt',
+    maxTemperature: 'highF',
+    minTemperature: 'lowF',
   };
 
   // Each pair is a value as sent and as kept. 8, 9, 12, 13, 16 and 17 kt lie on either side of the limits.
@@ -31,6 +34,9 @@ describe('values are converted and rounded once; an impossible one is missing', 
     ['temperature', 'degC', [4.1, 39, 4.2, 40, 12.4, 54, 12.5, 55, -17.9, 0, null, null, 100, null, 200, null]],
     ['temperature', 'degF', [-80, -80, -80.1, null, 135, 135, 135.1, null]],
     ['probabilityOfPrecipitation', 'percent', [49.4, 49, 49.5, 50, 0, 0, 100, 100, 101, null, -1, null]],
+    ['waveHeight', 'm', [0.9144, 3, 0.6096, 2, -1, null]],
+    ['maxTemperature', 'degC', [24.444, 76]],
+    ['minTemperature', 'degC', [3.889, 39]],
     ['skyCover', 'percent', [25, 25]],
     ['windDirection', 'degree_(angle)', [0, 0, 360, 360, 361, null]],
     ['visibility', 'm', [1609.344, 1, 804.672, 0.5, 16093.44, 10, -1, null]],
@@ -102,7 +108,7 @@ describe('layers', () => {
   test('thunder and fog are found among the kinds of weather', () => {
     const kinds = (hour, ...names) =>
       entry(
-        names.map((weather) => ({ weather })),
+        names.map((weather) => ({ weather, coverage: 'chance' })),
         `2027-05-12T${hour}:00:00+00:00/PT1H`,
       );
     const values = [
@@ -113,7 +119,7 @@ describe('layers', () => {
     ];
     expect(grid({ weather: { values } })).toMatchObject({
       issuedAt: START,
-      thunder: [{ start: START, end: START + HOUR_MS }],
+      thunder: [{ start: START, end: START + HOUR_MS, chance: 'chance' }],
       fog: [{ start: START + HOUR_MS, end: START + 2 * HOUR_MS }],
     });
   });

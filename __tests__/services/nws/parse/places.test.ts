@@ -1,5 +1,5 @@
-import { parseSite, parseZones } from '../../../../src/services/nws/parse/places';
-import { parseObservation, parseStations } from '../../../../src/services/nws/parse/stations';
+import { parseSite } from '../../../../src/services/nws/parse/site';
+import { parseObservations, parseStations } from '../../../../src/services/nws/parse/stations';
 
 describe('/points', () => {
   const site = (overrides) =>
@@ -8,6 +8,7 @@ describe('/points', () => {
         type: 'land',
         timeZone: 'America/Chicago',
         forecastGridData: 'https://api.weather.gov/gridpoints/MPX/108,72',
+        forecastZone: 'https://api.weather.gov/zones/forecast/MNZ060',
         county: 'https://api.weather.gov/zones/county/MNC053',
         relativeLocation: { properties: { city: 'Minneapolis', state: 'MN' } },
         ...overrides,
@@ -20,6 +21,7 @@ describe('/points', () => {
       zone: 'America/Chicago',
       gridPath: '/gridpoints/MPX/108,72',
       isMarine: false,
+      areaIds: ['MNZ060', 'MNC053'],
     });
   });
 
@@ -32,6 +34,13 @@ describe('/points', () => {
   ])('with %j, marine is %s', (overrides, isMarine) => {
     expect(site(overrides).isMarine).toBe(isMarine);
   });
+
+  test.each([null, 'https://api.weather.gov/zones/ANZ338&area=NY'])(
+    'a zone link of %j names no zone',
+    (forecastZone) => {
+      expect(site({ forecastZone, county: undefined }).areaIds).toEqual([]);
+    },
+  );
 
   test('may lack a grid and a name', () => {
     expect(site({ forecastGridData: null, relativeLocation: { properties: {} } })).toMatchObject({
@@ -50,26 +59,6 @@ describe('/points', () => {
   });
 });
 
-describe('/zones', () => {
-  const zones = (...listed) => parseZones({ features: listed.map((properties) => ({ properties })) });
-
-  test('gives each zone, named by its id if need be', () => {
-    expect(zones()).toEqual([]);
-    expect(zones({ id: 'ANZ338', name: 'New York Harbor' }, { id: 'ANZ355' })).toEqual([
-      { id: 'ANZ338', name: 'New York Harbor' },
-      { id: 'ANZ355', name: 'ANZ355' },
-    ]);
-  });
-
-  test.each([null, 'ANZ338&area=NY', 'zone/ANZ338'])('an id of %j is malformed, and not dry land', (id) => {
-    expect(() => zones({ id })).toThrow('malformed');
-  });
-
-  test('a reply with no list is malformed', () => {
-    expect(() => parseZones({})).toThrow('malformed');
-  });
-});
-
 describe('stations', () => {
   const listed = (id, lat) => ({
     geometry: { coordinates: [-122, lat] },
@@ -77,8 +66,12 @@ describe('stations', () => {
   });
   const speed = (value, qualityControl = 'V') => ({ unitCode: 'wmoUnit:km_h-1', value, qualityControl });
   const timestamp = '2027-05-12T16:00:00+00:00';
-  const read = (properties) =>
-    parseObservation({ properties: { timestamp, ...properties } }, { id: 'K', name: 'Pier', miles: 2 });
+  const readAll = (...list) =>
+    parseObservations(
+      { features: list.map((each) => ({ properties: { timestamp, ...each } })) },
+      { id: 'K', name: 'Pier', miles: 2 },
+    );
+  const read = (properties) => readAll(properties)[0] ?? null;
 
   test('are listed nearest first, without those that cannot be read', () => {
     const features = [listed('FAR', 48), listed('BAD', null), listed('NEAR', 47.1), listed('MID', 46.5)];
@@ -111,7 +104,18 @@ describe('stations', () => {
     },
   );
 
-  test('a reading with no time is malformed', () => {
-    expect(() => read({ timestamp: null, windSpeed: speed(5) })).toThrow('malformed');
+  test.each([
+    ['KTST 151755Z 24007G22KT 10SM CLR 27/14 A2995', speed(12.96), { windMph: 8, gustMph: 25 }],
+    ['KTST 151755Z VRB22KT 10SM', speed(null), { windMph: 25, gustMph: null }],
+    ['KTST 151755Z 240100G120KT 10SM', speed(null), { windMph: 115, gustMph: 138 }],
+    ['KTST 151755Z 24007G22KT 10SM', speed(90, 'X'), { windMph: null, gustMph: 25 }],
+  ])('a null speed is taken from the raw report %s', (rawMessage, windSpeed, expected) => {
+    expect(read({ rawMessage, windSpeed, windGust: speed(null, 'Z') })).toMatchObject(expected);
+  });
+
+  test('readings come newest first, without those that have no wind or no time', () => {
+    const at = (clock, kmh) => ({ timestamp: clock && `2027-05-12T${clock}:00Z`, windSpeed: speed(kmh) });
+    const readings = readAll(at('16:10', null), at('15:50', 8), at('16:00', 40), at(null, 90));
+    expect(readings.map(({ windMph }) => windMph)).toEqual([25, 5]);
   });
 });

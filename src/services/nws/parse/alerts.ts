@@ -1,40 +1,43 @@
 import * as v from 'valibot';
 
-import type { FeedReply } from '../../../lib/badge/feed';
-import type { Advisory } from '../../../lib/weather/model';
+import type { Cancellation, FeedReply } from '../../../lib/badge/feed';
 import { readReply } from '../../http';
 import { readable } from '../../replyParts';
-import { Features, Instant, Name, orNull } from './values';
+import { convert, featuresSchema, instantSchema, MPH, nameSchema, orNull } from './values';
 
-const Drill = v.object({ properties: v.object({ status: v.picklist(['Exercise', 'System', 'Test', 'Draft']) }) });
+const drillSchema = v.object({ properties: v.object({ status: v.picklist(['Exercise', 'System', 'Test', 'Draft']) }) });
 
-const Text = orNull(v.string());
-const Time = v.nullish(Instant, null);
+const textSchema = orNull(v.string());
+const timeSchema = v.nullish(instantSchema, null);
+const textsSchema = v.fallback(v.array(v.string()), []);
 
-const MessageSchema = v.pipe(
+const messageSchema = v.pipe(
   v.object({
     properties: v.object({
       status: v.literal('Actual'),
-      id: Name,
-      event: Name,
-      messageType: Text,
-      urgency: Text,
-      severity: Text,
-      effective: Time,
-      onset: Time,
-      ends: Time,
-      expires: Time,
-      headline: Text,
-      description: Text,
-      instruction: Text,
+      id: nameSchema,
+      event: nameSchema,
+      messageType: textSchema,
+      urgency: textSchema,
+      severity: textSchema,
+      sent: orNull(instantSchema),
+      effective: timeSchema,
+      onset: timeSchema,
+      ends: timeSchema,
+      expires: timeSchema,
+      headline: textSchema,
+      description: textSchema,
+      instruction: textSchema,
       references: orNull(v.array(v.object({ identifier: v.string() }))),
-      parameters: orNull(v.object({ VTEC: v.array(v.string()) })),
+      areaDesc: textSchema,
+      geocode: orNull(v.object({ UGC: textsSchema })),
+      parameters: orNull(v.object({ VTEC: textsSchema, maxWindGust: textsSchema, expiredReferences: textsSchema })),
     }),
   }),
   v.transform(({ properties }) => ({ ...properties, start: properties.onset ?? properties.effective ?? NaN })),
   v.check(({ start }) => !Number.isNaN(start)),
 );
-type Message = v.InferOutput<typeof MessageSchema>;
+type Message = v.InferOutput<typeof messageSchema>;
 
 /** "/O.CAN.KOKX.SC.Y.0100.…/" is an action, CAN, on the hazard KOKX.SC.Y.0100. */
 function codesIn({ parameters, start, ends }: Message): { isEnded: boolean; hazardId: string }[] {
@@ -54,8 +57,25 @@ function isCancellation(message: Message): boolean {
   return codes.length > 0 ? codes.every(({ isEnded }) => isEnded) : message.urgency === 'Past';
 }
 
-function toAdvisory(message: Message): Advisory {
+const hazardsIn = (message: Message): string[] => codesIn(message).map(({ hazardId }) => hazardId);
+
+function referencesIn({ id, references }: Message): string[] {
+  return (references ?? []).map(({ identifier }) => identifier).filter((identifier) => identifier !== id);
+}
+
+/** The strongest of such as "50 MPH". Marine warnings give theirs in knots. */
+function gustIn({ parameters }: Message): number | null {
+  const speeds = (parameters?.maxWindGust ?? []).flatMap((text) => {
+    const [, value, unit] = /(\d+) ?(mph|kt)/.exec(text.toLowerCase().replace('knot', 'kt')) ?? [];
+    return convert(Number(value), `wmoUnit:${unit}`, MPH) ?? [];
+  });
+  return speeds.length === 0 ? null : Math.max(...speeds);
+}
+
+function toAdvisory(message: Message): FeedReply['live'][number] {
   const { id, event, start, expires, headline, description, instruction } = message;
+  const areaIds = message.geocode?.UGC ?? [];
+  const areaNames = message.areaDesc?.split('; ') ?? [];
   return {
     id,
     event,
@@ -64,22 +84,36 @@ function toAdvisory(message: Message): Advisory {
     headline,
     description,
     instruction,
+    sentAt: message.sent,
     severity: message.severity ?? 'Unknown',
-    hazardIds: codesIn(message).map(({ hazardId }) => hazardId),
+    hazardIds: hazardsIn(message),
+    areaIds,
+    areaNames: areaNames.length === areaIds.length ? areaNames : [],
+    gustMph: gustIn(message),
     // An end that is not after the start says nothing, and would hide the advisory.
     ends: (message.ends ?? start) > start ? message.ends : null,
   };
 }
 
-export function parseAlerts(reply: unknown): FeedReply {
-  const entries = readReply(Features, reply).features.filter((entry) => !v.is(Drill, entry));
-  const messages = readable(MessageSchema, entries);
+function toCancellation(message: Message): Cancellation {
+  // Each is a list of "sender,id,time", with spaces between.
+  const expired = (message.parameters?.expiredReferences ?? []).flatMap((text) => text.split(' '));
   return {
-    live: messages.filter((message) => !isCancellation(message)).map(toAdvisory),
-    replacedIds: messages.flatMap(({ id, references }) =>
-      (references ?? []).map(({ identifier }) => identifier).filter((identifier) => identifier !== id),
-    ),
-    hazardIds: messages.flatMap(codesIn).map(({ hazardId }) => hazardId),
+    messageIds: [...referencesIn(message), ...expired.flatMap((reference) => reference.split(',')[1] ?? [])],
+    hazardIds: hazardsIn(message),
+    areaIds: message.geocode?.UGC ?? [],
+    sentAt: message.sent,
+  };
+}
+
+export function parseAlerts(reply: unknown): FeedReply {
+  const entries = readReply(featuresSchema, reply).features.filter((entry) => !v.is(drillSchema, entry));
+  const messages = readable(messageSchema, entries);
+  const live = messages.filter((message) => !isCancellation(message));
+  return {
+    live: live.map(toAdvisory),
+    replacedIds: live.flatMap(referencesIn),
+    cancellations: messages.filter(isCancellation).map(toCancellation),
     isWhole: messages.length === entries.length,
   };
 }

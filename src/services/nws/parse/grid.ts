@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { DAY_MS, HOUR_MS, type Span } from '../../../lib/time/span';
-import type { Forecast, Layer } from '../../../lib/weather/model';
+import type { Forecast, Layer, LayerName } from '../../../lib/weather/model';
 import { readReply } from '../../http';
 import { readable } from '../../replyParts';
 import {
@@ -9,19 +9,20 @@ import {
   convert,
   ELEVATION_KM,
   FAHRENHEIT,
-  Instant,
+  instantSchema,
   MPH,
   orNull,
   PERCENT,
   type Quantity,
   VISIBILITY_MI,
+  WAVE_FT,
 } from './values';
 
 const DURATION = /^P(?:(\d+)D)?(?:T(\d+)H)?$/;
 // Real layers hold under 200.
 const MAX_ENTRIES = 2000;
 
-const Duration = v.pipe(
+const durationSchema = v.pipe(
   v.string(),
   v.transform((text) => {
     const [, days = 0, hours = 0] = DURATION.exec(text) ?? [];
@@ -31,57 +32,64 @@ const Duration = v.pipe(
 );
 
 /** "2024-02-23T12:00:00+00:00/P1DT23H" */
-const Interval = v.pipe(
+const intervalSchema = v.pipe(
   v.string(),
   v.transform((text) => text.split('/')),
-  v.strictTuple([Instant, Duration]),
+  v.strictTuple([instantSchema, durationSchema]),
   v.transform(([start, length]): Span => ({ start, end: start + length })),
 );
 
-const Entries = v.pipe(v.array(v.unknown()), v.maxLength(MAX_ENTRIES));
-const NumberLayer = orNull(v.object({ uom: v.string(), values: Entries }));
-const NumberEntry = v.object({ validTime: Interval, value: v.number() });
-const WeatherEntry = v.object({ validTime: Interval, value: v.array(v.object({ weather: orNull(v.string()) })) });
+const entriesSchema = v.pipe(v.array(v.unknown()), v.maxLength(MAX_ENTRIES));
+const numberLayerSchema = orNull(v.object({ uom: v.string(), values: entriesSchema }));
+const numberEntrySchema = v.object({ validTime: intervalSchema, value: v.number() });
+const weatherEntrySchema = v.object({
+  validTime: intervalSchema,
+  value: v.array(v.object({ weather: orNull(v.string()), coverage: orNull(v.string()) })),
+});
 
-const Grid = v.object({
-  properties: v.object({
-    updateTime: Instant,
+const gridSchema = v.object({
+  properties: v.looseObject({
+    updateTime: instantSchema,
     elevation: orNull(v.object({ unitCode: v.string(), value: v.number() })),
-    windSpeed: NumberLayer,
-    windGust: NumberLayer,
-    windDirection: NumberLayer,
-    temperature: NumberLayer,
-    skyCover: NumberLayer,
-    probabilityOfPrecipitation: NumberLayer,
-    visibility: NumberLayer,
-    weather: orNull(v.object({ values: Entries })),
+    weather: orNull(v.object({ values: entriesSchema })),
   }),
 });
 
-function toLayer(layer: v.InferOutput<typeof NumberLayer>, quantity: Quantity): Layer {
+function toLayer(sent: unknown, quantity: Quantity): Layer {
+  const layer = v.parse(numberLayerSchema, sent);
   if (layer === null) return [];
-  return readable(NumberEntry, layer.values).flatMap((entry) => {
+  return readable(numberEntrySchema, layer.values).flatMap((entry) => {
     const value = convert(entry.value, layer.uom, quantity);
     return value === null ? [] : [{ ...entry.validTime, value }];
   });
 }
 
 export function parseGrid(reply: unknown): Forecast {
-  const grid = readReply(Grid, reply).properties;
-  const weather = grid.weather === null ? [] : readable(WeatherEntry, grid.weather.values);
-  const spansOf = (word: string): Span[] =>
-    weather.filter(({ value }) => value.some((kind) => kind.weather?.includes(word))).map(({ validTime }) => validTime);
-  return {
-    issuedAt: grid.updateTime,
-    elevationKm: grid.elevation && convert(grid.elevation.value, grid.elevation.unitCode, ELEVATION_KM),
+  const grid = readReply(gridSchema, reply).properties;
+  const layers: Record<LayerName, Layer> = {
     windMph: toLayer(grid.windSpeed, MPH),
     gustMph: toLayer(grid.windGust, MPH),
     windFromDeg: toLayer(grid.windDirection, BEARING),
     tempF: toLayer(grid.temperature, FAHRENHEIT),
+    highF: toLayer(grid.maxTemperature, FAHRENHEIT),
+    lowF: toLayer(grid.minTemperature, FAHRENHEIT),
     skyPct: toLayer(grid.skyCover, PERCENT),
     precipPct: toLayer(grid.probabilityOfPrecipitation, PERCENT),
     visibilityMi: toLayer(grid.visibility, VISIBILITY_MI),
+    waveFt: toLayer(grid.waveHeight, WAVE_FT),
+  };
+  const entries = grid.weather === null ? [] : readable(weatherEntrySchema, grid.weather.values);
+  const spansOf = (word: string): Forecast['thunder'] =>
+    entries.flatMap(({ validTime, value }) =>
+      value
+        .filter(({ weather }) => weather?.includes(word))
+        .map(({ coverage }) => ({ ...validTime, chance: coverage })),
+    );
+  return {
+    issuedAt: grid.updateTime,
+    elevationKm: grid.elevation && convert(grid.elevation.value, grid.elevation.unitCode, ELEVATION_KM),
+    ...layers,
     thunder: spansOf('thunder'),
-    fog: spansOf('fog'),
+    fog: spansOf('fog').map(({ start, end }) => ({ start, end })),
   };
 }

@@ -1,16 +1,22 @@
 import * as v from 'valibot';
 
-import { celsiusToFahrenheit, KM_PER_MILE, KM_PER_NAUTICAL_MILE, roundTo } from '../../../lib/units/convert';
+import {
+  celsiusToFahrenheit,
+  KM_PER_MILE,
+  KM_PER_NAUTICAL_MILE,
+  METRES_PER_FOOT,
+  roundTo,
+} from '../../../lib/units/convert';
 
 /** A time with its offset. Without one it would be read in the phone's zone. */
-export const Instant = v.pipe(
+export const instantSchema = v.pipe(
   v.string(),
   v.regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)$/),
   v.transform(Date.parse),
   v.finite(),
 );
 
-export const Name = v.pipe(
+export const nameSchema = v.pipe(
   v.string(),
   v.transform((text) => text.trim().replace(/\s+/g, ' ')),
   v.nonEmpty(),
@@ -21,7 +27,7 @@ export function orNull<T>(schema: v.GenericSchema<unknown, T>): v.GenericSchema<
   return v.fallback(v.nullish(schema, null), null);
 }
 
-export const Features = v.object({ features: v.array(v.unknown()) });
+export const featuresSchema = v.object({ features: v.array(v.unknown()) });
 
 export type Quantity = { from: Map<string, (value: number) => number>; min: number; max: number; decimals: number };
 
@@ -42,12 +48,14 @@ function quantity(
 export const MPH = quantity(0, 250, 0, {
   'km_h-1': (kmh) => kmh / KM_PER_MILE,
   'm_s-1': (metresPerSecond) => (metresPerSecond * 3.6) / KM_PER_MILE,
+  mph: Number,
   kt: (knots) => (knots * KM_PER_NAUTICAL_MILE) / KM_PER_MILE,
 });
 export const FAHRENHEIT = quantity(-80, 135, 0, { degC: celsiusToFahrenheit, degF: Number });
 export const PERCENT = quantity(0, 100, 0, { percent: Number });
 export const BEARING = quantity(0, 360, 0, { 'degree_(angle)': Number });
 export const VISIBILITY_MI = quantity(0, Infinity, 2, { m: (metres) => metres / 1000 / KM_PER_MILE });
+export const WAVE_FT = quantity(0, 100, 0, { m: (metres) => metres / METRES_PER_FOOT });
 export const ELEVATION_KM = quantity(-0.1, 7, 3, { m: (metres) => metres / 1000 });
 
 // Enough to shed floating-point dust, so that a value at the very edge of its range counts.

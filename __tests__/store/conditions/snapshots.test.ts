@@ -1,0 +1,291 @@
+import * as v from 'valibot';
+
+import { INLAND, RAMP, SCENARIOS } from '../../../fixtures/scenarios';
+import { judgeDay } from '../../../src/lib/badge/day';
+import { pointAt } from '../../../src/lib/geo/point';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/lib/time/span';
+import { snapshotFileSchema } from '../../../src/store/conditions/snapshotMigration';
+import { newestPlaces } from '../../../src/store/conditions/snapshots';
+import { DOWN, GREEN, NOW, UNCHECKED } from '../../support/badge';
+import { onFakeClock, worldOf } from '../../support/world';
+import VERSION_1 from './format1.json';
+
+const ELSEWHERE = 'Yellow: Saved for another place';
+const north = (miles, from = INLAND.place) => pointAt(from, miles, 0);
+const reread = (saved) => v.parse(snapshotFileSchema, JSON.stringify(saved));
+const cutOff = () => 'abort';
+
+async function subscriberAt(scene) {
+  const world = worldOf(scene, { isSubscriber: true });
+  await world.load();
+  return world;
+}
+
+/** A new process with only these files, and no connection unless the settings say otherwise. */
+async function reopened(snapshots, scene, settings = {}) {
+  const world = worldOf(scene, { override: cutOff, ...settings });
+  world.controller.setSnapshots(snapshots.map(reread));
+  await world.load();
+  await world.pass(0);
+  return world;
+}
+
+async function savedOf(scene) {
+  const world = await subscriberAt(scene);
+  world.stop();
+  return world.state().snapshots;
+}
+
+onFakeClock();
+
+describe('a file that the release wrote', () => {
+  beforeEach(() => jest.setSystemTime(VERSION_1.savedAt));
+
+  test('opens whole', async () => {
+    const { name, anchor, savedAt, site, forecast, station, tides, water, advisories } = VERSION_1;
+    const [{ advisory }] = advisories.value.feeds.PZZ135.seen;
+    const listings = [
+      { advisory, water: 'Puget Sound and Hood Canal', wasAbsent: false, listedAt: savedAt, listedNear: anchor },
+    ];
+    expect(reread(VERSION_1)).toMatchObject({
+      ...{ version: 2, name, anchor, savedAt, site },
+      sources: {
+        forecast,
+        station,
+        tides,
+        water,
+        advisories: { loadedAt: savedAt, value: { listings, lacksMarineZone: false, hasUnreadable: false } },
+      },
+    });
+    const world = await reopened([VERSION_1], RAMP);
+    expect(world.view()).toMatchObject({
+      gauge: { id: 'USGS-00000001' },
+      outlook: { notices: [{ event: 'Small Craft Advisory' }] },
+    });
+  });
+
+  test.each([
+    ['beside marine water', {}, 'Yellow: Wind on the water unavailable'],
+    ['away from it', { facts: { shore: { zones: [] } } }, GREEN],
+    [
+      'afloat',
+      { facts: { shore: { zones: [] } }, site: { ...VERSION_1.site, isMarine: true } },
+      'Yellow: Forecast for the shore unavailable',
+    ],
+    [
+      'before the shore was surveyed, or the advisories and tides loaded',
+      { facts: { shore: null }, advisories: { value: null, loadedAt: null }, tides: { value: null, loadedAt: null } },
+      UNCHECKED,
+    ],
+  ])('%s is judged on what it holds', async (_name, change, expected) => {
+    expect((await reopened([{ ...VERSION_1, ...change }], RAMP)).badge()).toBe(expected);
+  });
+});
+
+describe('a snapshot', () => {
+  test('keeps every source through its file', async () => {
+    const [saved] = await savedOf({
+      ...SCENARIOS.waves,
+      thermometer: { tempF: 45 },
+      alerts: SCENARIOS['small-craft'].alerts,
+    });
+    expect(reread(saved)).toEqual(saved);
+    const { evidence, today } = (await reopened([saved], RAMP)).outlook();
+    expect([today.hours[0].waveFt, evidence.coldWater.tempF, evidence.notices.length, evidence.station.name]).toEqual([
+      4,
+      45,
+      1,
+      'Sample Airport',
+    ]);
+  });
+
+  test('is never taken for a free user, and is taken at once when they subscribe', async () => {
+    const world = worldOf(RAMP);
+    await world.load();
+    expect(world.state().snapshots).toBeNull();
+    world.controller.setSnapshots([]);
+    expect(world.state().snapshots).toHaveLength(1);
+  });
+
+  test('makes a cold start one round trip, with no saved Green meanwhile', async () => {
+    const world = await reopened(await savedOf(RAMP), SCENARIOS['small-craft'], {
+      override: () => undefined,
+      latency: () => 200,
+    });
+    expect([world.asked('points'), world.shown, world.shownAt - NOW]).toEqual([
+      [],
+      ['checking', 'Red: Small Craft Advisory'],
+      200,
+    ]);
+  });
+
+  test.each([
+    ['days old', { forecastAgeHours: 72 }],
+    ['without wind', SCENARIOS['no-wind']],
+    ['down', { faults: { grid: 'down', tides: 'down' } }],
+  ])('is neither replaced nor begun by a forecast that is %s', async (_name, change) => {
+    const world = await subscriberAt(RAMP);
+    const [{ sources }] = world.state().snapshots;
+    await world.pass(MINUTE_MS);
+    await world.load(change);
+    expect(world.state().snapshots).toMatchObject([{ savedAt: NOW, sources: { forecast: sources.forecast } }]);
+    expect(await savedOf({ ...RAMP, ...change })).toEqual([]);
+  });
+
+  test('of a forecast whose advisories never loaded is not Green', async () => {
+    expect((await reopened(await savedOf(SCENARIOS['advisories-down']), RAMP)).badge()).toBe(UNCHECKED);
+  });
+});
+
+describe('offline', () => {
+  test('a saved Green lasts an hour, and the week is readable the next morning and after', async () => {
+    const saved = await savedOf(RAMP);
+    const after = async (ms) => {
+      jest.setSystemTime(NOW + ms);
+      const world = await reopened(saved, RAMP);
+      const view = world.view();
+      world.stop();
+      return view;
+    };
+    expect((await after(59 * MINUTE_MS)).outlook.today.level).toBe('green');
+    expect((await after(61 * MINUTE_MS)).outlook.today.level).toBe('yellow');
+    expect((await after(-2 * MINUTE_MS)).outlook.today.level).toBe('yellow');
+    const { outlook, gauge, waterTemp } = await after(2 * DAY_MS);
+    expect([outlook.saved, gauge.readings.length, waterTemp.tempF]).toEqual([
+      { loadedAt: NOW, because: 'offline' },
+      5,
+      65,
+    ]);
+    expect([4, 6].map((ahead) => judgeDay(outlook.evidence, ahead).level)).toEqual(['yellow', null]);
+  });
+
+  test.each([
+    [0.9, GREEN, null],
+    [1.2, ELSEWHERE, { miles: expect.closeTo(1.2) }],
+    [24.9, ELSEWHERE, { miles: expect.closeTo(24.9) }],
+    [25.1, 'offline', null],
+  ])('%s mi from where it was saved is %s', async (miles, expected, standIn) => {
+    const world = await subscriberAt(INLAND);
+    world.override = cutOff;
+    await world.load({}, north(miles));
+    expect([await world.pass(0), world.view().standIn]).toEqual([expected, standIn]);
+  });
+
+  test('the nearest saved place stands in, named, with its advisories, tides and gauge', async () => {
+    const far = { ...(await savedOf({ place: { ...RAMP.place, ...north(20, RAMP.place) } }))[0], savedAt: NOW + 1 };
+    const [near] = await savedOf(SCENARIOS['small-craft']);
+    const world = await reopened([far, { ...near, name: 'The ramp' }], {
+      place: { ...RAMP.place, ...north(-5, RAMP.place) },
+    });
+    expect(world.badge()).toBe('Red: Small Craft Advisory');
+    expect(world.view()).toMatchObject({
+      place: { name: 'The ramp' },
+      gauge: {},
+      sources: { tides: { state: 'saved' } },
+      outlook: { evidence: { point: near.anchor } },
+    });
+  });
+
+  test('with no fix the latest stands in, at best Yellow; online, the prompt shows', async () => {
+    const saved = [...(await savedOf(RAMP)), ...(await savedOf({ ...INLAND, weather: SCENARIOS.gust.weather }))];
+    const world = await reopened(saved, INLAND, { problem: 'noFix' });
+    expect(world.badge()).toBe('no place');
+    world.controller.setOnline(false);
+    expect([world.badge(), world.view().standIn, world.view().site.name]).toEqual([
+      'Yellow: Location is unknown',
+      { miles: null },
+      'Seattle, WA',
+    ]);
+  });
+
+  test("a chosen place under a mile from a saved one takes that one's color, and says so", async () => {
+    const world = await reopened(await savedOf(INLAND), INLAND);
+    world.controller.choose({ name: 'Next door', point: north(0.5) });
+    expect([await world.settle(), world.view().standIn]).toEqual([GREEN, { miles: expect.closeTo(0.5) }]);
+  });
+});
+
+describe('with NWS down', () => {
+  test('a saved badge stays up through a move, and gives way when NWS is back', async () => {
+    const world = await subscriberAt(INLAND);
+    await world.load({ faults: { points: 'down', grid: 'down' } });
+    expect(world.outlook().saved.because).toBe('sourceDown');
+    world.shown = [];
+    world.moveTo(north(1.5));
+    await world.settle();
+    expect(world.shown.filter((badge) => badge !== 'checking')).toEqual([ELSEWHERE]);
+    world.latency = () => 100;
+    world.start({ faults: {} });
+    expect([await world.pass(50), await world.settle(), world.view().standIn]).toEqual([ELSEWHERE, GREEN, null]);
+  });
+
+  test("a saved place stands in beside this place's own live advisories and tides", async () => {
+    const world = await subscriberAt({ ...INLAND, alerts: [{ event: 'Heat Advisory', on: 'land' }] });
+    await world.load({ faults: { grid: 'down' }, alerts: [{ event: 'Tornado Warning', on: 'land' }] }, north(10));
+    expect(world.outlook().notices.map(({ event }) => event)).toEqual(['Tornado Warning', 'Heat Advisory']);
+    expect(world.view().sources.tides.state).toBe('live');
+  });
+
+  test.each([
+    [{ status: 404, body: 'InvalidPoint' }, /Outside/],
+    [{ status: 200, body: '{"properties":{"type":"land","timeZone":"UTC","forecastGridData":null}}' }, /no forecast/],
+  ])('nothing stands in where NWS answers that it has no forecast: %#', async (reply, expected) => {
+    const world = await subscriberAt(INLAND);
+    world.override = ({ part }) => (part === 'points' ? reply : undefined);
+    expect(await world.load({}, north(10))).toMatch(expected);
+  });
+
+  test('a free user sees nothing of where they were', async () => {
+    const world = worldOf(INLAND);
+    await world.load();
+    expect(await world.load({ faults: { grid: 'down' } }, north(2))).toBe(DOWN);
+  });
+});
+
+describe('the ten slots', () => {
+  const names = (world) => world.state().snapshots.map(({ name }) => name);
+
+  test('searched places outlast a journey of 13 mi on GPS, which takes one slot', async () => {
+    const world = await subscriberAt(INLAND);
+    for (const name of ['A', 'B', 'C']) {
+      await world.pass(1_000);
+      world.controller.choose({ name, point: north(100 + name.charCodeAt(0)) });
+      await world.settle();
+    }
+    world.controller.choose(null);
+    for (let step = 1; step <= 12; step += 1) {
+      await world.pass(MINUTE_MS);
+      await world.load({}, north(1.1 * step));
+    }
+    expect(names(world)).toEqual([null, 'C', 'B', 'A']);
+  });
+
+  test.each([
+    [2.9, HOUR_MS, 1],
+    [3.1, 14 * MINUTE_MS, 1],
+    [3.1, 16 * MINUTE_MS, 2],
+  ])('a GPS place %s mi from the last, %i ms after that was first saved, makes %i', async (miles, ms, count) => {
+    const world = await subscriberAt(INLAND);
+    await world.pass(ms);
+    await world.load({}, north(miles));
+    expect(names(world)).toHaveLength(count);
+  });
+
+  test('a searched place replaces no GPS one, and keeps its name when the phone arrives there', async () => {
+    const world = await subscriberAt(INLAND);
+    await world.pass(1_000);
+    world.controller.choose({ name: 'A', point: north(2) });
+    await world.settle();
+    world.point = north(2.1);
+    world.controller.choose(null);
+    await world.load();
+    expect(names(world)).toEqual(['A', null]);
+  });
+
+  test('the oldest of eleven goes, and a place counts once, at its newest', () => {
+    const at = (lat, savedAt, lon = 0) => ({ anchor: { lat, lon }, savedAt });
+    const eleven = Array.from({ length: 11 }, (_, index) => at(index, index));
+    expect(newestPlaces(eleven).map(({ savedAt }) => savedAt)).toEqual([10, 9, 8, 7, 6, 5, 4, 3, 2, 1]);
+    expect(newestPlaces([at(1, 1), at(1, 3), at(1, 2, 5)])).toEqual([at(1, 3), at(1, 2, 5)]);
+  });
+});

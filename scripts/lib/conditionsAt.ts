@@ -1,0 +1,40 @@
+import type { Point } from '../../src/lib/geo/point';
+import { SOURCE_URLS, USER_AGENT } from '../../src/services/addresses';
+import type { Access } from '../../src/services/http';
+import { UNSTORED_LISTING } from '../../src/services/tides/stations';
+import { createController } from '../../src/store/conditions/controller';
+import { type ConditionsView, viewOf } from '../../src/store/conditions/view';
+
+export const NODE_ACCESS: Access = {
+  urls: SOURCE_URLS,
+  fetch,
+  headers: { 'User-Agent': USER_AGENT },
+  perHost: Infinity,
+};
+
+/** Runs the app's own controller at a fixed point, until every source has answered or failed once. */
+export function conditionsAt(
+  point: Point,
+  access = NODE_ACCESS,
+  onView?: (view: ConditionsView) => void,
+): Promise<ConditionsView> {
+  const controller = createController({
+    access,
+    listings: { tides: UNSTORED_LISTING, thermometers: UNSTORED_LISTING },
+    isOfflineCertain: false,
+    findFix: async () => ({ fix: { point, isVague: false }, isCoarse: false }),
+    watchFixes: () => () => {},
+  });
+  return new Promise((resolve) => {
+    const unsubscribe = controller.store.subscribe((state) => {
+      const view = viewOf(state);
+      if (view === null) return;
+      onView?.(view);
+      if (Object.values(view.sources).some(({ state }) => state === 'loading')) return;
+      unsubscribe();
+      stop();
+      resolve(view);
+    });
+    const stop = controller.start();
+  });
+}

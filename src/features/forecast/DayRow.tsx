@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLocalTime } from '../../hooks/useLocalTime';
+import { t } from '../../i18n';
+import { formatDay } from '../../i18n/format';
+import { highAndLow, judgeDay } from '../../lib/badge/day';
+import type { Evidence } from '../../lib/badge/hour';
+import { middleOf } from '../../lib/time/span';
+import { SPACE } from '../../theme/tokens';
+import { Icon } from '../../ui/Icon';
+import { Tappable } from '../../ui/Tappable';
+import { Words } from '../../ui/Words';
+import { LevelShape } from '../badge/LevelShape';
+import { bareText, figureText } from '../badge/phrases';
+import { spokenInFull, summarizeDay } from '../badge/summary';
+
+type Props = { evidence: Evidence; daysAhead: number };
+
+/** One day of Forecast, which opens its hours. */
+export function DayRow({ evidence, daysAhead }: Props): ReactElement {
+  const navigation = useNavigation();
+  const local = useLocalTime();
+  const { now, zone, units } = local;
+  const day = judgeDay(evidence, daysAhead);
+  const summary = summarizeDay(day, evidence, local);
+  const { highF, lowF } = highAndLow(day, evidence);
+  const figures = t('forecast.figures', {
+    high: bareText('air', highF, units),
+    low: bareText('air', lowF, units),
+    wind: figureText(day.findings, 'wind', units),
+    gust: figureText(day.findings, 'gust', units),
+    rain: figureText(day.findings, 'precipitation', units),
+  });
+  const notes = [...summary.gaps, ...summary.cautions.map(({ kind }) => t(`caution.short.${kind}`))];
+  return (
+    <Tappable
+      aria-label={`${formatDay(day.date.start, now, zone)}. ${spokenInFull(summary)} ${figures}`}
+      accessibilityHint={t('hours.opens')}
+      onPress={() => navigation.navigate('Day', { date: middleOf(day.date) })}
+      style={styles.row}
+      testID="forecast.day"
+    >
+      <LevelShape level={day.level} size={28} />
+      <View style={styles.words}>
+        <Words>
+          <Words kind="bold">{formatDay(day.date.start, now, zone, true)}</Words>
+          {' · '}
+          <Words testID="forecast.level">{summary.word}</Words>
+          {': '}
+          <Words testID="forecast.reason">{summary.reason}</Words>
+        </Words>
+        {summary.window && (
+          <Words kind="bold" testID="forecast.window">
+            {summary.window.text}
+          </Words>
+        )}
+        {notes.length > 0 && (
+          <Words kind="captionStrong" testID="forecast.notes">
+            {notes.join(' · ')}
+          </Words>
+        )}
+        <Words kind="caption" muted>
+          {figures}
+        </Words>
+      </View>
+      <Icon name="chevron-right" />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: SPACE.sm },
+  words: { flex: 1 },
+});

@@ -1,0 +1,136 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { t } from '../../i18n';
+import { formatClock, type Local } from '../../i18n/format';
+import { thunderIn } from '../../lib/badge/cautions';
+import type { Day } from '../../lib/badge/day';
+import { type Evidence, type Hour, worstOf } from '../../lib/badge/hour';
+import { RULES } from '../../lib/badge/rules';
+import { useTextScale } from '../../theme/textScale';
+import { SPACE, TYPE } from '../../theme/tokens';
+import { useContentWidth } from '../../theme/useContentWidth';
+import { usePalette } from '../../theme/usePalette';
+import { Icon } from '../../ui/Icon';
+import { Words } from '../../ui/Words';
+import { LevelShape, toneOf } from '../badge/LevelShape';
+import { figureText, hoursText, levelWord, measureText } from '../badge/phrases';
+
+type Props = { day: Day; evidence: Evidence; local: Local };
+
+export const BARS_PADDING = SPACE.md;
+const BARS_HEIGHT = 56;
+const MOST_BAR_WIDTH = 72;
+const MOST_MARK_SIZE = 16;
+const GUST_OPACITY = 0.45;
+const FIGURE_WIDTH = 17;
+const TIME_WIDTH = 42;
+const LEAST_HOURS_PER_TIME = 3;
+
+const speedOf = ({ findings }: Hour, measure: 'wind' | 'gust'): number => worstOf(findings, measure)?.value ?? 0;
+const topOf = (hour: Hour): number => Math.max(speedOf(hour, 'wind'), speedOf(hour, 'gust'));
+
+/** Points the way that the wind blows. */
+export function WindArrow({
+  fromDeg,
+  size,
+  color,
+}: {
+  fromDeg: number | null;
+  size: number;
+  color?: string;
+}): ReactElement {
+  return (
+    <View style={{ width: size, height: size, transform: [{ rotate: `${fromDeg ?? 0}deg` }] }}>
+      {fromDeg !== null && <Icon name="arrow-down-thick" size={size} color={color} />}
+    </View>
+  );
+}
+
+/** The bars as a screen reader hears them: each run of one color, then the strongest wind. */
+export function spokenBars(day: Day, local: Local): string {
+  const starts = day.hours.filter((hour, index) => index === 0 || hour.level !== day.hours[index - 1]?.level);
+  const runs = starts.map(({ level, start }, index) => {
+    const when = hoursText({ start, end: starts[index + 1]?.start ?? day.span.end }, day, local);
+    return t('timing.line', { level: levelWord(level), when });
+  });
+  const peak = (measure: 'wind' | 'gust'): string => {
+    const worst = worstOf(day.findings, measure);
+    return worst ? measureText(measure, worst.value, local.units) : t('common.notAvailable');
+  };
+  return `${runs.join('; ')}. ${t('hours.spokenPeak', { wind: peak('wind'), gust: peak('gust') })}.`;
+}
+
+/** One bar an hour, all in view: the gust above the wind. Where labels would collide, there are fewer of them. */
+export function HourBars({ day: { hours }, evidence, local }: Props): ReactElement {
+  const palette = usePalette();
+  const scale = useTextScale().wanted;
+  const room = useContentWidth() - 2 * (BARS_PADDING + 1);
+  const width = Math.min(room / hours.length, MOST_BAR_WIDTH * scale);
+  const markSize = Math.min(Math.floor(width) - 1, MOST_MARK_SIZE);
+  const tops = hours.map(topOf);
+  const perMph = BARS_HEIGHT / Math.max(RULES.gust.red, ...tops);
+  // Counted from the strongest hour, so that it always has its figure.
+  const [figureStep, strongest] = [Math.ceil((FIGURE_WIDTH * scale) / width), tops.indexOf(Math.max(...tops))];
+  const timeStep = Math.max(LEAST_HOURS_PER_TIME, Math.ceil((TIME_WIDTH * scale) / width));
+  const thundery = hours.map((hour) => thunderIn(hour, evidence).length > 0);
+  const labelHeight = TYPE.tab.lineHeight * scale;
+  const figureWidth = Math.max(width, 1.5 * FIGURE_WIDTH * scale);
+  return (
+    <View aria-hidden>
+      <View style={styles.row}>
+        {hours.map((hour, index) => {
+          const { solid } = palette[toneOf(hour.level)];
+          const windHeight = Math.max(2, speedOf(hour, 'wind') * perMph);
+          // A figure can be wider than its bar, so it is lifted clear of the bars that it spans.
+          const spanned = figureStep > 1 ? tops.slice(Math.max(0, index - 1), index + 2) : [topOf(hour)];
+          return (
+            <View key={hour.end} style={[styles.column, { width }]} testID={`hours.bar.${hour.level ?? 'grey'}`}>
+              <View style={[styles.bar, { height: Math.max(...tops) * perMph + labelHeight + 2 }]}>
+                {(index - strongest) % figureStep === 0 && (
+                  <Words
+                    kind="tab"
+                    centered
+                    style={[styles.figure, { width: figureWidth, bottom: Math.max(...spanned) * perMph + 1 }]}
+                  >
+                    {figureText(hour.findings, 'gust', local.units)}
+                  </Words>
+                )}
+                <View
+                  style={[
+                    styles.gust,
+                    { height: Math.max(0, topOf(hour) * perMph - windHeight), backgroundColor: solid },
+                  ]}
+                />
+                <View style={{ height: windHeight, backgroundColor: solid }} />
+              </View>
+              <LevelShape level={hour.level} size={markSize} />
+              <WindArrow fromDeg={hour.windFromDeg} size={markSize} />
+              {thundery[index] && <Icon name="flash" size={markSize} color={palette.text} />}
+            </View>
+          );
+        })}
+      </View>
+      <View style={{ height: labelHeight }}>
+        {hours.map(
+          ({ start }, index) =>
+            index % timeStep === 0 &&
+            index * width + TIME_WIDTH * scale <= room + BARS_PADDING && (
+              <Words key={start} kind="tab" muted style={[styles.time, { left: index * width }]}>
+                {start === local.now ? t('hours.now') : formatClock(start, local.zone)}
+              </Words>
+            ),
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', marginBottom: 2 },
+  column: { alignItems: 'center', gap: 2 },
+  bar: { alignSelf: 'stretch', justifyContent: 'flex-end', marginHorizontal: 1 },
+  gust: { opacity: GUST_OPACITY, borderTopLeftRadius: SPACE.xs, borderTopRightRadius: SPACE.xs },
+  figure: { position: 'absolute', alignSelf: 'center' },
+  time: { position: 'absolute' },
+});

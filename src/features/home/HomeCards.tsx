@@ -1,0 +1,57 @@
+import { type ReactElement, useDeferredValue } from 'react';
+import { StyleSheet, Text } from 'react-native';
+
+import { t } from '../../i18n';
+import type { Point } from '../../lib/geo/point';
+import { forecastPageUrl } from '../../services/addresses';
+import type { ConditionsView } from '../../store/conditions';
+import { usePalette } from '../../theme/usePalette';
+import { Tappable } from '../../ui/Tappable';
+import { Words } from '../../ui/Words';
+import { BadgeCard } from '../badge/BadgeCard';
+import { HoursCards } from '../forecast/HoursCard';
+import { showWebPage } from '../links/showWebPage';
+import { StaleBanner } from '../sources/StaleBanner';
+import { DetailRows } from './DetailRows';
+import { Readings } from './Readings';
+
+function VerifyLine({ point }: { point: Point }): ReactElement {
+  const { primary } = usePalette();
+  const link = t('home.nws');
+  const [before, after] = t('home.verify', { link }).split(link);
+  return (
+    <Tappable
+      role="link"
+      accessibilityHint={t('common.opensBrowser')}
+      onPress={() => showWebPage(forecastPageUrl(point))}
+      testID="home.verify"
+    >
+      <Words kind="caption" muted>
+        {before}
+        <Text style={[styles.link, { color: primary }]}>{link}</Text>
+        {after}
+      </Words>
+    </Tappable>
+  );
+}
+
+export function HomeCards({ view }: { view: ConditionsView }): ReactElement {
+  const { outlook } = view;
+  // What is under the badge first appears a moment after it, so that drawing that does not delay the verdict.
+  // From then on it is drawn from the same view as the badge, so that the two always agree.
+  const lagging = useDeferredValue<ConditionsView | null>(view, null);
+  const hasSettled = outlook.state !== 'checking' && lagging !== null && lagging.outlook.state !== 'checking';
+  const judged = outlook.state === 'judged' ? outlook : null;
+  return (
+    <>
+      {judged?.saved && <StaleBanner view={view} saved={judged.saved} />}
+      <BadgeCard view={view} />
+      {hasSettled && <Readings view={view} />}
+      {hasSettled && judged !== null && !judged.today.gaps.includes('checking') && <HoursCards judged={judged} />}
+      <VerifyLine point={view.place.point} />
+      {lagging !== null && <DetailRows view={view} lagging={lagging} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });

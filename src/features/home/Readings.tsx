@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { t } from '../../i18n';
+import { formatDistance, formatNumber } from '../../i18n/format';
+import { type Hour, worstOf } from '../../lib/badge/hour';
+import { type Measure, shownAmount } from '../../lib/badge/rules';
+import { type Amount, temperatureIn, type UnitName, type Units } from '../../lib/units/convert';
+import type { ConditionsView } from '../../store/conditions';
+import { useUnits } from '../../store/preferences';
+import { useTextScale } from '../../theme/textScale';
+import { RADIUS, SPACE } from '../../theme/tokens';
+import { useContentWidth } from '../../theme/useContentWidth';
+import { usePalette } from '../../theme/usePalette';
+import { Panel } from '../../ui/Panel';
+import { Tappable } from '../../ui/Tappable';
+import { Words } from '../../ui/Words';
+import { compassPoint, figureText, waveText } from '../badge/phrases';
+import { WindArrow } from '../forecast/HourBars';
+
+type Reading = { id: 'wind' | 'air' | 'water'; amount: Amount<UnitName | null> | null; notes: (string | false)[] };
+
+// NWS's own bands of sky cover.
+const SKIES = [
+  { upToPct: 5, name: 'clear' },
+  { upToPct: 25, name: 'mostlyClear' },
+  { upToPct: 50, name: 'partlyCloudy' },
+  { upToPct: 87, name: 'mostlyCloudy' },
+] as const;
+const THREE_ACROSS_WIDTH = 260;
+
+function skyText(skyPct: number): string {
+  return t(`weather.skies.${SKIES.find(({ upToPct }) => skyPct <= upToPct)?.name ?? 'overcast'}`);
+}
+
+function readingsOf({ waterTemp, sources }: ConditionsView, hour: Hour | undefined, units: Units): Reading[] {
+  const { findings = [], windFromDeg = null, skyPct = null, waveFt = null } = hour ?? {};
+  const amountOf = (measure: Measure): Reading['amount'] => {
+    const worst = worstOf(findings, measure);
+    return worst ? shownAmount(measure, worst.value, units) : null;
+  };
+  const isAsking = sources.water.state === 'loading' || sources.thermometer.state === 'loading';
+  return [
+    {
+      id: 'wind',
+      amount: amountOf('wind'),
+      notes: [
+        windFromDeg !== null && t('weather.from', { direction: compassPoint(windFromDeg) }),
+        t('measure.gust.reason', { value: figureText(findings, 'gust', units) }),
+      ],
+    },
+    {
+      id: 'air',
+      amount: amountOf('air'),
+      notes: [
+        skyPct === null ? t('common.missing') : skyText(skyPct),
+        t('weather.uv', { value: figureText(findings, 'uv', units) }),
+      ],
+    },
+    {
+      id: 'water',
+      amount: waterTemp && temperatureIn(waterTemp.tempF, units),
+      notes: [
+        waterTemp
+          ? t('weather.away', { distance: formatDistance(waterTemp.miles, units) })
+          : t(isAsking ? 'weather.checking' : 'weather.unknown'),
+        waveFt !== null && t('weather.waves', { height: waveText(waveFt, units) }),
+      ],
+    },
+  ];
+}
+
+/** This hour's wind, air and water, in three boxes that open Forecast. */
+export function Readings({ view }: { view: ConditionsView }): ReactElement {
+  const navigation = useNavigation();
+  const { text } = usePalette();
+  const units = useUnits();
+  const isAcross = useContentWidth() >= THREE_ACROSS_WIDTH * useTextScale().wanted;
+  const hour = view.outlook.state === 'judged' ? view.outlook.today.hours[0] : undefined;
+  const fromDeg = hour?.windFromDeg ?? null;
+  return (
+    <Tappable
+      accessibilityHint={t('forecast.title')}
+      onPress={() => navigation.navigate('Forecast')}
+      style={[styles.boxes, isAcross && styles.across]}
+      testID="weather.card"
+    >
+      {readingsOf(view, hour, units).map(({ id, amount, notes }) => (
+        <Panel key={id} style={[styles.box, isAcross && styles.fill]} testID={`weather.${id}`}>
+          <Words kind="label" muted>
+            {t(`weather.${id}`)}
+          </Words>
+          <View style={styles.amount}>
+            {id === 'wind' && fromDeg !== null && <WindArrow fromDeg={fromDeg} size={18} color={text} />}
+            <Words kind="value">
+              {amount ? formatNumber(amount.value) : t('common.missing')}
+              {amount?.unit && <Words kind="captionStrong" muted>{` ${t(`unit.${amount.unit}`)}`}</Words>}
+            </Words>
+          </View>
+          {notes.map(
+            (note) =>
+              note && (
+                <Words key={note} kind="caption" muted centered>
+                  {note}
+                </Words>
+              ),
+          )}
+        </Panel>
+      ))}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  boxes: { gap: SPACE.sm },
+  across: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  box: { alignItems: 'center', gap: 0, paddingVertical: SPACE.sm, paddingHorizontal: 2, borderRadius: RADIUS.control },
+  amount: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+});

@@ -1,0 +1,64 @@
+// What every screen of conditions shows in place of its data, or beside it.
+import type { ReactElement, ReactNode } from 'react';
+
+import { useLocalTime } from '../../hooks/useLocalTime';
+import { t } from '../../i18n';
+import { conditions, type ConditionsView, reloadByUser, useView } from '../../store/conditions';
+import type { Source } from '../../store/conditions/sources';
+import { ActionButton } from '../../ui/ActionButton';
+import { Blank } from '../../ui/Blank';
+import { IconLine } from '../../ui/IconLine';
+import { Panel } from '../../ui/Panel';
+import { Spinner } from '../../ui/Spinner';
+import { Unavailable } from '../../ui/Trouble';
+import { Words } from '../../ui/Words';
+import { LocationPrompt } from '../location/LocationPrompt';
+import { savedText } from './StaleBanner';
+
+type WithViewProps = { offlineTestID: string; children: (view: ConditionsView) => ReactNode };
+
+/** Gives its children the view, once there is a place and a connection or something saved. */
+export function WithView({ offlineTestID, children }: WithViewProps): ReactNode {
+  const view = useView();
+  if (view === null) return <LocationPrompt />;
+  if (view.outlook.state !== 'offline') return children(view);
+  return (
+    <Panel tone="neutral" testID={offlineTestID}>
+      <Blank icon="wifi-off" title={t('badge.offline')} body={t('badge.offlineBody')}>
+        <ActionButton look="outlined" label={t('common.retry')} onPress={reloadByUser} />
+      </Blank>
+    </Panel>
+  );
+}
+
+/** Names a chosen place, so that a screen is not taken to be about where the phone is. */
+export function PlaceName({ view: { place, standIn } }: { view: ConditionsView }): ReactElement | null {
+  if (place.name === undefined || standIn !== null) return null;
+  return <IconLine icon="map-marker-outline" kind="strong" text={place.name} testID="place.name" />;
+}
+
+type NoteProps = { view: ConditionsView; source: Source; title: string; loading: string };
+
+/**
+ * A source's spinner or retry, and the date of its saved value while the source is down.
+ * Nothing while it is live, or offline with a value, which the page's banner dates.
+ */
+export function SourceNote({ view, source, title, loading }: NoteProps): ReactElement | null {
+  const local = useLocalTime();
+  const status = view.sources[source];
+  if (status.state === 'live' || (status.state === 'saved' && status.because === 'offline')) return null;
+  return (
+    <>
+      {status.state === 'saved' && (
+        <Words kind="captionStrong" testID={`${source}.saved`}>
+          {savedText(status, local)}
+        </Words>
+      )}
+      {status.state === 'loading' || status.pending ? (
+        <Spinner label={loading} />
+      ) : (
+        <Unavailable source={title} onRetry={() => conditions.retry(source)} testID={`${source}.retry`} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useLocalTime } from '../../hooks/useLocalTime';
+import { t } from '../../i18n';
+import { formatDistance, formatStamp, type Local } from '../../i18n/format';
+import type { Saved } from '../../lib/loading/slot';
+import type { ConditionsView } from '../../store/conditions';
+import { RADIUS, SPACE } from '../../theme/tokens';
+import { IconLine } from '../../ui/IconLine';
+import { Panel } from '../../ui/Panel';
+import { Words } from '../../ui/Words';
+
+type Props = { view: ConditionsView; saved: Saved };
+
+export function savedText({ because, loadedAt }: Saved, { now, zone }: Local): string {
+  return t(`saved.${because}`, { when: formatStamp(loadedAt, now, zone) });
+}
+
+/** Dates the saved data on show, and names its place if that is not where the user is. */
+export function StaleBanner({ view: { standIn, place, site }, saved }: Props): ReactElement {
+  const local = useLocalTime();
+  const name = place.name ?? site?.name ?? t('search.unnamed');
+  return (
+    <Panel tone="neutral" style={styles.banner}>
+      <IconLine icon="cloud-off-outline" kind="captionStrong" text={savedText(saved, local)} testID="stale.banner">
+        {standIn !== null && (
+          <Words kind="captionStrong" testID="stale.place">
+            {standIn.miles === null
+              ? t('saved.standInNoFix', { name })
+              : t('saved.standIn', { name, distance: formatDistance(standIn.miles, local.units) })}
+          </Words>
+        )}
+      </IconLine>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingVertical: SPACE.sm, paddingHorizontal: SPACE.md, borderRadius: RADIUS.control },
+});

@@ -1,0 +1,84 @@
+import { type Amount, temperatureIn, type UnitName, type Units, windIn } from '../units/convert';
+
+export type Level = 'green' | 'yellow' | 'red';
+
+const RANK = { green: 0, yellow: 1, red: 2 };
+
+/** False if either has no verdict (null), since that cannot be compared with a color. */
+export function isBetter(a: Level | null, b: Level | null): boolean {
+  return a !== null && b !== null && RANK[a] < RANK[b];
+}
+
+export function worstLevel(levels: Level[]): Level {
+  return levels.reduce((worst, level) => (isBetter(worst, level) ? level : worst), 'green');
+}
+
+type Rule = {
+  /** The forecast layer that is judged. UV has none, and is estimated. */
+  layer: string | null;
+  /** A color starts at its limit where higher is worse, and just under it where lower is. */
+  worse: 'higher' | 'lower';
+  yellow: number;
+  red: number | null;
+  /** What an hour is when the forecast has no value for it. */
+  ifMissing: 'grey' | 'yellow' | 'unchanged';
+  /** Speeds are judged on both sides of the shoreline, and compete with each other to be the reason. */
+  unit: 'speed' | 'temperature' | 'percent' | 'index';
+};
+
+/** The measured rules, in the order in which they are given as the reason. Advisories come before them, and gaps after. */
+export const RULES = {
+  wind: { layer: 'windMph', worse: 'higher', yellow: 10, red: 15, ifMissing: 'grey', unit: 'speed' },
+  gust: { layer: 'gustMph', worse: 'higher', yellow: 15, red: 20, ifMissing: 'yellow', unit: 'speed' },
+  air: { layer: 'tempF', worse: 'lower', yellow: 55, red: 40, ifMissing: 'yellow', unit: 'temperature' },
+  precipitation: {
+    layer: 'precipPct',
+    worse: 'higher',
+    yellow: 50,
+    red: null,
+    ifMissing: 'unchanged',
+    unit: 'percent',
+  },
+  uv: { layer: null, worse: 'higher', yellow: 8, red: null, ifMissing: 'unchanged', unit: 'index' },
+} as const satisfies Record<string, Rule>;
+
+export type Measure = keyof typeof RULES;
+export const MEASURES = Object.keys(RULES) as Measure[];
+
+/** What can go unchecked besides a measure. Each holds the badge to Yellow at best. */
+const OTHER_GAPS = ['waterWind', 'shoreWind', 'oldForecast', 'elsewhere', 'noFix', 'approximate', 'checking'] as const;
+
+/** In the order in which they are named. */
+export const GAPS = ['advisories', ...MEASURES, ...OTHER_GAPS] as const;
+export type Gap = (typeof GAPS)[number];
+
+export function isWorse(measure: Measure, a: number, b: number): boolean {
+  return RULES[measure].worse === 'higher' ? a > b : a < b;
+}
+
+export function levelFor(measure: Measure, value: number): Level {
+  const { worse, yellow, red } = RULES[measure];
+  const isPast = (limit: number): boolean => (worse === 'higher' ? value >= limit : value < limit);
+  if (red !== null && isPast(red)) return 'red';
+  return isPast(yellow) ? 'yellow' : 'green';
+}
+
+const CONVERSIONS = {
+  speed: windIn,
+  temperature: temperatureIn,
+  percent: (value) => ({ value, unit: 'percent' }),
+  index: (value) => ({ value, unit: null }),
+} satisfies Record<Rule['unit'], (value: number, units: Units) => Amount<UnitName | null>>;
+
+/** A value in the reader's units. Both 19 and 20 mph round to 17 kn, so one under a limit is kept under it. */
+export function shownAmount(measure: Measure, value: number, units: Units): Amount<UnitName | null> {
+  const { unit, yellow, red } = RULES[measure];
+  const convert = (each: number): Amount<UnitName | null> => CONVERSIONS[unit](each, units);
+  const ceilings = [yellow, red].flatMap((limit) => (limit !== null && value < limit ? convert(limit).value - 1 : []));
+  const amount = convert(value);
+  return { ...amount, value: Math.min(amount.value, ...ceilings) };
+}
+
+export function isMeasure(gap: Gap): gap is Measure {
+  return gap in RULES;
+}
