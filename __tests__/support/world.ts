@@ -96,7 +96,10 @@ export function worldOf(scene, { perHost = Infinity, isSubscriber = false, watch
     /** Lets every reply and time limit pass, and gives the badge. */
     async settle() {
       await jest.advanceTimersByTimeAsync(0);
-      while (isBusy(world.state())) await jest.advanceTimersToNextTimerAsync();
+      for (let timers = 0; isBusy(world.state()); timers += 1) {
+        if (timers === 300) throw new Error('Loading never ends');
+        await jest.advanceTimersToNextTimerAsync();
+      }
       return world.badge();
     },
     /** The phone moves, and says so. */

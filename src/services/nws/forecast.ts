@@ -49,7 +49,7 @@ export function loadForecast(request: Request, onSite: (site: Site) => void): Pr
 }
 
 async function findOtherSide(nws: NwsSession): Promise<Answer | undefined> {
-  const first = [...nws.plan.first].sort(byShoreDistance).map((probe) => askProbe(nws, probe));
+  const first = byShoreDistance(nws.plan.first, nws).map((probe) => askProbe(nws, probe));
   const own = await nws.ownSite();
   // Nearest first, so that a further probe that hangs cannot hold the grid up.
   for (const asking of first) {

@@ -1,4 +1,5 @@
 // NWS has no call for the nearest marine zone. So the map of the water picks some points, and NWS is asked about each.
+import { milesBetween } from '../../lib/geo/point';
 import type { Probe } from '../../lib/shore/plan';
 import type { Site } from '../../lib/weather/model';
 import type { NwsSession } from './session';
@@ -13,7 +14,12 @@ export function askProbe(nws: NwsSession, probe: Probe): Promise<Answer> {
   );
 }
 
-export const byShoreDistance = (a: Probe, b: Probe): number => a.shoreMi - b.shoreMi;
+/** By the distance to their shoreline, then to themselves, so that the order of the replies changes nothing. */
+export function byShoreDistance<T extends Probe>(probes: T[], { anchor }: NwsSession): T[] {
+  return [...probes].sort(
+    (a, b) => a.shoreMi - b.shoreMi || milesBetween(anchor, a.point) - milesBetween(anchor, b.point),
+  );
+}
 
 export function isAcrossFrom(own: Site, { site }: Answer): boolean {
   return site !== null && site.isMarine !== own.isMarine;
@@ -42,6 +48,5 @@ export async function surveyShore(
   } else if (needsMore()) {
     await Promise.all(nws.plan.wider().map(hear));
   }
-  // Ties are settled by position, so that the order of the replies changes nothing.
-  return answers.sort((a, b) => byShoreDistance(a, b) || a.point.lat - b.point.lat || a.point.lon - b.point.lon);
+  return byShoreDistance(answers, nws);
 }
