@@ -70,9 +70,9 @@ it('refuses other countries and the open ocean', () => {
 
 it('names the likely slip', () => {
   for (const [lat, lon, cause] of [
-    [47.61, 122.34, /longitude probably is missing its minus sign: try 47.61, -122.34\.$/],
-    [13.44, -144.79, /longitude probably should have no minus sign: try 13.44, 144.79\.$/],
-    [-39.77, -86.16, /latitude probably should have no minus sign/],
+    [47.61, 122.34, /longitude is probably missing its minus sign: try 47.61, -122.34\.$/],
+    [13.44, -144.79, /longitude should probably have no minus sign: try 13.44, 144.79\.$/],
+    [-39.77, -86.16, /latitude should probably have no minus sign/],
     [-86.16, 39.77, /swapped: try 39.77, -86.16\.$/],
     [-39.77, 86.16, /on the wrong number: try 39.77, -86.16\.$/],
     [51.5, -0.12, /Check the coordinates/],

@@ -17,7 +17,7 @@ const RESERVATION_MS = 10 * MINUTE_MS;
 
 const fileOf = ({ settings }: Context, id: string): string => join(settings.photoDir, `${id}.jpg`);
 
-/** Deletes the files that belong to no item and to no save under way. */
+/** Deletes the files that belong to no post and to no save under way. */
 export async function deleteLoosePhotos(context: Context): Promise<void> {
   const { db, now } = context;
   const unreserved = or(isNull(photos.reservedUntil), lte(photos.reservedUntil, now()));
@@ -33,7 +33,7 @@ export async function deleteLoosePhotos(context: Context): Promise<void> {
 
 /**
  * Writes the new photos, runs a change that may attach them or let others go, and then deletes every file left
- * without an item, whether the change went through or not.
+ * without a post, whether the change went through or not.
  */
 export async function changeWithPhotos<Result>(
   context: Context,
@@ -63,13 +63,13 @@ export async function changeWithPhotos<Result>(
 }
 
 export async function readPhoto(context: Context, id: string, viewer: 'public' | 'moderator'): Promise<Buffer> {
-  const [item] = await context.db
+  const [post] = await context.db
     .select({ launchHidden: launches.hidden, hazardHidden: hazards.hidden })
     .from(photos)
     .leftJoin(launches, eq(launches.id, photos.launchId))
     .leftJoin(hazards, eq(hazards.id, photos.hazardId))
     .where(eq(photos.id, id));
-  const hidden = item?.launchHidden ?? item?.hazardHidden ?? null;
+  const hidden = post?.launchHidden ?? post?.hazardHidden ?? null;
   if (hidden === null || (hidden && viewer === 'public')) throw notFound();
 
   return readFile(fileOf(context, id)).catch((error: unknown) => {

@@ -72,10 +72,11 @@ export function isInUs(point: Point): boolean {
 }
 
 function likelyCause({ lat, lon }: Point): string {
-  const signIs = (degrees: number): string => (degrees > 0 ? 'is missing its minus sign' : 'should have no minus sign');
+  const signSlip = (degrees: number): string =>
+    degrees > 0 ? 'is probably missing its minus sign' : 'should probably have no minus sign';
   const slips = [
-    { cause: `The longitude probably ${signIs(lon)}`, meant: { lat, lon: -lon } },
-    { cause: `The latitude probably ${signIs(lat)}`, meant: { lat: -lat, lon } },
+    { cause: `The longitude ${signSlip(lon)}`, meant: { lat, lon: -lon } },
+    { cause: `The latitude ${signSlip(lat)}`, meant: { lat: -lat, lon } },
     { cause: 'The latitude and longitude are probably swapped', meant: { lat: lon, lon: lat } },
     { cause: 'The minus sign is probably on the wrong number', meant: { lat: -lat, lon: -lon } },
   ];

@@ -17,7 +17,7 @@ export function PinTag({ title, detail }: NonNullable<Pin['tag']>): ReactElement
       <Words kind="captionStrong" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
         {title}
       </Words>
-      <Words kind="label" muted maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+      <Words kind="caption" muted maxFontSizeMultiplier={MAX_TEXT_SCALE}>
         {detail}
       </Words>
     </View>
