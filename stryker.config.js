@@ -14,10 +14,19 @@ const part = process.env.MUTATE;
 const { mutate, tests } = PARTS[part];
 const testMatch = tests.map((name) => `**/__tests__/${name}.test.ts`);
 
+const testEnvironment = '<rootDir>/__tests__/support/failFastEnvironment.js';
+
 module.exports = {
   mutate,
   testRunner: 'jest',
-  jest: { config: { ...projects.find(({ displayName }) => displayName === 'logic'), projects: [], testMatch } },
+  jest: {
+    config: {
+      ...projects.find(({ displayName }) => displayName === 'logic'),
+      projects: [],
+      testMatch,
+      testEnvironment,
+    },
+  },
   coverageAnalysis: 'perTest',
   concurrency: 3,
   timeoutMS: 15_000,

@@ -31,7 +31,19 @@ type Props = PropsWithChildren<{
 const MAX_PINNED_TITLE_SCALE = 1.15;
 
 export function Page(props: Props): ReactElement {
-  const { title, subtitle, caption, action, footer, scrolls = true, isDense, pull, scrollRef, testID, children } = props;
+  const {
+    title,
+    subtitle,
+    caption,
+    action,
+    footer,
+    scrolls = true,
+    isDense,
+    pull,
+    scrollRef,
+    testID,
+    children,
+  } = props;
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { top, ...measured } = useTopOnScreen();

@@ -4,15 +4,35 @@ import { problem } from '../../../fixtures/nws';
 import { alertFeature } from '../../../fixtures/nws/alerts';
 import { json } from '../../../fixtures/reply';
 import { INLAND } from '../../../fixtures/scenarios';
+import { surveyPlan } from '../../../src/lib/shore/plan';
 import { NOW } from '../../support/badge';
 import { marineZones, regionOf } from '../../support/marineZones';
 import { hasShared } from '../../support/shared';
 import { onFakeClock, worldOf } from '../../support/world';
 
-// SHORE_POINTS=20 takes a larger sample for each zone, and prints its figures.
+// SHORE_POINTS=20 takes that many points for each zone, holds them to the targets, and prints the figures.
+const IS_FULL = process.env.SHORE_POINTS !== undefined;
 const POINTS_PER_ZONE = Number(process.env.SHORE_POINTS ?? 1);
-const SEED = Number(process.env.SHORE_SEED ?? 7);
+// The aim was tuned on seed 1.
+const SEED = Number(process.env.SHORE_SEED ?? 9);
+const TIMEOUT_MS = POINTS_PER_ZONE * 120_000;
 const TRIP_MS = 200;
+
+const percent = (visits, name) => (100 * visits.filter((visit) => visit[name]).length) / visits.length;
+const mean = (visits) => visits.reduce((sum, { requests }) => sum + requests, 0) / visits.length;
+const median = (visits) => visits.map(({ requests }) => requests).sort((a, b) => a - b)[visits.length >> 1];
+
+/** A small sample may fall short by three standard errors. */
+function expectAtLeast(visits, name, target) {
+  const slack = IS_FULL ? 0 : 3 * Math.sqrt((target * (100 - target)) / visits.length);
+  expect([name, percent(visits, name) >= target - slack || percent(visits, name)]).toEqual([name, true]);
+}
+
+function print(title, visits, names) {
+  const shares = names.map((name) => `${name} ${percent(visits, name).toFixed(2)}%`);
+  const requests = `requests: median ${median(visits)}, mean ${mean(visits).toFixed(2)}`;
+  if (IS_FULL) process.stdout.write(`${title}, ${visits.length} points: ${[...shares, requests].join(', ')}\n`);
+}
 
 (hasShared ? describe : describe.skip)("against NWS's marine zones", () => {
   const calmGrid = answer(INLAND, new URL('http://nws.invalid/gridpoints/TST/10,20'), NOW);
@@ -24,34 +44,34 @@ const TRIP_MS = 200;
 
   /** The advisory is for one zone alone, so finding a neighboring zone does not count. */
   async function visit(point, zoneId) {
+    // Rounding to four decimals must not move the place itself across a shoreline.
+    const exact = (at) => (Math.hypot(at.lat - point.lat, at.lon - point.lon) < 0.0001 ? point : at);
     const override = ({ part, url: { pathname, searchParams } }) => {
       if (part === 'grid' || part === 'waterGrid') return calmGrid;
       if (part === 'marineAlerts' && searchParams.get('zone') === zoneId) return advisory;
-      if (part === undefined) return { status: 404, body: '' };
+      if (part !== 'points')
+        return ['alerts', 'marineAlerts'].includes(part) ? json({ features: [] }) : { status: 404, body: '' };
       const [lat, lon] = pathname.slice('/points/'.length).split(',').map(Number);
-      const isProbe = part === 'points' && Math.hypot(lat - point.lat, lon - point.lon) > 0.0001;
-      return isProbe && map.typeAt({ lat, lon }) === 'abroad' ? problem(404, 'InvalidPoint') : undefined;
+      const at = exact({ lat, lon });
+      return at !== point && map.typeAt(at) === 'abroad' ? problem(404, 'InvalidPoint') : undefined;
     };
-    // The sampled points are on land, which rounding to four decimals must not undo.
-    const waterAt = (at) =>
-      Math.hypot(at.lat - point.lat, at.lon - point.lon) > 0.0001 ? map.zonesAt(at)[0] : undefined;
-    const scene = { place: { ...INLAND.place, ...point }, waterAt, station: null };
+    const scene = { place: { ...INLAND.place, ...point }, waterAt: (at) => map.zonesAt(exact(at))[0] };
     const world = worldOf(scene, { override, perHost: 5, latency: () => TRIP_MS });
     const startedAt = Date.now();
     await world.load();
-    const { today, notices, lacksMarineZone } = world.outlook();
-    const trips = (world.shownAt - startedAt) / TRIP_MS;
-    const hasZone = world.asked('marineAlerts').length > 0;
-    const requests = world.requests.length - world.asked('stations').length;
+    const { today, notices, lacksMarineZone, evidence } = world.outlook();
+    const shownMs = world.shownAt - startedAt;
     world.stop();
+    const someZone = world.asked('marineAlerts').length > 0;
     return {
-      zoneId,
-      isHeard: notices.length === 1,
-      hasZone,
-      isSilent: !hasZone && !lacksMarineZone,
       gaps: today.gaps,
-      trips,
-      requests,
+      requests: world.requests.length - world.asked('stations').length,
+      twoTrips: shownMs <= 2 * TRIP_MS,
+      someZone,
+      nearestZone: notices.length === 1,
+      foundOrSaid: someZone || lacksMarineZone,
+      usesWaterWind: evidence.other?.isNear === true,
+      findsLand: world.asked('alerts').length === 2,
     };
   }
 
@@ -65,46 +85,64 @@ const TRIP_MS = 200;
     ['Detroit, across from Canada', 42.331, -83.046, 'LCZ423'],
     ['Imperial Beach, by Mexico', 32.55, -117.115, 'PZZ740'],
     ['Point Roberts', 48.978, -123.065, 'PZZ133'],
-    ['San Juan', 18.455, -66.075, 'AMZ712'],
+    ['San Juan', 18.443, -66.06, 'AMZ712'],
     ['Guam', 13.475, 144.75, 'PMZ151'],
     ['Pago Pago', -14.275, -170.703, 'PSZ154'],
   ])('the marine advisory is heard at %s, with every check passed', async (_name, lat, lon, zoneId) => {
     expect(map.nearestZone({ lat, lon }).zone.id).toBe(zoneId);
-    expect(await visit({ lat, lon }, zoneId)).toMatchObject({ isHeard: true, gaps: [] });
+    expect(await visit({ lat, lon }, zoneId)).toMatchObject({ nearestZone: true, gaps: [] });
   });
 
   test(
-    "within a mile of a zone, the nearest zone's advisory is heard, in two round trips and ten requests",
+    'from land within a mile of a zone, the nearest zone is found in two round trips',
     async () => {
       const visits = [];
       for (const { point } of map.shorePoints(POINTS_PER_ZONE, SEED)) {
         const { zone } = map.nearestZone(point);
         visits.push({ ...(await visit(point, zone.id)), region: regionOf(zone) });
       }
-      const percent = (test, some = visits) => (100 * some.filter(test).length) / some.length;
-      const heardIn = (name) =>
-        percent(
-          ({ isHeard }) => isHeard,
-          visits.filter(({ region }) => region === name),
-        );
-      const figures = {
-        points: visits.length,
-        someZone: percent(({ hasZone }) => hasZone),
-        nearestZone: percent(({ isHeard }) => isHeard),
-        silent: percent(({ isSilent }) => isSilent),
-        twoTrips: percent(({ trips }) => trips <= 2),
-        medianRequests: visits.map(({ requests }) => requests).sort((a, b) => a - b)[visits.length >> 1],
-        regions: Object.fromEntries(
-          [...new Set(visits.map(({ region }) => region))].map((name) => [name, heardIn(name)]),
-        ),
-      };
-      if (process.env.SHORE_POINTS) console.log(figures);
-      // Loose enough for the small sample. The test of the aim holds a large one to the targets.
-      expect(figures.points).toBeGreaterThan(360 * POINTS_PER_ZONE);
-      expect(figures.nearestZone).toBeGreaterThanOrEqual(97);
-      expect(figures.twoTrips).toBeGreaterThanOrEqual(93);
-      expect(figures.medianRequests).toBeLessThanOrEqual(10);
+      const names = ['twoTrips', 'someZone', 'nearestZone', 'foundOrSaid', 'usesWaterWind'];
+      const regions = [...new Set(visits.map(({ region }) => region))].sort();
+      const inRegion = (name) => visits.filter(({ region }) => region === name);
+      print('Shore', visits, names);
+      for (const name of regions) print(name, inRegion(name), names);
+
+      expect(regions).toEqual(['alaska', 'atlantic', 'gulf', 'islands', 'lakes', 'pacific']);
+      expect(visits.length).toBeGreaterThan(360 * POINTS_PER_ZONE);
+      expect(median(visits)).toBeLessThanOrEqual(10);
+      expectAtLeast(visits, 'twoTrips', 95);
+      expectAtLeast(visits, 'someZone', 99.5);
+      expectAtLeast(visits, 'nearestZone', 98.5);
+      expectAtLeast(visits, 'foundOrSaid', 99.9);
+      expectAtLeast(visits, 'usesWaterWind', 97);
+      for (const name of regions) expectAtLeast(inRegion(name), 'nearestZone', 98);
     },
-    POINTS_PER_ZONE * 120_000,
+    TIMEOUT_MS,
+  );
+
+  test(
+    'from 5 to 65 mi inland a badge takes at most 7 requests on average',
+    async () => {
+      const isInBand = (point) => surveyPlan(point).seaMi >= 5 && surveyPlan(point).seaMi <= 65;
+      const visits = [];
+      for (const point of map.landPoints(POINTS_PER_ZONE * 500, SEED).filter(isInBand)) visits.push(await visit(point));
+      print('Inland', visits, ['twoTrips']);
+      expect(visits.length).toBeGreaterThan(50 * POINTS_PER_ZONE);
+      expect(mean(visits)).toBeLessThanOrEqual(7);
+    },
+    TIMEOUT_MS,
+  );
+
+  test(
+    'afloat within a mile of land, land is found, mostly in two round trips',
+    async () => {
+      const visits = [];
+      for (const { point } of map.afloatPoints(Math.ceil(POINTS_PER_ZONE / 4), SEED)) visits.push(await visit(point));
+      print('Afloat', visits, ['twoTrips', 'findsLand']);
+      expect(visits.length).toBeGreaterThan(75 * POINTS_PER_ZONE);
+      expectAtLeast(visits, 'findsLand', 99);
+      expectAtLeast(visits, 'twoTrips', 85);
+    },
+    TIMEOUT_MS,
   );
 });

@@ -16,6 +16,8 @@ export type Probe = {
 export type SurveyPlan = {
   /** At most three, to send at once. Empty where no marine zone can be near. */
   first: Probe[];
+  /** One more within a mile, if the place is land and a first probe was marine: a nearer water can be another zone. */
+  nearer: () => Probe[];
   /** To send at once, if the place is land and no first probe was marine. */
   wider: () => Probe[];
   /** Land, nearest first, to try in turn if the place is marine and no first probe was land. */
@@ -98,7 +100,8 @@ function landfall(spots: Spot[], allLand: () => Spot[]): Spot[] {
 
 export function surveyPlan(place: Point): SurveyPlan {
   const patch = patchAround(place, REACH_MI + MARGIN_MI);
-  if (patch === null) return { first: [], wider: () => [], ashore: () => [], seaMi: Infinity, expectsZone: false };
+  if (patch === null)
+    return { first: [], nearer: () => [], wider: () => [], ashore: () => [], seaMi: Infinity, expectsZone: false };
   const forLand = (spot: Spot): Probe => aimedProbe(patch, spot);
   const forWater = (spot: Spot): Probe =>
     spot.cell === LAND ? blindProbe(patch.centerOf(spot.index), spot.miles) : aimedProbe(patch, spot);
@@ -119,9 +122,17 @@ export function surveyPlan(place: Point): SurveyPlan {
 
   return {
     first: [...onWater.map(forWater), ...onLand.map(forLand)],
+    nearer: () =>
+      choose(
+        unasked.filter(({ miles }) => miles <= AT_HAND_MI),
+        'water',
+        [CREEK],
+        onWater,
+      ).map(forWater),
     wider: () => [
       ...(hasWaterAtHand ? choose(unasked, 'water', WIDER, onWater).map(forWater) : []),
-      ...(isSeaside ? blindRings(place) : []),
+      // The rings cannot reach a sea that is further off, only a creek of it that the map lacks.
+      ...(nearSeaMi <= REACH_MI || (isSeaside && hasWaterAtHand) ? blindRings(place) : []),
     ],
     ashore: () =>
       choose(land(), 'land', ASHORE, onLand)

@@ -25,9 +25,12 @@ export function isAcrossFrom(own: Site, { site }: Answer): boolean {
   return site !== null && site.isMarine !== own.isMarine;
 }
 
+// With the two grids, this many zones' alerts fill Android's five slots.
+const MOST_ZONES = 3;
+
 /**
- * Every probe's answer, nearest first; `onAnswer` hears each as it comes. More probes are sent only if the first all
- * answered, and none was across the shoreline. Any number of sources can call this for the price of one.
+ * Every probe's answer, nearest first; `onAnswer` hears each as it comes. More probes follow only if the first all
+ * answered. Any number of sources can call this for the price of one.
  */
 export async function surveyShore(
   nws: NwsSession,
@@ -41,12 +44,13 @@ export async function surveyShore(
     onAnswer?.(answer, await ownOrNull);
   };
   const [own] = await Promise.all([ownOrNull, ...nws.plan.first.map(hear)]);
-  const needsMore = (): boolean =>
-    own !== null && !answers.some((answer) => answer.errors.length > 0 || isAcrossFrom(own, answer));
+  const hasFailed = (): boolean => answers.some(({ errors }) => errors.length > 0);
   if (own?.isMarine) {
-    for (const probe of needsMore() ? nws.plan.ashore() : []) if (needsMore()) await hear(probe);
-  } else if (needsMore()) {
-    await Promise.all(nws.plan.wider().map(hear));
+    const needsLand = (): boolean => !hasFailed() && !answers.some((answer) => isAcrossFrom(own, answer));
+    for (const probe of needsLand() ? nws.plan.ashore() : []) if (needsLand()) await hear(probe);
+  } else if (own !== null && !hasFailed()) {
+    const zones = new Set(answers.flatMap(({ site }) => (site?.isMarine ? site.areaIds : []))).size;
+    if (zones < MOST_ZONES) await Promise.all((zones === 0 ? nws.plan.wider() : nws.plan.nearer()).map(hear));
   }
   return byShoreDistance(answers, nws);
 }
