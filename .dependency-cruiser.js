@@ -6,6 +6,7 @@ const forbid = (name, from, to) => ({ name, severity: 'error', from: { path: fro
 module.exports = {
   forbidden: [
     forbid('no-cycles', '', { circular: true }),
+    { ...forbid('no-cycles-between-features', '^src/features/[^/]+$', { circular: true }), scope: 'folder' },
     ...LAYERS.slice(1).map((layer, index) =>
       forbid(`${layer}-imports-upward`, `^src/(${layer})/`, {
         path: `^src/(${LAYERS.slice(0, index + 1).join('|')})/`,

@@ -14,7 +14,7 @@ const part = process.env.MUTATE;
 const { mutate, tests } = PARTS[part];
 const testMatch = tests.map((name) => `**/__tests__/${name}.test.ts`);
 
-const testEnvironment = '<rootDir>/__tests__/support/failFastEnvironment.js';
+const testEnvironment = require.resolve('./__tests__/support/failFastEnvironment.js');
 
 module.exports = {
   mutate,

@@ -11,7 +11,7 @@ import * as SecureStore from 'expo-secure-store';
 import { AppState, Linking, Platform, RefreshControl } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { communityScreens, communityTabs } from '../../src/navigation/routes/community';
+import { STACK_SCREENS, TAB_SCREENS } from '../../src/navigation/screens';
 import { queryClient } from '../../src/services/backend/queryClient';
 import { conditions } from '../../src/store/conditions';
 import { useSessionStore } from '../../src/store/session';
@@ -73,7 +73,7 @@ const press = async (role, name) => userEvent.press(await screen.findByRole(role
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 async function open(initialRouteName, initialParams) {
-  const screens = { ...communityTabs, ...communityScreens };
+  const screens = { ...TAB_SCREENS, ...STACK_SCREENS };
   screens[initialRouteName] = { ...screens[initialRouteName], initialParams };
   const Routes = createStaticNavigation(createNativeStackNavigator({ initialRouteName, screens }));
   render(

@@ -6,7 +6,7 @@ import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { referenceScreens, referenceTabs } from '../../src/navigation/routes/reference';
+import { STACK_SCREENS, TAB_SCREENS } from '../../src/navigation/screens';
 import { queryClient } from '../../src/services/backend/queryClient';
 import { conditions } from '../../src/store/conditions';
 import { restorePreferences, usePreferences } from '../../src/store/preferences';
@@ -24,7 +24,7 @@ const press = async (role, name) => userEvent.press(await screen.findByRole(role
 const stored = async (key) => JSON.parse(await AsyncStorage.getItem(key))?.value;
 
 async function open(initialRouteName) {
-  const screens = { ...referenceTabs, ...referenceScreens };
+  const screens = { ...TAB_SCREENS, ...STACK_SCREENS };
   const Routes = createStaticNavigation(createNativeStackNavigator({ initialRouteName, screens }));
   render(
     <SafeAreaProvider>

@@ -1,5 +1,5 @@
 import type { Point } from '../../src/lib/geo/point';
-import { SOURCE_URLS, USER_AGENT } from '../../src/services/addresses';
+import { PHONE_HEADERS, SOURCE_URLS } from '../../src/services/addresses';
 import type { Access } from '../../src/services/http';
 import { UNSTORED_LISTING } from '../../src/services/tides/stations';
 import { createController } from '../../src/store/conditions/controller';
@@ -8,7 +8,7 @@ import { type ConditionsView, viewOf } from '../../src/store/conditions/view';
 export const NODE_ACCESS: Access = {
   urls: SOURCE_URLS,
   fetch,
-  headers: { 'User-Agent': USER_AGENT },
+  headers: PHONE_HEADERS,
   perHost: Infinity,
 };
 

@@ -4,16 +4,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Platform } from 'react-native';
 
 import { BackButton } from './BackButton';
-import { badgeScreens, badgeTabs } from './routes/badge';
-import { communityScreens, communityTabs } from './routes/community';
-import { paidScreens } from './routes/paid';
-import { referenceScreens, referenceTabs } from './routes/reference';
+import { STACK_SCREENS, TAB_SCREENS } from './screens';
 import { TabBar } from './TabBar';
 
 const tabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
   screenOptions: { headerShown: false },
-  screens: { ...badgeTabs, ...communityTabs, ...referenceTabs },
+  screens: TAB_SCREENS,
 });
 
 const stack = createNativeStackNavigator({
@@ -24,10 +21,7 @@ const stack = createNativeStackNavigator({
   },
   screens: {
     Tabs: { screen: tabs, options: { headerShown: false } },
-    ...badgeScreens,
-    ...communityScreens,
-    ...referenceScreens,
-    ...paidScreens,
+    ...STACK_SCREENS,
   },
 });
 

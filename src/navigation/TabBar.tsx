@@ -5,7 +5,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { SPACE } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 import { Tappable } from '../ui/Tappable';
-import { Words } from '../ui/Words';
+import { AppText } from '../ui/AppText';
 
 const ICON_SIZE = 24;
 // Five labels must share the width of a small phone.
@@ -32,9 +32,9 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             style={[styles.tab, focused && { borderTopColor: color }]}
           >
             {options?.tabBarIcon?.({ focused, color, size: ICON_SIZE })}
-            <Words kind="tab" color={color} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+            <AppText kind="tab" color={color} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
               {options?.title}
-            </Words>
+            </AppText>
           </Tappable>
         );
       })}

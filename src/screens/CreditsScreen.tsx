@@ -1,11 +1,20 @@
+import { GEONAMES_CREDIT, OSM_CREDIT } from '@paddling/contract';
 import type { ReactElement } from 'react';
 
-import { showWebPage } from '../features/links/showWebPage';
-import { CREDITS } from '../features/settings/credits';
+import { showWebPage } from '../features/links/WebLink';
 import { t } from '../i18n';
 import { Page } from '../ui/Page';
 import { LinkRow, RowList } from '../ui/Rows';
-import { Words } from '../ui/Words';
+import { AppText } from '../ui/AppText';
+
+const CREDITS = [
+  { id: 'nws', url: 'https://www.weather.gov' },
+  { id: 'noaa', url: 'https://tidesandcurrents.noaa.gov' },
+  { id: 'usgs', url: 'https://waterdata.usgs.gov' },
+  { id: 'osm', url: OSM_CREDIT.url },
+  { id: 'geonames', url: GEONAMES_CREDIT.url },
+  { id: 'census', url: 'https://github.com/topojson/us-atlas' },
+] as const;
 
 export function CreditsScreen(): ReactElement {
   return (
@@ -21,12 +30,12 @@ export function CreditsScreen(): ReactElement {
           />
         ))}
       </RowList>
-      <Words kind="caption" muted>
+      <AppText kind="caption" muted>
         {t('credits.computed')}
-      </Words>
-      <Words kind="caption" muted>
+      </AppText>
+      <AppText kind="caption" muted>
         {t('credits.independent')}
-      </Words>
+      </AppText>
     </Page>
   );
 }

@@ -11,7 +11,7 @@ import { ActionButton } from '../ui/ActionButton';
 import { Icon } from '../ui/Icon';
 import { Page } from '../ui/Page';
 import { Panel } from '../ui/Panel';
-import { Words } from '../ui/Words';
+import { AppText } from '../ui/AppText';
 
 export function DisclaimerScreen(): ReactElement {
   const palette = usePalette();
@@ -21,9 +21,9 @@ export function DisclaimerScreen(): ReactElement {
       <Page testID="onboarding.screen">
         <View style={styles.heading}>
           <Icon name="kayaking" size={48} color={palette.primary} />
-          <Words kind="title" role="heading" aria-level={1} centered>
+          <AppText kind="title" role="heading" aria-level={1} centered>
             {t('common.appName')}
-          </Words>
+          </AppText>
         </View>
         <Panel title={t('safety.title')}>
           <SafetyStatement />
@@ -32,9 +32,9 @@ export function DisclaimerScreen(): ReactElement {
             onPress={() => setPreferences({ acceptedSafety: true })}
             testID="onboarding.accept"
           />
-          <Words kind="caption" muted centered>
+          <AppText kind="caption" muted centered>
             {t('safety.locationNext')}
-          </Words>
+          </AppText>
         </Panel>
       </Page>
     </View>

@@ -9,7 +9,7 @@ import { useUnits } from '../store/preferences';
 import { useIsSubscriber } from '../store/tier';
 import { Page } from '../ui/Page';
 import { RowList } from '../ui/Rows';
-import { Words } from '../ui/Words';
+import { AppText } from '../ui/AppText';
 
 export function ForecastScreen(): ReactElement {
   const days = useForecastDays();
@@ -27,9 +27,9 @@ export function ForecastScreen(): ReactElement {
         )}
       </WithForecast>
       {!isSubscriber && <LockedDaysRow />}
-      <Words kind="caption" muted>
+      <AppText kind="caption" muted>
         {t('forecast.note', { unit: windUnitText(units) })}
-      </Words>
+      </AppText>
     </Page>
   );
 }

@@ -15,7 +15,7 @@ import { HAZARDS } from '../services/backend/posts';
 import { useNow } from '../store/conditions';
 import { PageTitle } from '../ui/Page';
 import { Panel } from '../ui/Panel';
-import { Words } from '../ui/Words';
+import { AppText } from '../ui/AppText';
 
 type Props = StaticScreenProps<{ hazard: Hazard }>;
 
@@ -30,7 +30,7 @@ export function HazardDetailScreen({ route }: Props): ReactElement {
         <>
           <PageTitle title={hazardName(hazard)} subtitle={hazardStanding(hazard, now)} action={<RefreshButton />} />
           <Panel>
-            <Words>{hazard.description}</Words>
+            <AppText>{hazard.description}</AppText>
           </Panel>
           <SpotMap label={t('map.satellite')} icon="map-marker-alert" point={hazard} />
           <HazardCaveat />

@@ -10,7 +10,7 @@ import { useSignInGate } from '../hooks/useSignInGate';
 import { t } from '../i18n';
 import { useSession } from '../store/session';
 import { ActionButton } from '../ui/ActionButton';
-import { Blank } from '../ui/Blank';
+import { EmptyView } from '../ui/EmptyView';
 import { Page } from '../ui/Page';
 import { RowList } from '../ui/Rows';
 import { SectionTitle } from '../ui/SectionTitle';
@@ -32,9 +32,9 @@ export function MyContributionsScreen(): ReactElement {
         </>
       )}
       {session === null && (
-        <Blank icon="account-outline" title={t('account.signedOutTitle')}>
+        <EmptyView icon="account-outline" title={t('account.signedOutTitle')}>
           <ActionButton label={t('account.signIn')} onPress={() => navigation.navigate('SignIn', {})} />
-        </Blank>
+        </EmptyView>
       )}
     </Page>
   );
@@ -47,10 +47,10 @@ function OwnPosts(): ReactElement {
   const { launches, hazards } = query.data;
   if (launches.length + hazards.length === 0) {
     return (
-      <Blank icon="map-marker-plus-outline" title={t('account.emptyTitle')} body={t('account.emptyBody')}>
+      <EmptyView icon="map-marker-plus-outline" title={t('account.emptyTitle')} body={t('account.emptyBody')}>
         <ActionButton label={t('launches.add')} onPress={() => open('LaunchForm')} />
         <ActionButton look="outlined" label={t('hazards.add')} onPress={() => open('HazardForm')} />
-      </Blank>
+      </EmptyView>
     );
   }
   return (

@@ -10,7 +10,7 @@ import { choosePlace, resetToGps } from '../store/chosenPlace';
 import type { NamedPlace } from '../store/conditions';
 import { useIsSubscriber } from '../store/tier';
 import { ActionButton } from '../ui/ActionButton';
-import { Blank } from '../ui/Blank';
+import { EmptyView } from '../ui/EmptyView';
 import { TextField } from '../ui/Field';
 import { Page } from '../ui/Page';
 
@@ -27,9 +27,9 @@ export function SearchScreen(): ReactElement {
   if (!useIsSubscriber()) {
     return (
       <Page testID="search.screen">
-        <Blank icon="lock-outline" title={t('search.endedTitle')} body={t('search.endedBody')}>
+        <EmptyView icon="lock-outline" title={t('search.endedTitle')} body={t('search.endedBody')}>
           <ActionButton label={t('search.plans')} onPress={() => navigation.navigate('Paywall')} />
-        </Blank>
+        </EmptyView>
       </Page>
     );
   }

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { AccountRow, DeleteAccountRow, SignOutRow } from '../features/account/AccountRows';
-import { showWebPage } from '../features/links/showWebPage';
+import { showWebPage } from '../features/links/WebLink';
 import { SubscriptionRow } from '../features/paywall/PaywallRows';
 import { UnitsCard } from '../features/settings/UnitsCard';
 import { t } from '../i18n';

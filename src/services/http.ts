@@ -52,7 +52,7 @@ export function readReply<T>(schema: v.GenericSchema<unknown, T>, reply: unknown
   return parsed.output;
 }
 
-const Json = v.pipe(v.string(), v.maxLength(MAX_REPLY_CHARS), v.parseJson());
+const jsonSchema = v.pipe(v.string(), v.maxLength(MAX_REPLY_CHARS), v.parseJson());
 
 export async function getJson(
   access: Access,
@@ -69,5 +69,5 @@ export async function getJson(
     .catch(fail('unreachable'));
   const body = await response.text().catch(fail('malformed'));
   if (!response.ok) throw new SourceError('refused', response.status, body);
-  return readReply(Json, body);
+  return readReply(jsonSchema, body);
 }

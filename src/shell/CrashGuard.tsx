@@ -2,7 +2,7 @@ import { Component, type PropsWithChildren, type ReactNode } from 'react';
 
 import { t } from '../i18n';
 import { ActionButton } from '../ui/ActionButton';
-import { Blank } from '../ui/Blank';
+import { EmptyView } from '../ui/EmptyView';
 import { Page } from '../ui/Page';
 
 type State = { crashed: boolean };
@@ -19,9 +19,9 @@ export class CrashGuard extends Component<PropsWithChildren, State> {
     if (!this.state.crashed) return this.props.children;
     return (
       <Page title={t('common.appName')} testID="crash.screen">
-        <Blank icon="alert-circle-outline" title={t('crash.title')} body={t('crash.body')}>
+        <EmptyView icon="alert-circle-outline" title={t('crash.title')} body={t('crash.body')}>
           <ActionButton label={t('crash.action')} onPress={() => this.setState({ crashed: false })} />
-        </Blank>
+        </EmptyView>
       </Page>
     );
   }

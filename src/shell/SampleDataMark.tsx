@@ -4,7 +4,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { t } from '../i18n';
 import { SPACE } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
-import { Words } from '../ui/Words';
+import { AppText } from '../ui/AppText';
 
 /** A bar over the whole app. It takes the top inset, so the screens under it must not. */
 export function SampleDataMark({ children }: PropsWithChildren): ReactElement {
@@ -13,9 +13,9 @@ export function SampleDataMark({ children }: PropsWithChildren): ReactElement {
   const look = { backgroundColor: palette.text, padding: SPACE.xs, paddingTop: insets.top + SPACE.xs, flexShrink: 0 };
   return (
     <>
-      <Words kind="captionStrong" color={palette.page} centered style={look} testID="sample.mark">
+      <AppText kind="captionStrong" color={palette.page} centered style={look} testID="sample.mark">
         {t('common.sampleData')}
-      </Words>
+      </AppText>
       <SafeAreaInsetsContext value={{ ...insets, top: 0 }}>{children}</SafeAreaInsetsContext>
     </>
   );

@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 import { Tappable } from './Tappable';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 type Props = {
   label: string;
@@ -44,9 +44,9 @@ export function ActionButton({
       style={[styles.button, { backgroundColor: fill, borderColor: edge }]}
     >
       {(busy || working) && <ActivityIndicator color={ink} aria-hidden />}
-      <Words kind="strong" color={ink} centered>
+      <AppText kind="strong" color={ink} centered>
         {label}
-      </Words>
+      </AppText>
     </Tappable>
   );
 }

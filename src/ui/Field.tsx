@@ -5,7 +5,7 @@ import { useTextScale } from '../theme/textScale';
 import { FONT, RADIUS, SPACE, TOUCH_SIZE } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 import { useAnnouncement } from './useAnnouncement';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 type Props = { label: string; hint?: string; error?: string };
 
@@ -17,19 +17,19 @@ export function Field({ label, hint, error, children }: PropsWithChildren<Props>
   const palette = usePalette();
   return (
     <View style={styles.field}>
-      <Words kind="overline" muted>
+      <AppText kind="overline" muted>
         {label}
-      </Words>
+      </AppText>
       {children}
       {error !== undefined && (
-        <Words kind="captionStrong" role="alert" color={palette.danger.ink}>
+        <AppText kind="captionStrong" role="alert" color={palette.danger.ink}>
           {error}
-        </Words>
+        </AppText>
       )}
       {error === undefined && hint !== undefined && (
-        <Words kind="caption" muted>
+        <AppText kind="caption" muted>
           {hint}
-        </Words>
+        </AppText>
       )}
     </View>
   );

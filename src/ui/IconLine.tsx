@@ -5,7 +5,7 @@ import { useTextScale } from '../theme/textScale';
 import { SPACE, TYPE } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 import { Icon, type IconName } from './Icon';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 type Props = PropsWithChildren<{
   icon: IconName | ReactElement;
@@ -27,9 +27,9 @@ export function IconLine({ icon, text, kind = 'body', color, testID, children }:
       </View>
       <View style={styles.text}>
         {text !== undefined && (
-          <Words kind={kind} color={color} testID={testID}>
+          <AppText kind={kind} color={color} testID={testID}>
             {text}
-          </Words>
+          </AppText>
         )}
         {children}
       </View>

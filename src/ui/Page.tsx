@@ -1,12 +1,11 @@
-import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, type Ref, type RefObject, useRef, useState } from 'react';
 import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PAGE_MAX_WIDTH, SPACE, TOUCH_SIZE, TYPE } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 import { ScreenShield } from './TapShield';
-import { useTopOnScreen } from './useTopOnScreen';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 type Props = PropsWithChildren<{
   /** A tab's own title. A pushed screen leaves it out, and has the navigator's header bar instead. */
@@ -29,6 +28,13 @@ type Props = PropsWithChildren<{
 
 // A title that cannot scroll away keeps to one line on a small phone.
 const MAX_PINNED_TITLE_SCALE = 1.15;
+
+/** How far down the window a view starts, which the keyboard's avoidance must be told. */
+function useTopOnScreen(): { top: number; ref: RefObject<View | null>; onLayout: () => void } {
+  const ref = useRef<View>(null);
+  const [top, setTop] = useState(0);
+  return { top, ref, onLayout: () => ref.current?.measureInWindow((_x, y) => setTop(y)) };
+}
 
 export function Page(props: Props): ReactElement {
   const {
@@ -101,18 +107,18 @@ export function PageTitle({ title, subtitle, caption, action, maxScale }: TitleP
     <View>
       <View style={styles.titleRow}>
         <View style={styles.fill}>
-          <Words kind="title" role="heading" aria-level={1} maxFontSizeMultiplier={maxScale}>
+          <AppText kind="title" role="heading" aria-level={1} maxFontSizeMultiplier={maxScale}>
             {title}
-          </Words>
+          </AppText>
           {caption !== undefined && (
-            <Words kind="caption" muted style={styles.caption} testID="page.caption">
+            <AppText kind="caption" muted style={styles.caption} testID="page.caption">
               {caption}
-            </Words>
+            </AppText>
           )}
         </View>
         {action}
       </View>
-      {subtitle !== undefined && <Words muted>{subtitle}</Words>}
+      {subtitle !== undefined && <AppText muted>{subtitle}</AppText>}
     </View>
   );
 }

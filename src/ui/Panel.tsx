@@ -3,7 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { RADIUS, SPACE, type Tone } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 type Props = PropsWithChildren<{ title?: string; tone?: Tone; style?: StyleProp<ViewStyle>; testID?: string }>;
 
@@ -16,9 +16,9 @@ export function Panel({ title, tone, style, testID, children }: Props): ReactEle
   return (
     <View testID={testID} style={[styles.panel, colors, style]}>
       {title !== undefined && (
-        <Words kind="overline" muted role="heading" aria-level={2}>
+        <AppText kind="overline" muted role="heading" aria-level={2}>
           {title}
-        </Words>
+        </AppText>
       )}
       {children}
     </View>

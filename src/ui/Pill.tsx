@@ -5,7 +5,7 @@ import { RADIUS, SPACE } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 type Props = {
   label: string;
@@ -33,9 +33,9 @@ export function Pill({ label, role = 'radio', chosen = false, icon, ...rest }: P
       style={[styles.pill, colors]}
     >
       {icon && <Icon name={icon} size={18} color={chosen ? ink : palette.primary} />}
-      <Words kind="strong" color={ink}>
+      <AppText kind="strong" color={ink}>
         {label}
-      </Words>
+      </AppText>
     </Tappable>
   );
 }

@@ -7,7 +7,7 @@ import { SPACE } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Panel } from './Panel';
 import { Tappable } from './Tappable';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 /** One card of rows with hairlines between them. */
 export function RowList({ children, testID }: PropsWithChildren<{ testID?: string }>): ReactElement {
@@ -44,16 +44,16 @@ export function LinkRow({ label, excerpt, hint, icon, trailing = 'chevron-right'
     <Tappable {...rest} style={styles.row}>
       {icon && hasRoom && <Icon name={icon} />}
       <View style={styles.words}>
-        <Words kind="strong">{label}</Words>
+        <AppText kind="strong">{label}</AppText>
         {excerpt !== undefined && (
-          <Words kind="caption" numberOfLines={EXCERPT_LINES}>
+          <AppText kind="caption" numberOfLines={EXCERPT_LINES}>
             {excerpt}
-          </Words>
+          </AppText>
         )}
         {hint !== undefined && (
-          <Words kind="caption" muted>
+          <AppText kind="caption" muted>
             {hint}
-          </Words>
+          </AppText>
         )}
       </View>
       <Icon name={trailing} />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 type Props = { title: string };
 
@@ -12,9 +12,9 @@ export function SectionTitle({ title }: Props): ReactElement {
   return (
     <View style={[styles.row, { borderBottomColor: palette.border }]}>
       <View style={[styles.bar, { backgroundColor: palette.primary }]} />
-      <Words kind="heading" role="heading" aria-level={2}>
+      <AppText kind="heading" role="heading" aria-level={2}>
         {title}
-      </Words>
+      </AppText>
     </View>
   );
 }

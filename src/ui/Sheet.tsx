@@ -7,7 +7,7 @@ import { PAGE_MAX_WIDTH, RADIUS, SPACE } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 import { IconButton } from './IconButton';
 import { TapShield } from './TapShield';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 type Props = PropsWithChildren<{ title: string; onClose: () => void; testID?: string }>;
 
@@ -33,9 +33,9 @@ export function Sheet({ title, onClose, testID, children }: Props): ReactElement
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View testID={testID} style={[styles.sheet, { backgroundColor: palette.card, borderColor: palette.border }]}>
           <View style={styles.header}>
-            <Words kind="value" role="heading" aria-level={1} maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+            <AppText kind="value" role="heading" aria-level={1} maxFontSizeMultiplier={MAX_TITLE_SCALE}>
               {title}
-            </Words>
+            </AppText>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
           <ScrollView

@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { t } from '../i18n';
 import { SPACE } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 type Props = { label?: string; testID?: string };
 
@@ -14,7 +14,7 @@ export function Spinner({ label = t('common.loading'), testID }: Props): ReactEl
   return (
     <View style={styles.row} testID={testID}>
       <ActivityIndicator color={palette.primary} aria-hidden />
-      <Words muted>{label}</Words>
+      <AppText muted>{label}</AppText>
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { create } from 'zustand';
 
 import { RADIUS, SPACE, TOUCH_SIZE } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 const SHOWN_MS = 4000;
 
@@ -33,7 +33,7 @@ export function ToastOutlet(): ReactElement | null {
       style={{ borderRadius: RADIUS.control }}
       testID="toast"
     >
-      <Words color={palette.page}>{text}</Words>
+      <AppText color={palette.page}>{text}</AppText>
     </Snackbar>
   );
 }

@@ -7,7 +7,7 @@ import { t } from '../../i18n';
 import { closeSession, deleteAccount } from '../../services/backend/account';
 import { explain, failedWith } from '../../services/backend/request';
 import { asUser, forgetSession, useSession, useSessionStore } from '../../store/session';
-import { AreYouSure } from '../../ui/AreYouSure';
+import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { LinkRow } from '../../ui/Rows';
 import { shieldScreen } from '../../ui/TapShield';
 import { showToast } from '../../ui/Toast';
@@ -73,7 +73,7 @@ export function DeleteAccountRow(): ReactElement {
         testID="account.delete"
       />
       {session && askedOf === session && (
-        <AreYouSure
+        <ConfirmDialog
           title={t('account.deleteTitle')}
           body={t('account.deleteBody', { email: session.email })}
           confirmLabel={t('account.delete')}

@@ -11,8 +11,8 @@ import { keepSession } from '../../store/session';
 import { ActionButton } from '../../ui/ActionButton';
 import { Panel } from '../../ui/Panel';
 import { showToast } from '../../ui/Toast';
-import { Trouble } from '../../ui/Trouble';
-import { Words } from '../../ui/Words';
+import { ErrorMessage } from '../../ui/ErrorMessage';
+import { AppText } from '../../ui/AppText';
 import { FormText } from '../forms/FormText';
 
 type Props = { email: string; onSignedIn: () => void; onOtherEmail: () => void };
@@ -42,7 +42,7 @@ export function CodeStep({ email, onSignedIn, onOtherEmail }: Props): ReactEleme
   };
   return (
     <>
-      <Words>{t('account.codeSent', { email, minutes: CODE_LIFE_MINUTES })}</Words>
+      <AppText>{t('account.codeSent', { email, minutes: CODE_LIFE_MINUTES })}</AppText>
       <Panel>
         <FormText
           control={form.control}
@@ -54,7 +54,7 @@ export function CodeStep({ email, onSignedIn, onOtherEmail }: Props): ReactEleme
           onSubmitEditing={signIn}
         />
       </Panel>
-      {error && <Trouble message={explain(error)} />}
+      {error && <ErrorMessage message={explain(error)} />}
       <ActionButton label={t('account.signIn')} busy={signingIn.isPending} onPress={signIn} />
       <ActionButton look="outlined" label={t('account.resend')} busy={resending.isPending} onPress={resend} />
       <ActionButton look="outlined" label={t('account.otherEmail')} onPress={onOtherEmail} />

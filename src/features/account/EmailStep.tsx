@@ -9,8 +9,8 @@ import { requestCode } from '../../services/backend/account';
 import { explain } from '../../services/backend/request';
 import { ActionButton } from '../../ui/ActionButton';
 import { Panel } from '../../ui/Panel';
-import { Trouble } from '../../ui/Trouble';
-import { Words } from '../../ui/Words';
+import { ErrorMessage } from '../../ui/ErrorMessage';
+import { AppText } from '../../ui/AppText';
 import { FormText } from '../forms/FormText';
 
 type Props = { email: string; onSent: (email: string) => void };
@@ -24,7 +24,7 @@ export function EmailStep({ email, onSent }: Props): ReactElement {
   };
   return (
     <>
-      <Words>{t('account.signInWhy')}</Words>
+      <AppText>{t('account.signInWhy')}</AppText>
       <Panel>
         <FormText
           control={form.control}
@@ -38,11 +38,11 @@ export function EmailStep({ email, onSent }: Props): ReactElement {
           onSubmitEditing={send}
         />
       </Panel>
-      {sending.isError && <Trouble message={explain(sending.error)} />}
+      {sending.isError && <ErrorMessage message={explain(sending.error)} />}
       <ActionButton label={t('account.sendCode')} busy={sending.isPending} onPress={send} />
-      <Words kind="caption" muted>
+      <AppText kind="caption" muted>
         {t('account.stored')}
-      </Words>
+      </AppText>
     </>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { SPACE } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
-import { Words } from '../../ui/Words';
+import { AppText } from '../../ui/AppText';
 
 // A standard phone banner, which does not grow with the text size.
 const BANNER_HEIGHT = 50;
@@ -19,12 +19,12 @@ export function PlaceholderAd(): ReactElement {
       testID="ad.banner"
       style={[styles.banner, { backgroundColor: neutral.tint, borderTopColor: border }]}
     >
-      <Words kind="label" muted maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+      <AppText kind="label" muted maxFontSizeMultiplier={MAX_TEXT_SCALE}>
         {t('ads.label')}
-      </Words>
-      <Words kind="caption" muted maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+      </AppText>
+      <AppText kind="caption" muted maxFontSizeMultiplier={MAX_TEXT_SCALE}>
         {t('ads.placeholder')}
-      </Words>
+      </AppText>
     </View>
   );
 }

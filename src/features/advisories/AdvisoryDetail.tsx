@@ -5,10 +5,10 @@ import { useLocalTime } from '../../hooks/useLocalTime';
 import { t } from '../../i18n';
 import { formatClockAndDay } from '../../i18n/format';
 import type { ConditionsView } from '../../store/conditions';
-import { Blank } from '../../ui/Blank';
+import { EmptyView } from '../../ui/EmptyView';
 import { Panel } from '../../ui/Panel';
 import { Spinner } from '../../ui/Spinner';
-import { Words } from '../../ui/Words';
+import { AppText } from '../../ui/AppText';
 import { LevelShape, toneOf } from '../badge/LevelShape';
 import { SourceNote } from '../sources/SourceStates';
 import { StaleBanner } from '../sources/StaleBanner';
@@ -30,7 +30,7 @@ export function AdvisoryDetail({ view, event, start }: Props): ReactElement {
     .sort((a, b) => Math.abs(a.start - start) - Math.abs(b.start - start));
   if (notice === undefined && state === 'checking') return <Spinner />;
   if (notice === undefined) {
-    return <Blank icon="bell-off-outline" title={t('advisories.gone')} body={t('advisories.goneBody')} />;
+    return <EmptyView icon="bell-off-outline" title={t('advisories.gone')} body={t('advisories.goneBody')} />;
   }
 
   const facts = [
@@ -51,32 +51,32 @@ export function AdvisoryDetail({ view, event, start }: Props): ReactElement {
       <SourceNote view={view} source="advisories" title={t('advisories.title')} loading={t('advisories.checking')} />
       <Panel tone={toneOf(notice.level)}>
         <LevelShape level={notice.level} size={32} />
-        <Words kind="value" role="heading" aria-level={2}>
+        <AppText kind="value" role="heading" aria-level={2}>
           {notice.event}
-        </Words>
+        </AppText>
         {facts
           .filter(({ value }) => value !== '')
           .map(({ id, value }) => (
             <View key={id} accessible>
-              <Words kind="label" muted>
+              <AppText kind="label" muted>
                 {t(`advisories.${id}`)}
-              </Words>
-              <Words kind="strong" testID={`advisory.${id}`}>
+              </AppText>
+              <AppText kind="strong" testID={`advisory.${id}`}>
                 {value}
-              </Words>
+              </AppText>
             </View>
           ))}
       </Panel>
       {[...texts.values()].map(({ id, headline, description, instruction }) => (
         <Panel key={id} testID="advisory.text">
-          <Words kind="strong">{headline ?? notice.event}</Words>
-          {description !== null && <Words>{unwrap(description)}</Words>}
-          {instruction !== null && <Words>{unwrap(instruction)}</Words>}
+          <AppText kind="strong">{headline ?? notice.event}</AppText>
+          {description !== null && <AppText>{unwrap(description)}</AppText>}
+          {instruction !== null && <AppText>{unwrap(instruction)}</AppText>}
         </Panel>
       ))}
-      <Words kind="caption" muted>
+      <AppText kind="caption" muted>
         {`${t('advisories.source')} ${local.isPhoneZone ? t('time.phoneZone') : ''}`.trim()}
-      </Words>
+      </AppText>
     </>
   );
 }

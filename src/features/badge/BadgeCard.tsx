@@ -11,7 +11,7 @@ import { IconLine } from '../../ui/IconLine';
 import { Spinner } from '../../ui/Spinner';
 import { Tappable } from '../../ui/Tappable';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { Words } from '../../ui/Words';
+import { AppText } from '../../ui/AppText';
 import { showLocationSettings } from '../location/LocationPrompt';
 import { LevelShape, toneOf } from './LevelShape';
 import { canRetry, noticesOnCard, spoken, summarize, type Summary } from './summary';
@@ -31,17 +31,17 @@ function Verdict({ summary, onWhy }: { summary: Summary; onWhy?: () => void }): 
       <View style={[styles.band, { backgroundColor: solid }]}>
         <View style={styles.verdict} aria-live={LIVE}>
           <LevelShape level={level} size={SHAPE_SIZE} isOnBand />
-          <Words kind={level === null ? 'value' : 'verdict'} color={onSolid} testID="badge.level">
+          <AppText kind={level === null ? 'value' : 'verdict'} color={onSolid} testID="badge.level">
             {word}
-          </Words>
+          </AppText>
         </View>
         {onWhy && <IconLine icon="information-outline" kind="strong" color={onSolid} text={t('badge.why')} />}
       </View>
       <View style={styles.reason}>
-        <Words kind={level === null ? 'strong' : 'value'} testID="badge.reason">
+        <AppText kind={level === null ? 'strong' : 'value'} testID="badge.reason">
           {reason}
-        </Words>
-        {timing !== null && <Words testID="badge.timing">{timing}</Words>}
+        </AppText>
+        {timing !== null && <AppText testID="badge.timing">{timing}</AppText>}
       </View>
     </>
   );

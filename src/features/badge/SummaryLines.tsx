@@ -10,7 +10,7 @@ import { usePalette } from '../../theme/usePalette';
 import { Icon } from '../../ui/Icon';
 import { IconLine } from '../../ui/IconLine';
 import { Tappable } from '../../ui/Tappable';
-import { Words } from '../../ui/Words';
+import { AppText } from '../../ui/AppText';
 import { LevelShape } from './LevelShape';
 import { levelWord, noticeDetail } from './phrases';
 import type { Summary } from './summary';
@@ -63,16 +63,16 @@ export function DayLines({ summary, id }: Props): ReactElement {
   return (
     <View style={styles.lines}>
       <IconLine icon={<LevelShape level={level} size={SHAPE_SIZE} />}>
-        <Words kind="bold">
-          <Words kind="bold" testID={`${id}.level`}>
+        <AppText kind="bold">
+          <AppText kind="bold" testID={`${id}.level`}>
             {word}
-          </Words>
+          </AppText>
           {': '}
-          <Words kind="bold" testID={`${id}.reason`}>
+          <AppText kind="bold" testID={`${id}.reason`}>
             {reason}
-          </Words>
-        </Words>
-        {timing !== null && <Words testID={`${id}.timing`}>{timing}</Words>}
+          </AppText>
+        </AppText>
+        {timing !== null && <AppText testID={`${id}.timing`}>{timing}</AppText>}
       </IconLine>
       <WindowLine summary={summary} id={id} />
       <GapLines summary={summary} id={id} />
@@ -98,12 +98,12 @@ export function AdvisoryLink({ notice, local, testID }: AdvisoryProps): ReactEle
     >
       <View style={styles.fill}>
         <IconLine icon={<LevelShape level={level} size={SHAPE_SIZE} />}>
-          <Words kind="bold" color={level === 'red' ? danger.ink : text}>
+          <AppText kind="bold" color={level === 'red' ? danger.ink : text}>
             {event}
-          </Words>
-          <Words kind="caption" muted>
+          </AppText>
+          <AppText kind="caption" muted>
             {detail}
-          </Words>
+          </AppText>
         </IconLine>
       </View>
       <Icon name="chevron-right" />

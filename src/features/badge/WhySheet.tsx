@@ -11,7 +11,7 @@ import { IconLine } from '../../ui/IconLine';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Sheet } from '../../ui/Sheet';
 import { Spinner } from '../../ui/Spinner';
-import { Words } from '../../ui/Words';
+import { AppText } from '../../ui/AppText';
 import { explain } from './explanation';
 import { LevelShape } from './LevelShape';
 import { levelWord } from './phrases';
@@ -27,16 +27,16 @@ function Reasons({ judged, summary, waterTemp }: ReasonsProps): ReactElement {
   const { fired, passed, sources, unchecked } = explain(judged, waterTemp, local);
   return (
     <>
-      <Words muted>{t('why.judged', { until: formatClockInWords(judged.today.span.end, local.zone) })}</Words>
+      <AppText muted>{t('why.judged', { until: formatClockInWords(judged.today.span.end, local.zone) })}</AppText>
       {fired.length > 0 && <SectionTitle title={t('why.fired')} />}
       {fired.map(({ id, level, title, when, limit }) => (
         <View key={id} accessible testID="why.fired">
           <IconLine icon={<LevelShape level={level} size={SHAPE_SIZE} />}>
-            <Words kind="bold">{title}</Words>
-            <Words>{when}</Words>
-            <Words kind="caption" muted>
+            <AppText kind="bold">{title}</AppText>
+            <AppText>{when}</AppText>
+            <AppText kind="caption" muted>
               {limit}
-            </Words>
+            </AppText>
           </IconLine>
         </View>
       ))}
@@ -54,16 +54,16 @@ function Reasons({ judged, summary, waterTemp }: ReasonsProps): ReactElement {
         <>
           <SectionTitle title={t('why.cautions')} />
           <CautionLines summary={summary} id="why" />
-          <Words kind="caption" muted>
+          <AppText kind="caption" muted>
             {t('why.cautionsNote')}
-          </Words>
+          </AppText>
         </>
       )}
       <SectionTitle title={t('why.sources')} />
       {sources.map((line) => (
-        <Words key={line} kind="caption" testID="why.source">
+        <AppText key={line} kind="caption" testID="why.source">
           {line}
-        </Words>
+        </AppText>
       ))}
       <SectionTitle title={t('why.notChecked')} />
       {unchecked.map((line) => (
@@ -81,14 +81,14 @@ export function WhySheet({ view: { outlook, waterTemp }, summary, onClose }: Pro
     <Sheet title={t('why.title')} onClose={onClose} testID="why.sheet">
       {(['green', 'yellow', 'red'] as const).map((level) => (
         <IconLine key={level} icon={<LevelShape level={level} size={SHAPE_SIZE} />}>
-          <Words testID="why.key">
-            <Words kind="bold">{`${levelWord(level)}: `}</Words>
+          <AppText testID="why.key">
+            <AppText kind="bold">{`${levelWord(level)}: `}</AppText>
             {t(`why.key.${level}`)}
-          </Words>
+          </AppText>
         </IconLine>
       ))}
       {summary === null && <Spinner label={t('badge.checking')} />}
-      {summary !== null && outlook.state !== 'judged' && <Words kind="bold">{summary.reason}</Words>}
+      {summary !== null && outlook.state !== 'judged' && <AppText kind="bold">{summary.reason}</AppText>}
       {summary !== null && outlook.state === 'judged' && (
         <Reasons judged={outlook} summary={summary} waterTemp={waterTemp} />
       )}

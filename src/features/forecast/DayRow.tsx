@@ -11,7 +11,7 @@ import { middleOf } from '../../lib/time/span';
 import { SPACE } from '../../theme/tokens';
 import { Icon } from '../../ui/Icon';
 import { Tappable } from '../../ui/Tappable';
-import { Words } from '../../ui/Words';
+import { AppText } from '../../ui/AppText';
 import { LevelShape } from '../badge/LevelShape';
 import { bareText, figureText } from '../badge/phrases';
 import { spokenInFull, summarizeDay } from '../badge/summary';
@@ -44,26 +44,26 @@ export function DayRow({ evidence, daysAhead }: Props): ReactElement {
     >
       <LevelShape level={day.level} size={28} />
       <View style={styles.words}>
-        <Words>
-          <Words kind="bold">{formatDay(day.date.start, now, zone, true)}</Words>
+        <AppText>
+          <AppText kind="bold">{formatDay(day.date.start, now, zone, true)}</AppText>
           {' · '}
-          <Words testID="forecast.level">{summary.word}</Words>
+          <AppText testID="forecast.level">{summary.word}</AppText>
           {': '}
-          <Words testID="forecast.reason">{summary.reason}</Words>
-        </Words>
+          <AppText testID="forecast.reason">{summary.reason}</AppText>
+        </AppText>
         {summary.window && (
-          <Words kind="bold" testID="forecast.window">
+          <AppText kind="bold" testID="forecast.window">
             {summary.window.text}
-          </Words>
+          </AppText>
         )}
         {notes.length > 0 && (
-          <Words kind="captionStrong" testID="forecast.notes">
+          <AppText kind="captionStrong" testID="forecast.notes">
             {notes.join(' · ')}
-          </Words>
+          </AppText>
         )}
-        <Words kind="caption" muted>
+        <AppText kind="caption" muted>
           {figures}
-        </Words>
+        </AppText>
       </View>
       <Icon name="chevron-right" />
     </Tappable>

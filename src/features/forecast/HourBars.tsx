@@ -12,7 +12,7 @@ import { SPACE, TYPE } from '../../theme/tokens';
 import { useContentWidth } from '../../theme/useContentWidth';
 import { usePalette } from '../../theme/usePalette';
 import { Icon } from '../../ui/Icon';
-import { Words } from '../../ui/Words';
+import { AppText } from '../../ui/AppText';
 import { LevelShape, toneOf } from '../badge/LevelShape';
 import { figureText, hoursText, levelWord, measureText } from '../badge/phrases';
 
@@ -88,13 +88,13 @@ export function HourBars({ day: { hours }, evidence, local }: Props): ReactEleme
             <View key={hour.end} style={[styles.column, { width }]} testID={`hours.bar.${hour.level ?? 'grey'}`}>
               <View style={[styles.bar, { height: Math.max(...tops) * perMph + labelHeight + 2 }]}>
                 {(index - strongest) % figureStep === 0 && (
-                  <Words
+                  <AppText
                     kind="tab"
                     centered
                     style={[styles.figure, { width: figureWidth, bottom: Math.max(...spanned) * perMph + 1 }]}
                   >
                     {figureText(hour.findings, 'gust', local.units)}
-                  </Words>
+                  </AppText>
                 )}
                 <View
                   style={[
@@ -116,9 +116,9 @@ export function HourBars({ day: { hours }, evidence, local }: Props): ReactEleme
           ({ start }, index) =>
             index % timeStep === 0 &&
             index * width + TIME_WIDTH * scale <= room + BARS_PADDING && (
-              <Words key={start} kind="tab" muted style={[styles.time, { left: index * width }]}>
+              <AppText key={start} kind="tab" muted style={[styles.time, { left: index * width }]}>
                 {start === local.now ? t('hours.now') : formatClock(start, local.zone)}
-              </Words>
+              </AppText>
             ),
         )}
       </View>

@@ -13,7 +13,7 @@ import { SPACE } from '../../theme/tokens';
 import { useContentWidth } from '../../theme/useContentWidth';
 import { IconLine } from '../../ui/IconLine';
 import { RowList } from '../../ui/Rows';
-import { Words } from '../../ui/Words';
+import { AppText } from '../../ui/AppText';
 import { LevelShape } from '../badge/LevelShape';
 import { compassPoint, figureText, levelWord, measureText, windUnitText } from '../badge/phrases';
 import { WindArrow } from './HourBars';
@@ -63,11 +63,11 @@ function HourRow({ hour, evidence, local, isTable }: RowProps): ReactElement {
     <View accessible role="img" aria-label={label} style={styles.row} testID="day.hour">
       {isTable ? (
         <>
-          <Words style={{ width: WIDTHS.time * scale }}>{time}</Words>
+          <AppText style={{ width: WIDTHS.time * scale }}>{time}</AppText>
           {shape}
-          <Words kind="caption" style={styles.cause}>
+          <AppText kind="caption" style={styles.cause}>
             {cause}
-          </Words>
+          </AppText>
           {COLUMNS.map((measure) => (
             <View key={measure} style={[styles.cell, { width: WIDTHS[measure] * scale }]}>
               {measure === 'wind' && (
@@ -75,16 +75,16 @@ function HourRow({ hour, evidence, local, isTable }: RowProps): ReactElement {
                   <WindArrow fromDeg={hour.windFromDeg} size={14} />
                 </View>
               )}
-              <Words kind={(worstOf(hour.findings, measure)?.level ?? 'green') === 'green' ? 'body' : 'bold'}>
+              <AppText kind={(worstOf(hour.findings, measure)?.level ?? 'green') === 'green' ? 'body' : 'bold'}>
                 {figureText(hour.findings, measure, local.units)}
-              </Words>
+              </AppText>
             </View>
           ))}
         </>
       ) : (
         <View style={styles.fill}>
           <IconLine icon={shape} kind="bold" text={[time, cause].filter(Boolean).join(' · ')}>
-            <Words kind="caption">{figures}</Words>
+            <AppText kind="caption">{figures}</AppText>
           </IconLine>
         </View>
       )}
@@ -103,9 +103,9 @@ export function HourTable({ day, evidence }: { day: Day; evidence: Evidence }): 
           <View aria-hidden style={[styles.row, styles.header]}>
             {COLUMNS.map((measure) => (
               <View key={measure} style={[styles.cell, { width: WIDTHS[measure] * scale }]}>
-                <Words kind="tab" muted>
+                <AppText kind="tab" muted>
                   {t(`hours.column.${measure}`)}
-                </Words>
+                </AppText>
               </View>
             ))}
           </View>
@@ -115,9 +115,9 @@ export function HourTable({ day, evidence }: { day: Day; evidence: Evidence }): 
         ))}
       </RowList>
       {isTable && (
-        <Words kind="caption" muted>
+        <AppText kind="caption" muted>
           {t('hours.units', { unit: windUnitText(local.units) })}
-        </Words>
+        </AppText>
       )}
     </>
   );

@@ -14,7 +14,7 @@ import { usePalette } from '../../theme/usePalette';
 import { Icon } from '../../ui/Icon';
 import { Panel } from '../../ui/Panel';
 import { Tappable } from '../../ui/Tappable';
-import { Words } from '../../ui/Words';
+import { AppText } from '../../ui/AppText';
 import { windUnitText } from '../badge/phrases';
 import { spokenInFull, summarizeDay } from '../badge/summary';
 import { DayLines } from '../badge/SummaryLines';
@@ -37,22 +37,22 @@ function HoursCard({ day, evidence }: { day: Day; evidence: Evidence }): ReactEl
     >
       <Panel style={styles.card}>
         <View style={styles.header}>
-          <Words kind="overline" muted>
+          <AppText kind="overline" muted>
             {summary ? t('time.tomorrow') : legend}
-          </Words>
+          </AppText>
           <View style={styles.link}>
-            <Words kind="captionStrong" color={primary}>
+            <AppText kind="captionStrong" color={primary}>
               {t('hours.title')}
-            </Words>
+            </AppText>
             <Icon name="chevron-right" size={18} color={primary} />
           </View>
         </View>
         {summary && <DayLines summary={summary} id="tomorrow" />}
         <HourBars day={day} evidence={evidence} local={local} />
         {summary && (
-          <Words kind="caption" muted>
+          <AppText kind="caption" muted>
             {legend}
-          </Words>
+          </AppText>
         )}
       </Panel>
     </Tappable>

@@ -7,7 +7,7 @@ import { useIsSubscriber } from '../../store/tier';
 import { ActionButton } from '../../ui/ActionButton';
 import { Panel } from '../../ui/Panel';
 import { Spinner } from '../../ui/Spinner';
-import { Words } from '../../ui/Words';
+import { AppText } from '../../ui/AppText';
 import { failureText, levelWord } from '../badge/phrases';
 import { canRetry } from '../badge/summary';
 import { PlaceName, SourceNote, WithView } from '../sources/SourceStates';
@@ -27,7 +27,7 @@ function Forecast({ view, children }: Props & { view: ConditionsView }): ReactEl
   if (outlook.state === 'noForecast') {
     return (
       <Panel title={levelWord(null)}>
-        <Words>{failureText(outlook.failure, now)}</Words>
+        <AppText>{failureText(outlook.failure, now)}</AppText>
         <SourceNote view={view} source="forecast" title={t('forecast.title')} loading={t('badge.checking')} />
       </Panel>
     );

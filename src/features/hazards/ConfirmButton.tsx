@@ -9,7 +9,7 @@ import { explain, failedWith } from '../../services/backend/request';
 import { asUser } from '../../store/session';
 import { ActionButton } from '../../ui/ActionButton';
 import { showToast } from '../../ui/Toast';
-import { Trouble } from '../../ui/Trouble';
+import { ErrorMessage } from '../../ui/ErrorMessage';
 
 type Props = { id: string };
 
@@ -27,7 +27,7 @@ export function ConfirmButton({ id }: Props): ReactElement {
   return (
     <>
       {confirming.isError && !failedWith(confirming.error, 'signed_out') && (
-        <Trouble message={explain(confirming.error)} />
+        <ErrorMessage message={explain(confirming.error)} />
       )}
       <ActionButton label={t('hazards.confirm')} busy={confirming.isPending} onPress={() => run(confirming.mutate)} />
     </>

@@ -8,7 +8,7 @@ import { searchHazards } from '../../services/backend/browse';
 import { useUnits } from '../../store/preferences';
 import { RowList } from '../../ui/Rows';
 import { SectionTitle } from '../../ui/SectionTitle';
-import { Words } from '../../ui/Words';
+import { AppText } from '../../ui/AppText';
 import { Pending } from '../nearby/loading';
 import { withinText } from '../nearby/wording';
 import { HazardCaveat } from './hazardFacts';
@@ -23,7 +23,7 @@ export function HazardsNearLaunch({ launch }: Props): ReactElement {
     <>
       <SectionTitle title={t('hazards.nearLaunch', { within })} />
       {found === null && <Pending query={query} loading={t('hazards.loading')} failed={t('hazards.failed')} />}
-      {found?.items.length === 0 && <Words>{t('hazards.emptyTitle', { within })}</Words>}
+      {found?.items.length === 0 && <AppText>{t('hazards.emptyTitle', { within })}</AppText>}
       {found !== null && found.items.length > 0 && (
         <RowList>
           {found.items.map((hazard) => (
@@ -31,7 +31,7 @@ export function HazardsNearLaunch({ launch }: Props): ReactElement {
           ))}
         </RowList>
       )}
-      {found?.truncated && <Words kind="captionStrong">{t('nearby.truncated')}</Words>}
+      {found?.truncated && <AppText kind="captionStrong">{t('nearby.truncated')}</AppText>}
       <HazardCaveat />
     </>
   );

@@ -16,7 +16,7 @@ import { Icon, type IconName } from '../../ui/Icon';
 import { IconLine } from '../../ui/IconLine';
 import { Panel } from '../../ui/Panel';
 import { Tappable } from '../../ui/Tappable';
-import { Words } from '../../ui/Words';
+import { AppText } from '../../ui/AppText';
 import { measureText } from '../badge/phrases';
 import { isOutsideCoverage, noticesOnCard } from '../badge/summary';
 import { AdvisoryLink } from '../badge/SummaryLines';
@@ -64,9 +64,9 @@ function Row({ icon, title, onPress, footer, testID, children }: RowProps): Reac
 
 function Note({ children, testID }: PropsWithChildren<{ testID?: string }>): ReactElement {
   return (
-    <Words kind="caption" muted testID={testID}>
+    <AppText kind="caption" muted testID={testID}>
       {children}
-    </Words>
+    </AppText>
   );
 }
 
@@ -125,9 +125,9 @@ function TideRow({ view }: Props): ReactElement {
       testID="tides.card"
     >
       {coming.map((tide) => (
-        <Words key={tide.type} testID="tides.row">
+        <AppText key={tide.type} testID="tides.row">
           {`${comingTideText(tide, local)} · ${tideHeightText(tide, local.units)}`}
-        </Words>
+        </AppText>
       ))}
       {next && <Note>{stationText(status.value, local.units)}</Note>}
       {next && local.isPhoneZone && <Note>{t('time.phoneZone')}</Note>}
@@ -146,9 +146,9 @@ function GaugeRow({ view }: Props): ReactElement | null {
     <Row icon="gauge" title={title} footer={footer} testID="water.card">
       {gauge && (
         <>
-          <Words testID="water.readings">
+          <AppText testID="water.readings">
             {gauge.readings.map((each) => readingText(each, local.units)).join(' · ')}
-          </Words>
+          </AppText>
           <Note testID="water.gauge">{gaugeText(gauge, local)}</Note>
         </>
       )}
@@ -198,7 +198,7 @@ function SunRow({ view: { place } }: Props): ReactElement {
   const title = times.join(' · ') || t(sun.daylight === null ? 'sun.polarNight' : 'sun.polarDay');
   return (
     <Row icon="weather-sunset" title={title} testID="sun.card">
-      <Words testID="sun.left">{t(now < (sun.sunrise ?? 0) ? 'sun.untilSunset' : 'sun.left', { left })}</Words>
+      <AppText testID="sun.left">{t(now < (sun.sunrise ?? 0) ? 'sun.untilSunset' : 'sun.left', { left })}</AppText>
       {golden.length > 0 && <Note testID="sun.golden">{t('sun.golden', { spans: golden.join(t('sun.and')) })}</Note>}
       {isPhoneZone && <Note>{t('time.phoneZone')}</Note>}
     </Row>

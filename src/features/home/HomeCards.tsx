@@ -7,10 +7,10 @@ import { forecastPageUrl } from '../../services/addresses';
 import type { ConditionsView } from '../../store/conditions';
 import { usePalette } from '../../theme/usePalette';
 import { Tappable } from '../../ui/Tappable';
-import { Words } from '../../ui/Words';
+import { AppText } from '../../ui/AppText';
 import { BadgeCard } from '../badge/BadgeCard';
 import { HoursCards } from '../forecast/HoursCard';
-import { showWebPage } from '../links/showWebPage';
+import { showWebPage } from '../links/WebLink';
 import { StaleBanner } from '../sources/StaleBanner';
 import { DetailRows } from './DetailRows';
 import { Readings } from './Readings';
@@ -26,11 +26,11 @@ function VerifyLine({ point }: { point: Point }): ReactElement {
       onPress={() => showWebPage(forecastPageUrl(point))}
       testID="home.verify"
     >
-      <Words kind="caption" muted>
+      <AppText kind="caption" muted>
         {before}
         <Text style={[styles.link, { color: primary }]}>{link}</Text>
         {after}
-      </Words>
+      </AppText>
     </Tappable>
   );
 }

@@ -15,7 +15,7 @@ import { useContentWidth } from '../../theme/useContentWidth';
 import { usePalette } from '../../theme/usePalette';
 import { Panel } from '../../ui/Panel';
 import { Tappable } from '../../ui/Tappable';
-import { Words } from '../../ui/Words';
+import { AppText } from '../../ui/AppText';
 import { compassPoint, figureText, waveText } from '../badge/phrases';
 import { WindArrow } from '../forecast/HourBars';
 
@@ -88,22 +88,22 @@ export function Readings({ view }: { view: ConditionsView }): ReactElement {
     >
       {readingsOf(view, hour, units).map(({ id, amount, notes }) => (
         <Panel key={id} style={[styles.box, isAcross && styles.fill]} testID={`weather.${id}`}>
-          <Words kind="label" muted>
+          <AppText kind="label" muted>
             {t(`weather.${id}`)}
-          </Words>
+          </AppText>
           <View style={styles.amount}>
             {id === 'wind' && fromDeg !== null && <WindArrow fromDeg={fromDeg} size={18} color={text} />}
-            <Words kind="value">
+            <AppText kind="value">
               {amount ? formatNumber(amount.value) : t('common.missing')}
-              {amount?.unit && <Words kind="captionStrong" muted>{` ${t(`unit.${amount.unit}`)}`}</Words>}
-            </Words>
+              {amount?.unit && <AppText kind="captionStrong" muted>{` ${t(`unit.${amount.unit}`)}`}</AppText>}
+            </AppText>
           </View>
           {notes.map(
             (note) =>
               note && (
-                <Words key={note} kind="caption" muted centered>
+                <AppText key={note} kind="caption" muted centered>
                   {note}
-                </Words>
+                </AppText>
               ),
           )}
         </Panel>

@@ -11,7 +11,7 @@ import { IconLine } from '../../ui/IconLine';
 import { PageTitle } from '../../ui/Page';
 import { Panel } from '../../ui/Panel';
 import { showToast } from '../../ui/Toast';
-import { Words } from '../../ui/Words';
+import { AppText } from '../../ui/AppText';
 import { SpotMap } from '../map/WaterMap';
 import { RefreshButton } from '../nearby/loading';
 import { factLine } from '../nearby/wording';
@@ -46,11 +46,11 @@ export function LaunchFacts({ launch }: Props): ReactElement {
       <ActionButton label={t('launches.directions')} onPress={showDirections} />
       <ConditionsButton launch={launch} />
       <Panel title={t('launches.amenities')}>
-        <Words>{amenityText(launch.amenities) || t('launches.noAmenities')}</Words>
+        <AppText>{amenityText(launch.amenities) || t('launches.noAmenities')}</AppText>
       </Panel>
       {launch.notes !== '' && (
         <Panel title={t('launches.notes')}>
-          <Words>{launch.notes}</Words>
+          <AppText>{launch.notes}</AppText>
         </Panel>
       )}
     </>

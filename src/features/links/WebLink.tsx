@@ -1,10 +1,16 @@
+import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactElement } from 'react';
 
 import { t } from '../../i18n';
 import { usePalette } from '../../theme/usePalette';
 import { IconLine } from '../../ui/IconLine';
 import { Tappable } from '../../ui/Tappable';
-import { showWebPage } from './showWebPage';
+import { showToast } from '../../ui/Toast';
+
+/** In the phone's in-app browser. */
+export function showWebPage(url: string): void {
+  openBrowserAsync(url).catch(() => showToast(t('common.linkFailed')));
+}
 
 type Props = { label: string; url: string };
 

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 
 import { t } from '../../i18n';
-import { openLocationSettings } from '../../services/location/systemSettings';
+import { openLocationSettings } from '../../services/location/fix';
 import { reloadByUser, useConditions } from '../../store/conditions';
 import { useIsSubscriber } from '../../store/tier';
 import { ActionButton } from '../../ui/ActionButton';
-import { Blank } from '../../ui/Blank';
+import { EmptyView } from '../../ui/EmptyView';
 import { Panel } from '../../ui/Panel';
 import { Spinner } from '../../ui/Spinner';
 import { showToast } from '../../ui/Toast';
@@ -31,7 +31,7 @@ export function LocationPrompt({ children }: PropsWithChildren): ReactElement {
   }
   return (
     <Panel tone="neutral" testID="location.prompt">
-      <Blank icon="map-marker-off-outline" title={t(`location.${problem}.title`)} body={t(`location.${problem}.body`)}>
+      <EmptyView icon="map-marker-off-outline" title={t(`location.${problem}.title`)} body={t(`location.${problem}.body`)}>
         {problem !== 'noFix' && (
           <ActionButton
             label={t('location.openSettings')}
@@ -43,7 +43,7 @@ export function LocationPrompt({ children }: PropsWithChildren): ReactElement {
           <ActionButton look="outlined" label={t('search.open')} onPress={() => navigation.navigate('Search')} />
         )}
         {children}
-      </Blank>
+      </EmptyView>
     </Panel>
   );
 }

@@ -7,7 +7,7 @@ import { RADIUS, SPACE, TOUCH_SIZE } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { Icon } from '../../ui/Icon';
 import { Tappable } from '../../ui/Tappable';
-import { Words } from '../../ui/Words';
+import { AppText } from '../../ui/AppText';
 import { type MapProps, RADIUS_SHARE } from './mapProps';
 import { PinTag } from './PinTag';
 
@@ -57,9 +57,9 @@ export function MapSurface({ label, center, radiusMi, look, pins, onMove }: MapP
         })}
         {onMove && <div style={DRAG_LAYER} onPointerDown={drag} onPointerMove={drag} />}
       </View>
-      <Words kind="caption" muted centered maxFontSizeMultiplier={MAX_CAPTION_SCALE} style={styles.caption}>
+      <AppText kind="caption" muted centered maxFontSizeMultiplier={MAX_CAPTION_SCALE} style={styles.caption}>
         {t('map.schematic')}
-      </Words>
+      </AppText>
     </View>
   );
 }

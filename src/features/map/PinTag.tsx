@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACE } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
-import { Words } from '../../ui/Words';
+import { AppText } from '../../ui/AppText';
 import type { Pin } from './mapProps';
 
 // Any larger, and tags cover each other and the map. The list has the same facts at full size.
@@ -14,12 +14,12 @@ export function PinTag({ title, detail }: NonNullable<Pin['tag']>): ReactElement
   const palette = usePalette();
   return (
     <View style={[styles.tag, { backgroundColor: palette.card, borderColor: palette.primary }]}>
-      <Words kind="captionStrong" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+      <AppText kind="captionStrong" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
         {title}
-      </Words>
-      <Words kind="caption" muted maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+      </AppText>
+      <AppText kind="caption" muted maxFontSizeMultiplier={MAX_TEXT_SCALE}>
         {detail}
-      </Words>
+      </AppText>
     </View>
   );
 }

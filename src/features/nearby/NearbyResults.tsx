@@ -9,12 +9,12 @@ import { canShowMaps } from '../../services/maps';
 import { useUnits } from '../../store/preferences';
 import { SPACE } from '../../theme/tokens';
 import { ActionButton } from '../../ui/ActionButton';
-import { Blank } from '../../ui/Blank';
+import { EmptyView } from '../../ui/EmptyView';
 import type { IconName } from '../../ui/Icon';
 import { Pill, PillGroup } from '../../ui/Pill';
 import { RowList } from '../../ui/Rows';
 import { SectionTitle } from '../../ui/SectionTitle';
-import { Words } from '../../ui/Words';
+import { AppText } from '../../ui/AppText';
 import { AccountRow } from '../account/AccountRows';
 import type { Pin } from '../map/mapProps';
 import { WaterMap } from '../map/WaterMap';
@@ -64,7 +64,7 @@ export function NearbyResults<T extends { id: string }>(props: Props<T>): ReactE
         {options}
       </View>
       {found !== null && <RefreshRow text={summary} testID="nearby.summary" />}
-      {found?.truncated && <Words kind="captionStrong">{t('nearby.truncated')}</Words>}
+      {found?.truncated && <AppText kind="captionStrong">{t('nearby.truncated')}</AppText>}
     </View>
   );
 
@@ -76,7 +76,7 @@ export function NearbyResults<T extends { id: string }>(props: Props<T>): ReactE
           <WaterMap look="search" label={summary} center={center} radiusMi={radiusMi} pins={items.map(pinFor)} />
         )}
         {items.length === 0 && (
-          <Blank icon={view === 'map' ? undefined : empty.icon} title={empty.title} body={empty.body}>
+          <EmptyView icon={view === 'map' ? undefined : empty.icon} title={empty.title} body={empty.body}>
             {widerMi !== undefined && (
               <ActionButton
                 label={t('nearby.widen', { within: withinText(widerMi, units) })}
@@ -84,7 +84,7 @@ export function NearbyResults<T extends { id: string }>(props: Props<T>): ReactE
               />
             )}
             <ActionButton look="outlined" label={empty.action} onPress={empty.onAction} />
-          </Blank>
+          </EmptyView>
         )}
       </>
     );

@@ -9,8 +9,8 @@ import { explain } from '../../services/backend/request';
 import { SPACE } from '../../theme/tokens';
 import { IconButton } from '../../ui/IconButton';
 import { Spinner } from '../../ui/Spinner';
-import { Trouble } from '../../ui/Trouble';
-import { Words } from '../../ui/Words';
+import { ErrorMessage } from '../../ui/ErrorMessage';
+import { AppText } from '../../ui/AppText';
 
 type Props = {
   query: UseQueryResult<unknown>;
@@ -22,7 +22,7 @@ type Props = {
 /** Stands in for server data that is not here: a spinner, or the error with its retry. */
 export function Pending({ query, loading, failed = '' }: Props): ReactElement {
   if (!query.isError || query.isFetching) return <Spinner label={loading} />;
-  return <Trouble message={`${failed} ${explain(query.error)}`.trim()} onRetry={() => void query.refetch()} />;
+  return <ErrorMessage message={`${failed} ${explain(query.error)}`.trim()} onRetry={() => void query.refetch()} />;
 }
 
 // A query is active only while its screen is in front.
@@ -47,9 +47,9 @@ export function RefreshButton(): ReactElement {
 export function RefreshRow({ text, testID }: { text: string; testID?: string }): ReactElement {
   return (
     <View style={styles.row}>
-      <Words kind="caption" muted testID={testID}>
+      <AppText kind="caption" muted testID={testID}>
         {text}
-      </Words>
+      </AppText>
       <RefreshButton />
     </View>
   );

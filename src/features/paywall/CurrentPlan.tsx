@@ -5,18 +5,18 @@ import { fullDateLabel, phoneZone } from '../../lib/time/zone';
 import type { Entitlement } from '../../services/billing/billing';
 import { useNow } from '../../store/conditions';
 import { Panel } from '../../ui/Panel';
-import { Words } from '../../ui/Words';
+import { AppText } from '../../ui/AppText';
 
 export function CurrentPlan({ plan, trialEndsAt, expiresAt }: Entitlement): ReactElement {
   const now = useNow();
   const date = (instant: number): string => fullDateLabel(instant, phoneZone());
   return (
     <Panel testID="paywall.current">
-      <Words kind="heading">{t('paywall.active', { plan: t(`paywall.${plan}.name`) })}</Words>
+      <AppText kind="heading">{t('paywall.active', { plan: t(`paywall.${plan}.name`) })}</AppText>
       {trialEndsAt !== null && trialEndsAt > now && (
-        <Words>{t('paywall.trialUntil', { date: date(trialEndsAt) })}</Words>
+        <AppText>{t('paywall.trialUntil', { date: date(trialEndsAt) })}</AppText>
       )}
-      <Words>{t('paywall.runsUntil', { date: date(expiresAt) })}</Words>
+      <AppText>{t('paywall.runsUntil', { date: date(expiresAt) })}</AppText>
     </Panel>
   );
 }

@@ -8,8 +8,8 @@ import { ActionButton } from '../../ui/ActionButton';
 import { Panel } from '../../ui/Panel';
 import { Spinner } from '../../ui/Spinner';
 import { showToast } from '../../ui/Toast';
-import { Trouble } from '../../ui/Trouble';
-import { Words } from '../../ui/Words';
+import { ErrorMessage } from '../../ui/ErrorMessage';
+import { AppText } from '../../ui/AppText';
 
 export function Plans(): ReactElement {
   const navigation = useNavigation();
@@ -22,14 +22,14 @@ export function Plans(): ReactElement {
     },
   });
   if (plans.isPending) return <Spinner />;
-  if (plans.isError) return <Trouble message={t('paywall.plansFailed')} onRetry={() => void plans.refetch()} />;
+  if (plans.isError) return <ErrorMessage message={t('paywall.plansFailed')} onRetry={() => void plans.refetch()} />;
   return (
     <>
       {plans.data.map(({ id, price, trialDays: days }) => (
         <Panel key={id} title={t(`paywall.${id}.name`)}>
-          <Words kind="value">{t(`paywall.${id}.price`, { price })}</Words>
-          {days > 0 && <Words>{t('paywall.trial', { days })}</Words>}
-          {buying.isError && buying.variables === id && <Trouble message={t('paywall.failed')} />}
+          <AppText kind="value">{t(`paywall.${id}.price`, { price })}</AppText>
+          {days > 0 && <AppText>{t('paywall.trial', { days })}</AppText>}
+          {buying.isError && buying.variables === id && <ErrorMessage message={t('paywall.failed')} />}
           <ActionButton
             look={id === 'annual' ? 'filled' : 'outlined'}
             label={days > 0 ? t('paywall.startTrial', { days }) : t(`paywall.${id}.action`)}

@@ -5,7 +5,7 @@ import { t } from '../../i18n';
 import { restorePurchases } from '../../store/tier';
 import { ActionButton } from '../../ui/ActionButton';
 import { showToast } from '../../ui/Toast';
-import { Trouble } from '../../ui/Trouble';
+import { ErrorMessage } from '../../ui/ErrorMessage';
 
 export function RestoreButton(): ReactElement {
   const restoring = useMutation({
@@ -14,7 +14,7 @@ export function RestoreButton(): ReactElement {
   });
   return (
     <>
-      {restoring.isError && <Trouble message={t('paywall.failed')} />}
+      {restoring.isError && <ErrorMessage message={t('paywall.failed')} />}
       <ActionButton
         look="outlined"
         label={t('paywall.restore')}

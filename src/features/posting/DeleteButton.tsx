@@ -8,7 +8,7 @@ import { deletePost, type PostKind } from '../../services/backend/posts';
 import { explain, mayHaveWorked } from '../../services/backend/request';
 import { asUser } from '../../store/session';
 import { ActionButton } from '../../ui/ActionButton';
-import { AreYouSure } from '../../ui/AreYouSure';
+import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { showToast } from '../../ui/Toast';
 
 type Props = { kind: PostKind; id: string };
@@ -37,7 +37,7 @@ export function DeleteButton({ kind, id }: Props): ReactElement {
     <>
       <ActionButton look="outlined" label={t('posting.delete')} onPress={ask} />
       {isAsking && (
-        <AreYouSure
+        <ConfirmDialog
           title={t(`${kind.name}.deleteTitle`)}
           body={t('posting.deleteBody')}
           confirmLabel={t('posting.delete')}

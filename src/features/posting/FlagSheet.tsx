@@ -11,7 +11,7 @@ import { asUser } from '../../store/session';
 import { ActionButton } from '../../ui/ActionButton';
 import { Sheet } from '../../ui/Sheet';
 import { showToast } from '../../ui/Toast';
-import { Trouble } from '../../ui/Trouble';
+import { ErrorMessage } from '../../ui/ErrorMessage';
 import { OneOf } from '../forms/Choices';
 
 type Props = { kind: PostKind; id: string; onClose: () => void };
@@ -43,7 +43,7 @@ export function FlagSheet({ kind, id, onClose }: Props): ReactElement {
         value={reason}
         onChange={setReason}
       />
-      {flagging.isError && <Trouble message={explain(flagging.error)} />}
+      {flagging.isError && <ErrorMessage message={explain(flagging.error)} />}
       <ActionButton
         label={t('posting.flagSend')}
         disabled={reason === undefined}

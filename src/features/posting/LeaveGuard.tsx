@@ -2,7 +2,7 @@ import { type NavigationAction, useNavigation, usePreventRemove } from '@react-n
 import { type ReactElement, useState } from 'react';
 
 import { t } from '../../i18n';
-import { AreYouSure } from '../../ui/AreYouSure';
+import { ConfirmDialog } from '../../ui/ConfirmDialog';
 
 type Props = { hasUnsaved: boolean; isSaving: boolean; mayBeSaved: boolean };
 
@@ -15,7 +15,7 @@ export function LeaveGuard({ hasUnsaved, isSaving, mayBeSaved }: Props): ReactEl
   const whenIdle = mayBeSaved ? 'abandon' : 'discard';
   const question = isSaving ? 'leave' : whenIdle;
   return (
-    <AreYouSure
+    <ConfirmDialog
       title={t(`posting.${question}Title`)}
       body={t(`posting.${question}Body`)}
       confirmLabel={t(`posting.${question}`)}

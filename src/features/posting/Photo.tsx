@@ -6,7 +6,7 @@ import { photoAddress } from '../../services/backend/browse';
 import { RADIUS, SPACE, TOUCH_SIZE } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { ActionButton } from '../../ui/ActionButton';
-import { Words } from '../../ui/Words';
+import { AppText } from '../../ui/AppText';
 
 type Props = { uri: string; number: number };
 
@@ -17,9 +17,9 @@ export function Photo({ uri, number }: Props): ReactElement {
   if (hasFailed) {
     return (
       <View style={[styles.failed, { backgroundColor: palette.neutral.tint }]}>
-        <Words kind="caption" centered>
+        <AppText kind="caption" centered>
           {t('photos.failed')}
-        </Words>
+        </AppText>
         <ActionButton
           look="outlined"
           label={t('common.retry')}

@@ -11,7 +11,7 @@ import { ActionButton } from '../../ui/ActionButton';
 import { Page } from '../../ui/Page';
 import { Panel } from '../../ui/Panel';
 import { shieldScreen, TapShield } from '../../ui/TapShield';
-import { Trouble } from '../../ui/Trouble';
+import { ErrorMessage } from '../../ui/ErrorMessage';
 import { LeaveGuard } from './LeaveGuard';
 import { PhotosField } from './PhotosField';
 import { PinField } from './PinField';
@@ -84,7 +84,7 @@ export function PostForm<Name extends KindName>(props: Props<Name>): ReactElemen
         <PhotosField draft={draft} />
         <TapShield />
       </Panel>
-      {message !== undefined && <Trouble message={message} testID="form.problem" />}
+      {message !== undefined && <ErrorMessage message={message} testID="form.problem" />}
       <ActionButton
         label={t(isSignedOut ? 'posting.signInToSave' : `${kind.name}.save`)}
         busy={isPending}

@@ -5,7 +5,7 @@ import type { PostState } from '../../hooks/usePosts';
 import { t } from '../../i18n';
 import type { PostKind } from '../../services/backend/posts';
 import { ActionButton } from '../../ui/ActionButton';
-import { Blank } from '../../ui/Blank';
+import { EmptyView } from '../../ui/EmptyView';
 import { Page } from '../../ui/Page';
 import { Pending, usePullToRefresh } from '../nearby/loading';
 
@@ -18,9 +18,9 @@ export function PostPage<Post>({ kind: { name }, state, testID, children }: Prop
   return (
     <Page pull={usePullToRefresh()} testID={testID}>
       {isGone && (
-        <Blank icon="map-marker-off-outline" title={t(`${name}.goneTitle`)} body={t(`${name}.goneBody`)}>
+        <EmptyView icon="map-marker-off-outline" title={t(`${name}.goneTitle`)} body={t(`${name}.goneBody`)}>
           <ActionButton label={t(`${name}.others`)} onPress={() => navigation.goBack()} />
-        </Blank>
+        </EmptyView>
       )}
       {!isGone && post === undefined && <Pending query={query} />}
       {post !== undefined && query.isError && <Pending query={query} failed={t('posting.outOfDate')} />}

@@ -5,7 +5,7 @@ import { t } from '../../i18n';
 import { type Rule, secondaryMark, sourcesOf } from '../../lib/rules/book';
 import { IconLine } from '../../ui/IconLine';
 import { Panel } from '../../ui/Panel';
-import { Words } from '../../ui/Words';
+import { AppText } from '../../ui/AppText';
 import { WebLink } from '../links/WebLink';
 
 type Props = { title: string; rule: Rule; testID?: string };
@@ -16,11 +16,11 @@ export function RuleCard({ title, rule, testID }: Props): ReactElement {
   const mark = secondaryMark(rule);
   return (
     <Panel title={title} testID={testID}>
-      <Words>{rule.text}</Words>
+      <AppText>{rule.text}</AppText>
       {rule.citation !== undefined && (
-        <Words kind="caption" muted>
+        <AppText kind="caption" muted>
           {rule.citation}
-        </Words>
+        </AppText>
       )}
       {mark !== null && <IconLine icon="information-outline" kind="caption" text={t(`rules.${mark}`)} />}
       <View>

@@ -5,9 +5,9 @@ import { STATE_RULES, type StateCode } from '../../lib/rules/book';
 import type { SettledState } from '../../lib/rules/settleState';
 import { useActivePlace } from '../../store/conditions';
 import { ActionButton } from '../../ui/ActionButton';
-import { Blank } from '../../ui/Blank';
+import { EmptyView } from '../../ui/EmptyView';
 import { Panel } from '../../ui/Panel';
-import { Words } from '../../ui/Words';
+import { AppText } from '../../ui/AppText';
 import { LocationPrompt } from '../location/LocationPrompt';
 import { StatePicker } from './StatePicker';
 
@@ -29,17 +29,17 @@ export function StateCard({ state, onPick }: Props): ReactElement {
       {state === null && place === null && <LocationPrompt>{pickButton}</LocationPrompt>}
       {state === null && place !== null && (
         <Panel tone="neutral">
-          <Blank icon="map-marker-question-outline" title={t('rules.abroad.title')} body={t('rules.abroad.body')}>
+          <EmptyView icon="map-marker-question-outline" title={t('rules.abroad.title')} body={t('rules.abroad.body')}>
             {pickButton}
-          </Blank>
+          </EmptyView>
         </Panel>
       )}
       {state !== null && (
         <Panel tone="neutral">
-          <Words kind="value" maxFontSizeMultiplier={MAX_NAME_SCALE} testID="rules.state">
+          <AppText kind="value" maxFontSizeMultiplier={MAX_NAME_SCALE} testID="rules.state">
             {STATE_RULES[state.code].name}
-          </Words>
-          <Words testID="rules.how">{t(`rules.how.${state.how}`, { where })}</Words>
+          </AppText>
+          <AppText testID="rules.how">{t(`rules.how.${state.how}`, { where })}</AppText>
           {pickButton}
           {state.how === 'byHand' && place !== null && (
             <ActionButton look="outlined" label={t('rules.undo', { where })} onPress={() => onPick(null)} />

@@ -4,7 +4,7 @@ import { t } from '../../i18n';
 import { STATE_RULES, type StateCode, TOPICS } from '../../lib/rules/book';
 import { Panel } from '../../ui/Panel';
 import { SectionTitle } from '../../ui/SectionTitle';
-import { Words } from '../../ui/Words';
+import { AppText } from '../../ui/AppText';
 import { WebLink } from '../links/WebLink';
 import { RuleCard } from './RuleCard';
 
@@ -23,8 +23,8 @@ export function StateSection({ code }: Props): ReactElement {
         if (rule !== null) return <RuleCard key={topic} {...card} rule={rule} />;
         return (
           <Panel key={topic} {...card}>
-            <Words kind="strong">{t('rules.notConfirmed')}</Words>
-            <Words>{t('rules.ask', { agency: whomToAsk })}</Words>
+            <AppText kind="strong">{t('rules.notConfirmed')}</AppText>
+            <AppText>{t('rules.ask', { agency: whomToAsk })}</AppText>
             {agencyUrl !== null && <WebLink url={agencyUrl} label={whomToAsk} />}
           </Panel>
         );

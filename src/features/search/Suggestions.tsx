@@ -6,11 +6,11 @@ import { t } from '../../i18n';
 import { searchPlaces } from '../../services/backend/browse';
 import { explain } from '../../services/backend/request';
 import type { NamedPlace } from '../../store/conditions';
-import { Blank } from '../../ui/Blank';
+import { EmptyView } from '../../ui/EmptyView';
 import { LinkRow, RowList } from '../../ui/Rows';
 import { Spinner } from '../../ui/Spinner';
-import { Trouble } from '../../ui/Trouble';
-import { Words } from '../../ui/Words';
+import { ErrorMessage } from '../../ui/ErrorMessage';
+import { AppText } from '../../ui/AppText';
 
 type Props = { query: string; onChoose: (place: NamedPlace) => void };
 
@@ -30,9 +30,9 @@ export function Suggestions({ query, onChoose }: Props): ReactElement {
     gcTime: 0,
   });
   if (found.isPending) return <Spinner label={t('search.loading')} />;
-  if (found.isError) return <Trouble message={explain(found.error)} onRetry={() => void found.refetch()} />;
+  if (found.isError) return <ErrorMessage message={explain(found.error)} onRetry={() => void found.refetch()} />;
   if (found.data.length === 0)
-    return <Blank icon="map-search-outline" title={t('search.none')} body={t('search.noneBody')} />;
+    return <EmptyView icon="map-search-outline" title={t('search.none')} body={t('search.noneBody')} />;
   return (
     <>
       <RowList>
@@ -45,9 +45,9 @@ export function Suggestions({ query, onChoose }: Props): ReactElement {
           />
         ))}
       </RowList>
-      <Words kind="caption" muted>
+      <AppText kind="caption" muted>
         {GEONAMES_CREDIT.text}
-      </Words>
+      </AppText>
     </>
   );
 }

@@ -6,12 +6,12 @@ import { t } from '../../i18n';
 import { conditions, type ConditionsView, reloadByUser, useView } from '../../store/conditions';
 import type { Source } from '../../store/conditions/sources';
 import { ActionButton } from '../../ui/ActionButton';
-import { Blank } from '../../ui/Blank';
+import { EmptyView } from '../../ui/EmptyView';
 import { IconLine } from '../../ui/IconLine';
 import { Panel } from '../../ui/Panel';
 import { Spinner } from '../../ui/Spinner';
-import { Unavailable } from '../../ui/Trouble';
-import { Words } from '../../ui/Words';
+import { Unavailable } from '../../ui/ErrorMessage';
+import { AppText } from '../../ui/AppText';
 import { LocationPrompt } from '../location/LocationPrompt';
 import { savedText } from './StaleBanner';
 
@@ -24,9 +24,9 @@ export function WithView({ offlineTestID, children }: WithViewProps): ReactNode 
   if (view.outlook.state !== 'offline') return children(view);
   return (
     <Panel tone="neutral" testID={offlineTestID}>
-      <Blank icon="wifi-off" title={t('badge.offline')} body={t('badge.offlineBody')}>
+      <EmptyView icon="wifi-off" title={t('badge.offline')} body={t('badge.offlineBody')}>
         <ActionButton look="outlined" label={t('common.retry')} onPress={reloadByUser} />
-      </Blank>
+      </EmptyView>
     </Panel>
   );
 }
@@ -50,9 +50,9 @@ export function SourceNote({ view, source, title, loading }: NoteProps): ReactEl
   return (
     <>
       {status.state === 'saved' && (
-        <Words kind="captionStrong" testID={`${source}.saved`}>
+        <AppText kind="captionStrong" testID={`${source}.saved`}>
           {savedText(status, local)}
-        </Words>
+        </AppText>
       )}
       {status.state === 'loading' || status.pending ? (
         <Spinner label={loading} />

@@ -9,7 +9,7 @@ import type { ConditionsView } from '../../store/conditions';
 import { RADIUS, SPACE } from '../../theme/tokens';
 import { IconLine } from '../../ui/IconLine';
 import { Panel } from '../../ui/Panel';
-import { Words } from '../../ui/Words';
+import { AppText } from '../../ui/AppText';
 
 type Props = { view: ConditionsView; saved: Saved };
 
@@ -25,11 +25,11 @@ export function StaleBanner({ view: { standIn, place, site }, saved }: Props): R
     <Panel tone="neutral" style={styles.banner}>
       <IconLine icon="cloud-off-outline" kind="captionStrong" text={savedText(saved, local)} testID="stale.banner">
         {standIn !== null && (
-          <Words kind="captionStrong" testID="stale.place">
+          <AppText kind="captionStrong" testID="stale.place">
             {standIn.miles === null
               ? t('saved.standInNoFix', { name })
               : t('saved.standIn', { name, distance: formatDistance(standIn.miles, local.units) })}
-          </Words>
+          </AppText>
         )}
       </IconLine>
     </Panel>

@@ -8,10 +8,10 @@ import { type Tide, TIDE_STATION_REACH_MI, tideDays } from '../../lib/tides/repo
 import type { ConditionsView } from '../../store/conditions';
 import { useTextScale } from '../../theme/textScale';
 import { SPACE } from '../../theme/tokens';
-import { Blank } from '../../ui/Blank';
+import { EmptyView } from '../../ui/EmptyView';
 import { IconLine } from '../../ui/IconLine';
 import { Panel } from '../../ui/Panel';
-import { Words } from '../../ui/Words';
+import { AppText } from '../../ui/AppText';
 import { SourceNote } from '../sources/SourceStates';
 import { StaleBanner } from '../sources/StaleBanner';
 import { tideHeightText, tideText } from './wording';
@@ -27,7 +27,7 @@ function TideRow({ tide }: { tide: Tide }): ReactElement {
       <View style={[styles.words, { flexBasis }]}>
         <IconLine icon={tide.type === 'H' ? 'arrow-up' : 'arrow-down'} kind="strong" text={tideText(tide, zone)} />
       </View>
-      <Words kind="value">{tideHeightText(tide, units)}</Words>
+      <AppText kind="value">{tideHeightText(tide, units)}</AppText>
     </View>
   );
 }
@@ -41,18 +41,18 @@ export function TideTable({ view }: { view: ConditionsView }): ReactElement {
   const { station } = status.value;
   if (station === null) {
     const distance = formatDistance(TIDE_STATION_REACH_MI, units);
-    return <Blank icon="waves" title={t('tides.none')} body={t('tides.noneBody', { distance })} />;
+    return <EmptyView icon="waves" title={t('tides.none')} body={t('tides.noneBody', { distance })} />;
   }
   const distance = formatDistance(station.miles, units);
   return (
     <>
       {status.state === 'saved' && status.because === 'offline' && <StaleBanner view={view} saved={status} />}
       <Panel tone="neutral" title={t('tides.station')} testID="tides.station">
-        <Words kind="heading">{station.name}</Words>
-        <Words>
+        <AppText kind="heading">{station.name}</AppText>
+        <AppText>
           {place.name === undefined ? t('tides.away', { distance }) : t('tides.from', { distance, place: place.name })}
-        </Words>
-        {isPhoneZone && <Words kind="caption">{t('time.phoneZone')}</Words>}
+        </AppText>
+        {isPhoneZone && <AppText kind="caption">{t('time.phoneZone')}</AppText>}
         {note}
       </Panel>
       {tideDays(status.value, now, zone).map(({ start, tides, isWhole }) => (
@@ -60,12 +60,12 @@ export function TideTable({ view }: { view: ConditionsView }): ReactElement {
           {tides.map((tide) => (
             <TideRow key={tide.time} tide={tide} />
           ))}
-          {(!isWhole || tides.length === 0) && <Words muted>{t(isWhole ? 'tides.emptyDay' : 'tides.partDay')}</Words>}
+          {(!isWhole || tides.length === 0) && <AppText muted>{t(isWhole ? 'tides.emptyDay' : 'tides.partDay')}</AppText>}
         </Panel>
       ))}
-      <Words kind="caption" muted>
+      <AppText kind="caption" muted>
         {t('tides.datum')}
-      </Words>
+      </AppText>
     </>
   );
 }

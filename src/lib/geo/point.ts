@@ -1,9 +1,12 @@
+import type { Point } from '@paddling/contract';
 import { destination } from '@turf/destination';
 import { distance } from '@turf/distance';
 import * as v from 'valibot';
 
-export const pointSchema = v.object({ lat: v.number(), lon: v.number() });
-export type Point = v.InferOutput<typeof pointSchema>;
+export type { Point };
+
+/** For what the phone stores. The contract's own schemas are not loaded until a community screen needs them. */
+export const pointSchema: v.GenericSchema<unknown, Point> = v.object({ lat: v.number(), lon: v.number() });
 
 export function milesBetween(a: Point, b: Point): number {
   return distance([a.lon, a.lat], [b.lon, b.lat], { units: 'miles' });

@@ -1,4 +1,6 @@
+import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Location from 'expo-location';
+import { Linking, Platform } from 'react-native';
 
 import type { Point } from '../../lib/geo/point';
 import { MINUTE_MS, SECOND_MS } from '../../lib/time/span';
@@ -50,4 +52,11 @@ export async function findFix(mayAsk: boolean): Promise<FoundFix | LocationProbl
 
 export function watchFixes(onFix: (fix: Fix) => void): () => void {
   return watchPositions((position) => onFix(toFix(position)));
+}
+
+/** Rejects where there are no settings to open, as in a browser. */
+export async function openLocationSettings(scope: 'app' | 'device'): Promise<void> {
+  if (scope === 'device' && Platform.OS === 'android')
+    await startActivityAsync(ActivityAction.LOCATION_SOURCE_SETTINGS);
+  else await Linking.openSettings();
 }

@@ -3,22 +3,22 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 type Props = PropsWithChildren<{ icon?: IconName; title: string; body?: string; testID?: string }>;
 
 /** An empty state. Its children are the actions. */
-export function Blank({ icon, title, body, testID, children }: Props): ReactElement {
+export function EmptyView({ icon, title, body, testID, children }: Props): ReactElement {
   return (
     <View style={styles.blank} testID={testID}>
       {icon && <Icon name={icon} size={48} />}
-      <Words kind="heading" role="heading" aria-level={2} centered>
+      <AppText kind="heading" role="heading" aria-level={2} centered>
         {title}
-      </Words>
+      </AppText>
       {body !== undefined && (
-        <Words muted centered>
+        <AppText muted centered>
           {body}
-        </Words>
+        </AppText>
       )}
       {children}
     </View>

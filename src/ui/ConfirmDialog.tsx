@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { t } from '../i18n';
 import { ActionButton } from './ActionButton';
 import { Sheet } from './Sheet';
-import { Trouble } from './Trouble';
-import { Words } from './Words';
+import { ErrorMessage } from './ErrorMessage';
+import { AppText } from './AppText';
 
 type Props = {
   title: string;
@@ -18,11 +18,11 @@ type Props = {
 };
 
 /** Confirms a destructive action. Once that is under way it cannot be called back, so the sheet stays for the result. */
-export function AreYouSure({ title, body, confirmLabel, onConfirm, onCancel, busy, error }: Props): ReactElement {
+export function ConfirmDialog({ title, body, confirmLabel, onConfirm, onCancel, busy, error }: Props): ReactElement {
   return (
     <Sheet title={title} onClose={() => busy || onCancel()} testID="confirm.sheet">
-      <Words>{body}</Words>
-      {error !== undefined && <Trouble message={error} />}
+      <AppText>{body}</AppText>
+      {error !== undefined && <ErrorMessage message={error} />}
       <ActionButton look="destructive" label={confirmLabel} onPress={onConfirm} busy={busy} testID="confirm.yes" />
       <ActionButton look="outlined" label={t('common.cancel')} onPress={onCancel} disabled={busy} testID="confirm.no" />
     </Sheet>

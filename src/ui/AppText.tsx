@@ -11,7 +11,7 @@ type Props = TextProps & { kind?: keyof typeof TYPE; muted?: boolean; color?: st
 const MAX_FONT_SIZE = 44;
 
 /** All of the app's text. */
-export function Words({ kind = 'body', muted, color, centered, style, ...rest }: Props): ReactElement {
+export function AppText({ kind = 'body', muted, color, centered, style, ...rest }: Props): ReactElement {
   const palette = usePalette();
   const face = TYPE[kind];
   const maxScale = rest.maxFontSizeMultiplier ?? MAX_FONT_SIZE / face.fontSize;

@@ -8,17 +8,17 @@ import { ActionButton } from './ActionButton';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { useAnnouncement } from './useAnnouncement';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 type Props = { message: string; onRetry?: () => void; testID?: string };
 
 /** An error, with its retry where one can help. */
-export function Trouble({ message, onRetry, testID }: Props): ReactElement {
+export function ErrorMessage({ message, onRetry, testID }: Props): ReactElement {
   useAnnouncement(message);
   const { danger } = usePalette();
   return (
     <View role="alert" testID={testID} style={[styles.box, { backgroundColor: danger.tint, borderColor: danger.ink }]}>
-      <Words color={danger.ink}>{message}</Words>
+      <AppText color={danger.ink}>{message}</AppText>
       {onRetry && <ActionButton look="outlined" label={t('common.retry')} onPress={onRetry} />}
     </View>
   );
@@ -36,9 +36,9 @@ export function Unavailable({ source, onRetry, testID }: UnavailableProps): Reac
       testID={testID}
       style={[styles.box, styles.row, { backgroundColor: danger.tint, borderColor: danger.ink }]}
     >
-      <Words kind="strong" color={danger.ink}>
+      <AppText kind="strong" color={danger.ink}>
         {t('common.unavailable')}
-      </Words>
+      </AppText>
       <Icon name="refresh" color={danger.ink} />
     </Tappable>
   );
