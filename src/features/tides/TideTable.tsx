@@ -60,7 +60,9 @@ export function TideTable({ view }: { view: ConditionsView }): ReactElement {
           {tides.map((tide) => (
             <TideRow key={tide.time} tide={tide} />
           ))}
-          {(!isWhole || tides.length === 0) && <AppText muted>{t(isWhole ? 'tides.emptyDay' : 'tides.partDay')}</AppText>}
+          {(!isWhole || tides.length === 0) && (
+            <AppText muted>{t(isWhole ? 'tides.emptyDay' : 'tides.partDay')}</AppText>
+          )}
         </Panel>
       ))}
       <AppText kind="caption" muted>
