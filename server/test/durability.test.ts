@@ -12,7 +12,7 @@ import { ADVISORY_LOCKS, openDatabase } from '../src/db/open';
 import { runCli } from './support/cli';
 import { startPostgres } from './support/postgres';
 import { startProxy } from './support/proxy';
-import { makeTempDir, startTestServer } from './support/server';
+import { makeTempDir, SERVER_DIR, startTestServer } from './support/server';
 import { countStatus, needsPostgres, times } from './support/suite';
 
 describe('the embedded database', () => {
@@ -56,6 +56,22 @@ describe('the embedded database', () => {
     assert.ok(await wasSynced(`'pg_wal/' || pg_walfile_name(pg_current_wal_insert_lsn())`));
     await db.execute(sql`checkpoint`);
     assert.ok(await wasSynced(`pg_relation_filepath('removed_osm_launches')`));
+  });
+
+  it('ends the process, and acknowledges nothing, when its log cannot be written', async () => {
+    const script = `
+      import fs from 'node:fs';
+      import { syncBuiltinESMExports } from 'node:module';
+      import { openDatabase } from './src/db/open.ts';
+      const { db } = await openDatabase({ dataDir: process.env.DATA_DIR });
+      fs.fsyncSync = () => { throw Object.assign(new Error(), { code: 'ENOSPC' }) };
+      syncBuiltinESMExports();
+      await db.execute("insert into removed_osm_launches values ('node/2')");
+      console.log('acknowledged');`;
+    const node = { command: [process.execPath, '--import', 'tsx', '--input-type=module', '--eval'], cwd: SERVER_DIR };
+    const { status, stdout, stderr } = await runCli([script], { DATA_DIR: dataDir }, node);
+    assert.deepEqual([status, stdout], [1, '']);
+    assert.match(stderr, /Check that its disk has room/);
   });
 });
 

@@ -19,14 +19,24 @@ sharp.unblock({ operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuff
 sharp.cache(false);
 sharp.concurrency(1);
 
+function canAllocate(bytes: number): boolean {
+  try {
+    return new ArrayBuffer(bytes).byteLength === bytes;
+  } catch {
+    return false;
+  }
+}
+
 /** An upright JPEG of bounded size. sharp writes no metadata unless asked to. */
 async function shrink(upload: Buffer, bytesMax: number): Promise<Buffer | Problem> {
+  let bytesNeeded = 0;
   try {
     // Some phones write JPEGs that raise warnings and still decode whole.
     const image = sharp(upload, { failOn: 'error', limitInputPixels: false });
     const header = await image.metadata();
     if (header.width * header.height > PHOTO_PIXELS_MAX) return 'tooManyPixels';
-    if (bytesToShrink(upload, header) > bytesMax) return 'tooMuchMemory';
+    bytesNeeded = bytesToShrink(upload, header);
+    if (bytesNeeded > bytesMax) return 'tooMuchMemory';
     return await image
       .autoOrient()
       .resize(PHOTO_SIDE_PX, PHOTO_SIDE_PX, { fit: 'inside', withoutEnlargement: true })
@@ -34,8 +44,9 @@ async function shrink(upload: Buffer, bytesMax: number): Promise<Buffer | Proble
       .jpeg({ quality: JPEG_QUALITY })
       .toBuffer();
   } catch (error) {
-    // The decoders say so only in words.
-    return /memory|alloc|thread/i.test(String(error)) ? 'outOfMemory' : 'unreadable';
+    // Most decoders say when they lack memory. WebP's does not, and reserves twice what it uses.
+    const lacksMemory = /memory|alloc|thread/i.test(String(error)) || !canAllocate(2 * bytesNeeded);
+    return lacksMemory ? 'outOfMemory' : 'unreadable';
   }
 }
 
