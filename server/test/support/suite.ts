@@ -14,7 +14,7 @@ import { SERVER_DIR, startTestServer } from './server';
 export const RECORDED_PHOTOS = join(SERVER_DIR, '../../shared/recordings/photos');
 
 // With NO_SKIPS=1 nothing is skipped, so whatever is missing fails the test.
-const skipUnless = (present, reason) => ({ skip: !present && process.env.NO_SKIPS !== '1' && reason });
+export const skipUnless = (present, reason) => ({ skip: !present && process.env.NO_SKIPS !== '1' && reason });
 export const needsPostgres = skipUnless(hasPostgres, 'PostgreSQL is not installed');
 export const needsRecordings = skipUnless(existsSync(RECORDED_PHOTOS), '../shared is missing');
 
