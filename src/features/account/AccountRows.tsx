@@ -26,7 +26,7 @@ export function AccountRow(): ReactElement {
   );
 }
 
-/** The phone forgets first, so that signing out works with no signal. */
+/** The phone drops its session before telling the server, so that signing out works with no signal. */
 async function signOut(token: string): Promise<void> {
   shieldScreen();
   showToast(t('account.signedOut'));

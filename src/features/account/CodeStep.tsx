@@ -22,7 +22,7 @@ export function CodeStep({ email, onSignedIn, onOtherEmail }: Props): ReactEleme
   const signingIn = useMutation({
     mutationFn: openSession,
     onSuccess: (session) => {
-      // First, so that a warning from the keychain replaces it.
+      // This toast is shown first, so that a warning from the keychain replaces it.
       showToast(t('account.signedIn'));
       return keepSession(session);
     },

@@ -1,6 +1,6 @@
 import { milesBetween, type Point } from './point';
 
-// A degree of latitude is never shorter.
+// No degree of latitude is shorter than this, so it safely rules places out before the costly measure.
 const MIN_MILES_PER_DEGREE = 68;
 
 /** Those within `maxMiles` of `from`, nearest first, each with its distance. */

@@ -29,7 +29,7 @@ export type Status<T> =
   | { state: 'live'; value: T; loadedAt: number }
   | ({ state: 'saved'; value: T } & Saved);
 
-/** Screens are judged once a minute, so this must hold until the minute ends. */
+/** The age is measured at the end of the present minute, since the answer stays on screen until then. */
 export function isLoadedWithin(loadedAt: number | null, now: number, maxAgeMs: number): boolean {
   const endOfMinute = (Math.floor(now / MINUTE_MS) + 1) * MINUTE_MS;
   // A load dated in the future means that the clock has been set back, so its true age is unknown.

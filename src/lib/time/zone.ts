@@ -87,7 +87,7 @@ function dayNumber(instant: number, zone: string): number {
 function midnight(day: number, zone: string): number {
   const wall = day * DAY_MS;
   const offsetAt = (instant: number): number => wallAsUtc(instant, zone) - Math.floor(instant / MINUTE_MS) * MINUTE_MS;
-  // Twice, since the first guess can land on the other side of a clock change.
+  // The offset is looked up twice, since the first guess can land on the other side of a clock change.
   return wall - offsetAt(wall - offsetAt(wall));
 }
 
