@@ -5,7 +5,7 @@ import { deleteExpiredFlags } from './account/deletion';
 import { fillMailboxHashes } from './account/identity';
 import { deleteOldSessions } from './account/sessions';
 import type { Context } from './context';
-import { inTurn } from './db/locks';
+import { withWriteLock } from './db/locks';
 import { launchSearchCache } from './db/schema';
 import { deleteOldConfirmations } from './hazards/confirm';
 import { deleteOldActions } from './posts/allowance';
@@ -27,7 +27,7 @@ const ROW_CHORES = [
 async function sweep(context: Context, intervalMs: number): Promise<void> {
   try {
     // Under the lock that every change takes, so that these deletes cannot deadlock with a request's.
-    await inTurn(context.db, async (tx) => {
+    await withWriteLock(context.db, async (tx) => {
       for (const chore of ROW_CHORES) await chore({ ...context, db: tx }, intervalMs);
     });
     await deleteLoosePhotos(context);
@@ -40,7 +40,7 @@ async function sweep(context: Context, intervalMs: number): Promise<void> {
 
 /** Deletes what has outlived its use, now and at every interval, and retries mail to moderators. Returns a function that stops it. */
 export async function startHousekeeping(context: Context, intervalMs: number): Promise<() => Promise<void>> {
-  await inTurn(context.db, (tx) => fillMailboxHashes({ ...context, db: tx }));
+  await withWriteLock(context.db, (tx) => fillMailboxHashes({ ...context, db: tx }));
   await sweep(context, intervalMs);
   let running: Promise<void> | undefined;
   const timer = setInterval(() => {

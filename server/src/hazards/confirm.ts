@@ -4,7 +4,7 @@ import { and, eq, lte, not } from 'drizzle-orm';
 import { hashMailbox, isSamePerson } from '../account/identity';
 import type { User } from '../account/sessions';
 import type { Context } from '../context';
-import { inTurn } from '../db/locks';
+import { withWriteLock } from '../db/locks';
 import { milesBetween } from '../db/nearby';
 import type { Db } from '../db/open';
 import { hazards, recentConfirmations, users } from '../db/schema';
@@ -34,7 +34,7 @@ export function confirmHazard(
   const deviceHash = deviceId === undefined ? user.deviceHash : hash('device', deviceId);
   const actor = { userId: user.id, mailboxHash: hashMailbox(hash, user.email), deviceHash };
 
-  return inTurn(db, async (tx) => {
+  return withWriteLock(db, async (tx) => {
     const now = context.now();
     await refuseIfBanned(tx, actor);
     const [found] = await tx

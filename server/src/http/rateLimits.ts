@@ -8,18 +8,18 @@ import { HOUR_MS, MINUTE_MS } from '../time';
 // A mobile carrier puts many people behind one address.
 const PEOPLE_AT_AN_ADDRESS = 200;
 
-// For each of those people, counted in each instance's memory. Each route of a named pace has a count of its own.
-const PACES = {
+// For each of those people, counted in each instance's memory. Each route of a named group has a count of its own.
+const RATE_LIMITS = {
   // A place is searched for as it is typed.
   search: { max: 20, timeWindow: MINUTE_MS },
   write: { max: 2, timeWindow: MINUTE_MS },
   signIn: { max: 2, timeWindow: HOUR_MS },
   other: { max: 30, timeWindow: MINUTE_MS },
 };
-export type Pace = keyof typeof PACES;
+export type RateLimitGroup = keyof typeof RATE_LIMITS;
 
-export function rateLimitFor(pace: Pace, settings: Settings): RateLimitOptions {
-  return { ...PACES[pace], max: PACES[pace].max * PEOPLE_AT_AN_ADDRESS * settings.rateLimitFactor };
+export function rateLimitFor(group: RateLimitGroup, settings: Settings): RateLimitOptions {
+  return { ...RATE_LIMITS[group], max: RATE_LIMITS[group].max * PEOPLE_AT_AN_ADDRESS * settings.rateLimitFactor };
 }
 
 export async function limitRates(app: FastifyInstance, settings: Settings): Promise<void> {

@@ -4,7 +4,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { requireUser, type User } from '../account/sessions';
 import type { Context } from '../context';
 import { parseInput } from './input';
-import { rateLimitFor, type Pace } from './rateLimits';
+import { rateLimitFor, type RateLimitGroup } from './rateLimits';
 
 /** A request that has passed the checks that its route declares. */
 type Checked<R extends Route> = {
@@ -20,14 +20,14 @@ type Handler<R extends Route> = (
 ) => Promise<R extends { reply: unknown } ? OutputOf<R, 'reply'> : unknown>;
 
 /** Adds a route. None can be added without choosing its rate limit. */
-export type Router = <R extends Route>(route: R, pace: Pace, handler: Handler<R>) => void;
+export type Router = <R extends Route>(route: R, group: RateLimitGroup, handler: Handler<R>) => void;
 
 export function routerFor(app: FastifyInstance, context: Context): Router {
-  return (route, pace, handler) => {
+  return (route, group, handler) => {
     app.route({
       method: route.method,
       url: route.path,
-      config: { rateLimit: rateLimitFor(pace, context.settings) },
+      config: { rateLimit: rateLimitFor(group, context.settings) },
       handler: async (request, reply) => {
         const user = route.auth && (await requireUser(context, request));
         const body = route.body && parseInput(route.body, request.body);

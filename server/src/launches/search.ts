@@ -2,7 +2,7 @@ import type { LaunchSearchReply, LaunchSearchRequest } from '@paddling/contract'
 import { and, not } from 'drizzle-orm';
 
 import type { Context } from '../context';
-import { betweenChanges } from '../db/locks';
+import { withReadLock } from '../db/locks';
 import { cutToLimit, nearby } from '../db/nearby';
 import type { Db } from '../db/open';
 import { launches } from '../db/schema';
@@ -29,7 +29,7 @@ export async function searchLaunches(context: Context, search: LaunchSearchReque
 
   try {
     // Without the lock, a launch saved between the read and the write would be missing from this cell for a day.
-    return await betweenChanges(db, async (tx) => {
+    return await withReadLock(db, async (tx) => {
       const results = await findLaunches(tx, search);
       await rememberSearch({ ...context, db: tx }, search, results);
       return { ...results, cached: false };

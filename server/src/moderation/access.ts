@@ -8,7 +8,7 @@ import { badCode } from '../account/codes';
 import { sendCodeMail } from '../account/mail';
 import { findUser, openSession } from '../account/sessions';
 import type { Context } from '../context';
-import { inTurn } from '../db/locks';
+import { withWriteLock } from '../db/locks';
 import { moderatorCodes } from '../db/schema';
 import { Refusal, signedOut } from '../failures';
 import { after, MINUTE_MS } from '../time';
@@ -37,7 +37,7 @@ export async function mailModeratorCode(context: Context, email: string): Promis
   const { db, hash, now } = context;
   const code = Array.from({ length: CODE_DIGITS }, () => randomInt(10)).join('');
   const [emailHash, codeHash] = [hash('email', email), hash('code', `${email} ${code}`)];
-  const isStored = await inTurn(db, async (tx) => {
+  const isStored = await withWriteLock(db, async (tx) => {
     const unused = and(eq(moderatorCodes.emailHash, emailHash), gt(moderatorCodes.expiresAt, now()));
     if ((await tx.$count(moderatorCodes, unused)) >= UNUSED_CODES_MAX) return false;
     await tx

@@ -2,7 +2,7 @@ import { desc, eq } from 'drizzle-orm';
 
 import { hashMailbox } from '../account/identity';
 import type { Context } from '../context';
-import { inTurn } from '../db/locks';
+import { withWriteLock } from '../db/locks';
 import type { Db } from '../db/open';
 import { bans, hazards, launches, users } from '../db/schema';
 
@@ -36,7 +36,7 @@ export function readBans(db: Db): Promise<Ban[]> {
 }
 
 export function liftBan(db: Db, id: string): Promise<void> {
-  return inTurn(db, async (tx) => {
+  return withWriteLock(db, async (tx) => {
     const [ban] = await tx.delete(bans).where(eq(bans.id, id)).returning();
     if (ban?.userId) await tx.update(users).set({ banned: false }).where(eq(users.id, ban.userId));
   });

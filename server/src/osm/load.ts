@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 
-import { inTurn } from '../db/locks';
+import { withWriteLock } from '../db/locks';
 import type { Db } from '../db/open';
 import { launches } from '../db/schema';
 import { forgetAllSearches } from '../launches/cache';
@@ -44,7 +44,7 @@ async function withdraw(tx: Db, osmIds: string[]): Promise<number> {
 async function inBatches<Row>(db: Db, rows: Row[], write: (tx: Db, batch: Row[]) => Promise<number>): Promise<number> {
   let total = 0;
   for (let start = 0; start < rows.length; start += BATCH_SIZE) {
-    total += await inTurn(db, async (tx) => {
+    total += await withWriteLock(db, async (tx) => {
       const changed = await write(tx, rows.slice(start, start + BATCH_SIZE));
       if (changed > 0) await forgetAllSearches(tx);
       return changed;

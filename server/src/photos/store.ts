@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { and, eq, inArray, isNotNull, isNull, lte, or } from 'drizzle-orm';
 
 import type { Context } from '../context';
-import { inTurn } from '../db/locks';
+import { withWriteLock } from '../db/locks';
 import type { Db } from '../db/open';
 import { hazards, launches, photos } from '../db/schema';
 import { syncToDisk } from '../disk';
@@ -55,7 +55,7 @@ export async function changeWithPhotos<Result>(
       await writeFile(fileOf(context, id), jpeg, { flush: true });
     }
     if (files.length > 0) await syncToDisk(context.settings.photoDir);
-    return await inTurn(db, (tx) => change(tx, ids));
+    return await withWriteLock(db, (tx) => change(tx, ids));
   } finally {
     // The change stands or fails on its own. Housekeeping tries this again.
     await tidy().catch((error: unknown) => log.error({ err: error }, 'photo clean-up failed'));

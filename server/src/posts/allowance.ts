@@ -1,4 +1,4 @@
-// Who may post or flag, and how often. These run inside `inTurn`, so parallel requests cannot slip past a count.
+// Who may post or flag, and how often. These run inside `withWriteLock`, so parallel requests cannot slip past a count.
 import { FLAGS_PER_DAY, POSTS_PER_DAY } from '@paddling/contract';
 import { and, desc, eq, gt, lte, sql } from 'drizzle-orm';
 

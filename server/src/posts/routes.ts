@@ -2,7 +2,7 @@ import type { OutputOf, PostRoutes } from '@paddling/contract';
 
 import { actorOf } from '../account/identity';
 import type { Context } from '../context';
-import { inTurn } from '../db/locks';
+import { withWriteLock } from '../db/locks';
 import type { Db } from '../db/open';
 import { idInPath, parseInput } from '../http/input';
 import type { Router } from '../http/router';
@@ -61,7 +61,7 @@ export function postRoutes<Routes extends PostRoutes>(route: Router, context: Co
 
   route(routes.flag, 'write', async ({ request, user, body: { deviceId, reason } }) => {
     const id = idInPath(request);
-    const flagged = await inTurn(db, (tx) =>
+    const flagged = await withWriteLock(db, (tx) =>
       flagPost(tx, { kind, id, actor: actorOf(hash, user, deviceId), reason, now: now() }),
     );
     // Not awaited, so that slow mail cannot hold up the reply.
