@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
 
-import { gaugeText, readingWords } from '../../src/features/water/wording';
+import { gaugeText, readingText } from '../../src/features/water/wording';
 import { pointAt } from '../../src/lib/geo/point';
 import { HOUR_MS, MINUTE_MS } from '../../src/lib/time/span';
 import { US_UNITS } from '../../src/lib/units/convert';
@@ -131,18 +131,16 @@ test.each(['62614', '62615', '62619', '62620'])(
       sensor('elevation', '891.40', { miles: 0.3, parameter_code: code }),
     );
     expect(usgs.asked[0].searchParams.get('parameter_code').split(',')).toContain(code);
-    expect(gauge.readings.map((reading) => readingWords(reading, US_UNITS))).toEqual([
-      { label: 'Surface elevation', value: '891.4', unit: 'ft' },
-    ]);
-    expect(readingWords(gauge.readings[0], { system: 'metric' })).toMatchObject({ value: '271.7', unit: 'm' });
-    expect(captionOf(gauge)).toMatch(/0.3 mi away.*Surface elevation .* not a depth/);
+    expect(gauge.readings.map((reading) => readingText(reading, US_UNITS))).toEqual(['Surface elevation 891.4 ft']);
+    expect(readingText(gauge.readings[0], { system: 'metric' })).toBe('Surface elevation 271.7 m');
+    expect(captionOf(gauge)).toMatch(/0.3 mi away.*Surface elevation .* above sea level/);
   },
 );
 
 test('a height raised by ice is marked, and stays so when saved', async () => {
   serve(collection([sensor('gage', '9.80', { qualifier: ['ICE'] }), sensor('temp', '0.1')]));
   const gauge = nearestGauge(v.parse(waterReportSchema, JSON.parse(JSON.stringify(await load()))), NOW);
-  expect(gauge.readings.map((reading) => readingWords(reading, US_UNITS).label)).toEqual(['Temp', 'Gage (ice)']);
+  expect(gauge.readings.map((reading) => readingText(reading, US_UNITS))).toEqual(['Temp 32°F', 'Level (ice) 9.8 ft']);
   expect(captionOf(gauge)).toContain('Ice at the gauge');
   expect(captionOf(await gaugeFrom(sensor('gage', '9.80')))).not.toContain('Ice');
 });

@@ -42,9 +42,11 @@ export function worldOf(scene, { perHost = Infinity, isSubscriber = false, watch
     const change = world.override(request);
     if (change === 'abort') throw new TypeError('Failed to connect');
     const usual = () => answer(world.scene, url, Date.now());
-    const { status, body, delayMs, bodyDelayMs } = change?.status ? change : { ...usual(), ...change };
-    await wait(delayMs ?? world.latency(request), signal);
-    return { ok: status === 200, status, text: () => wait(bodyDelayMs, signal).then(() => body) };
+    const { status, body, delayMs, bodyDelayMs, isDeaf } = change?.status ? change : { ...usual(), ...change };
+    // A deaf reply comes even if its request is aborted.
+    const heeded = isDeaf ? new AbortController().signal : signal;
+    await wait(delayMs ?? world.latency(request), heeded);
+    return { ok: status === 200, status, text: () => wait(bodyDelayMs, heeded).then(() => body) };
   };
   const fix = () => ({ point: world.point, isVague: false });
   const watchers = new Set();

@@ -115,6 +115,32 @@ describe('during a hang', () => {
     expect([world.shown, world.shownAt - NOW]).toEqual([['checking', GREEN], 2_000]);
   });
 
+  test("an earlier reload's result stays up whole while a newer one brings a calmer grid first", async () => {
+    const world = await opened(INLAND);
+    world.latency = () => 2_000;
+    world.start({ weather: () => ({ windMph: 12 }) });
+    await world.pass(1_500);
+    world.latency = ({ part }) => (part === 'grid' ? 1_000 : 4_000);
+    world.start({ weather: undefined });
+    expect([await world.pass(1_500), await world.settle()]).toEqual(['Yellow: Wind 12 mph', GREEN]);
+  });
+
+  test('a calmer grid waits for the advisories, and a failure that it mends is not brought back', async () => {
+    const world = await opened({ ...RAMP, weather: gusty });
+    world.latency = ({ part }) => (part === 'marineAlerts' ? 500 : 0);
+    await world.load({ weather: undefined, alerts: [{ event: 'Dense Fog Advisory', on: 'water' }] });
+    expect([world.shown, world.state().loaded.beforeReload]).toEqual([[GUSTS, 'Yellow: Dense Fog Advisory'], null]);
+  });
+
+  test('a reply that comes after its own time limit changes nothing', async () => {
+    const world = worldOf(
+      { ...RAMP, alerts: [STORM] },
+      { override: ({ part }) => (part === 'alerts' ? { delayMs: 11_000, isDeaf: true } : undefined) },
+    );
+    await world.load();
+    expect(await world.pass(2_000)).toBe(UNCHECKED);
+  });
+
   test('a check that fails takes the Green down at once', async () => {
     const world = await opened();
     world.start({ faults: { grid: 'slow', marineAlerts: 'html' } });
@@ -164,6 +190,19 @@ describe('a failed check', () => {
     void world.controller.reload();
     await world.pass(6_000);
     expect(reloadTimes(world)).toEqual([675, 680]);
+  });
+
+  test('of a station that is slow to fail is tried less and less often too, and only once it has', async () => {
+    const override = ({ part }) => (part === 'stations' ? { ...problem(403, 'Problem'), delayMs: 1_000 } : undefined);
+    const world = await opened(INLAND, { override });
+    await world.pass(40_000);
+    expect(reloadTimes(world)).toEqual([0, 6, 17, 38]);
+  });
+
+  test('is not tried again while the station that failed is being asked', async () => {
+    const world = await opened({ ...INLAND, faults: { stations: 'slow' } });
+    await world.pass(15_000);
+    expect(reloadTimes(world)).toEqual([0, 15]);
   });
 
   test.each([
@@ -251,6 +290,14 @@ describe('the fix', () => {
     expect([await world.load(), world.asked('grid').length]).toEqual([GREEN, 1]);
   });
 
+  test('that is not found before the start is not looked for again until then', async () => {
+    const world = worldOf(RAMP, { problem: 'noFix' });
+    await world.controller.locate();
+    world.controller.retry('tides');
+    await world.pass(MINUTE_MS);
+    expect(world.searches).toEqual([false]);
+  });
+
   test.each([
     ['denied', true, [false, true]],
     ['denied', false, [false]],
@@ -328,6 +375,30 @@ describe('a move', () => {
     expect([await world.settle(), await world.load()]).toEqual([RED_ASHORE, GREEN]);
   });
 
+  test('is not undone by anything still coming for the old place', async () => {
+    const world = worldOf(SCENARIOS.gust, { override: () => ({ delayMs: 300, isDeaf: true }) });
+    world.start();
+    await world.pass(100);
+    Object.assign(world, { scene: INLAND, override: healthy, requests: [] });
+    world.moveTo(INLAND.place);
+    expect([await world.pass(2_000), world.view().site.name, world.asked('grid').length]).toEqual([
+      GREEN,
+      'Indianapolis, IN',
+      1,
+    ]);
+  });
+
+  test('carries an outage next door while it is confirmed, and no further', async () => {
+    for (const [miles, expected] of [
+      [3.9, DOWN],
+      [4.1, 'checking'],
+    ]) {
+      const world = await opened(INLAND, { override: refusing(403) });
+      world.moveTo(north(miles, INLAND.place));
+      expect(world.badge()).toBe(expected);
+    }
+  });
+
   test("frees the slots of the old place's requests", async () => {
     const world = worldOf(RAMP, { perHost: 5, latency: () => 9_000 });
     world.start();
@@ -349,6 +420,12 @@ describe('a chosen place', () => {
     await world.load();
     expect(world.view()).toMatchObject({ place: CHOSEN, outlook: { evidence: { point: CHOSEN.point } } });
     expect([world.state().loaded.anchor, world.watchers.size, world.searches]).toEqual([CHOSEN.point, 0, []]);
+  });
+
+  test('leaves the last fix for a new pin', async () => {
+    const world = await opened();
+    world.controller.choose(CHOSEN);
+    expect(world.state().fix.point).toEqual(world.point);
   });
 
   test('heals by itself, with no fix', async () => {
@@ -379,6 +456,25 @@ describe('time', () => {
     const world = await opened(INLAND);
     await world.pass(20.5 * MINUTE_MS);
     expect([reloadTimes(world), world.state().now]).toEqual([[0, 600, 1200], NOW + 20 * MINUTE_MS]);
+  });
+
+  test('moves on as each minute turns, and not in between', async () => {
+    jest.setSystemTime(NOW + 20_000);
+    const world = await opened(INLAND);
+    await world.pass(10_000);
+    await world.load();
+    expect(world.state().now).toBe(NOW + 20_000);
+    await world.pass(30_000);
+    expect(world.state().now).toBe(NOW + MINUTE_MS);
+  });
+
+  test('away is counted from leaving, however often the phone says that it is in the background', async () => {
+    const world = await opened(RAMP, { fixDelayMs: 100 });
+    for (const minutes of [0, 1.5, 3]) {
+      jest.setSystemTime(NOW + minutes * MINUTE_MS);
+      world.controller.setActive(minutes === 3);
+    }
+    expect(world.badge()).toBe('checking');
   });
 
   test('in the background brings no reload and no healing, and a return brings one', async () => {
@@ -432,6 +528,7 @@ describe('time', () => {
     await world.pass(20 * MINUTE_MS);
     jest.setSystemTime(NOW + 5 * MINUTE_MS);
     world.controller.setActive(true);
+    expect(world.slots().forecast.value).toBeUndefined();
     expect([world.outlook(), world.state().now]).toMatchObject([
       { state: 'checking', notices: [{}] },
       NOW + 5 * MINUTE_MS,
@@ -441,8 +538,13 @@ describe('time', () => {
 
   test('stops with the controller', async () => {
     const world = await opened(RAMP, { override: refusing(403) });
+    world.controller.setActive(false);
     world.stop();
     expect([jest.getTimerCount(), world.watchers.size, world.state().loaded]).toEqual([0, 0, null]);
+    world.controller.start();
+    await world.settle();
+    world.override = healthy;
+    expect(await world.pass(20_000)).toBe(GREEN);
   });
 });
 
@@ -459,6 +561,23 @@ describe('the connection', () => {
   test('that reaches all but NWS is not offline', async () => {
     const world = await opened(RAMP, { override: ({ part }) => part && 'abort' });
     expect(await world.pass(0)).toBe('Insufficient data: The National Weather Service cannot be reached');
+  });
+
+  test('that is certainly lost stays lost, though a reply was on its way', async () => {
+    const world = await opened(RAMP, { isOfflineCertain: true, latency: () => 100 });
+    world.start();
+    await world.pass(50);
+    world.controller.setOnline(false);
+    expect([world.view().sources.tides.pending, await world.settle()]).toEqual([false, 'offline']);
+  });
+
+  test('that failed at the last place says nothing of this one', async () => {
+    const world = worldOf(RAMP, { override: ({ part }) => (part ? 'abort' : { delayMs: 9_000 }) });
+    world.start();
+    await world.pass(100);
+    Object.assign(world, { scene: INLAND, override: healthy, latency: () => 500 });
+    world.moveTo(INLAND.place);
+    expect(await world.pass(100)).toBe('checking');
   });
 
   test('that only times out is not offline', async () => {
@@ -532,6 +651,7 @@ describe('tides and water', () => {
     world.controller.retry('tides');
     expect([world.view().sources.tides.pending, world.view().isBusy]).toEqual([true, false]);
     await world.settle();
+    expect(world.view().sources.tides.pending).toBe(false);
     expect([failed(world), world.requests, asked(world, 'tidepredictions').length]).toEqual([[], [], 1]);
   });
 
@@ -561,6 +681,24 @@ describe('tides and water', () => {
     await world.pass(10 * MINUTE_MS);
     await world.load({}, pointAt(RAMP.place, 2, 90));
     expect(asked(world, READINGS)).toHaveLength(4);
+  });
+
+  test('readings that fail after a good load are asked again at once', async () => {
+    const world = await opened();
+    world.scene = SCENARIOS['water-down'];
+    world.controller.retry('water');
+    await world.settle();
+    await world.load({ faults: {} });
+    expect(failed(world)).toEqual([]);
+  });
+
+  test('coming in leave the outlook as it was, so that the badge is not drawn again', async () => {
+    const world = await opened(SCENARIOS['tides-down']);
+    const before = world.outlook();
+    world.scene = RAMP;
+    world.controller.retry('tides');
+    await world.settle();
+    expect(world.outlook()).toBe(before);
   });
 
   test('after a 429, USGS is left alone for an hour, wherever the user goes, unless they retry', async () => {

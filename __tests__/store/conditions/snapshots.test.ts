@@ -107,6 +107,34 @@ describe('a snapshot', () => {
     expect(world.state().snapshots).toHaveLength(1);
   });
 
+  test('is not written again until something in it changes', async () => {
+    const world = await subscriberAt(RAMP);
+    const before = world.state().snapshots;
+    await world.pass(MINUTE_MS);
+    world.latency = () => 100;
+    world.start();
+    expect(world.state().snapshots).toBe(before);
+    await world.settle();
+    expect(world.state().snapshots[0].savedAt).toBe(NOW + MINUTE_MS);
+    world.controller.choose({ name: 'Home', point: before[0].anchor });
+    world.start();
+    expect(world.state().snapshots[0].name).toBe('Home');
+  });
+
+  test('holds only what has loaded', async () => {
+    const [{ sources }] = await savedOf({
+      ...SCENARIOS['tides-down'],
+      faults: { tides: 'down', alerts: 'down', marineAlerts: 'down' },
+    });
+    expect(Object.keys(sources).sort()).toEqual(['forecast', 'otherSide', 'station', 'thermometer', 'water']);
+  });
+
+  test('takes new advisories beside a forecast without wind', async () => {
+    const world = await subscriberAt(RAMP);
+    await world.load({ ...SCENARIOS['no-wind'], alerts: SCENARIOS['small-craft'].alerts });
+    expect(world.state().snapshots[0].sources.advisories.value.listings).toHaveLength(1);
+  });
+
   test('makes a cold start one round trip, with no saved Green meanwhile', async () => {
     const world = await reopened(await savedOf(RAMP), SCENARIOS['small-craft'], {
       override: () => undefined,
@@ -205,7 +233,34 @@ describe('offline', () => {
   });
 });
 
+test("a gauge that has long been down does not hide a live thermometer's cold water", async () => {
+  const world = await subscriberAt(RAMP);
+  jest.setSystemTime(NOW + 7 * HOUR_MS);
+  await world.load({ faults: { water: 'down' }, thermometer: { tempF: 45 } });
+  expect([world.view().gauge.id, world.outlook().evidence.coldWater.tempF]).toEqual(['USGS-00000001', 45]);
+});
+
 describe('with NWS down', () => {
+  test("a saved place stands in with its own water's wind, and its own wind off the shore", async () => {
+    const world = await subscriberAt(SCENARIOS['windy-water']);
+    await world.load(
+      { faults: { grid: 'down' }, waterWeather: undefined, gauge: { tempC: 9 } },
+      north(-1.4, RAMP.place),
+    );
+    expect([world.badge(), world.view().waterTemp.tempF]).toEqual(['Red: Wind 16 mph', 48]);
+    world.problem = 'noFix';
+    await world.load();
+    world.controller.setOnline(false);
+    expect(world.outlook().evidence.isOffshoreWind(90)).toBe(true);
+  });
+
+  test('a saved place whose advisories never loaded stands in at once after a move', async () => {
+    const world = await subscriberAt({ ...INLAND, faults: { alerts: 'down' } });
+    await world.load({ faults: { points: 'down', grid: 'down', alerts: 'down' } });
+    world.moveTo(north(1.5));
+    expect([world.badge(), world.outlook().notices]).toEqual([UNCHECKED, []]);
+  });
+
   test('a saved badge stays up through a move, and gives way when NWS is back', async () => {
     const world = await subscriberAt(INLAND);
     await world.load({ faults: { points: 'down', grid: 'down' } });
@@ -280,6 +335,9 @@ describe('the ten slots', () => {
     world.controller.choose(null);
     await world.load();
     expect(names(world)).toEqual(['A', null]);
+    await world.pass(1_000);
+    await world.load({}, north(3.5));
+    expect(names(world)).toEqual([null, 'A']);
   });
 
   test('the oldest of eleven goes, and a place counts once, at its newest', () => {

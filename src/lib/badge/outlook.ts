@@ -139,7 +139,9 @@ export function outlookFor(inputs: BadgeInputs): Outlook {
   if (inputs.isOffline || !isReloading(inputs))
     return latest.state === 'judged' && isPartial(latest) ? checking : latest;
 
-  const before = inputs.beforeReload && judge({ ...inputs, ...inputs.beforeReload });
-  if (before?.state !== 'judged' || isPartial(before)) return checking;
+  if (inputs.beforeReload === null) return checking;
+  const { forecast, otherSide, advisories } = inputs.beforeReload;
+  const before = judge({ ...inputs, forecast, otherSide, advisories });
+  if (before.state !== 'judged' || isPartial(before)) return checking;
   return latest.state === 'judged' && hasWorsened(before, latest) ? checking : before;
 }

@@ -38,10 +38,13 @@ function thermometerTemps({ tempF, miles, time, name }: ThermometerReading): Wat
 export function waterTemperature(
   gauges: WaterReport | null,
   thermometer: ThermometerReading | null,
-  now: number,
+  gaugesAsOf: number,
+  thermometerAsOf = gaugesAsOf,
 ): { nearest: WaterTemp | null; cold: WaterTemp | null } {
-  const temps = [...(gauges?.gauges.flatMap(gaugeTemps) ?? []), ...(thermometer ? thermometerTemps(thermometer) : [])]
-    .filter((temp) => isFreshReading(temp, now))
+  const temps = [
+    ...(gauges?.gauges.flatMap(gaugeTemps) ?? []).filter((temp) => isFreshReading(temp, gaugesAsOf)),
+    ...(thermometer ? thermometerTemps(thermometer) : []).filter((temp) => isFreshReading(temp, thermometerAsOf)),
+  ]
     .map((temp) => ({ ...temp, tempF: Math.round(temp.tempF) }))
     .sort((a, b) => a.miles - b.miles);
   return { nearest: temps[0] ?? null, cold: temps.find(({ tempF }) => tempF < COLD_BELOW_F) ?? null };

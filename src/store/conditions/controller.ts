@@ -1,17 +1,15 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { isReloading } from '../../lib/badge/outlook';
-import { milesBetween, type Point } from '../../lib/geo/point';
-import { isRecent, MINUTE_MS, SECOND_MS } from '../../lib/time/span';
-import { noFacts } from '../../lib/weather/model';
+import { isRecent, MINUTE_MS } from '../../lib/time/span';
 import type { Access } from '../../services/http';
 import type { Fix, FoundFix, LocationProblem } from '../../services/location/fix';
 import { queuedAsker } from '../../services/nws/ask';
 import { waterQuota } from '../../services/water/quota';
 import { createHealer } from './healing';
-import { isAnchorFor, type Snapshot, snapshotFor, withSnapshotOf } from './snapshots';
+import { type Snapshot, snapshotFor } from './snapshots';
 import { type Clients, type Loaded, type Source, SOURCES } from './sources';
-import { activePlace, type Conditions, initialConditions, type NamedPlace, type Place, trustedPlace } from './state';
+import { type Conditions, initialConditions, isOffline, type NamedPlace, trustedPlace } from './state';
 import { arrivalAt, startVisit, type Visit } from './visit';
 
 /** What the controller needs of the phone. The command line and the tests bring their own. */
@@ -42,9 +40,6 @@ export type Controller = {
 
 const RELOAD_EVERY_MS = 10 * MINUTE_MS;
 const AWAY_MS = 2 * MINUTE_MS;
-const DOUBLE_TAP_MS = SECOND_MS;
-// A warning's outline can pass between two points this far apart.
-const NOTABLE_MOVE_MI = 0.25;
 
 const minuteOf = (instant: number): number => Math.floor(instant / MINUTE_MS);
 
@@ -56,7 +51,6 @@ export function createController(platform: Platform): Controller {
   let isStarted = false;
   let isActive = true;
   let visit: Visit | null = null;
-  let lastLoad: { at: number; point: Point } | null = null;
   let reloadedAt = Date.now();
   /** When the app was last known to be running in the foreground. */
   let awakeAt = Date.now();
@@ -75,75 +69,50 @@ export function createController(platform: Platform): Controller {
       if (platform.isOfflineCertain && !get().isOnline) throw new Error('Offline');
       const response = await platform.access.fetch(url, init);
       repliesHeard += 1;
-      const isOnline = get().isOnline || !platform.isOfflineCertain;
-      if (get().isUnreachable || isOnline !== get().isOnline) set({ isOnline, isUnreachable: false });
+      // A reply outranks the phone's word that it is offline, unless that word is certain.
+      if (isOffline(get())) set({ isOnline: get().isOnline || !platform.isOfflineCertain, isUnreachable: false });
       return response;
     },
   };
   const clients = { access, listings: platform.listings, quota: waterQuota() };
   const askNws = queuedAsker(access);
 
-  function withSaved(loaded: Loaded | null, snapshots: Snapshot[] | null): Snapshot[] | null {
-    const place = activePlace(get());
-    if (snapshots === null || loaded === null || visit === null) return snapshots;
-    const name = place !== null && isAnchorFor(loaded.anchor, place) ? place.name : undefined;
-    return withSnapshotOf(snapshots, loaded, { name, facts: visit.facts(), now: Date.now() });
+  function withSaved(snapshots: Snapshot[] | null): Snapshot[] | null {
+    return snapshots && visit ? visit.savedInto(snapshots) : snapshots;
   }
 
-  function onChange(loaded: Loaded, hasEnded: boolean): void {
-    set(hasEnded ? { loaded, snapshots: withSaved(loaded, get().snapshots) } : { loaded });
-    if (hasEnded) healer.review(get());
+  function onChange(loaded: Loaded): void {
+    set({ loaded, snapshots: withSaved(get().snapshots) });
+    healer.review(get());
   }
 
   function leave(): void {
     visit?.leave();
     visit = null;
-    lastLoad = null;
-  }
-
-  function visitFor(place: Place): Visit {
-    const { loaded, snapshots } = get();
-    if (visit !== null && loaded !== null && isAnchorFor(loaded.anchor, place)) return visit;
-    leave();
-    const saved = snapshotFor(snapshots ?? [], place);
-    visit = startVisit(arrivalAt(place, saved, loaded), saved?.facts ?? noFacts(Date.now()), {
-      clients,
-      askNws,
-      onChange,
-    });
-    return visit;
   }
 
   function load(): void {
     const place = trustedPlace(get());
     if (!isStarted || place === null) return;
-    const current = visitFor(place);
-    const { loaded } = get();
-    const isRunning = lastLoad !== null && loaded !== null && isReloading(loaded.slots);
-    if (isRunning && !hasMovedSinceLoad(place) && isRecent(lastLoad?.at ?? null, Date.now(), DOUBLE_TAP_MS)) return;
+    if (!visit?.isFor(place)) {
+      leave();
+      const saved = snapshotFor(get().snapshots ?? [], place);
+      visit = startVisit(arrivalAt(place, saved, get().loaded), saved?.facts, { clients, askNws, onChange });
+    }
     healer.cancel();
     reloadedAt = Date.now();
-    lastLoad = { at: reloadedAt, point: place.point };
     const heardBefore = repliesHeard;
-    void current.reload(place.point).then(() => {
-      const hasFailedToConnect = get().loaded?.slots.forecast.failure?.cause === 'unreachable';
-      if (current === visit && hasFailedToConnect && repliesHeard === heardBefore) set({ isUnreachable: true });
+    void visit.reload(place).then((hasFailedToConnect) => {
+      if (hasFailedToConnect && repliesHeard === heardBefore) set({ isUnreachable: true });
     });
-  }
-
-  function hasMovedSinceLoad({ point }: Place): boolean {
-    return lastLoad === null || milesBetween(lastLoad.point, point) >= NOTABLE_MOVE_MI;
   }
 
   /** Every change of place comes through here, so none can leave the old place's badge up, or skip its load. */
   function movePlace(change: Partial<Conditions>, isAskedFor = false): void {
-    const before = trustedPlace(get());
-    const place = trustedPlace({ ...get(), ...change });
-    const { loaded } = get();
-    const isNew = place !== null && (before === null || loaded === null || !isAnchorFor(loaded.anchor, place));
-    const needsLoad = isNew || (isAskedFor && place !== null && hasMovedSinceLoad(place));
+    const hadPlace = trustedPlace(get()) !== null;
     set(change);
-    if (needsLoad) load();
+    const place = trustedPlace(get());
+    if (place !== null && !(hadPlace && visit?.isFor(place) && (!isAskedFor || visit.wasAskedNear(place)))) load();
     watchIfNeeded();
   }
 
@@ -180,7 +149,7 @@ export function createController(platform: Platform): Controller {
 
   /** Returns whether time has passed unseen: in the background, asleep, or by a change of the clock. */
   function wake(): boolean {
-    const { now, fix, loaded } = get();
+    const { now, loaded } = get();
     const isSetBack = minuteOf(Date.now()) < minuteOf(now);
     const wasAway = !isRecent(awakeAt, Date.now(), AWAY_MS);
     awakeAt = Date.now();
@@ -189,7 +158,7 @@ export function createController(platform: Platform): Controller {
       leave();
       set({ now: awakeAt, loaded: loaded && arrivalAt({ point: loaded.anchor }, undefined, loaded) });
     }
-    set(wasAway && fix !== null ? { isFixInDoubt: true } : {});
+    set(wasAway ? { isFixInDoubt: true } : {});
     return wasAway || isSetBack;
   }
 
@@ -253,15 +222,14 @@ export function createController(platform: Platform): Controller {
     reload,
     locate,
     retry: (source) => {
-      const place = trustedPlace(get());
       if (SOURCES[source].role === 'badge') void reload(true);
-      else if (place !== null) void visit?.retry(source, place.point);
+      else visit?.retry(source);
     },
     choose: (chosen, isByUser = false) => {
       if (chosen === null && get().chosen === null) return;
       healer.reset();
       // The phone is not followed while a place is chosen, so its last fix is dropped on the way back.
-      movePlace(chosen === null ? { chosen, fix: null } : { chosen }, true);
+      movePlace(chosen === null ? { chosen, fix: null } : { chosen });
       if (chosen === null) void locate(isByUser);
     },
     setOnline: (isOnline) => {
@@ -270,10 +238,10 @@ export function createController(platform: Platform): Controller {
       if (isBack && isStarted) void reload();
     },
     setActive: (isNowActive) => {
-      if (isActive && !isNowActive) wake();
+      if (isActive) wake();
       isActive = isNowActive;
       if (isActive && isStarted) void reload();
     },
-    setSnapshots: (snapshots) => set({ snapshots: withSaved(get().loaded, snapshots) }),
+    setSnapshots: (snapshots) => set({ snapshots: withSaved(snapshots) }),
   };
 }

@@ -5,7 +5,7 @@ import { sourcesWithRole } from './sources';
 import { activePlace, type Conditions } from './state';
 
 export type Healer = {
-  /** Call whenever a load or a search for the phone has ended. */
+  /** Call whenever what is loaded changes, or a search for the phone ends. */
   review: (state: Conditions) => void;
   /** Call when a load begins, since that is the retry. */
   cancel: () => void;

@@ -1,5 +1,6 @@
 // A subscriber's saved places: the format, and which are kept.
 import * as v from 'valibot';
+import { shallow } from 'zustand/shallow';
 
 import { milesBetween, type Point, pointSchema, SAME_PLACE_MI } from '../../lib/geo/point';
 import { EMPTY_SLOT } from '../../lib/loading/slot';
@@ -107,11 +108,15 @@ function takeSnapshot({ anchor, site, slots }: Loaded, about: About, previous?: 
   };
 }
 
+function holdsTheSame(a: Snapshot, b: Snapshot): boolean {
+  return a.name === b.name && SOURCE_NAMES.every((source) => shallow(a.sources[source], b.sources[source]));
+}
+
 /** The list with what is loaded saved in it. A place that the phone only passed through gives up its slot. */
 export function withSnapshotOf(snapshots: Snapshot[], loaded: Loaded, about: About): Snapshot[] {
   const previous = snapshots.find(({ anchor }) => isSamePoint(anchor, loaded.anchor));
   const snapshot = takeSnapshot(loaded, about, previous);
-  if (snapshot === null) return snapshots;
+  if (snapshot === null || (previous !== undefined && holdsTheSame(previous, snapshot))) return snapshots;
   const lastGps = snapshot.name === null ? snapshots.find(({ name }) => name === null) : undefined;
   const wasPassedThrough =
     lastGps !== undefined &&

@@ -1,7 +1,6 @@
 // The table of sources, and the state that the controller keeps of them.
 import * as v from 'valibot';
 
-import type { BadgeSlots } from '../../lib/badge/outlook';
 import type { Point } from '../../lib/geo/point';
 import { EMPTY_SLOT, type Slot } from '../../lib/loading/slot';
 import type { StationListing } from '../../lib/tides/listing';
@@ -116,8 +115,8 @@ export type Loaded = {
   anchor: Point;
   site: Site | null;
   slots: Slots;
-  /** The badge's slots as they stood before the reload that is running. Null during the place's first load. */
-  beforeReload: BadgeSlots | null;
+  /** The slots as they stood before the reload that is running. Null during the place's first load. */
+  beforeReload: Slots | null;
 };
 
 export function nothingAt(anchor: Point): Loaded {

@@ -2,7 +2,7 @@
 import { shallow } from 'zustand/shallow';
 
 import { isReloading, type BadgeInputs, type Outlook, outlookFor } from '../../lib/badge/outlook';
-import { milesBetween, type Point, SAME_PLACE_MI } from '../../lib/geo/point';
+import { milesBetween, SAME_PLACE_MI } from '../../lib/geo/point';
 import { type Slot, type Status, statusOf } from '../../lib/loading/slot';
 import { offshoreWindAt } from '../../lib/shore/offshoreWind';
 import { type Gauge, nearestGauge } from '../../lib/water/report';
@@ -42,25 +42,26 @@ function keepingLast<I, R>(compute: (input: I) => R): (input: I) => R {
 
 const judged = keepingLast(outlookFor);
 const offshoreWind = keepingLast(offshoreWindAt);
-const temperatures = keepingLast(
-  ({ water, thermometer, asOf }: Pick<Slots, 'water' | 'thermometer'> & { asOf: number }) =>
-    waterTemperature(water.value ?? null, thermometer.value ?? null, asOf),
-);
+const temperatures = keepingLast((readings: Parameters<typeof waterTemperature>) => waterTemperature(...readings));
 
 /** The snapshot fills in for each source that has nothing. Its advisories count beside any that are known here. */
 function filledFrom(snapshot: Snapshot, here: Loaded | null): Loaded {
   const saved = loadedFrom(snapshot);
   if (here === null) return saved;
-  const fill = (slots: Partial<Slots>): Slots =>
-    slotsFrom((source) => {
-      const slot = slots[source] ?? here.slots[source];
-      const isOwnPlace = source === 'otherSide' || slot.loadedAt === null;
-      const { value, loadedAt } = (isOwnPlace ? saved.slots : slots)[source] ?? slot;
-      if (source !== 'advisories') return { ...slot, value, loadedAt };
-      const [ours, theirs] = [slots.advisories?.value, saved.slots.advisories.value];
-      const listings = [...(ours?.listings ?? []), ...(theirs?.listings ?? [])];
-      return { ...slot, loadedAt, value: { ...NO_ADVISORIES, ...value, listings } };
+  const fill = (ours: Slots): Slots => {
+    const slots = slotsFrom((source) => {
+      // The other side of the shoreline goes with the forecast, so it is always the snapshot's.
+      const { value, loadedAt } = (source === 'otherSide' || ours[source].loadedAt === null ? saved.slots : ours)[
+        source
+      ];
+      return { ...ours[source], value, loadedAt };
     });
+    const listings = [ours, saved.slots].flatMap(({ advisories }) => (advisories.value ?? NO_ADVISORIES).listings);
+    return {
+      ...slots,
+      advisories: { ...slots.advisories, value: { ...NO_ADVISORIES, ...slots.advisories.value, listings } },
+    };
+  };
   return { ...saved, slots: fill(here.slots), beforeReload: here.beforeReload && fill(here.beforeReload) };
 }
 
@@ -90,7 +91,7 @@ function computeView(state: Conditions): ConditionsView | null {
 
   const standIn = snapshot ? { miles: trusted && milesBetween(snapshot.anchor, trusted.point) } : null;
   const placeGap = placeGapOf(state, standIn);
-  const point: Point = trusted && placeGap !== 'elsewhere' ? trusted.point : place.point;
+  const { point } = place;
   const { anchor, site, slots, beforeReload } = snapshot
     ? filledFrom(snapshot, here)
     : (here ?? nothingAt(place.point));
@@ -102,9 +103,9 @@ function computeView(state: Conditions): ConditionsView | null {
   const sources = Object.fromEntries(statuses) as Statuses;
 
   // Saved readings stay on show however old, each with its age.
-  const savedAt = [sources.water, sources.thermometer].flatMap((each) => (each.state === 'saved' ? each.loadedAt : []));
-  const asOf = Math.min(now, ...savedAt);
-  const { nearest, cold } = temperatures({ water: slots.water, thermometer: slots.thermometer, asOf });
+  const asOf = (status: Status<unknown>): number => (status.state === 'saved' ? status.loadedAt : now);
+  const [gauges, thermometer] = [slots.water.value ?? null, slots.thermometer.value ?? null];
+  const { nearest, cold } = temperatures([gauges, thermometer, asOf(sources.water), asOf(sources.thermometer)]);
   const station = slots.station.value && isCurrentWind(slots.station.value, now) ? slots.station.value : null;
   const outlook = judged({
     ...viewer,
@@ -118,7 +119,7 @@ function computeView(state: Conditions): ConditionsView | null {
     station,
     coldWater: cold,
     // Not before the first requests are sent, which reading the map would delay.
-    isOffshoreWind: (here ?? snapshot) ? offshoreWind(point) : null,
+    isOffshoreWind: here === null && snapshot === undefined ? null : offshoreWind(point),
     placeGap,
   });
   return {
@@ -129,8 +130,7 @@ function computeView(state: Conditions): ConditionsView | null {
     outlook,
     sources,
     station,
-    gauge:
-      'value' in sources.water ? nearestGauge(sources.water.value, sources.water.state === 'saved' ? asOf : now) : null,
+    gauge: 'value' in sources.water ? nearestGauge(sources.water.value, asOf(sources.water)) : null,
     waterTemp: nearest,
     isBusy: state.isLocating || (state.loaded !== null && isReloading(state.loaded.slots)),
   };

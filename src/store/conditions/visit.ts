@@ -10,31 +10,33 @@ import { type Scope, waitAtMost } from '../../services/deadline';
 import { failureOf, SourceError, withSourceLimit } from '../../services/http';
 import type { AskNws } from '../../services/nws/ask';
 import { type NwsSession, nwsSession } from '../../services/nws/session';
-import { loadedFrom, type Snapshot } from './snapshots';
+import { isAnchorFor, loadedFrom, type Snapshot, withSnapshotOf } from './snapshots';
 import { type Clients, type Loaded, nothingAt, type Source, SOURCES, sourcesWithRole, type ValueOf } from './sources';
 import type { Place } from './state';
 
 export type Visit = {
-  /** Asks again for every source. Resolves when all have ended. */
-  reload: (point: Point) => Promise<void>;
-  retry: (source: Source, point: Point) => Promise<void>;
-  facts: () => PlaceFacts;
+  isFor: (place: Place) => boolean;
+  /** Whether the last reload asked about a point close enough to stand for this one. */
+  wasAskedNear: (place: Place) => boolean;
+  /** Asks again for every source. Resolves when all have ended, with whether NWS could not be reached. */
+  reload: (place: Place) => Promise<boolean>;
+  retry: (source: Source) => void;
+  /** The snapshots, with what has been loaded here saved among them. */
+  savedInto: (snapshots: Snapshot[]) => Snapshot[];
   /** Aborts its requests. Nothing of it is heard again. */
   leave: () => void;
 };
 
-type Host = {
-  clients: Clients;
-  askNws: AskNws;
-  /** `hasEnded` is set when the change is a source's load ending. */
-  onChange: (loaded: Loaded, hasEnded: boolean) => void;
-};
+type Host = { clients: Clients; askNws: AskNws; onChange: (loaded: Loaded) => void };
 
 type Run = { id: number; nws: NwsSession; point: Point; now: number; isRetry: boolean };
 
 // Tides and gauges, NOAA's 2 MB listing above all, would take the connection and the processor from the badge.
 const HEAD_START_MS = 3 * SECOND_MS;
 
+const DOUBLE_TAP_MS = SECOND_MS;
+// A warning's outline can pass between two points this far apart.
+const NOTABLE_MOVE_MI = 0.25;
 // From anchor to anchor: the 3 mi that an advisory is carried, and the mile that the user may have drifted.
 const NEXT_DOOR_MI = 4;
 
@@ -58,7 +60,11 @@ export function arrivalAt(place: Place, saved: Snapshot | undefined, from: Loade
  * A reload does not cancel the one before it, so asking again can shorten a wait but never lengthen it.
  * Each source takes the outcome of its newest load that has ended.
  */
-export function startVisit(start: Loaded, knownFacts: PlaceFacts, { clients, askNws, onChange }: Host): Visit {
+export function startVisit(
+  start: Loaded,
+  savedFacts: PlaceFacts | undefined,
+  { clients, askNws, onChange }: Host,
+): Visit {
   const scope: Scope = new Set();
   let hasLeft = false;
   // A load that was between two requests when the place was left must not send the next.
@@ -67,12 +73,13 @@ export function startVisit(start: Loaded, knownFacts: PlaceFacts, { clients, ask
   const newestBegun = new Map<Source, number>();
   const newestEnded = new Map<Source, number>();
   let loaded = start;
-  let facts = { ...knownFacts, sites: { ...knownFacts.sites } };
+  let facts = savedFacts ? { ...savedFacts, sites: { ...savedFacts.sites } } : noFacts(Date.now());
+  let last: { place: Place; at: number } = { place: { point: start.anchor }, at: -Infinity };
   let runs = 0;
 
-  function change(changed: Partial<Loaded>, hasEnded = false): void {
+  function change(changed: Partial<Loaded>): void {
     loaded = { ...loaded, ...changed };
-    if (!hasLeft) onChange(loaded, hasEnded);
+    if (!hasLeft) onChange(loaded);
   }
 
   function end<S extends Source>(source: S, id: number, outcome: Partial<Slot<ValueOf<S>>>): void {
@@ -84,8 +91,8 @@ export function startVisit(start: Loaded, knownFacts: PlaceFacts, { clients, ask
     const before = loaded.beforeReload;
     const { failure } = outcome;
     // A failure counts at once, against the badge that is on show too.
-    const failed = before && failure && source in before ? { [source]: { ...slots[source], failure } } : {};
-    change({ slots, beforeReload: before && isReloading(slots) ? { ...before, ...failed } : null }, true);
+    const failed = failure && { [source]: slots[source] };
+    change({ slots, beforeReload: before && isReloading(slots) ? { ...before, ...failed } : null });
   }
 
   async function load<S extends Source>(source: S, { id, ...run }: Run): Promise<void> {
@@ -97,9 +104,7 @@ export function startVisit(start: Loaded, knownFacts: PlaceFacts, { clients, ask
       update: (value: ValueOf<S>) => {
         if (isCurrent()) change({ slots: { ...loaded.slots, [source]: { ...loaded.slots[source], value } } });
       },
-      setSite: (site: Loaded['site']) => {
-        if (site !== loaded.site) change({ site });
-      },
+      setSite: (site: Loaded['site']) => change({ site }),
     };
     const outcome = await withSourceLimit((signal) => SOURCES[source].load({ ...request, signal }), scope).then(
       // Dated from the asking, since a phone can sleep while a reply waits to be read.
@@ -109,7 +114,7 @@ export function startVisit(start: Loaded, knownFacts: PlaceFacts, { clients, ask
     if (isCurrent()) end(source, id, outcome);
   }
 
-  function begin(sources: Source[], point: Point, isRetry: boolean): Run {
+  function begin(sources: Source[], isRetry: boolean): Run {
     const now = Date.now();
     runs += 1;
     for (const source of sources) newestBegun.set(source, runs);
@@ -118,7 +123,7 @@ export function startVisit(start: Loaded, knownFacts: PlaceFacts, { clients, ask
     return {
       id: runs,
       nws: nwsSession(ask, { anchor: loaded.anchor, plan, facts }, scope),
-      point,
+      point: last.place.point,
       now,
       isRetry,
     };
@@ -127,9 +132,8 @@ export function startVisit(start: Loaded, knownFacts: PlaceFacts, { clients, ask
   function markPending(sources: Source[]): void {
     const waiting = Object.fromEntries(sources.map((source) => [source, { ...loaded.slots[source], pending: true }]));
     const slots = { ...loaded.slots, ...waiting };
-    const { forecast, otherSide, advisories } = slots;
     const isStarting = isReloading(slots) && !isReloading(loaded.slots);
-    change({ slots, beforeReload: isStarting ? { forecast, otherSide, advisories } : loaded.beforeReload });
+    change({ slots, beforeReload: isStarting ? slots : loaded.beforeReload });
   }
 
   function isDue(source: Source): boolean {
@@ -138,34 +142,43 @@ export function startVisit(start: Loaded, knownFacts: PlaceFacts, { clients, ask
     return failure !== null || !isLoadedWithin(loadedAt, Date.now(), SOURCES[source].reuseMs ?? 0);
   }
 
-  async function reload(point: Point): Promise<void> {
-    const cards = sourcesWithRole('card').filter(isDue);
-    const run = begin([...sourcesWithRole('badge'), ...cards], point, false);
+  const wasAskedNear = ({ point }: Place): boolean => milesBetween(last.place.point, point) < NOTABLE_MOVE_MI;
+
+  async function reload(place: Place): Promise<boolean> {
+    const isDoubleTap =
+      isReloading(loaded.slots) && wasAskedNear(place) && isRecent(last.at, Date.now(), DOUBLE_TAP_MS);
+    if (isDoubleTap) return false;
+    last = { place, at: Date.now() };
+    const [forBadge, cards] = [sourcesWithRole('badge'), sourcesWithRole('card').filter(isDue)];
+    const run = begin([...forBadge, ...cards], false);
     // Sent before the state changes, so that drawing the spinner does not delay them.
-    const loading = sourcesWithRole('badge').map((source) => ({ source, ended: load(source, run) }));
-    markPending([...sourcesWithRole('badge'), ...cards]);
+    const loading = forBadge.map((source) => ({ source, ended: load(source, run) }));
+    markPending([...forBadge, ...cards]);
     const awaited = loading.filter(({ source }) => source !== 'station').map(({ ended }) => ended);
     const verdict = Promise.all(awaited).then(() => {
       // With a newer reload running, this one's result is what stays on show meanwhile.
-      const { forecast, otherSide, advisories } = loaded.slots;
-      if (isReloading(loaded.slots)) change({ beforeReload: { forecast, otherSide, advisories } });
+      if (isReloading(loaded.slots)) change({ beforeReload: loaded.slots });
     });
     await waitAtMost(HEAD_START_MS, verdict);
-    if (hasLeft) return;
-    await Promise.all([verdict, ...loading.map(({ ended }) => ended), ...cards.map((source) => load(source, run))]);
+    if (hasLeft) return false;
+    await Promise.all([verdict, ...cards.map((source) => load(source, run))]);
+    return !hasLeft && loaded.slots.forecast.failure?.cause === 'unreachable';
   }
 
-  async function retry(source: Source, point: Point): Promise<void> {
-    if (loaded.slots[source].pending) return;
-    const run = begin([source], point, true);
-    markPending([source]);
-    await load(source, run);
-  }
-
-  function leave(): void {
-    hasLeft = true;
-    for (const expire of scope) expire();
-  }
-
-  return { reload, retry, facts: () => facts, leave };
+  return {
+    isFor: (place) => isAnchorFor(loaded.anchor, place),
+    wasAskedNear,
+    reload,
+    retry: (source) => {
+      if (loaded.slots[source].pending) return;
+      const run = begin([source], true);
+      markPending([source]);
+      void load(source, run);
+    },
+    savedInto: (snapshots) => withSnapshotOf(snapshots, loaded, { name: last.place.name, facts, now: Date.now() }),
+    leave: () => {
+      hasLeft = true;
+      for (const expire of scope) expire();
+    },
+  };
 }

@@ -137,6 +137,7 @@ test.each([
   [['50 MPH'], 50],
   [['Up to 40mph', '60 MPH'], 60],
   [['40 KTS'], 46],
+  [['45mph'], 45],
   [['34 Knots'], 39],
   [['strong', '900 MPH'], null],
   ['50 MPH and not a list', null],
