@@ -13,7 +13,7 @@ import { onFakeClock, worldOf } from '../../support/world';
 // SHORE_POINTS=20 takes that many points for each zone, holds them to the targets, and prints the figures.
 const IS_FULL = process.env.SHORE_POINTS !== undefined;
 const POINTS_PER_ZONE = Number(process.env.SHORE_POINTS ?? 1);
-// The aim was tuned on seed 1.
+// The aim was tuned on seeds 1 and 2.
 const SEED = Number(process.env.SHORE_SEED ?? 9);
 const TIMEOUT_MS = POINTS_PER_ZONE * 120_000;
 const TRIP_MS = 200;

@@ -59,6 +59,8 @@ const CREEK: Aim = {
   crowdMi: 0.2,
   sameWay: 0,
 };
+// Away from the first probes, as to the lagoon behind a barrier island.
+const BEHIND: Aim = { ...CREEK, narrow: 5, cramped: 0, far: 1, close: 0.5, sameWay: 4 };
 const LANDFALL: Aim = {
   narrow: 2,
   cramped: 3,
@@ -126,7 +128,7 @@ export function surveyPlan(place: Point): SurveyPlan {
       choose(
         unasked.filter(({ miles }) => miles <= AT_HAND_MI),
         'water',
-        [CREEK],
+        [BEHIND],
         onWater,
       ).map(forWater),
     wider: () => [
