@@ -18,8 +18,6 @@ import { useSessionStore } from '../../src/store/session';
 import { ToastOutlet } from '../../src/ui/Toast';
 import { phoneBackend } from '../support/phoneBackend';
 
-jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker', Circle: 'Circle' }));
-jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({})) }));
 jest.mock('expo-application', () => ({ getAndroidId: () => 'raw-id', getIosIdForVendorAsync: async () => 'raw-id' }));
 jest.mock('expo-crypto', () => ({
   randomUUID: jest.requireActual('node:crypto').randomUUID,

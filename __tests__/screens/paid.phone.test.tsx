@@ -19,9 +19,6 @@ jest.mock('expo-location', () => ({
   getCurrentPositionAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
 }));
-jest.mock('expo-intent-launcher', () => ({}));
-jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker', Circle: 'Circle' }));
-jest.mock('expo-font', () => ({ loadAsync: async () => {}, isLoaded: () => true }));
 jest.useFakeTimers();
 
 const phone = phoneApp();

@@ -14,7 +14,6 @@ import { useKnownStates } from '../../src/store/rulesState';
 import { ToastOutlet } from '../../src/ui/Toast';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({ type: 'opened' })) }));
-jest.mock('expo-intent-launcher', () => ({}));
 jest.useFakeTimers({ now: Date.parse('2027-05-12T16:10:00Z') });
 
 const CINCINNATI = { point: { lat: 39.11, lon: -84.51 }, isVague: false };

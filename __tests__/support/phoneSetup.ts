@@ -8,6 +8,12 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-intent-launcher', () => ({
+  ActivityAction: { LOCATION_SOURCE_SETTINGS: 'android.settings.LOCATION_SOURCE_SETTINGS' },
+  startActivityAsync: jest.fn(async () => ({})),
+}));
+jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker', Circle: 'Circle' }));
+jest.mock('expo-font', () => ({ loadAsync: async () => {}, isLoaded: () => true }));
 
 // Notes every store, so that a test can start the app with nothing left in memory.
 globalThis.zustandStores = new Set();

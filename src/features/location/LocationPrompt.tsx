@@ -31,7 +31,11 @@ export function LocationPrompt({ children }: PropsWithChildren): ReactElement {
   }
   return (
     <Panel tone="neutral" testID="location.prompt">
-      <EmptyView icon="map-marker-off-outline" title={t(`location.${problem}.title`)} body={t(`location.${problem}.body`)}>
+      <EmptyView
+        icon="map-marker-off-outline"
+        title={t(`location.${problem}.title`)}
+        body={t(`location.${problem}.body`)}
+      >
         {problem !== 'noFix' && (
           <ActionButton
             label={t('location.openSettings')}
