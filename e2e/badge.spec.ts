@@ -158,6 +158,8 @@ test('Forecast agrees with Home on today', async ({ page, app }) => {
   const weather = (ahead) => [{ windMph: 12 }, {}, { gustMph: 30, tempF: 50 }][Math.floor((ahead + 9) / 24)];
   await app.open({ scene: { ...RAMP, weather }, time: MORNING });
   await expectBadge(page, 'Yellow', 'Wind 12 mph');
+  // The wind is over the gusts of 9, so it is the bar's figure.
+  await expect(page.getByTestId('hours.bar.yellow').first()).toContainText('12');
   await inspect(page, 'home-yellow');
   await page.getByTestId('weather.card').click();
   await expect(page.getByTestId('forecast.level')).toHaveText(['Yellow', 'Green', 'Red']);

@@ -28,7 +28,9 @@ const TIME_WIDTH = 42;
 const LEAST_HOURS_PER_TIME = 3;
 
 const speedOf = ({ findings }: Hour, measure: 'wind' | 'gust'): number => worstOf(findings, measure)?.value ?? 0;
-const topOf = (hour: Hour): number => Math.max(speedOf(hour, 'wind'), speedOf(hour, 'gust'));
+// A grid can lack gusts, or give them under the wind.
+const topMeasureOf = (hour: Hour): 'wind' | 'gust' => (speedOf(hour, 'wind') > speedOf(hour, 'gust') ? 'wind' : 'gust');
+const topOf = (hour: Hour): number => speedOf(hour, topMeasureOf(hour));
 
 /** Points the way that the wind blows. */
 export function WindArrow({
@@ -93,7 +95,7 @@ export function HourBars({ day: { hours }, evidence, local }: Props): ReactEleme
                     centered
                     style={[styles.figure, { width: figureWidth, bottom: Math.max(...spanned) * perMph + 1 }]}
                   >
-                    {figureText(hour.findings, 'gust', local.units)}
+                    {figureText(hour.findings, topMeasureOf(hour), local.units)}
                   </AppText>
                 )}
                 <View
