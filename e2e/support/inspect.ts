@@ -56,6 +56,8 @@ const LOOKS = [
 export async function inspect(page, name) {
   // A toast hides part of the screen, and has no contrast while it fades in.
   await expect(page.getByTestId('toast')).toHaveCount(0);
+  // Home draws its rows a moment after the badge.
+  if (await page.getByTestId('home.verify').isVisible()) await expect(page.getByTestId('sun.card')).toBeAttached();
   for (const { colorScheme, palette, axe } of LOOKS) {
     await page.emulateMedia({ colorScheme });
     await expect(page.locator('main')).toHaveCSS('background-color', rgb(palette.page));
