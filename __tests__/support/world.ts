@@ -54,6 +54,7 @@ export function worldOf(scene, { perHost = Infinity, isSubscriber = false, watch
     access: { urls: { nws: NWS, tides: OTHERS, water: OTHERS }, fetch, headers: {}, perHost },
     listings: { tides: UNSTORED_LISTING, thermometers: UNSTORED_LISTING },
     isOfflineCertain: settings.isOfflineCertain ?? false,
+    untilDrawn: settings.untilDrawn,
     findFix: async (isByUser) => {
       world.searches.push(isByUser);
       if (world.fixDelayMs) await new Promise((resolve) => setTimeout(resolve, world.fixDelayMs));

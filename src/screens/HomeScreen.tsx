@@ -7,7 +7,7 @@ import { PlaceChip } from '../features/search/PlaceChip';
 import { WithView } from '../features/sources/SourceStates';
 import { t } from '../i18n';
 import { formatClockAndDay } from '../i18n/format';
-import { conditions, type ConditionsView, reloadByUser, useConditions } from '../store/conditions';
+import { conditions, type ConditionsView, reloadByUser, useConditions, useIsBusy } from '../store/conditions';
 import { viewOf } from '../store/conditions/view';
 import { IconButton } from '../ui/IconButton';
 import { Page } from '../ui/Page';
@@ -21,9 +21,15 @@ function subtitleOf(view: ConditionsView | null): string {
   return [placeLabel(place.name, site), checked].filter(Boolean).join(' · ');
 }
 
+function RefreshButton(): ReactElement {
+  const isBusy = useIsBusy();
+  return (
+    <IconButton icon="refresh" label={t('home.refresh')} busy={isBusy} onPress={reloadByUser} testID="home.refresh" />
+  );
+}
+
 export function HomeScreen(): ReactElement {
   const subtitle = useConditions((state) => subtitleOf(viewOf(state)));
-  const isBusy = useConditions((state) => viewOf(state)?.isBusy ?? state.isLocating);
   // The pull's own spinner moves the page, so a timed reload must not raise it.
   const [isPulled, setPulled] = useState(false);
   const onPull = (): void => {
@@ -34,15 +40,7 @@ export function HomeScreen(): ReactElement {
     <Page
       title={t('home.title')}
       caption={subtitle}
-      action={
-        <IconButton
-          icon="refresh"
-          label={t('home.refresh')}
-          busy={isBusy}
-          onPress={reloadByUser}
-          testID="home.refresh"
-        />
-      }
+      action={<RefreshButton />}
       pull={{ refreshing: isPulled, onRefresh: onPull }}
       footer={<AdBanner />}
       isDense

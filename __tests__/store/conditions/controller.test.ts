@@ -3,6 +3,7 @@ import { problem } from '../../../fixtures/nws';
 import { INLAND, RAMP, SCENARIOS } from '../../../fixtures/scenarios';
 import { pointAt } from '../../../src/lib/geo/point';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/lib/time/span';
+import { isBusy } from '../../../src/store/conditions/state';
 import { DOWN, GREEN, LATE, NOW, UNCHECKED } from '../../support/badge';
 import { onFakeClock, worldOf } from '../../support/world';
 
@@ -77,9 +78,9 @@ describe('one retry checks everything', () => {
     const ended = jest.fn();
     void world.controller.reload(true).then(ended);
     await world.pass(499);
-    expect([ended.mock.calls.length, world.view().isBusy]).toEqual([0, true]);
+    expect([ended.mock.calls.length, isBusy(world.state())]).toEqual([0, true]);
     await world.pass(1);
-    expect([ended.mock.calls.length, world.view().isBusy]).toEqual([1, false]);
+    expect([ended.mock.calls.length, isBusy(world.state())]).toEqual([1, false]);
   });
 });
 
@@ -103,7 +104,7 @@ describe('during a hang', () => {
     world.start();
     await world.pass(5_000);
     world.start();
-    expect([await world.pass(1_000), world.view().isBusy]).toEqual([GREEN, true]);
+    expect([await world.pass(1_000), isBusy(world.state())]).toEqual([GREEN, true]);
   });
 
   test('a tap after the source has recovered does not wait for it, nor heed its failure', async () => {
@@ -649,7 +650,7 @@ describe('tides and water', () => {
     Object.assign(world, { scene: RAMP, requests: [], otherRequests: [], latency: () => 1_500 });
     world.controller.retry('tides');
     world.controller.retry('tides');
-    expect([world.view().sources.tides.pending, world.view().isBusy]).toEqual([true, false]);
+    expect([world.view().sources.tides.pending, isBusy(world.state())]).toEqual([true, false]);
     await world.settle();
     expect(world.view().sources.tides.pending).toBe(false);
     expect([failed(world), world.requests, asked(world, 'tidepredictions').length]).toEqual([[], [], 1]);

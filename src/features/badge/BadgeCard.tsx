@@ -1,9 +1,9 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { useLocalTime } from '../../hooks/useLocalTime';
 import { t } from '../../i18n';
-import { reloadByUser, type ConditionsView } from '../../store/conditions';
+import { type ConditionsView, reloadByUser, useIsBusy } from '../../store/conditions';
 import { RADIUS, SPACE } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { ActionButton } from '../../ui/ActionButton';
@@ -53,8 +53,22 @@ function Verdict({ summary, onWhy }: { summary: Summary; onWhy?: () => void }): 
   );
 }
 
-export function BadgeCard({ view }: { view: ConditionsView }): ReactElement {
-  const { outlook, isBusy } = view;
+function RetryButton(): ReactElement {
+  const isBusy = useIsBusy();
+  return (
+    <ActionButton
+      look="outlined"
+      label={t('common.retry')}
+      working={isBusy}
+      onPress={reloadByUser}
+      testID="badge.retry"
+    />
+  );
+}
+
+type Props = Pick<ConditionsView, 'outlook' | 'waterTemp'>;
+
+export const BadgeCard = memo(function BadgeCard({ outlook, waterTemp }: Props): ReactElement {
   const palette = usePalette();
   const local = useLocalTime();
   const [isWhyOpen, setWhyOpen] = useState(false);
@@ -87,15 +101,7 @@ export function BadgeCard({ view }: { view: ConditionsView }): ReactElement {
             />
           ))}
           {summary && <GapLines summary={summary} id="badge" />}
-          {hasRetry && (
-            <ActionButton
-              look="outlined"
-              label={t('common.retry')}
-              working={isBusy}
-              onPress={reloadByUser}
-              testID="badge.retry"
-            />
-          )}
+          {hasRetry && <RetryButton />}
           {isApproximate && (
             <ActionButton
               look="outlined"
@@ -110,10 +116,12 @@ export function BadgeCard({ view }: { view: ConditionsView }): ReactElement {
           <CautionLines summary={summary} id="badge" />
         </View>
       )}
-      {isWhyOpen && <WhySheet view={view} summary={summary} onClose={() => setWhyOpen(false)} />}
+      {isWhyOpen && (
+        <WhySheet outlook={outlook} waterTemp={waterTemp} summary={summary} onClose={() => setWhyOpen(false)} />
+      )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { borderWidth: 1, borderRadius: RADIUS.card, overflow: 'hidden' },

@@ -1,6 +1,7 @@
 // The lines that the card, tomorrow and a day's hours have in common.
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Local } from '../../i18n/format';
@@ -84,7 +85,7 @@ export function DayLines({ summary, id }: Props): ReactElement {
 type AdvisoryProps = { notice: Notice; local: Local; testID: string };
 
 /** An advisory by name, with its own hours. It opens the whole text. */
-export function AdvisoryLink({ notice, local, testID }: AdvisoryProps): ReactElement {
+export const AdvisoryLink = memo(function AdvisoryLink({ notice, local, testID }: AdvisoryProps): ReactElement {
   const navigation = useNavigation();
   const { danger, text } = usePalette();
   const { event, level, start } = notice;
@@ -109,7 +110,7 @@ export function AdvisoryLink({ notice, local, testID }: AdvisoryProps): ReactEle
       <Icon name="chevron-right" />
     </Tappable>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   lines: { gap: SPACE.sm },

@@ -73,10 +73,10 @@ function Reasons({ judged, summary, waterTemp }: ReasonsProps): ReactElement {
   );
 }
 
-type Props = { view: ConditionsView; summary: Summary | null; onClose: () => void };
+type Props = Pick<ConditionsView, 'outlook' | 'waterTemp'> & { summary: Summary | null; onClose: () => void };
 
 /** It stays open while the badge reloads under it. */
-export function WhySheet({ view: { outlook, waterTemp }, summary, onClose }: Props): ReactElement {
+export function WhySheet({ outlook, waterTemp, summary, onClose }: Props): ReactElement {
   return (
     <Sheet title={t('why.title')} onClose={onClose} testID="why.sheet">
       {(['green', 'yellow', 'red'] as const).map((level) => (

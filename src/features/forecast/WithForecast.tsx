@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { t } from '../../i18n';
 import type { Evidence } from '../../lib/badge/hour';
-import { type ConditionsView, reloadByUser } from '../../store/conditions';
+import { type ConditionsView, reloadByUser, useIsBusy } from '../../store/conditions';
 import { useIsSubscriber } from '../../store/tier';
 import { ActionButton } from '../../ui/ActionButton';
 import { Panel } from '../../ui/Panel';
@@ -23,7 +23,8 @@ export function useForecastDays(): number {
 }
 
 function Forecast({ view, children }: Props & { view: ConditionsView }): ReactElement {
-  const { outlook, now, isBusy } = view;
+  const { outlook, now } = view;
+  const isBusy = useIsBusy();
   if (outlook.state === 'noForecast') {
     return (
       <Panel title={levelWord(null)}>

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { t } from '../../i18n';
@@ -15,7 +15,7 @@ import { StaleBanner } from '../sources/StaleBanner';
 import { DetailRows } from './DetailRows';
 import { Readings } from './Readings';
 
-function VerifyLine({ point }: { point: Point }): ReactElement {
+const VerifyLine = memo(function VerifyLine({ point }: { point: Point }): ReactElement {
   const { primary } = usePalette();
   const link = t('home.nws');
   const [before, after] = t('home.verify', { link }).split(link);
@@ -33,20 +33,21 @@ function VerifyLine({ point }: { point: Point }): ReactElement {
       </AppText>
     </Tappable>
   );
-}
+});
 
 export function HomeCards({ view }: { view: ConditionsView }): ReactElement {
-  const { outlook } = view;
+  const { outlook, waterTemp, sources } = view;
   // What is under the badge first appears a moment after it, so that drawing that does not delay the verdict.
   // From then on it is drawn from the same view as the badge, so that the two always agree.
   const lagging = useDeferredValue<ConditionsView | null>(view, null);
   const hasSettled = outlook.state !== 'checking' && lagging !== null && lagging.outlook.state !== 'checking';
   const judged = outlook.state === 'judged' ? outlook : null;
+  const isWaterLoading = sources.water.state === 'loading' || sources.thermometer.state === 'loading';
   return (
     <>
       {judged?.saved && <StaleBanner view={view} saved={judged.saved} />}
-      <BadgeCard view={view} />
-      {hasSettled && <Readings view={view} />}
+      <BadgeCard outlook={outlook} waterTemp={waterTemp} />
+      {hasSettled && <Readings hour={judged?.today.hours[0]} waterTemp={waterTemp} isWaterLoading={isWaterLoading} />}
       {hasSettled && judged !== null && !judged.today.gaps.includes('checking') && <HoursCards judged={judged} />}
       <VerifyLine point={view.place.point} />
       {lagging !== null && <DetailRows view={view} lagging={lagging} />}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { t } from '../../i18n';
@@ -7,7 +7,7 @@ import { formatDistance, formatNumber } from '../../i18n/format';
 import { type Hour, worstOf } from '../../lib/badge/hour';
 import { type Measure, shownAmount } from '../../lib/badge/rules';
 import { type Amount, temperatureIn, type UnitName, type Units } from '../../lib/units/convert';
-import type { ConditionsView } from '../../store/conditions';
+import type { WaterTemp } from '../../lib/water/temperature';
 import { useUnits } from '../../store/preferences';
 import { useTextScale } from '../../theme/textScale';
 import { RADIUS, SPACE } from '../../theme/tokens';
@@ -19,6 +19,7 @@ import { AppText } from '../../ui/AppText';
 import { compassPoint, figureText, waveText } from '../badge/phrases';
 import { WindArrow } from '../forecast/HourBars';
 
+type Props = { hour: Hour | undefined; waterTemp: WaterTemp | null; isWaterLoading: boolean };
 type Reading = { id: 'wind' | 'air' | 'water'; amount: Amount<UnitName | null> | null; notes: (string | false)[] };
 
 // NWS's own bands of sky cover.
@@ -34,13 +35,12 @@ function skyText(skyPct: number): string {
   return t(`weather.skies.${SKIES.find(({ upToPct }) => skyPct <= upToPct)?.name ?? 'overcast'}`);
 }
 
-function readingsOf({ waterTemp, sources }: ConditionsView, hour: Hour | undefined, units: Units): Reading[] {
+function readingsOf({ hour, waterTemp, isWaterLoading }: Props, units: Units): Reading[] {
   const { findings = [], windFromDeg = null, skyPct = null, waveFt = null } = hour ?? {};
   const amountOf = (measure: Measure): Reading['amount'] => {
     const worst = worstOf(findings, measure);
     return worst ? shownAmount(measure, worst.value, units) : null;
   };
-  const isAsking = sources.water.state === 'loading' || sources.thermometer.state === 'loading';
   return [
     {
       id: 'wind',
@@ -64,7 +64,7 @@ function readingsOf({ waterTemp, sources }: ConditionsView, hour: Hour | undefin
       notes: [
         waterTemp
           ? t('weather.away', { distance: formatDistance(waterTemp.miles, units) })
-          : t(isAsking ? 'weather.checking' : 'weather.unknown'),
+          : t(isWaterLoading ? 'weather.checking' : 'weather.unknown'),
         waveFt !== null && t('weather.waves', { height: waveText(waveFt, units) }),
       ],
     },
@@ -72,13 +72,12 @@ function readingsOf({ waterTemp, sources }: ConditionsView, hour: Hour | undefin
 }
 
 /** This hour's wind, air and water, in three boxes that open Forecast. */
-export function Readings({ view }: { view: ConditionsView }): ReactElement {
+export const Readings = memo(function Readings(props: Props): ReactElement {
   const navigation = useNavigation();
   const { text } = usePalette();
   const units = useUnits();
   const isAcross = useContentWidth() >= THREE_ACROSS_WIDTH * useTextScale().wanted;
-  const hour = view.outlook.state === 'judged' ? view.outlook.today.hours[0] : undefined;
-  const fromDeg = hour?.windFromDeg ?? null;
+  const fromDeg = props.hour?.windFromDeg ?? null;
   return (
     <Tappable
       accessibilityHint={t('forecast.title')}
@@ -86,7 +85,7 @@ export function Readings({ view }: { view: ConditionsView }): ReactElement {
       style={[styles.boxes, isAcross && styles.across]}
       testID="weather.card"
     >
-      {readingsOf(view, hour, units).map(({ id, amount, notes }) => (
+      {readingsOf(props, units).map(({ id, amount, notes }) => (
         <Panel key={id} style={[styles.box, isAcross && styles.fill]} testID={`weather.${id}`}>
           <AppText kind="label" muted>
             {t(`weather.${id}`)}
@@ -110,7 +109,7 @@ export function Readings({ view }: { view: ConditionsView }): ReactElement {
       ))}
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   boxes: { gap: SPACE.sm },

@@ -40,16 +40,36 @@ function hourOfDay(hour: number, dayPeriod: string | undefined): number {
   return (hour % 12) + (/^p/i.test(dayPeriod) ? 12 : 0);
 }
 
-export function wallClock(instant: number, zone: string): WallClock {
+function readOffset(instant: number, zone: string): number {
   const parts = formatter('parts', zone).formatToParts(instant);
   const read = (type: string): number => Number(parts.find((part) => part.type === type)?.value);
-  const dayPeriod = parts.find((part) => part.type === 'dayPeriod')?.value;
+  const hour = hourOfDay(read('hour'), parts.find((part) => part.type === 'dayPeriod')?.value);
+  return Date.UTC(read('year'), read('month') - 1, read('day'), hour, read('minute')) - instant;
+}
+
+// Asking Intl is slow, and clocks change only on a quarter hour.
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
+const MOST_OFFSETS = 2000;
+const offsets = new Map<string, number>();
+
+/** How far the zone's clocks are ahead of UTC. */
+function offsetAt(instant: number, zone: string): number {
+  const quarter = Math.floor(instant / QUARTER_HOUR_MS) * QUARTER_HOUR_MS;
+  const key = `${quarter} ${zone}`;
+  const found = offsets.get(key) ?? readOffset(quarter, zone);
+  if (offsets.size >= MOST_OFFSETS) offsets.clear();
+  offsets.set(key, found);
+  return found;
+}
+
+export function wallClock(instant: number, zone: string): WallClock {
+  const wall = new Date(instant + offsetAt(instant, zone));
   return {
-    year: read('year'),
-    month: read('month'),
-    day: read('day'),
-    hour: hourOfDay(read('hour'), dayPeriod),
-    minute: read('minute'),
+    year: wall.getUTCFullYear(),
+    month: wall.getUTCMonth() + 1,
+    day: wall.getUTCDate(),
+    hour: wall.getUTCHours(),
+    minute: wall.getUTCMinutes(),
   };
 }
 
@@ -65,7 +85,7 @@ export function weekdayLabel(instant: number, zone: string): string {
 
 /** "PDT", or null where the zone's clock reads the same as the phone's. */
 export function foreignZoneLabel(instant: number, zone: string): string | null {
-  if (wallAsUtc(instant, zone) === wallAsUtc(instant, phoneZone())) return null;
+  if (offsetAt(instant, zone) === offsetAt(instant, phoneZone())) return null;
   const parts = formatter('zoneName', zone).formatToParts(instant);
   return parts.find(({ type }) => type === 'timeZoneName')?.value ?? zone;
 }
@@ -75,20 +95,14 @@ export function fullDateLabel(instant: number, zone: string): string {
   return formatter('fullDate', zone).format(instant);
 }
 
-function wallAsUtc(instant: number, zone: string): number {
-  const { year, month, day, hour, minute } = wallClock(instant, zone);
-  return Date.UTC(year, month - 1, day, hour, minute);
-}
-
 function dayNumber(instant: number, zone: string): number {
-  return Math.floor(wallAsUtc(instant, zone) / DAY_MS);
+  return Math.floor((instant + offsetAt(instant, zone)) / DAY_MS);
 }
 
 function midnight(day: number, zone: string): number {
   const wall = day * DAY_MS;
-  const offsetAt = (instant: number): number => wallAsUtc(instant, zone) - Math.floor(instant / MINUTE_MS) * MINUTE_MS;
   // The offset is looked up twice, since the first guess can land on the other side of a clock change.
-  return wall - offsetAt(wall - offsetAt(wall));
+  return wall - offsetAt(wall - offsetAt(wall, zone), zone);
 }
 
 /** Midnight to midnight in `zone`: 23 or 25 hours when the clocks change. */

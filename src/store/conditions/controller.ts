@@ -16,6 +16,8 @@ import { arrivalAt, startVisit, type Visit } from './visit';
 export type Platform = Pick<Clients, 'access' | 'listings'> & {
   /** False where the phone can say that it is offline when it is not, so that requests are still tried. */
   isOfflineCertain: boolean;
+  /** Where there is a screen, gives it time to draw the verdict. */
+  untilDrawn?: () => Promise<void>;
   findFix: (mayAsk: boolean) => Promise<FoundFix | LocationProblem>;
   watchFixes: (onFix: (fix: Fix) => void) => () => void;
 };
@@ -75,7 +77,7 @@ export function createController(platform: Platform): Controller {
     },
   };
   const clients = { access, listings: platform.listings, quota: waterQuota() };
-  const askNws = queuedAsker(access);
+  const host = { clients, askNws: queuedAsker(access), onChange, untilDrawn: platform.untilDrawn };
 
   function withSaved(snapshots: Snapshot[] | null): Snapshot[] | null {
     return snapshots && visit ? visit.savedInto(snapshots) : snapshots;
@@ -97,7 +99,7 @@ export function createController(platform: Platform): Controller {
     if (!visit?.isFor(place)) {
       leave();
       const saved = snapshotFor(get().snapshots ?? [], place);
-      visit = startVisit(arrivalAt(place, saved, get().loaded), saved?.facts, { clients, askNws, onChange });
+      visit = startVisit(arrivalAt(place, saved, get().loaded), saved?.facts, host);
     }
     healer.cancel();
     reloadedAt = Date.now();

@@ -5,17 +5,21 @@ import { IS_OFFLINE_CERTAIN } from '../../services/connection';
 import { deviceAccess } from '../../services/deviceAccess';
 import { findFix, watchFixes } from '../../services/location/fix';
 import { storedListing, storedThermometerListing } from '../../services/tides/storedListing';
+import { batchedCopyOf } from './batching';
 import { createController } from './controller';
-import { activePlace, type Conditions, type Place } from './state';
+import { activePlace, type Conditions, isBusy, type Place } from './state';
 import { type ConditionsView, viewOf } from './view';
 
 export type { NamedPlace, Place } from './state';
 export type { ConditionsView } from './view';
 
+const DRAWING_MS = 50;
+
 export const conditions = createController({
   access: deviceAccess,
   listings: { tides: storedListing, thermometers: storedThermometerListing },
   isOfflineCertain: IS_OFFLINE_CERTAIN,
+  untilDrawn: () => new Promise((resolve) => setTimeout(resolve, DRAWING_MS)),
   findFix,
   watchFixes,
 });
@@ -25,12 +29,18 @@ export function reloadByUser(): void {
   void conditions.reload(true);
 }
 
+const onScreen = batchedCopyOf(conditions.store);
+
 export function useConditions<T>(select: (state: Conditions) => T): T {
-  return useStore(conditions.store, select);
+  return useStore(onScreen, select);
 }
 
 export function useView(): ConditionsView | null {
   return useConditions(viewOf);
+}
+
+export function useIsBusy(): boolean {
+  return useConditions(isBusy);
 }
 
 /** Where launches, hazards and rules are looked up: the chosen place, else the phone's. */

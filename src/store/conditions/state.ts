@@ -1,3 +1,4 @@
+import { isReloading } from '../../lib/badge/outlook';
 import type { Point } from '../../lib/geo/point';
 import type { Fix, LocationProblem } from '../../services/location/fix';
 import type { Snapshot } from './snapshots';
@@ -60,4 +61,9 @@ export function trustedPlace(state: Conditions): Place | null {
 
 export function isOffline({ isOnline, isUnreachable }: Conditions): boolean {
   return !isOnline || isUnreachable;
+}
+
+/** A fix or a verdict is on its way. */
+export function isBusy({ isLocating, loaded }: Conditions): boolean {
+  return isLocating || (loaded !== null && isReloading(loaded.slots));
 }

@@ -1,7 +1,8 @@
 // What the screens show, as a pure function of the controller's state.
+import isEqual from 'fast-deep-equal';
 import { shallow } from 'zustand/shallow';
 
-import { isReloading, type BadgeInputs, type Outlook, outlookFor } from '../../lib/badge/outlook';
+import { type BadgeInputs, type Outlook, outlookFor } from '../../lib/badge/outlook';
 import { milesBetween, SAME_PLACE_MI } from '../../lib/geo/point';
 import { type Slot, type Status, statusOf } from '../../lib/loading/slot';
 import { offshoreWindAt } from '../../lib/shore/offshoreWind';
@@ -27,15 +28,15 @@ export type ConditionsView = {
   station: StationWind | null;
   gauge: Gauge | null;
   waterTemp: WaterTemp | null;
-  /** A fix or a verdict is on its way. */
-  isBusy: boolean;
 };
 
-/** Gives the last result again while the fields of the input are unchanged, so that what shows it is not drawn again. */
+/** Gives the last result again while the input's fields or the result are unchanged, so that it is not drawn again. */
 function keepingLast<I, R>(compute: (input: I) => R): (input: I) => R {
   let last: { input: I; result: R } | undefined;
   return (input) => {
-    if (last === undefined || !shallow(last.input, input)) last = { input, result: compute(input) };
+    if (last !== undefined && shallow(last.input, input)) return last.result;
+    const result = compute(input);
+    last = { input, result: last !== undefined && isEqual(last.result, result) ? last.result : result };
     return last.result;
   };
 }
@@ -132,7 +133,6 @@ function computeView(state: Conditions): ConditionsView | null {
     station,
     gauge: 'value' in sources.water ? nearestGauge(sources.water.value, asOf(sources.water)) : null,
     waterTemp: nearest,
-    isBusy: state.isLocating || (state.loaded !== null && isReloading(state.loaded.slots)),
   };
 }
 

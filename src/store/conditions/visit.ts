@@ -27,11 +27,12 @@ export type Visit = {
   leave: () => void;
 };
 
-type Host = { clients: Clients; askNws: AskNws; onChange: (loaded: Loaded) => void };
+type Host = { clients: Clients; askNws: AskNws; onChange: (loaded: Loaded) => void; untilDrawn?: () => Promise<void> };
 
 type Run = { id: number; nws: NwsSession; point: Point; now: number; isRetry: boolean };
 
 // Tides and gauges, NOAA's 2 MB listing above all, would take the connection and the processor from the badge.
+// So they wait for its verdict, for this long at most, and then for it to be drawn.
 const HEAD_START_MS = 3 * SECOND_MS;
 
 const DOUBLE_TAP_MS = SECOND_MS;
@@ -63,7 +64,7 @@ export function arrivalAt(place: Place, saved: Snapshot | undefined, from: Loade
 export function startVisit(
   start: Loaded,
   savedFacts: PlaceFacts | undefined,
-  { clients, askNws, onChange }: Host,
+  { clients, askNws, onChange, untilDrawn }: Host,
 ): Visit {
   const scope: Scope = new Set();
   let hasLeft = false;
@@ -160,6 +161,7 @@ export function startVisit(
       if (isReloading(loaded.slots)) change({ beforeReload: loaded.slots });
     });
     await waitAtMost(HEAD_START_MS, verdict);
+    await untilDrawn?.();
     if (hasLeft) return false;
     await Promise.all([verdict, ...cards.map((source) => load(source, run))]);
     return !hasLeft && loaded.slots.forecast.failure?.cause === 'unreachable';

@@ -41,7 +41,7 @@ const intervalSchema = v.pipe(
 
 const entriesSchema = v.pipe(v.array(v.unknown()), v.maxLength(MAX_ENTRIES));
 const numberLayerSchema = orNull(v.object({ uom: v.string(), values: entriesSchema }));
-const numberEntrySchema = v.object({ validTime: intervalSchema, value: v.number() });
+const numberEntrySchema = v.object({ validTime: v.string(), value: v.number() });
 const weatherEntrySchema = v.object({
   validTime: intervalSchema,
   value: v.array(v.object({ weather: orNull(v.string()), coverage: orNull(v.string()) })),
@@ -55,17 +55,24 @@ const gridSchema = v.object({
   }),
 });
 
-function toLayer(sent: unknown, quantity: Quantity): Layer {
-  const layer = v.parse(numberLayerSchema, sent);
-  if (layer === null) return [];
-  return readable(numberEntrySchema, layer.values).flatMap((entry) => {
-    const value = convert(entry.value, layer.uom, quantity);
-    return value === null ? [] : [{ ...entry.validTime, value }];
-  });
+/** A grid's layers share most of their intervals, and reading those is most of the work, so each is read once. */
+function layerReader(): (sent: unknown, quantity: Quantity) => Layer {
+  const spans = new Map<string, Span | undefined>();
+  return (sent, quantity) => {
+    const layer = v.parse(numberLayerSchema, sent);
+    if (layer === null) return [];
+    return readable(numberEntrySchema, layer.values).flatMap((entry) => {
+      const span = spans.get(entry.validTime) ?? readable(intervalSchema, [entry.validTime])[0];
+      spans.set(entry.validTime, span);
+      const value = convert(entry.value, layer.uom, quantity);
+      return span === undefined || value === null ? [] : [{ start: span.start, end: span.end, value }];
+    });
+  };
 }
 
 export function parseGrid(reply: unknown): Forecast {
   const grid = readReply(gridSchema, reply).properties;
+  const toLayer = layerReader();
   const layers: Record<LayerName, Layer> = {
     windMph: toLayer(grid.windSpeed, MPH),
     gustMph: toLayer(grid.windGust, MPH),
