@@ -82,6 +82,9 @@ test('the station listing waits for the badge, and is fetched once', async ({ pa
   await expect(page.getByTestId('tides.card')).toContainText('Loading tides');
   expect(sources.requests.filter(isNoaa)).toEqual([]);
   grid.open();
+  await expect(page.getByTestId('badge.level')).toBeVisible();
+  // Less than the 3 s after which the listing would be asked for anyway.
+  await page.clock.runFor(1_000);
   await expect(rowsIn(page, 'tides.card')).toHaveText(NEXT_TIDES);
 
   await page.clock.resume();
