@@ -3,19 +3,19 @@ import { availableParallelism } from 'node:os';
 
 import { runSteps, type Step } from './lib/steps';
 
-// The three longest start first. The quick checks go by beside them, so that a slip shows early.
+// The two longest start first. The quick checks follow, so that a slip shows early.
 const STEPS: Step[] = [
   { name: 'e2e', command: ['npm', 'run', 'e2e'] },
   { name: 'server', command: ['npm', 'test', '--workspace', 'server'] },
-  { name: 'unit', command: ['npm', 'run', 'unit', '--', '--maxWorkers=50%'] },
   { name: 'types', command: ['npm', 'run', 'types'] },
   { name: 'imports', command: ['npm', 'run', 'imports'] },
   { name: 'lint', command: ['npm', 'run', 'lint'] },
+  { name: 'unit', command: ['npm', 'run', 'unit', '--', '--maxWorkers=50%'] },
   { name: 'phones', command: ['npm', 'run', 'build:phones'] },
 ];
 
 void runSteps(STEPS, {
-  atOnce: availableParallelism() < 4 ? 2 : 4,
+  atOnce: availableParallelism() < 4 ? 2 : 3,
   logFolder: 'reports/logs',
   // The other cores are busy, and each more Metro worker pays to warm up Babel again.
   settings: { BUILD_WORKERS: '1' },
