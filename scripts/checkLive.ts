@@ -5,7 +5,7 @@ import { summarize } from '../src/features/badge/summary';
 import { formatAge } from '../src/i18n/format';
 import type { Point } from '../src/lib/geo/point';
 import { US_UNITS } from '../src/lib/units/convert';
-import type { LayerName } from '../src/lib/weather/model';
+import type { LayerName } from '../src/lib/weather/forecast';
 import { IS_SAMPLE_DATA } from '../src/services/addresses';
 import { SourceError, withSourceLimit } from '../src/services/http';
 import { isRefusal, queuedAsker } from '../src/services/nws/ask';
@@ -59,11 +59,13 @@ async function check(assumption: string, test: () => Promise<Result>): Promise<v
 
 function checkWater({ name, isAfloat }: Place, { outlook }: ConditionsView): void {
   const evidence = outlook.state === 'judged' ? outlook.evidence : null;
-  const water = [evidence?.own, evidence?.other].find((cell) => cell?.side === 'water')?.forecast;
+  const water = [evidence?.own, evidence?.otherSide].find((cell) => cell?.side === 'water')?.forecast;
   const count = (layer: LayerName): number => water?.[layer].length ?? 0;
   print(`${name}: the aimed points find the other side of the shoreline`, {
-    holds: !!evidence?.other,
-    got: evidence?.other ? `the ${evidence.other.side}'s grid` : `no grid for the ${isAfloat ? 'land' : 'water'}`,
+    holds: !!evidence?.otherSide,
+    got: evidence?.otherSide
+      ? `the ${evidence.otherSide.side}'s grid`
+      : `no grid for the ${isAfloat ? 'land' : 'water'}`,
   });
   print(`${name}: the marine cell has wind and gusts`, {
     holds: count('windMph') > 0 && count('gustMph') > 0,

@@ -2,7 +2,7 @@ import { summarize } from '../../src/features/badge/summary';
 import { pointAt } from '../../src/lib/geo/point';
 import { HOUR_MS } from '../../src/lib/time/span';
 import { US_UNITS } from '../../src/lib/units/convert';
-import { NO_ADVISORIES } from '../../src/lib/weather/model';
+import { NO_ADVISORIES } from '../../src/lib/weather/advisories';
 import { initialConditions } from '../../src/store/conditions/state';
 import { viewOf } from '../../src/store/conditions/view';
 

@@ -7,8 +7,7 @@ import { PlaceChip } from '../features/search/PlaceChip';
 import { WithView } from '../features/sources/SourceStates';
 import { t } from '../i18n';
 import { formatClockAndDay } from '../i18n/format';
-import { conditions, type ConditionsView, reloadByUser, useConditions, useIsBusy } from '../store/conditions';
-import { viewOf } from '../store/conditions/view';
+import { conditions, type ConditionsView, reloadByUser, useIsBusy, useView } from '../store/conditions';
 import { IconButton } from '../ui/IconButton';
 import { Page } from '../ui/Page';
 
@@ -29,7 +28,7 @@ function RefreshButton(): ReactElement {
 }
 
 export function HomeScreen(): ReactElement {
-  const subtitle = useConditions((state) => subtitleOf(viewOf(state)));
+  const subtitle = subtitleOf(useView());
   // The pull's own spinner moves the page, so a timed reload must not raise it.
   const [isPulled, setPulled] = useState(false);
   const onPull = (): void => {

@@ -7,7 +7,7 @@ import { advisoryLevel, noticesFrom } from '../../../src/lib/badge/notices';
 import { windowOf } from '../../../src/lib/badge/timing';
 import { HOUR_MS } from '../../../src/lib/time/span';
 import { US_UNITS } from '../../../src/lib/units/convert';
-import { valuesDuring } from '../../../src/lib/weather/model';
+import { valuesDuring } from '../../../src/lib/weather/forecast';
 import { parseAlerts } from '../../../src/services/nws/parse/alerts';
 import { parseGrid } from '../../../src/services/nws/parse/grid';
 import { parseSite } from '../../../src/services/nws/parse/site';

@@ -70,7 +70,7 @@ function print(title, visits, names) {
       someZone,
       nearestZone: notices.length === 1,
       foundOrSaid: someZone || lacksMarineZone,
-      usesWaterWind: evidence.other?.isNear === true,
+      usesWaterWind: evidence.otherSide?.isNear === true,
       findsLand: world.asked('alerts').length === 2,
     };
   }

@@ -7,7 +7,8 @@ import { isBetter, type Level, type Measure, MEASURES, RULES } from '../../lib/b
 import { timingOf } from '../../lib/badge/timing';
 import { overlaps } from '../../lib/time/span';
 import type { WaterTemp } from '../../lib/water/temperature';
-import { STATION_RANGE_MI, UNCHECKED_SEA_MI } from '../../lib/weather/model';
+import { UNCHECKED_SEA_MI } from '../../lib/weather/advisories';
+import { STATION_RANGE_MI } from '../../lib/weather/station';
 import { gapText, levelWord, measureText, noticeDetail, timingText } from './phrases';
 
 export type FiredRule = { id: string; level: Level; title: string; when: string; limit: string };
@@ -55,7 +56,7 @@ function sourceTexts(
   waterTemp: WaterTemp | null,
   { now, units }: Local,
 ): string[] {
-  const { own, other, station, coldWater } = evidence;
+  const { own, otherSide, station, coldWater } = evidence;
   const reading = (name: string | null, miles: number, time: number): Record<string, string> => ({
     name: name ?? '',
     distance: formatDistance(miles, units),
@@ -63,7 +64,7 @@ function sourceTexts(
   });
   const temps = [...new Set([waterTemp, coldWater])].filter((temp) => temp !== null);
   return [
-    ...[own, ...(other ? [other] : [])].map(({ side, forecast }) =>
+    ...[own, ...(otherSide ? [otherSide] : [])].map(({ side, forecast }) =>
       t(`why.source.${side}`, { age: formatAge(forecast.issuedAt, now) }),
     ),
     advisoriesCheckedAt !== null && t('why.source.advisories', { age: formatAge(advisoriesCheckedAt, now) }),

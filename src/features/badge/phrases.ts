@@ -20,7 +20,7 @@ import type { Failure } from '../../lib/loading/slot';
 import { isAfterSunset } from '../../lib/sun/daylight';
 import type { Span } from '../../lib/time/span';
 import { heightIn, type Units, windIn } from '../../lib/units/convert';
-import type { Site } from '../../lib/weather/model';
+import type { Site } from '../../lib/weather/site';
 
 export function levelWord(level: Level | null): string {
   return t(`badge.${level ?? 'grey'}`);

@@ -31,6 +31,7 @@ export const badgeStrings = {
   },
   gap: {
     advisories: 'Advisories unavailable',
+    forecast: 'Forecast unavailable: showing the last one',
     waterWind: 'Wind on the water unavailable',
     shoreWind: 'Forecast for the shore unavailable',
     oldForecast: 'Forecast not updated',

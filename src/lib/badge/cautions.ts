@@ -1,8 +1,9 @@
 import { HOUR_MS, overlaps, type Span } from '../time/span';
 import type { WaterTemp } from '../water/temperature';
-import { valuesDuring } from '../weather/model';
+import { valuesDuring } from '../weather/forecast';
 import type { Day } from './day';
-import { type Evidence, type Hour, nearCells, worstOf } from './hour';
+import { type Evidence, type Hour, worstOf } from './hour';
+import { nearCells } from './readers';
 
 /** NWS's words for how likely thunderstorms are, from the least. */
 const THUNDER_CHANCES = [

@@ -2,9 +2,10 @@ import type { Point } from '../geo/point';
 import { isAfterSunset, lightAround, sunOn } from '../sun/daylight';
 import { HOUR_MS, nextHour, overlaps, type Span, splitIntoHours } from '../time/span';
 import { localDay, wallClock } from '../time/zone';
-import { valuesDuring } from '../weather/model';
-import { cellWith, type Evidence, type Finding, type Hour, isSpeed, judgeHour, verdictOn, worstOf } from './hour';
+import { valuesDuring } from '../weather/forecast';
+import { type Evidence, type Finding, type Hour, isSpeed, judgeHour, verdictOn, worstOf } from './hour';
 import { byPriority } from './notices';
+import { cellWith } from './readers';
 import { type Gap, GAPS, isBetter, type Level, type Measure, MEASURES, RULES } from './rules';
 
 export type Day = {

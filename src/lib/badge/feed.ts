@@ -1,6 +1,6 @@
 // NWS's alert feed flickers. So an advisory, once seen, stays until it ends, is withdrawn, or is absent twice in a row.
 import { milesBetween, type Point } from '../geo/point';
-import type { Advisory, Listing } from '../weather/model';
+import type { Advisory, Listing } from '../weather/advisories';
 
 export type Cancellation = Pick<Advisory, 'hazardIds' | 'areaIds' | 'sentAt'> & { messageIds: string[] };
 

@@ -1,25 +1,23 @@
 import type { Point } from '../geo/point';
-import { estimateUv } from '../sun/uv';
 import { HOUR_MS, nextHour, overlaps, type Span } from '../time/span';
+import type { River } from '../water/river';
 import type { WaterTemp } from '../water/temperature';
-import { type Forecast, type LayerName, type StationWind, valuesDuring } from '../weather/model';
+import type { StationWind } from '../weather/station';
 import type { Notice } from './notices';
+import { type Cell, type Cells, cellWith, fromWater, readCell, skyCover } from './readers';
 import { type Gap, isWorse, type Level, levelFor, type Measure, MEASURES, RULES, worstLevel } from './rules';
 
-/** One of NWS's grid cells. */
-export type Cell = { side: 'land' | 'water'; forecast: Forecast };
-
 /** Everything that the rules and cautions look at. */
-export type Evidence = {
+export type Evidence = Cells & {
   now: number;
   point: Point;
   zone: string;
-  own: Cell;
-  /** The cell across the shoreline. It lends any layer that `own` lacks, and when near, its wind counts too. */
-  other: (Cell & { isNear: boolean }) | null;
   notices: Notice[];
+  /** The station whose wind is worst. */
   station: StationWind | null;
   coldWater: WaterTemp | null;
+  /** The nearest river that is up. */
+  river: River | null;
   /** Null where the map shows no water that is wide enough to tell. */
   isOffshoreWind: ((windFromDeg: number) => boolean) | null;
   /** Those that hold for every hour. */
@@ -47,6 +45,13 @@ export type Hour = Span & {
   waveFt: number | null;
 };
 
+const WAVES = fromWater('waveFt');
+
+/** The gap for a cell across the shoreline that could not be checked. */
+export function gapOn(side: Cell['side']): Gap {
+  return side === 'water' ? 'waterWind' : 'shoreWind';
+}
+
 export function worstOf(findings: Finding[], measure: Measure): MeasureFinding | undefined {
   let worst: MeasureFinding | undefined;
   for (const finding of findings) {
@@ -54,21 +59,6 @@ export function worstOf(findings: Finding[], measure: Measure): MeasureFinding |
     if (worst === undefined || isWorse(measure, finding.value, worst.value)) worst = finding;
   }
   return worst;
-}
-
-export function cellWith(layer: LayerName, { own, other }: Evidence): Cell {
-  return own.forecast[layer].length === 0 && other !== null ? other : own;
-}
-
-/** The phone's own cell, and the other if it is near. */
-export function nearCells({ own, other }: Evidence): Cell[] {
-  return other?.isNear ? [own, other] : [own];
-}
-
-/** The worst value in an hour, or null unless the whole hour is forecast. */
-function read({ forecast }: Cell, layer: LayerName, hour: Span, worse: 'higher' | 'lower' = 'higher'): number | null {
-  if (!forecast[layer].some(({ start, end }) => start <= hour.start && end >= hour.end)) return null;
-  return (worse === 'higher' ? Math.max : Math.min)(...valuesDuring(forecast[layer], hour));
 }
 
 function finding(measure: Measure, value: number | null, origin: MeasureFinding['origin']): MeasureFinding[] {
@@ -102,50 +92,36 @@ export function isSpeed(each: Finding): each is MeasureFinding & { measure: 'win
 
 /** The one judge of an hour, for every screen. */
 export function judgeHour(hour: Span, evidence: Evidence, solarNoon: number): Hour {
-  const { own, other, point, notices } = evidence;
-  const skyPct = read(cellWith('skyPct', evidence), 'skyPct', hour, 'lower');
-  const highestSun = Math.max(hour.start, Math.min(hour.end, solarNoon));
-  const uv = Math.round(estimateUv(highestSun, point, { skyPct, elevationKm: own.forecast.elevationKm }));
-
+  const { own, otherSide, point, notices } = evidence;
+  const place = { own, otherSide, point, solarNoon };
   const findings: Finding[] = notices
     .filter((notice) => overlaps(notice, hour))
     .map((notice) => ({ kind: 'advisory', level: notice.level, notice }));
   const gaps = [...evidence.gaps];
   const missing: Measure[] = [];
   for (const measure of MEASURES) {
-    const { layer, worse, ifMissing, unit } = RULES[measure];
-    if (layer === null) {
-      findings.push(...finding(measure, uv, own.side));
-      continue;
-    }
-    const cell = cellWith(layer, evidence);
-    const value = read(cell, layer, hour, worse);
-    findings.push(...finding(measure, value, cell.side));
-    if (value === null) missing.push(measure);
-    if (value === null && ifMissing === 'yellow') gaps.push(measure);
-    if (unit === 'speed' && other?.isNear && other.forecast[layer].length > 0) {
-      const across = read(other, layer, hour, worse);
-      findings.push(...finding(measure, across, other.side));
-      if (across === null) gaps.push(other.side === 'water' ? 'waterWind' : 'shoreWind');
-    }
+    const { read, worse, ifMissing } = RULES[measure];
+    const readings = read(hour, place, worse);
+    findings.push(...readings.flatMap(({ value, side }) => finding(measure, value, side)));
+    const [first, second] = readings;
+    if (first?.value === null) missing.push(measure);
+    if (first?.value === null && ifMissing === 'yellow') gaps.push(measure);
+    if (second?.value === null) gaps.push(gapOn(second.side));
   }
   findings.push(
     ...reportedWind(hour, evidence),
     ...gaps.map((gap): Finding => ({ kind: 'gap', level: 'yellow', gap })),
   );
 
-  const cells = other === null ? [own] : [own, other];
-  const windiest = cells.find(({ side }) => side === worstOf(findings, 'wind')?.origin);
-  // A land cell gives a wave height of zero, even on the waterfront.
-  const water = cells.find(({ side }) => side === 'water');
+  const windiest = [own, otherSide].find((cell) => cell?.side === worstOf(findings, 'wind')?.origin);
+  const direction = (cell: Cell): number | null => readCell(cell, 'windFromDeg', hour).value;
   return {
     ...hour,
     level: verdictOn(findings, missing),
     findings,
     missing,
-    windFromDeg:
-      (windiest && read(windiest, 'windFromDeg', hour)) ?? read(cellWith('windFromDeg', evidence), 'windFromDeg', hour),
-    skyPct,
-    waveFt: water === undefined ? null : read(water, 'waveFt', hour),
+    windFromDeg: (windiest && direction(windiest)) ?? direction(cellWith('windFromDeg', place)),
+    skyPct: skyCover(hour, place),
+    waveFt: WAVES.read(hour, place, 'higher')[0]?.value ?? null,
   };
 }

@@ -1,5 +1,5 @@
 import { HOUR_MS, isRecent, type Span } from '../time/span';
-import type { Advisory, Listing } from '../weather/model';
+import type { Advisory, Listing } from '../weather/advisories';
 
 /** One advisory as the user sees it: every message about one event in one unbroken time. */
 export type Notice = Span & {

@@ -1,7 +1,9 @@
 import { milesBetween, type Point } from '../geo/point';
 import { type Failure, isLoadedWithin, type Saved, type Slot, statusOf, type Viewer } from '../loading/slot';
 import { MINUTE_MS } from '../time/span';
-import { type Advisories, type Forecast, NO_ADVISORIES, type OtherSide, type Site } from '../weather/model';
+import { type Advisories, NO_ADVISORIES } from '../weather/advisories';
+import type { Forecast, OtherSide } from '../weather/forecast';
+import type { Site } from '../weather/site';
 import { type Day, judgeDay } from './day';
 import type { Evidence } from './hour';
 import { type Notice, noticesFrom } from './notices';
@@ -97,10 +99,11 @@ function judge(inputs: BadgeInputs): Outlook {
     point,
     zone: site.zone,
     own: { side: ownSide, forecast: forecast.value },
-    other: across?.forecast ? { side: farSide, forecast: across.forecast, isNear: isAcrossNear } : null,
+    otherSide: across?.forecast ? { side: farSide, forecast: across.forecast, isNear: isAcrossNear } : null,
     notices,
     station,
     coldWater,
+    river: null,
     isOffshoreWind,
     gaps,
   };

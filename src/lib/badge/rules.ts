@@ -1,4 +1,5 @@
 import { type Amount, temperatureIn, type UnitName, type Units, windIn } from '../units/convert';
+import { ESTIMATED_UV, fromBothSides, fromOwnCell, type Reader, type Worse } from './readers';
 
 export type Level = 'green' | 'yellow' | 'red';
 
@@ -13,40 +14,47 @@ export function worstLevel(levels: Level[]): Level {
   return levels.reduce((worst, level) => (isBetter(worst, level) ? level : worst), 'green');
 }
 
-type Rule = {
-  /** The forecast layer that is judged. UV has none, and is estimated. */
-  layer: string | null;
+type Rule = Reader & {
   /** A color starts at its limit where higher is worse, and just under it where lower is. */
-  worse: 'higher' | 'lower';
+  worse: Worse;
   yellow: number;
   red: number | null;
-  /** What an hour is when the forecast has no value for it. */
+  /** What an hour is when its reader finds no value. */
   ifMissing: 'grey' | 'yellow' | 'unchanged';
-  /** Speeds are judged on both sides of the shoreline, and compete with each other to be the reason. */
+  /** Speeds compete with each other to be the reason. */
   unit: 'speed' | 'temperature' | 'percent' | 'index';
 };
 
 /** The measured rules, in the order in which they are given as the reason. Advisories come before them, and gaps after. */
 export const RULES = {
-  wind: { layer: 'windMph', worse: 'higher', yellow: 10, red: 15, ifMissing: 'grey', unit: 'speed' },
-  gust: { layer: 'gustMph', worse: 'higher', yellow: 15, red: 20, ifMissing: 'yellow', unit: 'speed' },
-  air: { layer: 'tempF', worse: 'lower', yellow: 55, red: 40, ifMissing: 'yellow', unit: 'temperature' },
+  wind: { ...fromBothSides('windMph'), worse: 'higher', yellow: 10, red: 15, ifMissing: 'grey', unit: 'speed' },
+  gust: { ...fromBothSides('gustMph'), worse: 'higher', yellow: 15, red: 20, ifMissing: 'yellow', unit: 'speed' },
+  air: { ...fromOwnCell('tempF'), worse: 'lower', yellow: 55, red: 40, ifMissing: 'yellow', unit: 'temperature' },
   precipitation: {
-    layer: 'precipPct',
+    ...fromOwnCell('precipPct'),
     worse: 'higher',
     yellow: 50,
     red: null,
     ifMissing: 'unchanged',
     unit: 'percent',
   },
-  uv: { layer: null, worse: 'higher', yellow: 8, red: null, ifMissing: 'unchanged', unit: 'index' },
+  uv: { ...ESTIMATED_UV, worse: 'higher', yellow: 8, red: null, ifMissing: 'unchanged', unit: 'index' },
 } as const satisfies Record<string, Rule>;
 
 export type Measure = keyof typeof RULES;
 export const MEASURES = Object.keys(RULES) as Measure[];
 
 /** What can go unchecked besides a measure. Each holds the badge to Yellow at best. */
-const OTHER_GAPS = ['waterWind', 'shoreWind', 'oldForecast', 'elsewhere', 'noFix', 'approximate', 'checking'] as const;
+const OTHER_GAPS = [
+  'forecast',
+  'waterWind',
+  'shoreWind',
+  'oldForecast',
+  'elsewhere',
+  'noFix',
+  'approximate',
+  'checking',
+] as const;
 
 /** In the order in which they are named. */
 export const GAPS = ['advisories', ...MEASURES, ...OTHER_GAPS] as const;

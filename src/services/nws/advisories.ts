@@ -1,6 +1,7 @@
 import { type Feed, noteReply, noteWholeCheck } from '../../lib/badge/feed';
 import { milesBetween, type Point } from '../../lib/geo/point';
-import { type Advisories, NO_ADVISORIES, type Site, UNCHECKED_SEA_MI } from '../../lib/weather/model';
+import { type Advisories, NO_ADVISORIES, UNCHECKED_SEA_MI } from '../../lib/weather/advisories';
+import type { Site } from '../../lib/weather/site';
 import { SourceError } from '../http';
 import { pointText } from './ask';
 import { parseAlerts } from './parse/alerts';

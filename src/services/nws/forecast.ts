@@ -1,7 +1,8 @@
 import { NEAR_SHORE_MI } from '../../lib/badge/outlook';
 import { type Point, SAME_PLACE_MI } from '../../lib/geo/point';
 import { HOUR_MS } from '../../lib/time/span';
-import type { Forecast, OtherSide, Site } from '../../lib/weather/model';
+import type { Forecast, OtherSide } from '../../lib/weather/forecast';
+import type { Site } from '../../lib/weather/site';
 import { OutdatedError, SourceError } from '../http';
 import { isRefusal } from './ask';
 import { parseGrid } from './parse/grid';

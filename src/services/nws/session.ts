@@ -1,6 +1,6 @@
 import type { Point } from '../../lib/geo/point';
 import type { SurveyPlan } from '../../lib/shore/plan';
-import type { PlaceFacts, Site } from '../../lib/weather/model';
+import type { PlaceFacts, Site } from '../../lib/weather/site';
 import type { Scope } from '../deadline';
 import { SourceError, withSourceLimit } from '../http';
 import { type AskNws, isRefusal, pointText, retryingAsker } from './ask';

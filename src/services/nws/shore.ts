@@ -1,7 +1,7 @@
 // NWS has no call for the nearest marine zone. So the map of the water picks some points, and NWS is asked about each.
 import { milesBetween } from '../../lib/geo/point';
 import type { Probe } from '../../lib/shore/plan';
-import type { Site } from '../../lib/weather/model';
+import type { Site } from '../../lib/weather/site';
 import type { NwsSession } from './session';
 
 /** `site` is null for a point abroad, and when the request failed. */

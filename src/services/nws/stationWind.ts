@@ -1,5 +1,5 @@
 import { SECOND_MS } from '../../lib/time/span';
-import { isCurrentWind, type Station, STATION_RANGE_MI, type StationWind } from '../../lib/weather/model';
+import { isCurrentWind, type Station, STATION_RANGE_MI, type StationWind } from '../../lib/weather/station';
 import { waitAtMost } from '../deadline';
 import { isRefusal } from './ask';
 import { parseObservations, parseStations } from './parse/stations';

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { pointSchema } from '../../lib/geo/point';
-import { noFacts } from '../../lib/weather/model';
+import { noFacts } from '../../lib/weather/site';
 import { type Snapshot, snapshotSchema } from './snapshots';
 
 function slotSchema<T>(

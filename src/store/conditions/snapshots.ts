@@ -5,7 +5,7 @@ import { shallow } from 'zustand/shallow';
 import { milesBetween, type Point, pointSchema, SAME_PLACE_MI } from '../../lib/geo/point';
 import { EMPTY_SLOT } from '../../lib/loading/slot';
 import { isRecent, MINUTE_MS } from '../../lib/time/span';
-import { type PlaceFacts, placeFactsSchema, siteSchema } from '../../lib/weather/model';
+import { type PlaceFacts, placeFactsSchema, siteSchema } from '../../lib/weather/site';
 import { type Loaded, slotsFrom, type Source, SOURCE_NAMES, SOURCES, type ValueOf } from './sources';
 
 type SavedSources = { [S in Source]?: { value?: ValueOf<S>; loadedAt: number | null } };

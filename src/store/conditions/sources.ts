@@ -8,13 +8,10 @@ import { tideReportSchema } from '../../lib/tides/report';
 import { MINUTE_MS } from '../../lib/time/span';
 import { waterReportSchema } from '../../lib/water/report';
 import { thermometerReadingSchema } from '../../lib/water/temperature';
-import {
-  advisoriesSchema,
-  forecastSchema,
-  otherSideSchema,
-  type Site,
-  stationWindSchema,
-} from '../../lib/weather/model';
+import { advisoriesSchema } from '../../lib/weather/advisories';
+import { forecastSchema, otherSideSchema } from '../../lib/weather/forecast';
+import type { Site } from '../../lib/weather/site';
+import { stationWindSchema } from '../../lib/weather/station';
 import type { Access } from '../../services/http';
 import { loadAdvisories } from '../../services/nws/advisories';
 import { loadForecast, loadOtherSide } from '../../services/nws/forecast';

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { DAY_MS, HOUR_MS, type Span } from '../../../lib/time/span';
-import type { Forecast, Layer, LayerName } from '../../../lib/weather/model';
+import type { Forecast, Layer, LayerName } from '../../../lib/weather/forecast';
 import { readReply } from '../../http';
 import { readable } from '../../replyParts';
 import {

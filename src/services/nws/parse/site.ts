@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { isTimeZone } from '../../../lib/time/zone';
-import type { Site } from '../../../lib/weather/model';
+import type { Site } from '../../../lib/weather/site';
 import { readReply } from '../../http';
 import { nameSchema, orNull } from './values';
 

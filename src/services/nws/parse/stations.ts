@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { milesBetween, type Point } from '../../../lib/geo/point';
-import type { Station, StationWind } from '../../../lib/weather/model';
+import type { Station, StationWind } from '../../../lib/weather/station';
 import { readReply } from '../../http';
 import { readable } from '../../replyParts';
 import { convert, featuresSchema, instantSchema, MPH, nameSchema, orNull } from './values';

@@ -1,0 +1,56 @@
+// What the app keeps of NWS's alerts.
+import * as v from 'valibot';
+
+import { pointSchema } from '../geo/point';
+
+export const advisorySchema = v.object({
+  id: v.string(),
+  /** Names that NWS keeps for one hazard from message to message. */
+  hazardIds: v.array(v.string()),
+  areaIds: v.optional(v.array(v.string()), []),
+  event: v.string(),
+  severity: v.string(),
+  sentAt: v.optional(v.nullable(v.number()), null),
+  start: v.number(),
+  ends: v.nullable(v.number()),
+  expires: v.nullable(v.number()),
+  gustMph: v.optional(v.nullable(v.number()), null),
+  headline: v.nullable(v.string()),
+  description: v.nullable(v.string()),
+  instruction: v.nullable(v.string()),
+});
+export type Advisory = v.InferOutput<typeof advisorySchema>;
+
+/** An advisory as one feed last listed it. A feed is one question put to `/alerts/active`. */
+const listingSchema = v.object({
+  advisory: advisorySchema,
+  feed: v.string(),
+  /** The name of the marine zone that it was listed for. */
+  water: v.nullable(v.string()),
+  listedAt: v.number(),
+  /** Where the user was then. */
+  listedNear: pointSchema,
+  /** The last whole check did not list it. */
+  wasAbsent: v.boolean(),
+});
+export type Listing = v.InferOutput<typeof listingSchema>;
+
+export const UNCHECKED_SEA_MI = { from: 5, to: 50 };
+
+export const advisoriesSchema = v.object({
+  listings: v.array(listingSchema),
+  /** A reply since the last whole check held an entry that could not be read, and so could be anything. */
+  hasUnreadable: v.boolean(),
+  /** No marine zone was found where one was expected. */
+  lacksMarineZone: v.boolean(),
+  /** No marine zone was found, and the sea or a Great Lake is within `UNCHECKED_SEA_MI`. */
+  isSeaUnchecked: v.boolean(),
+});
+export type Advisories = v.InferOutput<typeof advisoriesSchema>;
+
+export const NO_ADVISORIES: Advisories = {
+  listings: [],
+  hasUnreadable: false,
+  lacksMarineZone: false,
+  isSeaUnchecked: false,
+};
