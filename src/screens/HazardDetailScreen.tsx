@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { ConfirmButton } from '../features/hazards/ConfirmButton';
 import { HazardCaveat, hazardName, hazardPhotoUrls, hazardStanding } from '../features/hazards/hazardFacts';
-import { SpotMap } from '../features/map/WaterMap';
+import { SpotMap } from '../features/map/PinMap';
 import { RefreshButton } from '../features/nearby/loading';
 import { PostPhotos } from '../features/posting/Photo';
 import { PostActions } from '../features/posting/PostActions';

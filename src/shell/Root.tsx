@@ -15,6 +15,7 @@ import { onFailure } from '../store/failures';
 import { usePreferences } from '../store/preferences';
 import { navigationTheme, paperTheme } from '../theme/libraryThemes';
 import { usePalette } from '../theme/usePalette';
+import { TapShield } from '../ui/TapShield';
 import { showToast, ToastOutlet } from '../ui/Toast';
 import { CrashGuard } from './CrashGuard';
 import { SampleDataMark } from './SampleDataMark';
@@ -60,6 +61,7 @@ export function Root(): ReactElement {
             )}
             {isRestored && acceptedSafety && <RememberState />}
             <ToastOutlet />
+            <TapShield />
           </View>
         </QueryClientProvider>
       </ThemeProvider>

@@ -10,10 +10,9 @@ type Props = {
   label: string;
   onPress: () => void;
   look?: 'filled' | 'outlined' | 'destructive';
-  /** Shows a spinner, and cannot be pressed. */
+  /** Shows a spinner. */
   busy?: boolean;
-  /** Shows a spinner, and can still be pressed. */
-  working?: boolean;
+  /** Defaults to `busy`. */
   disabled?: boolean;
   /** For a screen reader, where several buttons share a label. */
   spokenLabel?: string;
@@ -24,8 +23,7 @@ export function ActionButton({
   label,
   look = 'filled',
   busy,
-  working,
-  disabled,
+  disabled = busy,
   spokenLabel,
   ...rest
 }: Props): ReactElement {
@@ -39,11 +37,11 @@ export function ActionButton({
     <Tappable
       {...rest}
       aria-label={spokenLabel ?? label}
-      aria-busy={busy || working}
-      disabled={disabled || busy}
+      aria-busy={busy}
+      disabled={disabled}
       style={[styles.button, { backgroundColor: fill, borderColor: edge }]}
     >
-      {(busy || working) && <ActivityIndicator color={ink} aria-hidden />}
+      {busy && <ActivityIndicator color={ink} aria-hidden />}
       <AppText kind="strong" color={ink} centered>
         {label}
       </AppText>

@@ -12,7 +12,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PAGE_MAX_WIDTH, SPACE, TOUCH_SIZE, TYPE } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
-import { ScreenShield } from './TapShield';
 import { AppText } from './AppText';
 
 type Props = PropsWithChildren<{
@@ -103,7 +102,6 @@ export function Page(props: Props): ReactElement {
         )}
         {footer}
       </KeyboardAvoidingView>
-      <ScreenShield />
     </View>
   );
 }

@@ -1,12 +1,12 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '../i18n';
 import { PAGE_MAX_WIDTH, RADIUS, SPACE } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 import { IconButton } from './IconButton';
-import { TapShield } from './TapShield';
+import { shielded, TapShield } from './TapShield';
 import { AppText } from './AppText';
 
 type Props = PropsWithChildren<{ title: string; onClose: () => void; testID?: string }>;
@@ -15,39 +15,48 @@ type Props = PropsWithChildren<{ title: string; onClose: () => void; testID?: st
 const MAX_TITLE_SCALE = 1.4;
 
 /** A bottom sheet, open for as long as it is rendered. */
-export function Sheet({ title, onClose, testID, children }: Props): ReactElement {
-  const palette = usePalette();
-  const insets = useSafeAreaInsets();
-  // In landscape the notch is at the side.
-  const margins = { paddingTop: insets.top + SPACE.xxl, paddingLeft: insets.left, paddingRight: insets.right };
+export function Sheet(props: Props): ReactElement {
   return (
     <Modal
       supportedOrientations={['portrait', 'landscape']}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={onClose}
-      aria-label={title}
+      onRequestClose={props.onClose}
+      aria-label={props.title}
     >
-      <View style={[styles.scrim, margins, { backgroundColor: palette.scrim }]}>
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View testID={testID} style={[styles.sheet, { backgroundColor: palette.card, borderColor: palette.border }]}>
-          <View style={styles.header}>
-            <AppText kind="value" role="heading" aria-level={1} maxFontSizeMultiplier={MAX_TITLE_SCALE}>
-              {title}
-            </AppText>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-          </View>
-          <ScrollView
-            tabIndex={Platform.OS === 'web' ? 0 : undefined}
-            contentContainerStyle={[styles.body, { paddingBottom: insets.bottom + SPACE.lg }]}
-          >
-            {children}
-          </ScrollView>
-        </View>
+      {/* A modal fills the window, so it measures its own insets: the page's can be smaller, as under the sample bar. */}
+      <SafeAreaProvider>
+        <SheetContent {...props} />
         <TapShield />
-      </View>
+      </SafeAreaProvider>
     </Modal>
+  );
+}
+
+function SheetContent({ title, onClose, testID, children }: Props): ReactElement {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  // In landscape the notch is at the side.
+  const margins = { paddingTop: insets.top + SPACE.xxl, paddingLeft: insets.left, paddingRight: insets.right };
+  return (
+    <View style={[styles.scrim, margins, { backgroundColor: palette.scrim }]}>
+      <Pressable accessible={false} tabIndex={-1} onPress={shielded(onClose)} style={StyleSheet.absoluteFill} />
+      <View testID={testID} style={[styles.sheet, { backgroundColor: palette.card, borderColor: palette.border }]}>
+        <View style={styles.header}>
+          <AppText kind="value" role="heading" aria-level={1} maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+            {title}
+          </AppText>
+          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        </View>
+        <ScrollView
+          tabIndex={Platform.OS === 'web' ? 0 : undefined}
+          contentContainerStyle={[styles.body, { paddingBottom: insets.bottom + SPACE.lg }]}
+        >
+          {children}
+        </ScrollView>
+      </View>
+    </View>
   );
 }
 

@@ -1,31 +1,47 @@
-import { type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { type GestureResponderEvent, StyleSheet, View, type ViewStyle } from 'react-native';
 import { create } from 'zustand';
+
+import { TOUCH_SIZE } from '../theme/tokens';
 
 const DOUBLE_TAP_MS = 350;
 
-// Android drops a view that draws nothing, unless told not to.
-const COVER = <View collapsable={false} style={StyleSheet.absoluteFill} />;
+const useShield = create<{ area: ViewStyle | null }>(() => ({ area: null }));
 
-/** Covers its parent as that opens, so that the second half of a double tap presses nothing in it. */
+function areaAround(event?: GestureResponderEvent): ViewStyle {
+  const { pageX, pageY } = event?.nativeEvent ?? {};
+  if (pageX === undefined || pageY === undefined) return { width: '100%', height: '100%' };
+  return { left: pageX - TOUCH_SIZE, top: pageY - TOUCH_SIZE, width: 2 * TOUCH_SIZE, height: 2 * TOUCH_SIZE };
+}
+
+/**
+ * Wraps a press handler so that the second half of a double tap presses nothing, whatever the first half put under the
+ * finger: a new screen, a sheet, or what a sheet was hiding. A press with no position shields the whole window.
+ */
+export function shielded(onPress: () => void): (event?: GestureResponderEvent) => void {
+  return (event) => {
+    useShield.setState({ area: areaAround(event) });
+    onPress();
+  };
+}
+
+/** Draws the shield. Each native window needs one as its last child: the app's root, and a sheet's modal. */
 export function TapShield(): ReactElement | null {
-  const [isUp, setUp] = useState(true);
+  const area = useShield((state) => state.area);
   useEffect(() => {
-    const timer = setTimeout(() => setUp(false), DOUBLE_TAP_MS);
+    if (area === null) return undefined;
+    const timer = setTimeout(() => useShield.setState({ area: null }), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
-  }, []);
-  return isUp ? COVER : null;
+  }, [area]);
+  if (area === null) return null;
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.window]}>
+      {/* Android removes a view that draws nothing, unless it is not collapsable. */}
+      <View collapsable={false} style={area} testID="tap.shield" />
+    </View>
+  );
 }
 
-const useScreenShield = create(() => ({ isUp: false }));
-
-/** Call it from a tap that moves other controls under the finger, so that a double tap does not press one of them. */
-export function shieldScreen(): void {
-  useScreenShield.setState({ isUp: true });
-  setTimeout(() => useScreenShield.setState({ isUp: false }), DOUBLE_TAP_MS);
-}
-
-/** Covers its page for a moment after `shieldScreen`. */
-export function ScreenShield(): ReactElement | null {
-  return useScreenShield((state) => state.isUp) ? COVER : null;
-}
+const styles = StyleSheet.create({
+  window: { overflow: 'hidden', pointerEvents: 'box-none' },
+});

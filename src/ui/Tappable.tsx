@@ -2,15 +2,17 @@ import type { ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { OPACITY, TOUCH_SIZE } from '../theme/tokens';
+import { shielded } from './TapShield';
 
-type Props = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+type Props = Omit<PressableProps, 'style' | 'onPress'> & { onPress: () => void; style?: StyleProp<ViewStyle> };
 
-/** The base of every control: big enough for a thumb, and dimmed while pressed. */
-export function Tappable({ role = 'button', style, ...rest }: Props): ReactElement {
+/** The base of every control: big enough for a thumb, dimmed while pressed, and shielded from a double tap. */
+export function Tappable({ role = 'button', onPress, style, ...rest }: Props): ReactElement {
   return (
     <Pressable
       {...rest}
       role={role}
+      onPress={shielded(onPress)}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, rest.disabled && styles.disabled]}
     />
   );

@@ -9,7 +9,6 @@ import { explain, failedWith } from '../../services/backend/request';
 import { asUser, forgetSession, useSession, useSessionStore } from '../../store/session';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { LinkRow } from '../../ui/Rows';
-import { shieldScreen } from '../../ui/TapShield';
 import { showToast } from '../../ui/Toast';
 
 export function AccountRow(): ReactElement {
@@ -28,7 +27,6 @@ export function AccountRow(): ReactElement {
 
 /** The phone drops its session before telling the server, so that signing out works with no signal. */
 async function signOut(token: string): Promise<void> {
-  shieldScreen();
   showToast(t('account.signedOut'));
   await forgetSession();
   await closeSession(token).catch((error: unknown) => {

@@ -59,7 +59,8 @@ function RetryButton(): ReactElement {
     <ActionButton
       look="outlined"
       label={t('common.retry')}
-      working={isBusy}
+      busy={isBusy}
+      disabled={false}
       onPress={reloadByUser}
       testID="badge.retry"
     />

@@ -44,7 +44,8 @@ function Forecast({ view, children }: Props & { view: ConditionsView }): ReactEl
         <ActionButton
           look="outlined"
           label={t('common.retry')}
-          working={isBusy}
+          busy={isBusy}
+          disabled={false}
           onPress={reloadByUser}
           testID="forecast.retry"
         />

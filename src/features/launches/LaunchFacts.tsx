@@ -12,7 +12,7 @@ import { PageTitle } from '../../ui/Page';
 import { Panel } from '../../ui/Panel';
 import { showToast } from '../../ui/Toast';
 import { AppText } from '../../ui/AppText';
-import { SpotMap } from '../map/WaterMap';
+import { SpotMap } from '../map/PinMap';
 import { RefreshButton } from '../nearby/loading';
 import { factLine } from '../nearby/wording';
 import { amenityText } from './AmenityChoice';

@@ -6,6 +6,7 @@ import { degreesAcross } from '../../lib/geo/flatMap';
 import type { Point } from '../../lib/geo/point';
 import { KM_PER_MILE } from '../../lib/units/convert';
 import { usePalette } from '../../theme/usePalette';
+import { shielded } from '../../ui/TapShield';
 import { type MapProps, RADIUS_SHARE } from './mapProps';
 import { PinTag } from './PinTag';
 
@@ -14,6 +15,9 @@ type PlacedEvent = { nativeEvent: { coordinate: LatLng } };
 const CENTER = { x: 0.5, y: 0.5 };
 
 const toLatLng = ({ lat, lon }: Point): LatLng => ({ latitude: lat, longitude: lon });
+
+// A marker's event has no position in the window.
+const withoutEvent = (onPress: () => void) => (): void => onPress();
 
 export function MapSurface({ label, center, radiusMi, look, pins, onMove }: MapProps): ReactElement {
   const palette = usePalette();
@@ -45,7 +49,7 @@ export function MapSurface({ label, center, radiusMi, look, pins, onMove }: MapP
           coordinate={toLatLng(pin.point)}
           accessibilityLabel={pin.label}
           pinColor={palette.primary}
-          onPress={pin.onPress}
+          onPress={pin.onPress && withoutEvent(shielded(pin.onPress))}
           draggable={onMove !== undefined}
           onDragEnd={onPlaced}
           anchor={pin.tag && CENTER}

@@ -41,18 +41,16 @@ export function MapSurface({ label, center, radiusMi, look, pins, onMove }: MapP
             styles.pin,
             { transform: [{ translateX: eastMi * pxPerMi }, { translateY: -northMi * pxPerMi }] },
           ];
-          const Marker = onPress ? Tappable : View;
-          return (
-            <Marker
-              key={id}
-              role={onPress ? 'button' : 'img'}
-              aria-label={name}
-              {...(onPress && { onPress })}
-              style={style}
-              testID="map.pin"
-            >
-              {tag ? <PinTag {...tag} /> : <Icon name={icon} size={32} color={palette.primary} />}
-            </Marker>
+          const marker = { 'aria-label': name, style, testID: 'map.pin' };
+          const face = tag ? <PinTag {...tag} /> : <Icon name={icon} size={32} color={palette.primary} />;
+          return onPress ? (
+            <Tappable key={id} {...marker} onPress={onPress}>
+              {face}
+            </Tappable>
+          ) : (
+            <View key={id} {...marker} role="img">
+              {face}
+            </View>
           );
         })}
         {onMove && <div style={DRAG_LAYER} onPointerDown={drag} onPointerMove={drag} />}

@@ -17,7 +17,7 @@ import { SectionTitle } from '../../ui/SectionTitle';
 import { AppText } from '../../ui/AppText';
 import { AccountRow } from '../account/AccountRows';
 import type { Pin } from '../map/mapProps';
-import { WaterMap } from '../map/WaterMap';
+import { PinMap } from '../map/PinMap';
 import { RefreshRow, usePullToRefresh } from './loading';
 import { withinText } from './wording';
 
@@ -73,7 +73,7 @@ export function NearbyResults<T extends { id: string }>(props: Props<T>): ReactE
     return (
       <>
         {view === 'map' && (
-          <WaterMap look="search" label={summary} center={center} radiusMi={radiusMi} pins={items.map(pinFor)} />
+          <PinMap look="search" label={summary} center={center} radiusMi={radiusMi} pins={items.map(pinFor)} />
         )}
         {items.length === 0 && (
           <EmptyView icon={view === 'map' ? undefined : empty.icon} title={empty.title} body={empty.body}>

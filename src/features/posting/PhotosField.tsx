@@ -7,7 +7,6 @@ import { SPACE } from '../../theme/tokens';
 import { ActionButton } from '../../ui/ActionButton';
 import { Field } from '../../ui/Field';
 import { IconButton } from '../../ui/IconButton';
-import { shieldScreen } from '../../ui/TapShield';
 import { Photo } from './Photo';
 import type { PhotoDraft } from './usePhotoDraft';
 
@@ -34,10 +33,7 @@ export function PhotosField({ draft }: Props): ReactElement {
                 <IconButton
                   icon="close"
                   label={t('photos.remove', { number: index + 1 })}
-                  onPress={() => {
-                    shieldScreen();
-                    remove(address);
-                  }}
+                  onPress={() => remove(address)}
                 />
               </View>
             </View>

@@ -9,7 +9,7 @@ import { canShowMaps } from '../../services/maps';
 import { conditions } from '../../store/conditions';
 import { useTextScale } from '../../theme/textScale';
 import { Field, TextField } from '../../ui/Field';
-import { SpotMap } from '../map/WaterMap';
+import { SpotMap } from '../map/PinMap';
 
 // The schemas refuse NaN, so a form with no position cannot be saved.
 const NOWHERE: Point = { lat: NaN, lon: NaN };

@@ -10,7 +10,6 @@ import { SPACE } from '../../theme/tokens';
 import { ActionButton } from '../../ui/ActionButton';
 import { Page } from '../../ui/Page';
 import { Panel } from '../../ui/Panel';
-import { shieldScreen, TapShield } from '../../ui/TapShield';
 import { ErrorMessage } from '../../ui/ErrorMessage';
 import { LeaveGuard } from './LeaveGuard';
 import { PhotosField } from './PhotosField';
@@ -52,7 +51,6 @@ export function PostForm<Name extends KindName>(props: Props<Name>): ReactElemen
     void form.handleSubmit(
       (fields) => {
         Keyboard.dismiss();
-        shieldScreen();
         save({ fields, photos: draft.photos });
       },
       (invalid) => {
@@ -61,10 +59,6 @@ export function PostForm<Name extends KindName>(props: Props<Name>): ReactElemen
         if (!takesCursor) showButtons();
       },
     )();
-  const stop = (): void => {
-    shieldScreen();
-    cancel();
-  };
 
   // In an effect, so that LeaveGuard has seen the save succeed before the screen is left.
   const leave = useEffectEvent(onSaved);
@@ -82,16 +76,15 @@ export function PostForm<Name extends KindName>(props: Props<Name>): ReactElemen
           {children}
         </FormProvider>
         <PhotosField draft={draft} />
-        <TapShield />
       </Panel>
       {message !== undefined && <ErrorMessage message={message} testID="form.problem" />}
       <ActionButton
         label={t(isSignedOut ? 'posting.signInToSave' : `${kind.name}.save`)}
         busy={isPending}
-        disabled={draft.isPicking}
+        disabled={isPending || draft.isPicking}
         onPress={() => run(submit)}
       />
-      {isPending && <ActionButton look="outlined" label={t('posting.stop')} onPress={stop} />}
+      {isPending && <ActionButton look="outlined" label={t('posting.stop')} onPress={cancel} />}
       <LeaveGuard hasUnsaved={hasUnsaved} isSaving={isPending} mayBeSaved={mayBeSaved} />
     </Page>
   );

@@ -12,7 +12,7 @@ import { MapSurface } from './MapSurface';
 const SPOT_RADIUS_MI = 0.15;
 
 /** Draws nothing where the phone has no maps. */
-export function WaterMap(props: MapProps): ReactElement | null {
+export function PinMap(props: MapProps): ReactElement | null {
   const palette = usePalette();
   if (!canShowMaps()) return null;
   return (
@@ -30,7 +30,7 @@ type SpotProps = Pick<Pin, 'point' | 'label' | 'icon'> & Partial<Pick<MapProps, 
 export function SpotMap({ point, label, icon, center = point, onMove }: SpotProps): ReactElement {
   if (!canShowMaps()) return <IconLine icon={icon} text={writeCoordinates(point)} />;
   return (
-    <WaterMap
+    <PinMap
       key={`${center.lat},${center.lon}`}
       look="spot"
       label={label}
