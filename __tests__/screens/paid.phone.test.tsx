@@ -1,28 +1,14 @@
 import { ROUTES } from '@paddling/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import NetInfo from '@react-native-community/netinfo';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Directory, Paths } from 'expo-file-system';
-import { Platform } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { INLAND, RAMP } from '../../fixtures/scenarios';
 import { DAY_MS } from '../../src/lib/time/span';
-import { MORNING, pass, phoneApp, press } from '../support/phoneApp';
+import { MORNING, pass, phoneApp, press, savedFiles, subscribe, TAB } from '../support/phoneApp';
 
-jest.mock('expo-location', () => ({
-  Accuracy: { Balanced: 3 },
-  PermissionStatus: { GRANTED: 'granted' },
-  hasServicesEnabledAsync: jest.fn(),
-  getForegroundPermissionsAsync: jest.fn(),
-  requestForegroundPermissionsAsync: jest.fn(),
-  getLastKnownPositionAsync: jest.fn(),
-  getCurrentPositionAsync: jest.fn(),
-  watchPositionAsync: jest.fn(),
-}));
 jest.useFakeTimers();
 
 const phone = phoneApp();
-const TAB = { ios: 'button', android: 'tab' }[Platform.OS];
 const SUGGESTIONS = {
   Seatle: [{ label: 'Seattle, WA', lat: RAMP.place.lat, lon: RAMP.place.lon, kind: 'city', state: 'WA' }],
   Tacoma: [{ label: 'Tacoma, WA', lat: 47.25, lon: -122.44, kind: 'city', state: 'WA' }],
@@ -38,16 +24,6 @@ const lastLookup = () =>
     .findLast(({ url }) => url.includes('/points/'))
     .url.split('/')
     .at(-1);
-const savedFiles = () => {
-  const folder = new Directory(Platform.OS === 'ios' ? Paths.cache : Paths.document, 'saved-places');
-  return folder.exists ? folder.list() : [];
-};
-
-async function setConnected(isConnected) {
-  phone.isCutOff = !isConnected;
-  act(() => NetInfo.addEventListener.mock.lastCall[0]({ isConnected }));
-  await pass();
-}
 
 async function type(query) {
   fireEvent.changeText(screen.getByLabelText('City or zip code'), query);
@@ -72,11 +48,7 @@ beforeEach(async () => {
   };
   phone.scene = INLAND;
   await phone.install();
-  await press(TAB, 'Settings');
-  await press('button', /^Subscription/);
-  await press('button', 'Subscribe monthly');
-  await press('button', 'Confirm');
-  await press(TAB, 'Home');
+  await subscribe();
 });
 
 describe('choosing a suggestion', () => {
@@ -132,13 +104,13 @@ describe('when the subscription runs out', () => {
   });
 
   test('offline, saved places are locked at once, and deleted only when billing confirms it', async () => {
-    await setConnected(false);
+    await phone.setConnected(false);
     await sleepFor(31);
     expectFreeTier();
     expect(screen.getByText('No connection')).toBeOnTheScreen();
     expect(savedFiles()).not.toEqual([]);
 
-    await setConnected(true);
+    await phone.setConnected(true);
     expect(savedFiles()).toEqual([]);
   });
 

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { act, render, screen } from '@testing-library/react-native';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import * as Location from 'expo-location';
 import { AccessibilityInfo, Linking, Platform, RefreshControl, Text } from 'react-native';
@@ -10,34 +10,14 @@ import { INLAND, SCENARIOS } from '../../fixtures/scenarios';
 import { deviceAccess } from '../../src/services/deviceAccess';
 import { CrashGuard } from '../../src/shell/CrashGuard';
 import RELEASED_SNAPSHOT from '../store/conditions/format1.json';
-import { MORNING, pass, phoneApp, position, press } from '../support/phoneApp';
+import { MORNING, pass, phoneApp, position, press, savedFiles, subscribe } from '../support/phoneApp';
 
-jest.mock('expo-location', () => ({
-  Accuracy: { Balanced: 3 },
-  PermissionStatus: { GRANTED: 'granted' },
-  hasServicesEnabledAsync: jest.fn(),
-  getForegroundPermissionsAsync: jest.fn(),
-  requestForegroundPermissionsAsync: jest.fn(),
-  getLastKnownPositionAsync: jest.fn(),
-  getCurrentPositionAsync: jest.fn(),
-  watchPositionAsync: jest.fn(),
-}));
 jest.useFakeTimers();
 
 const phone = phoneApp();
 const badge = () => ['badge.level', 'badge.reason'].map((id) => screen.queryByTestId(id)?.props.children);
-const TAB = { ios: 'button', android: 'tab' }[Platform.OS];
 const GREEN = ['Green', 'Wind up to 6 mph'];
 const SAVED_AT_9_10 = /^Showing data from 09:10( PDT)? \(offline\)$/;
-const savedFolder = () => new Directory(Platform.OS === 'ios' ? Paths.cache : Paths.document, 'saved-places');
-
-async function subscribe() {
-  await press(TAB, 'Settings');
-  await press('button', /^Subscription/);
-  await press('button', 'Subscribe monthly');
-  await press('button', 'Confirm');
-  await press(TAB, 'Home');
-}
 
 test('nothing is asked or sent before the safety statement is accepted', async () => {
   await phone.start();
@@ -230,7 +210,7 @@ describe('saved places', () => {
   test("a free user's place is written to no file or setting", async () => {
     await phone.install();
     expect(badge()).toEqual(GREEN);
-    expect(savedFolder().exists ? savedFolder().list() : []).toEqual([]);
+    expect(savedFiles()).toEqual([]);
     await pass(2000);
     expect([...(await AsyncStorage.getAllKeys())].sort()).toEqual([
       'preferences',
@@ -243,7 +223,7 @@ describe('saved places', () => {
   test("a subscriber's is one file, which opens offline and is listed in Location Search", async () => {
     await phone.install();
     await subscribe();
-    expect(savedFolder().list()).toHaveLength(1);
+    expect(savedFiles()).toHaveLength(1);
     phone.isCutOff = true;
     await phone.restart();
     expect(screen.getByText(SAVED_AT_9_10)).toBeOnTheScreen();
@@ -275,7 +255,7 @@ describe('saved places', () => {
   test('a file that the release wrote opens, and is replaced by one of the current version', async () => {
     await phone.install();
     await subscribe();
-    const [file] = savedFolder().list();
+    const [file] = savedFiles();
     file.write(JSON.stringify(RELEASED_SNAPSHOT));
     phone.isCutOff = true;
     await phone.restart();
@@ -283,11 +263,9 @@ describe('saved places', () => {
     expect(screen.getByTestId('water.readings')).toHaveTextContent(/^Temp 65°F/);
     phone.isCutOff = false;
     await phone.restart();
-    expect(
-      savedFolder()
-        .list()
-        .map((each) => JSON.parse(each.textSync())),
-    ).toMatchObject([{ version: 2, name: 'Seattle, WA' }]);
+    expect(savedFiles().map((each) => JSON.parse(each.textSync()))).toMatchObject([
+      { version: 2, name: 'Seattle, WA' },
+    ]);
   });
 
   test('a damaged file costs only its own place', async () => {
@@ -296,9 +274,7 @@ describe('saved places', () => {
     phone.scene = INLAND;
     jest.setSystemTime(MORNING + 20 * 60_000);
     await phone.restart();
-    const newest = savedFolder()
-      .list()
-      .find((file) => file.textSync().includes('Indianapolis'));
+    const newest = savedFiles().find((file) => file.textSync().includes('Indianapolis'));
     newest.write(newest.textSync().slice(0, 500));
 
     phone.isCutOff = true;

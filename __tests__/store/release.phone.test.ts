@@ -85,3 +85,15 @@ describe('what release 0.1.0 stored opens:', () => {
     expect(await storedListing.read()).toEqual(value);
   });
 });
+
+test('the states for Rules that release 0.2.0 stored open', async () => {
+  await AsyncStorage.setItem(
+    'rulesState',
+    '{"version":2,"value":{"last":"OH","picks":{"phone":{"code":"KY","pickedIn":"OH"},"searched":{"code":"ID","pickedIn":"WA"}}}}',
+  );
+  expect(await reopenRules()).toEqual({
+    last: 'OH',
+    phone: { code: 'KY', pickedIn: 'OH' },
+    searched: { code: 'ID', pickedIn: 'WA' },
+  });
+});

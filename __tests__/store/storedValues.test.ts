@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 
 import { storedValue } from '../../src/services/storedValue';
-import { persistedStore } from '../../src/store/persistedStore';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -10,7 +9,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 
 const schema = v.object({ miles: v.number() });
 const migrate = (value, version) => (version === 1 ? { miles: value } : null);
-const storeOfMiles = () => persistedStore({ key: 'radius', version: 2, schema, defaults: { miles: null }, migrate });
+const radius = storedValue('radius', 2, schema, { migrate });
 
 test.each([
   ['the current version', '{"version":2,"value":{"miles":5}}', 5],
@@ -19,20 +18,17 @@ test.each([
   ['a newer version', '{"version":3,"value":{"miles":5}}', null],
   ['the wrong shape', '{"version":2,"value":[]}', null],
   ['half a record', '{"version":2,"val', null],
-])('a value and a store read %s alike', async (_name, text, miles) => {
+])('reads %s', async (_name, text, miles) => {
   await AsyncStorage.setItem('radius', text);
-  expect(await storedValue('radius', 2, schema, migrate).read()).toEqual(miles && { miles });
-  const { useStore, restore } = storeOfMiles();
-  await restore();
-  expect(useStore.getState()).toEqual({ miles, isRestored: true });
+  expect(await radius.read()).toEqual(miles && { miles });
 });
 
-test('a store writes nothing until it is restored, and then each change', async () => {
-  await AsyncStorage.setItem('radius', '{"version":2,"value":{"miles":5}}');
-  const { useStore, restore } = storeOfMiles();
-  await useStore.setState({ miles: 1 });
-  await restore();
-  expect(useStore.getState().miles).toBe(5);
-  await useStore.setState({ miles: 10 });
+test('writes the record that the releases wrote', async () => {
+  await radius.write({ miles: 10 });
   expect(await AsyncStorage.getItem('radius')).toBe('{"version":2,"value":{"miles":10}}');
+});
+
+test('a failure of storage is not an empty value', async () => {
+  AsyncStorage.getItem.mockRejectedValueOnce(new Error('Busy'));
+  await expect(radius.read()).rejects.toThrow('Busy');
 });

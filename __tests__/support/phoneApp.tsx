@@ -1,8 +1,10 @@
-// The whole app under a phone preset. A test file that uses it mocks expo-location and calls `jest.useFakeTimers()`.
+// The whole app under a phone preset. A test file that uses it calls `jest.useFakeTimers()`.
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { Directory, Paths } from 'expo-file-system';
 import * as Location from 'expo-location';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { App } from '../../App';
 import { answer } from '../../fixtures/answer';
@@ -12,12 +14,30 @@ import { deleteSavedPlaces } from '../../src/store/savedPlaces';
 
 export const MORNING = Date.parse('2027-05-12T16:10:00Z');
 
+export const TAB = { ios: 'button', android: 'tab' }[Platform.OS];
+
 export const pass = (ms = 200) => act(() => jest.advanceTimersByTimeAsync(ms));
-export const position = ({ lat, lon }) => ({ coords: { latitude: lat, longitude: lon, accuracy: 30 } });
+export const position = ({ lat, lon }) => ({
+  coords: { latitude: lat, longitude: lon, accuracy: 30 },
+  timestamp: Date.now(),
+});
 
 export async function press(role, name) {
   await userEvent.press(screen.getByRole(role, { name }));
   await pass();
+}
+
+export async function subscribe() {
+  await press(TAB, 'Settings');
+  await press('button', /^Subscription/);
+  await press('button', 'Subscribe monthly');
+  await press('button', 'Confirm');
+  await press(TAB, 'Home');
+}
+
+export function savedFiles() {
+  const folder = new Directory(Platform.OS === 'ios' ? Paths.cache : Paths.document, 'saved-places');
+  return folder.exists ? folder.list() : [];
 }
 
 export function phoneApp() {
@@ -36,6 +56,11 @@ export function phoneApp() {
     async restart() {
       screen.unmount();
       await phone.start();
+    },
+    async setConnected(isConnected) {
+      phone.isCutOff = !isConnected;
+      act(() => NetInfo.addEventListener.mock.lastCall[0]({ isConnected }));
+      await pass();
     },
     async become(state) {
       AppState.currentState = state;

@@ -3,7 +3,15 @@ import { useEffect, useMemo, useState } from 'react';
 import type { StateCode } from '../lib/rules/book';
 import { type SettledState, settleState, whereaboutsOf } from '../lib/rules/settleState';
 import { type Place, useActivePlace } from '../store/conditions';
-import { notePlace, pickState, type PlaceKind, restoreKnownStates, useKnownStates } from '../store/rulesState';
+import {
+  notePlace,
+  pickAt,
+  pickState,
+  type PlaceKind,
+  restoreKnownStates,
+  undoPick,
+  useKnownStates,
+} from '../store/rulesState';
 
 type RulesState = {
   isRestored: boolean;
@@ -19,7 +27,7 @@ const kindOf = (place: Place | null): PlaceKind => (place?.name === undefined ? 
 
 function useIsRestored(): boolean {
   useEffect(() => void restoreKnownStates(), []);
-  return useKnownStates((states) => states.isRestored);
+  return useKnownStates((states) => states.status !== 'reading');
 }
 
 /** Keeps the stored state in step with the active place, whichever screen is open. Mount it once, after start-up. */
@@ -48,7 +56,7 @@ export function useRulesState(): RulesState {
   const { last, picks } = useKnownStates();
   return {
     isRestored,
-    state: isRestored ? settleState(here, picks[kind], last) : null,
-    pick: (code) => pickState(kind, code, here),
+    state: isRestored ? settleState(here, pickAt(picks, kind, here), last) : null,
+    pick: (code) => (code === null ? undoPick(kind, here) : pickState(kind, code, here)),
   };
 }

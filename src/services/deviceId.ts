@@ -16,7 +16,9 @@ async function systemId(): Promise<string | null> {
 export async function deviceId(): Promise<string> {
   const given = await systemId();
   if (given) return digestStringAsync(CryptoDigestAlgorithm.SHA256, `paddling-conditions:${given}`);
-  const id = (await storedRandomId.read()) ?? randomUUID();
+  const kept = await storedRandomId.read();
+  if (kept !== null) return kept;
+  const id = randomUUID();
   await storedRandomId.write(id);
   return id;
 }

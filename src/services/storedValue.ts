@@ -2,54 +2,54 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 
 export type StoredValue<T> = {
-  /** Null when nothing is stored, or what is stored cannot be read. */
+  /** Null when nothing usable is stored. Rejects when storage fails, since the value may still be there. */
   read: () => Promise<T | null>;
   write: (value: T) => Promise<void>;
   remove: () => Promise<void>;
 };
 
-/** The `migrate` of zustand's `persist`: turns a value of an older version into the current one. It must not throw. */
-export type Migrate = (value: unknown, version: number) => unknown;
-
 type Storage = Pick<typeof AsyncStorage, 'getItem' | 'setItem' | 'removeItem'>;
 
-export function storedJson<T>(storage: Storage, key: string, schema: v.GenericSchema<unknown, T>): StoredValue<T> {
-  const text = v.pipe(v.string(), v.parseJson(), schema);
+export function storedJson<T>(
+  storage: Storage,
+  key: string,
+  schema: v.GenericSchema<unknown, T>,
+  ifDamaged: T | null = null,
+): StoredValue<T> {
+  const textSchema = v.pipe(v.string(), v.parseJson(), schema);
   return {
     read: async () => {
-      const parsed = v.safeParse(text, await storage.getItem(key).catch(() => null));
-      return parsed.success ? parsed.output : null;
+      const text = await storage.getItem(key);
+      if (text === null) return null;
+      const parsed = v.safeParse(textSchema, text);
+      return parsed.success ? parsed.output : ifDamaged;
     },
     write: (value) => storage.setItem(key, JSON.stringify(value)),
     remove: () => storage.removeItem(key),
   };
 }
 
-/** The `{version, value}` record that holds every value in AsyncStorage. One from a newer app reads as null. */
-export function storedRecord(key: string, version: number): StoredValue<{ version: number; value: unknown }> {
-  const recordSchema = v.object({ version: v.pipe(v.number(), v.maxValue(version)), value: v.unknown() });
-  return storedJson(AsyncStorage, key, recordSchema);
-}
+type Options<T> = {
+  /** Converts the value of an older version. Its result is checked against the schema. */
+  migrate?: (value: unknown, version: number) => unknown;
+  /** What to read in place of a record that is damaged, or that a newer app wrote. */
+  ifDamaged?: T;
+};
 
-/** A small value that is read and written on request. For a store that saves itself, see `persistedStore`. */
+/** A small value in AsyncStorage, kept as `{version, value}`. */
 export function storedValue<T>(
   key: string,
   version: number,
   schema: v.GenericSchema<unknown, T>,
-  migrate?: Migrate,
+  { migrate, ifDamaged }: Options<T> = {},
 ): StoredValue<T> {
-  const stored = storedRecord(key, version);
+  const valueSchema = v.pipe(
+    v.object({ version: v.pipe(v.number(), v.maxValue(version)), value: v.unknown() }),
+    v.transform((record) => (record.version === version ? record.value : migrate?.(record.value, record.version))),
+    schema,
+  );
   return {
-    read: async () => {
-      const record = await stored.read();
-      if (record === null) return null;
-      const parsed = v.safeParse(
-        schema,
-        record.version === version ? record.value : migrate?.(record.value, record.version),
-      );
-      return parsed.success ? parsed.output : null;
-    },
-    write: (value) => stored.write({ version, value }),
-    remove: stored.remove,
+    ...storedJson(AsyncStorage, key, valueSchema, ifDamaged),
+    write: (value) => AsyncStorage.setItem(key, JSON.stringify({ version, value })),
   };
 }

@@ -4,22 +4,27 @@ import { conditions } from '../store/conditions';
 import { deleteSavedPlaces, keepSnapshotsSaved, unlockSavedPlaces } from '../store/savedPlaces';
 import { checkEntitlement, isSubscriber, restoreTier, type Standing, useTier, watchExpiry } from '../store/tier';
 
-/** Reads what a subscriber has stored. It waits for the phone alone, never for billing. */
+async function unlockPaidData(): Promise<void> {
+  await Promise.all([restoreChosenPlace(), unlockSavedPlaces()]);
+}
+
+/** Reads what a subscriber has stored. It never waits for billing. */
 export async function restoreSubscriber(): Promise<void> {
   await restoreTier();
-  if (isSubscriber()) await Promise.all([restoreChosenPlace(), unlockSavedPlaces()]);
+  if (isSubscriber()) await unlockPaidData();
 }
 
 function onStanding(standing: Standing, before: Standing): void {
   if (standing === 'subscriber') {
     void push.register();
-    void unlockSavedPlaces();
+    void unlockPaidData();
     return;
   }
   if (before === 'subscriber') void push.unregister();
   conditions.setSnapshots(null);
-  resetToGps(false);
-  // Only on billing's word: a renewal that the phone has not heard of must find its places still there.
+  // A start-up that could not reach billing, or read its record, deletes nothing.
+  if (before === 'subscriber' || standing === 'free') resetToGps(false);
+  // Only once billing confirms it, since the subscription may have been renewed while the phone was offline.
   if (standing === 'free') deleteSavedPlaces();
 }
 

@@ -9,29 +9,32 @@ import { restorePreferences, usePreferences } from '../store/preferences';
 import { checkEntitlement } from '../store/tier';
 import { followTier, restoreSubscriber } from './followTier';
 
-function forwardAppState(): () => void {
+function followAppState(): () => void {
+  let isInView = AppState.currentState !== 'background';
   const subscription = AppState.addEventListener('change', (state) => {
-    // iOS is "inactive" under a dialog or the app switcher, with the app still in view.
-    if (state === 'background' || state === 'active') conditions.setActive(state === 'active');
-    if (state === 'active') void checkEntitlement();
+    // iOS is "inactive" under Control Center or a dialog. The app stays in view, so neither that nor its end counts.
+    if (state !== (isInView ? 'background' : 'active')) return;
+    isInView = !isInView;
+    conditions.setActive(isInView);
+    if (isInView) void checkEntitlement();
   });
   return () => subscription.remove();
 }
 
-/** Reads what is stored on the phone, and forwards the phone's events to the controller. True once it has been read. */
+/** Reads what is stored on the phone, then starts the controller. True once it has been read. */
 export function useStartUp(): boolean {
   const [isRestored, setRestored] = useState(false);
   const acceptedSafety = usePreferences((state) => state.acceptedSafety);
 
   useEffect(() => {
-    // Beside fonts and storage. It neither prompts nor sends anything before the safety statement is accepted.
+    // Starts while storage is read. It shows no prompt and sends nothing before the safety statement is accepted.
     void conditions.locate();
     setLanguage(getLocales()[0].languageTag);
     void Promise.all([restorePreferences(), restoreSubscriber()]).then(() => setRestored(true));
     return watchConnection(conditions.setOnline);
   }, []);
 
-  useEffect(() => (isRestored ? forwardAppState() : undefined), [isRestored]);
+  useEffect(() => (isRestored ? followAppState() : undefined), [isRestored]);
   useEffect(() => (isRestored && acceptedSafety ? conditions.start() : undefined), [isRestored, acceptedSafety]);
   useEffect(() => (isRestored ? followTier() : undefined), [isRestored]);
   return isRestored;

@@ -1,29 +1,26 @@
 // Keeps a subscriber's chosen place from one start to the next.
 import * as v from 'valibot';
 
-import { t } from '../i18n';
 import { pointSchema } from '../lib/geo/point';
 import { storedValue } from '../services/storedValue';
 import { conditions, type NamedPlace } from './conditions';
-import { reportFailure } from './failures';
+import { reportReadFailure, reportWriteFailure } from './failures';
 
 const stored = storedValue('chosenPlace', 1, v.object({ name: v.string(), point: pointSchema }));
 
-const sayNotSaved = (): void => reportFailure(t('common.saveFailed'));
-
 export async function restoreChosenPlace(): Promise<void> {
-  const chosen = await stored.read();
-  if (chosen !== null) conditions.choose(chosen);
+  const chosen = await stored.read().catch(reportReadFailure);
+  if (chosen) conditions.choose(chosen);
 }
 
 export function choosePlace({ name, point: { lat, lon } }: NamedPlace): void {
   const place = { name, point: { lat, lon } };
   conditions.choose(place);
-  stored.write(place).catch(sayNotSaved);
+  stored.write(place).catch(reportWriteFailure);
 }
 
 /** Only the user's own choice may raise the permission dialog; an expiry does not. */
 export function resetToGps(isByUser: boolean): void {
   conditions.choose(null, isByUser);
-  stored.remove().catch(sayNotSaved);
+  stored.remove().catch(reportWriteFailure);
 }

@@ -1,9 +1,11 @@
 import * as v from 'valibot';
+import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
 import { STATE_CODES, type StateCode } from '../lib/rules/book';
-import { pickAfterMove, type Whereabouts } from '../lib/rules/settleState';
-import { persistedStore } from './persistedStore';
+import { pickAfterMove, type StatePick, type Whereabouts } from '../lib/rules/settleState';
+import { storedValue } from '../services/storedValue';
+import { reportReadFailure, reportWriteFailure } from './failures';
 
 export type PlaceKind = 'phone' | 'searched';
 
@@ -25,27 +27,56 @@ function fromVersion1(value: unknown): KnownStates | null {
   return byHand ? { last: null, picks: { ...NO_PICKS, phone: { code } } } : { last: code, picks: NO_PICKS };
 }
 
-export const { useStore: useKnownStates, restore: restoreKnownStates } = persistedStore<KnownStates>({
-  key: 'rulesState',
-  version: 2,
-  schema: knownStatesSchema,
-  defaults: { last: null, picks: NO_PICKS },
-  migrate: fromVersion1,
-});
+const stored = storedValue('rulesState', 2, knownStatesSchema, { migrate: fromVersion1 });
 
-/** A null `code` undoes the pick. */
-export function pickState(kind: PlaceKind, code: StateCode | null, here: Whereabouts | null): void {
+export const useKnownStates = create<KnownStates & { status: 'reading' | 'unreadable' | 'ready' }>(() => ({
+  last: null,
+  picks: NO_PICKS,
+  status: 'reading',
+}));
+
+const isReady = (): boolean => useKnownStates.getState().status === 'ready';
+
+/** Reads what is stored, unless that has been done. After a failure, the next call reads again. */
+export async function restoreKnownStates(): Promise<void> {
+  if (isReady()) return;
+  const kept = await stored.read().catch(reportReadFailure);
+  if (!isReady()) useKnownStates.setState({ ...kept, status: kept === undefined ? 'unreadable' : 'ready' });
+}
+
+function save(states: KnownStates): void {
+  useKnownStates.setState({ ...states, status: 'ready' });
+  stored.write(states).catch(reportWriteFailure);
+}
+
+/** The pick that applies at `here`. A searched place with none of its own takes the phone's, where that holds. */
+export function pickAt(picks: KnownStates['picks'], kind: PlaceKind, here: Whereabouts | null): StatePick | null {
+  if (kind === 'phone' || here === null) return picks[kind];
+  // A pick made with no fix has no area in which it holds.
+  const phonePick = picks.phone?.pickedIn === undefined ? null : picks.phone;
+  return pickAfterMove(picks.searched, here) ?? pickAfterMove(phonePick, here);
+}
+
+export function pickState(kind: PlaceKind, code: StateCode, here: Whereabouts | null): void {
   const { last, picks } = useKnownStates.getState();
   const pickedIn = here ? (here.found?.code ?? null) : (last ?? undefined);
-  useKnownStates.setState({ picks: { ...picks, [kind]: code && { code, pickedIn } } });
+  save({ last, picks: { ...picks, [kind]: { code, pickedIn } } });
+}
+
+/** Forgets every pick that applies at `here`. */
+export function undoPick(kind: PlaceKind, here: Whereabouts | null): void {
+  const { last, picks } = useKnownStates.getState();
+  const rest = { ...picks, [kind]: null };
+  save({ last, picks: pickAt(rest, kind, here) === null ? rest : NO_PICKS });
 }
 
 /** Notes the phone's state, and forgets a pick that the place has left behind. */
 export function notePlace(kind: PlaceKind, here: Whereabouts | null): void {
+  if (!isReady()) return;
   const before = useKnownStates.getState();
   const pick = here ? pickAfterMove(before.picks[kind], here) : before.picks[kind];
   const last = kind === 'phone' ? (here?.found?.code ?? before.last) : before.last;
   const picks = kind === 'phone' ? { phone: pick, searched: null } : { ...before.picks, searched: pick };
   // Each change is a write to storage, and most fixes change nothing.
-  if (last !== before.last || !shallow(picks, before.picks)) useKnownStates.setState({ last, picks });
+  if (last !== before.last || !shallow(picks, before.picks)) save({ last, picks });
 }

@@ -9,60 +9,61 @@ import { newestPlaces, type Snapshot } from './conditions/snapshots';
 import { reportFailure } from './failures';
 import { isSubscriber } from './tier';
 
-// Lets the badge be drawn first, and makes one write of replies that come together.
+// Lets the badge be drawn first, and batches replies that arrive together into one write.
 const SAVE_DELAY_MS = 100;
 
 /** Files are numbered in the order written, so that a name tells nothing of a place. */
 const fileNames = new WeakMap<Snapshot, string>();
 const numberOf = (name: string): number => Number(/^(\d+)\.json$/.exec(name)?.[1] ?? 0);
 
-/** False if the folder could not be read. Nothing is written then, since that would delete the files unseen. */
-let isFolderRead = false;
-let hasToldOfFailure = false;
+/** The files that storage failed to read, which are kept for the next start. Null if the folder itself was unreadable. */
+let unreadFiles: string[] | null = null;
+let hasReportedFailure = false;
 
 /** Storage that fails is reported once, and never stops the live badge. */
-function tellOfFailure(): void {
-  if (!hasToldOfFailure) reportFailure(t('saved.failed'));
-  hasToldOfFailure = true;
+function reportOnce(): void {
+  if (!hasReportedFailure) reportFailure(t('saved.failed'));
+  hasReportedFailure = true;
 }
 
-/** A file that cannot be read costs only its own place. */
+/** A file that is damaged or unreadable costs only its own place. */
 async function readSnapshots(): Promise<Snapshot[]> {
+  unreadFiles = null;
   const names = listFiles()
     .filter((name) => numberOf(name) > 0)
     .sort((a, b) => numberOf(b) - numberOf(a));
-  const read = await Promise.all(
-    names.map(async (name) => {
-      const parsed = v.safeParse(snapshotFileSchema, await readFile(name).catch(() => null));
-      if (parsed.success) fileNames.set(parsed.output, name);
-      return parsed.success ? [parsed.output] : [];
-    }),
-  );
-  return newestPlaces(read.flat());
+  const files = await Promise.all(names.map(async (name) => ({ name, text: await readFile(name).catch(reportOnce) })));
+  unreadFiles = files.filter(({ text }) => text === undefined).map(({ name }) => name);
+  const snapshots = files.flatMap(({ name, text }) => {
+    const parsed = v.safeParse(snapshotFileSchema, text);
+    if (parsed.success) fileNames.set(parsed.output, name);
+    return parsed.success ? [parsed.output] : [];
+  });
+  return newestPlaces(snapshots);
 }
 
 /** New files are in place before the old ones go, so a crash between the two loses nothing. */
-function writeSnapshots(snapshots: Snapshot[]): void {
+function writeSnapshots(snapshots: Snapshot[], filesToKeep: string[]): void {
   try {
     for (const snapshot of snapshots.filter((each) => !fileNames.has(each))) {
       const name = `${Math.max(0, ...listFiles().map(numberOf)) + 1}.json`;
       writeNewFile(name, JSON.stringify(snapshot));
       fileNames.set(snapshot, name);
     }
-    for (const name of listFiles()) if (!snapshots.some((each) => fileNames.get(each) === name)) removeFile(name);
+    const kept = [...filesToKeep, ...snapshots.map((each) => fileNames.get(each))];
+    for (const name of listFiles()) if (!kept.includes(name)) removeFile(name);
   } catch {
-    tellOfFailure();
+    reportOnce();
   }
 }
 
 export async function unlockSavedPlaces(): Promise<void> {
-  const snapshots = await readSnapshots().catch(tellOfFailure);
-  isFolderRead = snapshots !== undefined;
+  const snapshots = await readSnapshots().catch(reportOnce);
   if (isSubscriber()) conditions.setSnapshots(snapshots ?? []);
 }
 
 export function deleteSavedPlaces(): void {
-  writeSnapshots([]);
+  writeSnapshots([], []);
 }
 
 /** Writes each change of the snapshots, until the returned function is called. */
@@ -71,7 +72,9 @@ export function keepSnapshotsSaved(): () => void {
   const unsubscribe = conditions.store.subscribe(({ snapshots }, before) => {
     if (snapshots === before.snapshots) return;
     clearTimeout(timer);
-    if (snapshots !== null && isFolderRead) timer = setTimeout(() => writeSnapshots(snapshots), SAVE_DELAY_MS);
+    // Writing to a folder that could not be read would delete its files unseen.
+    if (snapshots !== null && unreadFiles !== null)
+      timer = setTimeout(writeSnapshots, SAVE_DELAY_MS, snapshots, unreadFiles);
   });
   return () => {
     clearTimeout(timer);

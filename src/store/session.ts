@@ -7,25 +7,31 @@ import { provesAccountDeleted } from '../services/backend/account';
 import { BackendError, failedWith } from '../services/backend/request';
 import { secrets } from '../services/secrets';
 import { storedJson } from '../services/storedValue';
-import { reportFailure } from './failures';
+import { reportFailure, reportReadFailure } from './failures';
 
-// If the keychain cannot be read, the user is signed out and can sign in again.
 const storedSession = storedJson(secrets, 'session.v1', sessionSchema);
 
 /** Undefined until the keychain has been read. */
 export const useSessionStore = create<{ session: Session | null | undefined }>(() => ({ session: undefined }));
 
-/** Reads the keychain on first need, so that the badge never waits for it. */
+async function readSession(): Promise<void> {
+  if (useSessionStore.getState().session !== undefined) return;
+  const stored = await storedSession.read();
+  useSessionStore.setState((state) => (state.session === undefined ? { session: stored } : state));
+}
+
+/**
+ * Reads the keychain on first need, so that the badge never waits for it. If that fails, the user is told and may sign
+ * in again, and the next call reads again.
+ */
 export async function currentSession(): Promise<Session | null> {
-  if (useSessionStore.getState().session === undefined) {
-    const stored = await storedSession.read();
-    useSessionStore.setState((state) => (state.session === undefined ? { session: stored } : state));
-  }
+  await readSession().catch(reportReadFailure);
   return useSessionStore.getState().session ?? null;
 }
 
 export function useSession(): Session | null | undefined {
-  useEffect(() => void currentSession(), []);
+  // A failure is reported when the user does something that needs the session.
+  useEffect(() => void readSession().catch(() => null), []);
   return useSessionStore((state) => state.session);
 }
 

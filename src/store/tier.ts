@@ -1,11 +1,10 @@
 import { create } from 'zustand';
 
-import { t } from '../i18n';
 import { DAY_MS } from '../lib/time/span';
 import { type Billing, type Entitlement, entitlementSchema, type PlanId } from '../services/billing/billing';
 import { storedValue } from '../services/storedValue';
 import { localBilling } from './checkout';
-import { reportFailure } from './failures';
+import { reportReadFailure, reportWriteFailure } from './failures';
 
 export const billing: Billing = localBilling;
 
@@ -54,12 +53,14 @@ function applyEntitlement(entitlement: Entitlement | null): void {
   const isLive = entitlement !== null && entitlement.expiresAt > Date.now();
   useTier.setState({ entitlement, standing: isLive ? 'subscriber' : 'free' });
   watchExpiry();
-  (isLive ? stored.write(entitlement) : stored.remove()).catch(() => reportFailure(t('common.saveFailed')));
+  (isLive ? stored.write(entitlement) : stored.remove()).catch(reportWriteFailure);
 }
 
+/** Applies the entitlement stored on the phone, unless billing has answered meanwhile. */
 export async function restoreTier(): Promise<void> {
-  const entitlement = await stored.read();
-  if (entitlement !== null && entitlement.expiresAt > Date.now())
+  const askedAt = revision;
+  const entitlement = await stored.read().catch(reportReadFailure);
+  if (askedAt === revision && entitlement && entitlement.expiresAt > Date.now())
     useTier.setState({ entitlement, standing: 'subscriber' });
   watchExpiry();
 }
@@ -72,15 +73,18 @@ export async function checkEntitlement(): Promise<void> {
     // A purchase made meanwhile is newer than this answer.
     if (askedAt === revision) applyEntitlement(entitlement);
   } catch {
+    // The stored entitlement may have been unreadable at start-up.
+    const { standing, entitlement } = useTier.getState();
+    if (standing !== 'free' && entitlement === null) await restoreTier();
     if (useTier.getState().standing === 'unknown') useTier.setState({ standing: 'locked' });
   }
 }
 
-/** False if the user cancelled. */
+/** False if the user canceled. */
 export async function purchase(plan: PlanId): Promise<boolean> {
   const outcome = await billing.purchase(plan);
-  if (outcome !== 'cancelled') applyEntitlement(outcome);
-  return outcome !== 'cancelled';
+  if (outcome !== 'canceled') applyEntitlement(outcome);
+  return outcome !== 'canceled';
 }
 
 /** False if there was nothing to restore. */

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import MapView, { Circle, type LatLng, Marker } from 'react-native-maps';
 
 import { degreesAcross } from '../../lib/geo/flatMap';
@@ -7,8 +7,9 @@ import type { Point } from '../../lib/geo/point';
 import { KM_PER_MILE } from '../../lib/units/convert';
 import { usePalette } from '../../theme/usePalette';
 import { shielded } from '../../ui/TapShield';
-import { type MapProps, RADIUS_SHARE } from './mapProps';
-import { PinTag } from './PinTag';
+import { declutter } from './declutter';
+import { type Pin, RADIUS_SHARE, type SurfaceProps } from './mapProps';
+import { PinFace } from './PinFace';
 
 type PlacedEvent = { nativeEvent: { coordinate: LatLng } };
 
@@ -16,12 +17,18 @@ const CENTER = { x: 0.5, y: 0.5 };
 
 const toLatLng = ({ lat, lon }: Point): LatLng => ({ latitude: lat, longitude: lon });
 
+const isSystemPin = ({ tag, count }: Pin): boolean => tag === undefined && count === undefined;
+
 // A marker's event has no position in the window.
 const withoutEvent = (onPress: () => void) => (): void => onPress();
 
-export function MapSurface({ label, center, radiusMi, look, pins, onMove }: MapProps): ReactElement {
+export function MapSurface(props: SurfaceProps): ReactElement {
+  const { label, center, radiusMi, look, onMove } = props;
   const palette = usePalette();
   const { latDeg, lonDeg } = degreesAcross(center, radiusMi / RADIUS_SHARE);
+  const [widthPx, setWidthPx] = useState(useWindowDimensions().width);
+  const [shownLonDeg, setShownLonDeg] = useState(lonDeg);
+  const pins = declutter(props, (widthPx / shownLonDeg) * degreesAcross(center, 1).lonDeg);
   const onPlaced =
     onMove &&
     (({ nativeEvent: { coordinate } }: PlacedEvent) => onMove({ lat: coordinate.latitude, lon: coordinate.longitude }));
@@ -38,6 +45,8 @@ export function MapSurface({ label, center, radiusMi, look, pins, onMove }: MapP
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onPress={onPlaced}
+      onLayout={({ nativeEvent }) => setWidthPx(nativeEvent.layout.width)}
+      onRegionChangeComplete={({ longitudeDelta }) => setShownLonDeg(longitudeDelta)}
       testID="map.view"
     >
       {look === 'search' && (
@@ -45,17 +54,18 @@ export function MapSurface({ label, center, radiusMi, look, pins, onMove }: MapP
       )}
       {pins.map((pin) => (
         <Marker
-          key={pin.id}
+          // A marker is not reliably redrawn when its face changes.
+          key={`${pin.id} ${pin.count ?? isSystemPin(pin)}`}
           coordinate={toLatLng(pin.point)}
           accessibilityLabel={pin.label}
           pinColor={palette.primary}
           onPress={pin.onPress && withoutEvent(shielded(pin.onPress))}
           draggable={onMove !== undefined}
           onDragEnd={onPlaced}
-          anchor={pin.tag && CENTER}
+          anchor={isSystemPin(pin) ? undefined : CENTER}
           testID="map.pin"
         >
-          {pin.tag && <PinTag {...pin.tag} />}
+          {!isSystemPin(pin) && <PinFace pin={pin} />}
         </Marker>
       ))}
     </MapView>

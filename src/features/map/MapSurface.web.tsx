@@ -5,21 +5,23 @@ import { t } from '../../i18n';
 import { movedBy, offsetFrom } from '../../lib/geo/flatMap';
 import { RADIUS, SPACE, TOUCH_SIZE } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
-import { Icon } from '../../ui/Icon';
 import { Tappable } from '../../ui/Tappable';
 import { AppText } from '../../ui/AppText';
-import { type MapProps, RADIUS_SHARE } from './mapProps';
-import { PinTag } from './PinTag';
+import { declutter } from './declutter';
+import { RADIUS_SHARE, type SurfaceProps } from './mapProps';
+import { PinFace } from './PinFace';
 
 // Any larger, and the caption takes the pins' room.
 const MAX_CAPTION_SCALE = 1.2;
 
 /** react-native-maps has no web version, so a browser gets the pins in their places and nothing under them. */
-export function MapSurface({ label, center, radiusMi, look, pins, onMove }: MapProps): ReactElement {
+export function MapSurface(props: SurfaceProps): ReactElement {
+  const { label, center, radiusMi, look, onMove } = props;
   const palette = usePalette();
   const [sidePx, setSidePx] = useState(0);
   const ringPx = 2 * RADIUS_SHARE * sidePx;
   const pxPerMi = ringPx / (2 * radiusMi);
+  const pins = sidePx === 0 ? [] : declutter(props, pxPerMi);
   const drag = ({ buttons, clientX, clientY, currentTarget }: PointerEvent): void => {
     if (buttons === 0) return;
     const { x, y, width, height } = currentTarget.getBoundingClientRect();
@@ -35,14 +37,15 @@ export function MapSurface({ label, center, radiusMi, look, pins, onMove }: MapP
         {look === 'search' && (
           <View style={[styles.ring, { width: ringPx, height: ringPx, borderColor: palette.muted }]} />
         )}
-        {pins.map(({ id, point, label: name, icon, tag, onPress }) => {
+        {pins.map((pin) => {
+          const { id, point, onPress } = pin;
           const { eastMi, northMi } = offsetFrom(center, point);
           const style = [
             styles.pin,
             { transform: [{ translateX: eastMi * pxPerMi }, { translateY: -northMi * pxPerMi }] },
           ];
-          const marker = { 'aria-label': name, style, testID: 'map.pin' };
-          const face = tag ? <PinTag {...tag} /> : <Icon name={icon} size={32} color={palette.primary} />;
+          const marker = { 'aria-label': pin.label, style, testID: 'map.pin' };
+          const face = <PinFace pin={pin} />;
           return onPress ? (
             <Tappable key={id} {...marker} onPress={onPress}>
               {face}

@@ -1,11 +1,14 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { t } from '../../i18n';
 import { writeCoordinates } from '../../lib/geo/coordinateText';
 import { canShowMaps } from '../../services/maps';
 import { RADIUS } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { IconLine } from '../../ui/IconLine';
+import { LinkRow, RowList } from '../../ui/Rows';
+import { Sheet } from '../../ui/Sheet';
 import type { MapProps, Pin } from './mapProps';
 import { MapSurface } from './MapSurface';
 
@@ -14,13 +17,31 @@ const SPOT_RADIUS_MI = 0.15;
 /** Draws nothing where the phone has no maps. */
 export function PinMap(props: MapProps): ReactElement | null {
   const palette = usePalette();
+  const [cluster, setCluster] = useState<Pin[] | null>(null);
   if (!canShowMaps()) return null;
   return (
     <View
       style={[styles.frame, styles[props.look], { backgroundColor: palette.neutral.tint, borderColor: palette.border }]}
     >
-      <MapSurface {...props} />
+      <MapSurface {...props} onCluster={setCluster} />
+      {cluster && <ClusterSheet pins={cluster} onClose={() => setCluster(null)} />}
     </View>
+  );
+}
+
+function ClusterSheet({ pins, onClose }: { pins: Pin[]; onClose: () => void }): ReactElement {
+  const open = (pin: Pin): void => {
+    onClose();
+    pin.onPress?.();
+  };
+  return (
+    <Sheet title={t('map.cluster', { count: pins.length })} onClose={onClose} testID="map.cluster">
+      <RowList>
+        {pins.map((pin) => (
+          <LinkRow key={pin.id} label={pin.label} onPress={() => open(pin)} />
+        ))}
+      </RowList>
+    </Sheet>
   );
 }
 

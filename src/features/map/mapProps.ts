@@ -9,6 +9,8 @@ export type Pin = {
   icon: IconName;
   /** Two short lines, drawn in place of the icon. */
   tag?: { title: string; detail: string };
+  /** Set on a cluster: how many pins it stands for. */
+  count?: number;
   onPress?: () => void;
 };
 
@@ -23,6 +25,11 @@ export type MapProps = {
   /** Lets the user drag the pin, or tap where it belongs. */
   onMove?: (point: Point) => void;
 };
+
+export type SurfaceProps = MapProps & { onCluster: (pins: Pin[]) => void };
+
+/** The most room that a tag takes. */
+export const TAG_SIZE = { width: 104, height: 56 };
 
 /** The share of a map's width that its radius takes, which leaves room for pins at the edge. */
 export const RADIUS_SHARE = 0.42;

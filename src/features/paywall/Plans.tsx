@@ -17,7 +17,7 @@ export function Plans(): ReactElement {
   const buying = useMutation({
     mutationFn: purchase,
     onSuccess: (isBought) => {
-      showToast(t(isBought ? 'paywall.purchased' : 'paywall.cancelled'));
+      showToast(t(isBought ? 'paywall.purchased' : 'paywall.canceled'));
       if (isBought && navigation.isFocused()) navigation.goBack();
     },
   });

@@ -13,6 +13,7 @@ export const commonStrings = {
     sampleData: 'Sample data, not real conditions',
     opensBrowser: 'Opens in the browser',
     linkFailed: 'That link could not be opened.',
+    readFailed: 'Some of what this phone has saved could not be read. Nothing has been deleted.',
     saveFailed: 'That choice could not be saved on this phone.',
   },
   crash: {

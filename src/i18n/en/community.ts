@@ -8,6 +8,7 @@ export const communityStrings = {
     signedOut: 'Your session has ended. Sign in again.',
   },
   map: {
+    cluster: '%{count} close together',
     satellite: 'Satellite view',
     schematic: 'Schematic, no map imagery. North is up.',
   },

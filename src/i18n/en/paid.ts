@@ -15,7 +15,7 @@ export const paidStrings = {
     restore: 'Restore purchases',
     plansFailed: 'The plans could not be loaded.',
     failed: 'That did not go through, and nothing has changed. Check your connection and try again.',
-    cancelled: 'Purchase canceled.',
+    canceled: 'Purchase canceled.',
     purchased: 'You are subscribed.',
     restored: 'Your subscription is restored.',
     nothingToRestore: 'No subscription was found to restore.',

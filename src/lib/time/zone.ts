@@ -83,11 +83,21 @@ export function weekdayLabel(instant: number, zone: string): string {
   return formatter('weekday', zone).format(instant);
 }
 
+/** "GMT+10", "GMT-3:30". */
+function gmtLabel(offset: number): string {
+  if (offset === 0) return 'GMT';
+  const minutes = Math.abs(offset) / MINUTE_MS;
+  return `GMT${offset > 0 ? '+' : '-'}${Math.floor(minutes / 60)}${minutes % 60 === 0 ? '' : `:${minutes % 60}`}`;
+}
+
 /** "PDT", or null where the zone's clock reads the same as the phone's. */
 export function foreignZoneLabel(instant: number, zone: string): string | null {
-  if (offsetAt(instant, zone) === offsetAt(instant, phoneZone())) return null;
+  const offset = offsetAt(instant, zone);
+  if (offset === offsetAt(instant, phoneZone())) return null;
   const parts = formatter('zoneName', zone).formatToParts(instant);
-  return parts.find(({ type }) => type === 'timeZoneName')?.value ?? zone;
+  const name = parts.find(({ type }) => type === 'timeZoneName')?.value ?? 'GMT';
+  // On iOS, Hermes cuts a name such as "GMT+10" down to "GMT".
+  return name === 'GMT' ? gmtLabel(offset) : name;
 }
 
 /** "Jan 8, 2027". */

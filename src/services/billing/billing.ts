@@ -18,7 +18,7 @@ export type Billing = {
   /** True while no money changes hands, which the Paywall must say. */
   isLocal: boolean;
   loadPlans: () => Promise<Plan[]>;
-  purchase: (plan: PlanId) => Promise<Entitlement | 'cancelled'>;
+  purchase: (plan: PlanId) => Promise<Entitlement | 'canceled'>;
   /** This and `readEntitlement` give null when the store confirms that there is no subscription. */
   restore: () => Promise<Entitlement | null>;
   readEntitlement: () => Promise<Entitlement | null>;

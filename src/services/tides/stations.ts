@@ -45,7 +45,8 @@ export async function loadStations(
   signal: AbortSignal,
   stored: StoredValue<StationListing>,
 ): Promise<ListedStation[]> {
-  const kept = await stored.read();
+  // The phone's copy is only a cache of NOAA's, so one that cannot be read is downloaded again.
+  const kept = await stored.read().catch(() => null);
   if (kept === null) return download(access, type, now, signal, stored);
   if (!isRecent(kept.loadedAt, now, LISTING_FRESH_MS)) {
     // Stations hardly change, so the old copy serves meanwhile, and goes on serving if this fails.
