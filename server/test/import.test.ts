@@ -37,6 +37,8 @@ const feature = (properties, geometry = point(-122.33, 47.61), id = undefined) =
   geometry,
 });
 const node = (id, tags = RAMP) => feature({ '@type': 'node', '@id': id, ...tags }, point(-122.33 + id / 1000, 47.61));
+const north = (meters) => point(-122.33, 47.6099 + meters / 111_195);
+const rampAt = (id, metersNorth, tags) => feature({ ...RAMP, ...tags }, north(metersNorth), id);
 const collection = (features) => JSON.stringify({ type: 'FeatureCollection', features }, null, 1);
 const planText = async (content) => planImport(await readOsmFile(await saved(content)), 'lake');
 const plan = (features) => planText(collection(features));
@@ -49,6 +51,9 @@ describe('reading an OpenStreetMap export', () => {
       { access: 'Private' },
       { access: 'customers' },
       { access: 'members' },
+      { access: 'residents' },
+      { access: 'permit;employees' },
+      { private: 'residents' },
       { access: 'military' },
       { military: 'naval_base' },
       { canoe: 'no' },
@@ -61,7 +66,7 @@ describe('reading an OpenStreetMap export', () => {
       result.launches.map(({ osmId, name, waterType }) => `${osmId} ${name} ${waterType}`),
       ['node/1 Boat ramp lake', 'node/2 Paddle launch lake', 'node/3 Paddle launch lake', 'node/4 Take-out river'],
     );
-    assert.deepEqual(result.skipped, { notLaunches: 4, closed: 7, duplicates: 0, withoutPosition: 1 });
+    assert.deepEqual(result.skipped, { notLaunches: 4, closed: 10, duplicates: 0, withoutPosition: 1 });
   });
 
   it('maps amenities, taking a null or blank tag as absent', async () => {
@@ -81,25 +86,23 @@ describe('reading an OpenStreetMap export', () => {
       node(2, { whitewater: 'egress', name: 'Mill Dam' }),
       node(3, { whitewater: 'egress', name: 'Mill Dam Takeout' }),
       node(4, { canoe: 'put_in;egress', name: 'Both ways' }),
-      node(5, { canoe: 'egress' }),
-      beside(6, 5, { canoe: 'put_in' }),
       node(7),
       beside(8, 7, { canoe: 'egress' }),
     ]);
     assert.deepEqual(
       launches.map(({ name }) => name),
-      ['Take-out', 'Mill Dam (take-out)', 'Mill Dam Takeout', 'Both ways', 'Paddle launch', 'Take-out'],
+      ['Take-out', 'Mill Dam (take-out)', 'Mill Dam Takeout', 'Both ways', 'Take-out'],
     );
   });
 
   it("reads Overpass's own JSON, whichever way the query asked for positions", async () => {
-    const [south, north] = [
+    const [southwest, northeast] = [
       { lat: 47.609, lon: -122.331 },
       { lat: 47.611, lon: -122.329 },
     ];
     const middle = { lat: 47.61, lon: -122.33 };
     const way = { type: 'way', id: 7, nodes: [1, 2] };
-    const corners = [south, north].map((corner, at) => ({ type: 'node', id: at + 1, ...corner }));
+    const corners = [southwest, northeast].map((corner, at) => ({ type: 'node', id: at + 1, ...corner }));
     const relation = {
       type: 'relation',
       id: 7,
@@ -108,14 +111,14 @@ describe('reading an OpenStreetMap export', () => {
         { type: 'relation', ref: 7 },
       ],
     };
-    const bounds = { minlat: south.lat, minlon: south.lon, maxlat: north.lat, maxlon: north.lon };
+    const bounds = { minlat: southwest.lat, minlon: southwest.lon, maxlat: northeast.lat, maxlon: northeast.lon };
     for (const [launch, ...parts] of [
       [
         { type: 'node', id: 7, ...middle },
         { type: 'node', id: 7, ...middle },
       ],
       [{ ...way, center: middle }],
-      [{ ...way, geometry: [south, null, north] }],
+      [{ ...way, geometry: [southwest, null, northeast] }],
       [way, ...corners],
       [{ ...relation, bounds }],
       [relation, way, ...corners],
@@ -165,6 +168,13 @@ describe('reading an OpenStreetMap export', () => {
       feature(RAMP, { type: 'Polygon', coordinates: [ring] }, 'w7'),
       feature(RAMP, { type: 'MultiPolygon', coordinates: [[ring]] }, 'a14'),
       feature({ ...RAMP, '@id': 'way/7', '@geometry': 'center', '@relations': [{ rel: 1 }] }, undefined, 'way/7'),
+      feature({ ...RAMP, osm_id: 'way/7' }),
+      feature({ ...RAMP, osm_id: '7', osm_type: 'way' }, undefined, 1),
+      feature({ ...RAMP, osm_id: 7 }, { type: 'LineString', coordinates: ring }),
+      feature(
+        { osm_id: null, osm_way_id: '7', other_tags: '"leisure"=>"slipway"' },
+        { type: 'MultiPolygon', coordinates: [[ring]] },
+      ),
     ];
     for (const features of [...spellings.map((one) => [one]), spellings]) {
       const { launches } = await plan(features);
@@ -176,9 +186,7 @@ describe('reading an OpenStreetMap export', () => {
   });
 
   it('merges a ramp mapped twice within 25 m, in either order', async () => {
-    const way = (id, metresNorth, tags) =>
-      feature({ ...RAMP, ...tags }, point(-122.33, 47.6099 + metresNorth / 111_195), id);
-    const features = [way('w1', 24, { name: 'Cedar ramp', fee: 'yes' }), way('n2', 0), way('w3', -26)];
+    const features = [rampAt('w1', 24, { name: 'Cedar ramp', fee: 'yes' }), rampAt('n2', 0), rampAt('w3', -26)];
     const { launches } = await plan(features);
 
     assert.deepEqual(
@@ -189,6 +197,42 @@ describe('reading an OpenStreetMap export', () => {
       ],
     );
     assert.deepEqual((await plan(features.toReversed())).launches, launches);
+  });
+
+  it('takes a ramp as private when any copy of it is, unless it is tagged as public', async () => {
+    const longWay = (id, tags) =>
+      feature({ ...RAMP, ...tags }, { type: 'LineString', coordinates: [0, 80].map((m) => north(m).coordinates) }, id);
+    const PRIVATE = { access: 'private' };
+    for (const [features, published] of [
+      [[rampAt('n1', 0, PRIVATE), rampAt('w2', 10)], []],
+      [[rampAt('n1', 0), longWay('w2', PRIVATE)], []],
+      [[rampAt('n1', 0, PRIVATE), longWay('w2')], []],
+      [[rampAt('n1', 0), rampAt('w2', 10, { other_tags: '"name"=>"\\"A\\"","access"=>"private"' })], []],
+      [[rampAt('n1', 0, PRIVATE), rampAt('w2', 10, { access: 'yes' })], ['way/2']],
+      [[rampAt('n1', 0, PRIVATE), rampAt('w2', 26)], ['way/2']],
+    ]) {
+      const { launches, droppedIds } = await plan(features);
+      assert.deepEqual([launches.map(({ osmId }) => osmId), droppedIds.length], [published, 2 - published.length]);
+    }
+  });
+
+  it('keeps the two ends of a portage apart, each where it is', async () => {
+    const places = async (...features) =>
+      (await plan(features)).launches.map(({ name, lat }) => [name, Math.round((lat - 47.6099) * 111_195)]);
+    const [OUT, IN, BOTH] = [{ canoe: 'egress' }, { canoe: 'put_in' }, { canoe: 'put_in;egress' }];
+    const [takeOut, ramp] = [
+      ['Take-out', 22],
+      ['Boat ramp', 0],
+    ];
+    assert.deepEqual(await places(rampAt('n1', 0, IN), rampAt('n2', 22, OUT)), [ramp, takeOut]);
+    assert.deepEqual(await places(rampAt('n1', 0, BOTH), rampAt('w2', 22, OUT)), [ramp, takeOut]);
+    assert.deepEqual(await places(rampAt('n1', 0, BOTH), rampAt('n2', 22, BOTH)), [ramp, ['Boat ramp', 22]]);
+    assert.deepEqual(await places(rampAt('n1', 0, BOTH), rampAt('w2', 22, BOTH)), [ramp]);
+    assert.deepEqual(await places(rampAt('n1', 0), rampAt('n2', 22, OUT)), [takeOut]);
+    assert.deepEqual(await places(rampAt('n1', 3, { name: 'Below' }), rampAt('n2', 22, OUT), rampAt('n3', 0, IN)), [
+      ['Below', 0],
+      takeOut,
+    ]);
   });
 
   it('reads a byte-order mark, Windows line ends, decomposed accents, a text sequence and one feature a line alike', async () => {
@@ -215,6 +259,7 @@ describe('reading an OpenStreetMap export', () => {
       ['{"elements":[{"type":"node"}]}', /not Overpass JSON \(at elements.0.id/],
       [collection([feature(RAMP)]), /Feature 1 has no OpenStreetMap ID.*-a type,id/],
       [collection([node(1), feature(RAMP, point(47.61, -122.33), 'n2')]), /Feature 2 .*\[longitude, latitude\]/],
+      [collection([node(1), feature(RAMP, point(39.77, -86.16), 'n2')]), /Feature 2 .* swapped/],
       [collection([feature({ tags: RAMP }, undefined, 'n1')]), /No feature is tagged as a launch/],
     ]) {
       await assert.rejects(planText(content), message);

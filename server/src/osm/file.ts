@@ -1,4 +1,4 @@
-// Reads an export from osmium, Overpass or overpass-turbo into tagged points.
+// Reads an export from osmium, Overpass, overpass-turbo or a GIS tool into tagged features.
 import { readFile, stat } from 'node:fs/promises';
 
 import type { Point } from '@paddling/contract';
@@ -17,6 +17,8 @@ export type OsmFeature = {
   geometry: unknown;
 };
 
+export type Shape = Point & { corners: Point[] };
+
 const FILE_MB_MAX = 256;
 // A GeoJSON text sequence puts this before each feature. A plain file is then a sequence of one.
 const RECORD_SEPARATOR = '\u001e';
@@ -27,14 +29,17 @@ const featureSchema = v.object({
   properties: v.nullish(v.record(v.string(), v.unknown()), {}),
   geometry: v.optional(v.unknown()),
 });
+type Feature = v.InferOutput<typeof featureSchema>;
 const recordSchema = v.variant('type', [
   featureSchema,
   v.object({ type: v.literal('FeatureCollection'), features: v.array(featureSchema) }),
 ]);
 
+const SWAPPED = 'its latitude and longitude are probably swapped';
 const position = v.tuple([
   v.pipe(v.number(), v.minValue(-180), v.maxValue(180)),
-  v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
+  // Every US longitude is below -64 or above 144, so this also catches each position that has the two swapped.
+  v.pipe(v.number(), v.minValue(-60, SWAPPED), v.maxValue(90, SWAPPED)),
 ]);
 const line = v.array(position);
 const geometrySchema = v.variant('type', [
@@ -59,8 +64,8 @@ function positionsOf(geometry: v.InferOutput<typeof geometrySchema>): [number, n
   }
 }
 
-/** The middle of the first part's bounds, to OpenStreetMap's seven decimals. Undefined where there is no geometry. */
-export function pointOf({ geometry, number }: OsmFeature): Point | undefined {
+/** The corners of the first part, and the middle of their bounds to seven decimals. Undefined with no geometry. */
+export function shapeOf({ geometry, number }: OsmFeature): Shape | undefined {
   if (!geometry) return undefined;
   const result = v.safeParse(geometrySchema, geometry, { abortEarly: true });
   if (!result.success) {
@@ -73,13 +78,37 @@ export function pointOf({ geometry, number }: OsmFeature): Point | undefined {
     const values = positions.map((each) => each[axis]).sort((one, other) => one - other);
     return Number((((values[0] ?? 0) + (values.at(-1) ?? 0)) / 2).toFixed(7));
   };
-  return positions.length > 0 ? { lon: middle(0), lat: middle(1) } : undefined;
+  if (positions.length === 0) return undefined;
+  return { lon: middle(0), lat: middle(1), corners: positions.map(([lon, lat]) => ({ lat, lon })) };
 }
 
 const TYPE_BY_LETTER: Record<string, string> = { n: 'node', w: 'way', r: 'relation' };
 
-function osmIdOf({ id, properties }: v.InferOutput<typeof featureSchema>): string | undefined {
-  for (const spelling of [`${properties['@type']}/${properties['@id']}`, properties['@id'], id]) {
+/** GIS tools put a bare number in `osm_id`. The element's type is in `osm_type`, or else follows from the geometry. */
+function gisIdOf({ properties, geometry }: Feature): string {
+  const { osm_id: id, osm_way_id: wayId, osm_type: type } = properties;
+  if (wayId) return `w${wayId}`;
+  // osm2pgsql gives relations negative IDs.
+  if (Number(id) < 0) return `r${-Number(id)}`;
+  if (typeof type === 'string' && type !== '') return `${type.charAt(0).toLowerCase()}${id}`;
+  const shape = v.is(v.object({ type: v.string() }), geometry) ? geometry.type : 'Point';
+  if (shape === 'Point') return `n${id}`;
+  return `${shape.startsWith('Multi') ? 'r' : 'w'}${id}`;
+}
+
+/** GDAL packs the tags that have no column into `other_tags`, as `"access"=>"private","fee"=>"no"`. */
+function tagsOf({ properties }: Feature): Tags {
+  if (typeof properties.other_tags !== 'string') return properties;
+  const pairs = [...properties.other_tags.matchAll(/"([^"]*)"=>"((?:[^"\\]|\\.)*)"/g)];
+  return {
+    ...properties,
+    ...Object.fromEntries(pairs.map(([, key, value = '']) => [key, value.replace(/\\(.)/g, '$1')])),
+  };
+}
+
+function osmIdOf(feature: Feature): string | undefined {
+  const { '@type': type, '@id': atId, osm_id: osmId } = feature.properties;
+  for (const spelling of [`${type}/${atId}`, atId, feature.id, osmId, gisIdOf(feature)]) {
     const [, letter, digits] = /^(n|w|r|a)(?:ode\/|ay\/|elation\/)?(\d+)$/.exec(String(spelling)) ?? [];
     if (!letter || !digits) continue;
     // osmium numbers an area at twice its way's ID, or twice its relation's plus one.
@@ -121,7 +150,7 @@ function splitRecords(text: string): string[] {
   return text.split(isByLine ? '\n' : RECORD_SEPARATOR).filter((record) => record.trim() !== '');
 }
 
-function featuresIn(record: string, where: string): v.InferOutput<typeof featureSchema>[] {
+function featuresIn(record: string, where: string): Feature[] {
   let json: unknown;
   try {
     json = JSON.parse(record);
@@ -153,7 +182,7 @@ export async function readOsmFile(path: string): Promise<OsmFeature[]> {
     .map((feature, index) => ({
       number: index + 1,
       osmId: osmIdOf(feature),
-      tags: feature.properties,
+      tags: tagsOf(feature),
       geometry: feature.geometry,
     }));
 }

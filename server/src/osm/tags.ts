@@ -18,7 +18,10 @@ export type Description = {
   takeOut: boolean;
 };
 
-const RESTRICTED = ['no', 'private', 'customers', 'members', 'military'];
+// Any other value of `access` names a group, such as residents or employees, so it counts as closed.
+const PUBLIC_ACCESS = ['yes', 'public', 'permissive', 'designated', 'official', 'permit', 'destination', 'seasonal'];
+// `canoe` also says what a place is used for, so there the closed values are listed instead.
+const CLOSED_TO_CANOES = ['no', 'private', 'customers', 'members', 'military', 'residents'];
 const TAKE_OUT_SUFFIX = ' (take-out)';
 
 function valuesOf(tags: Tags, key: string): string[] {
@@ -47,10 +50,15 @@ export function isLaunch(tags: Tags): boolean {
   );
 }
 
+export function isTaggedPublic(tags: Tags): boolean {
+  return has(tags, 'access', ...PUBLIC_ACCESS);
+}
+
 export function isClosedToPaddlers(tags: Tags): boolean {
   return (
-    ['access', 'canoe'].some((key) => has(tags, key, ...RESTRICTED)) ||
-    isSet(tags, 'military') ||
+    valuesOf(tags, 'access').some((value) => value !== 'unknown' && !PUBLIC_ACCESS.includes(value)) ||
+    has(tags, 'canoe', ...CLOSED_TO_CANOES) ||
+    ['private', 'military'].some((key) => isSet(tags, key)) ||
     ['disused', 'abandoned'].some((key) => has(tags, key, 'yes'))
   );
 }
