@@ -196,7 +196,7 @@ test('namesakes are told apart, typos are forgiven, and a slow reply leaves no o
 
   backend.spoil(ROUTES.searchPlaces, undefined);
   await field.fill('Oakdale NY');
-  await suggestions.first().click();
+  await field.press('Enter');
   await expect(page.getByTestId('home.place')).toContainText('Oakdale, NY (Suffolk County)');
   await page.setViewportSize({ width: 320, height: 568 });
   await inspect(page, 'home-namesake-small');

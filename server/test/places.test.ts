@@ -58,6 +58,10 @@ const LIKELIEST = {
   'Gaston, NC': ['Gaston, NC', 'gaston north carolina'],
   'Miami, FL': ['Maimi'],
   'Cincinnati, OH': ['Cincinatti'],
+  'South Lake Tahoe, CA': ['lake tahoe', 'Lake Tahoe, CA', 'lk tah'],
+  'The Woodlands, TX': ['woodlands tx', 'the woodlands', 'woodlands'],
+  'The Dalles, OR': ['dalles or'],
+  'York, PA': ['york'],
   'Tucson, AZ': ['Tuscon'],
 };
 

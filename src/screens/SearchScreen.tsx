@@ -1,10 +1,11 @@
 import { PLACE_QUERY_MAX, placeSearchRequestSchema } from '@paddling/contract';
 import { useNavigation } from '@react-navigation/native';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import * as v from 'valibot';
 
 import { SavedPlaces } from '../features/search/SavedPlaces';
-import { Suggestions } from '../features/search/Suggestions';
+import { placesQuery, Suggestions } from '../features/search/Suggestions';
 import { t } from '../i18n';
 import { choosePlace, resetToGps } from '../store/chosenPlace';
 import type { NamedPlace } from '../store/conditions';
@@ -23,6 +24,19 @@ export function SearchScreen(): ReactElement {
     else choosePlace(place);
     navigation.goBack();
   };
+  const queryClient = useQueryClient();
+  const searching = useMutation({ mutationFn: (query: string) => queryClient.fetchQuery(placesQuery(query)) });
+  // Takes the first suggestion as soon as there is one. If there is none, the list says why.
+  const chooseFirst = (): void => {
+    if (!request.success) return;
+    searching.mutate(request.output.query, {
+      onSuccess: ([first]) => first && navigation.isFocused() && choose(first),
+    });
+  };
+  const changeText = (typed: string): void => {
+    searching.reset();
+    setText(typed);
+  };
   // A subscription can run out while this screen is open.
   if (!useIsSubscriber()) {
     return (
@@ -39,7 +53,8 @@ export function SearchScreen(): ReactElement {
         label={t('search.label')}
         hint={t('search.hint')}
         value={text}
-        onChangeText={setText}
+        onChangeText={changeText}
+        onSubmitEditing={chooseFirst}
         maxLength={PLACE_QUERY_MAX}
         autoFocus
         autoCorrect={false}

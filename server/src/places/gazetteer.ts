@@ -12,9 +12,10 @@ type Reading = { name: string[]; states?: Set<string>; mayBeUnfinished: boolean;
 type Match = { town: Town; score: number };
 /** Postal codes, by the key of a state's name, abbreviation or code. */
 type StateIndex = SearchableMap<string>;
-type TownIndex = SearchableMap<Town[]>;
+/** Towns by the key of their name, and by the key of each ending of it: "Lake Tahoe" and "Tahoe" for South Lake Tahoe. */
+type TownIndex = Record<'byName' | 'byEnding', SearchableMap<Town[]>>;
 
-// A name typed in full beats a longer one, and one typo beats two, unless the other town is this many times larger.
+// A whole name beats the start of one, which beats a later word or a typo, unless the other town is this many times larger.
 const CLOSER_MATCH_WEIGHT = 25;
 const STATE_WORDS_MAX = 4;
 // A search for typos is the slow part, so only the likeliest keys get one.
@@ -87,22 +88,25 @@ function bestFirst(matches: Match[]): Town[] {
   return matches.toSorted((one, other) => other.score - one.score).map(({ town }) => town);
 }
 
-function rankTowns(readings: Reading[], index: TownIndex): Town[] {
+function rankTowns(readings: Reading[], { byName, byEnding }: TownIndex): Town[] {
   const wholeNames = (reading: Reading): Match[] =>
     matchesIn(
       reading,
-      keysFor(reading.name).flatMap((key) => index.get(key) ?? []),
+      keysFor(reading.name).flatMap((key) => byName.get(key) ?? []),
       CLOSER_MATCH_WEIGHT,
     );
-  const longerNames = (reading: Reading): Match[] =>
-    matchesIn(
-      reading,
-      keysFor(reading.name).flatMap((key) => [...index.atPrefix(key).values()].flat()),
-    );
+  const longerNames = (reading: Reading): Match[] => {
+    const startingWithIt = (index: SearchableMap<Town[]>): Town[] =>
+      keysFor(reading.name).flatMap((key) => [...index.atPrefix(key).values()].flat());
+    return [
+      ...matchesIn(reading, startingWithIt(byName)),
+      ...matchesIn(reading, startingWithIt(byEnding), 1 / CLOSER_MATCH_WEIGHT),
+    ];
+  };
   const similarNames = (reading: Reading): Match[] =>
     keysFor(reading.name)
       .slice(0, TYPO_KEYS_MAX)
-      .flatMap((key) => [...index.fuzzyGet(key, typosAllowed(key)).values()])
+      .flatMap((key) => [...byName.fuzzyGet(key, typosAllowed(key)).values()])
       .flatMap(([towns, typos]) => matchesIn(reading, towns, CLOSER_MATCH_WEIGHT ** -typos));
 
   // A whole name in one state is an address: "Gaston, NC" is not Gastonia, however much larger that is.
@@ -118,10 +122,22 @@ function rankTowns(readings: Reading[], index: TownIndex): Town[] {
   return [...new Set([...found, ...bestFirst(similar.filter(({ score }) => score > toBeat))])];
 }
 
+function indexTowns(towns: Town[]): TownIndex {
+  const index: TownIndex = { byName: new SearchableMap(), byEnding: new SearchableMap() };
+  for (const town of towns) {
+    const words = wordsOf(town.name);
+    for (const start of words.keys()) {
+      // People leave out a leading "The", so "Woodlands" counts as the whole name of The Woodlands.
+      const isWholeName = start === 0 || (start === 1 && words[0] === 'the');
+      (isWholeName ? index.byName : index.byEnding).fetch(keyOf(words.slice(start).join(' ')), () => []).push(town);
+    }
+  }
+  return index;
+}
+
 export function buildGazetteer(data: PlaceData): Gazetteer {
   const zips = SearchableMap.from<ZipCode>(data.zips.map((row) => [row.zip, row]));
-  const towns: TownIndex = new SearchableMap();
-  for (const town of data.towns) towns.fetch(keyOf(town.name), () => []).push(town);
+  const towns = indexTowns(data.towns);
   const states: StateIndex = new SearchableMap();
   for (const [name, code] of Object.entries(data.states)) {
     states.set(wordsOf(name).join(''), code).set(code.toLowerCase(), code);
@@ -132,8 +148,8 @@ export function buildGazetteer(data: PlaceData): Gazetteer {
     if (wordsOf(name).length === 0) return [];
     const found = rankTowns(readingsOf(name, states), towns).slice(0, PLACE_SUGGESTIONS_MAX).map(townSuggestion);
     // A label typed with its area means that one town.
-    const labelled = name === text ? undefined : found.find(({ label }) => keyOf(label) === keyOf(text));
-    return labelled ? [labelled] : found;
+    const labeled = name === text ? undefined : found.find(({ label }) => keyOf(label) === keyOf(text));
+    return labeled ? [labeled] : found;
   };
 
   const findZips = (digits: string): PlaceSuggestion[] =>

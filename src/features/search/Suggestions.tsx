@@ -1,5 +1,5 @@
 import { GEONAMES_CREDIT } from '@paddling/contract';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { t } from '../../i18n';
@@ -16,8 +16,9 @@ type Props = { query: string; onChoose: (place: NamedPlace) => void };
 
 const TYPING_PAUSE_MS = 120;
 
-export function Suggestions({ query, onChoose }: Props): ReactElement {
-  const found = useQuery({
+/** Shared with the keyboard's search key, so that both use one request. */
+export function placesQuery(query: string): UseQueryOptions<NamedPlace[]> {
+  return {
     queryKey: ['places', query],
     queryFn: async ({ signal }) => {
       // The next key press cancels this query, so a word is not sent letter by letter.
@@ -25,10 +26,15 @@ export function Suggestions({ query, onChoose }: Props): ReactElement {
         const timer = setTimeout(resolve, TYPING_PAUSE_MS);
         signal.addEventListener('abort', () => clearTimeout(timer));
       });
-      return searchPlaces(query);
+      return (await searchPlaces(query)).map(({ label, lat, lon }) => ({ name: label, point: { lat, lon } }));
     },
+    staleTime: Infinity,
     gcTime: 0,
-  });
+  };
+}
+
+export function Suggestions({ query, onChoose }: Props): ReactElement {
+  const found = useQuery(placesQuery(query));
   if (found.isPending) return <Spinner label={t('search.loading')} />;
   if (found.isError) return <ErrorMessage message={explain(found.error)} onRetry={() => void found.refetch()} />;
   if (found.data.length === 0)
@@ -36,13 +42,8 @@ export function Suggestions({ query, onChoose }: Props): ReactElement {
   return (
     <>
       <RowList>
-        {found.data.map(({ label, lat, lon }) => (
-          <LinkRow
-            key={label}
-            label={label}
-            onPress={() => onChoose({ name: label, point: { lat, lon } })}
-            testID="search.suggestion"
-          />
+        {found.data.map((place) => (
+          <LinkRow key={place.name} label={place.name} onPress={() => onChoose(place)} testID="search.suggestion" />
         ))}
       </RowList>
       <AppText kind="caption" muted>
