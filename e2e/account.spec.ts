@@ -1,6 +1,7 @@
 import { ROUTES } from '@paddling/contract';
 
 import { HOME_POINT } from './support/app';
+import { inspect } from './support/inspect';
 import { EMAIL, expect, madeUpPhoto, test } from './support/paddler';
 
 test.beforeEach(async ({ app, paddler }) => {
@@ -42,6 +43,26 @@ test('sign-in names each mistake, forgives case and spaces, and lasts until sign
   await expect(paddler.heading('You are signed out')).toBeVisible();
   await expect.poll(() => backend.query('select 1 from sessions')).toEqual([]);
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(EMAIL);
+});
+
+test('the last code works after five mails, and again after a lost reply', async ({ page, backend, paddler }) => {
+  for (let mail = 0; mail < 5; mail += 1) await backend.guest.send(ROUTES.requestCode, { json: { email: EMAIL } });
+  await paddler.field('Email').fill(EMAIL);
+  await paddler.tap('Email me a code');
+  await expect(page.getByRole('alert')).toContainText('Enter the last one');
+  await inspect(page, 'sign-in-too-many');
+  await paddler.tap('I already have a code');
+  await paddler.field('Code').fill(backend.codeFor(EMAIL));
+  await paddler.tap('Send a new code');
+  await expect(page.getByRole('alert')).toContainText('Enter the last one');
+
+  backend.spoil(ROUTES.signIn, 'lose-reply');
+  await paddler.tap('Sign in');
+  await expect(page.getByRole('alert')).toContainText('No connection');
+  await inspect(page, 'sign-in-lost-reply');
+  backend.spoil(ROUTES.signIn);
+  await paddler.tap('Sign in');
+  await expect(paddler.heading('Nothing added yet')).toBeVisible();
 });
 
 test('hidden and expired posts stay open to their owner, and to no later user', async ({

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { codeSchema, emailSchema } from './fields';
+import { codeSchema, emailSchema, idSchema } from './fields';
 import { hazardSchema } from './hazards';
 import { launchSchema } from './launches';
 
@@ -9,7 +9,12 @@ export const codeRequestSchema = v.object({ email: emailSchema });
 export type CodeRequest = v.InferOutput<typeof codeRequestSchema>;
 
 /** The code step of the Sign-in form. */
-export const signInRequestSchema = v.object({ email: emailSchema, code: codeSchema });
+export const signInRequestSchema = v.object({
+  email: emailSchema,
+  code: codeSchema,
+  /** A secret UUID. Sending it again lets a used code work again, in case the reply was lost. */
+  idempotencyKey: v.optional(idSchema),
+});
 export type SignInRequest = v.InferOutput<typeof signInRequestSchema>;
 
 export const sessionSchema = v.object({ token: v.string(), email: v.string() });

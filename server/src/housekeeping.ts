@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 
 import { deleteOldCodes } from './account/codes';
 import { deleteExpiredFlags } from './account/deletion';
-import { fillMailboxHashes } from './account/identity';
+import { upgradeMailboxHashes } from './account/identity';
 import { deleteOldSessions } from './account/sessions';
 import type { Context } from './context';
 import { withWriteLock } from './db/locks';
@@ -40,7 +40,7 @@ async function sweep(context: Context, intervalMs: number): Promise<void> {
 
 /** Deletes what has outlived its use, now and at every interval, and retries mail to moderators. Returns a function that stops it. */
 export async function startHousekeeping(context: Context, intervalMs: number): Promise<() => Promise<void>> {
-  await withWriteLock(context.db, (tx) => fillMailboxHashes({ ...context, db: tx }));
+  await upgradeMailboxHashes(context);
   await sweep(context, intervalMs);
   let running: Promise<void> | undefined;
   const timer = setInterval(() => {

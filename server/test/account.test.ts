@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { it } from 'node:test';
 
 import { ROUTES } from '@paddling/contract';
@@ -56,6 +57,20 @@ onEachDatabase(
       assertRefused(await tryCode(code, 'other@example.com'), 'bad_code');
       const replies = await times(4, (n) => tryCode(code, EMAIL, world.either(n)));
       assert.deepEqual([countStatus(replies, 200), countStatus(replies, 400)], [1, 3]);
+    });
+
+    it('takes a used code again only with the key that used it, as after a lost reply', async () => {
+      const [code, key] = [await freshCode(), randomUUID()];
+      const attempt = async (idempotencyKey, typed = code) =>
+        (await world.b.guest.send(ROUTES.signIn, { json: { email: EMAIL, code: typed, idempotencyKey } })).status;
+      assert.deepEqual([await attempt(key, otherThan(code)), await attempt(key)], [400, 200]);
+      assert.deepEqual(
+        [await attempt(randomUUID()), await attempt(), await attempt(key, otherThan(code))],
+        [400, 400, 400],
+      );
+      assert.deepEqual([await attempt(key), await attempt(key)], [200, 200]);
+      await world.advanceClock(10 * MINUTE_MS);
+      assert.equal(await attempt(key), 400);
     });
 
     it('allows five guesses', async () => {

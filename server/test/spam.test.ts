@@ -4,6 +4,8 @@ import { it } from 'node:test';
 
 import { ROUTES } from '@paddling/contract';
 
+import { keyedHash } from '../src/hashing';
+import { readSettings } from '../src/settings';
 import { DAY_MS, HOUR_MS } from '../src/time';
 import { signInAsModerator } from './support/moderator';
 import { assertRefused, countStatus, eventually, hide, jpeg, onEachDatabase, times } from './support/suite';
@@ -141,6 +143,9 @@ onEachDatabase(
     for (const aliases of [
       ['pat+1@example.com', 'pat+2@example.com', 'Pat@example.com'],
       ['p.at@gmail.com', 'pa.t+x@gmail.com', 'pat@googlemail.com'],
+      ['pat@icloud.com', 'pat+x@me.com', 'pat@mac.com'],
+      ['p.at@proton.me', 'p_at@protonmail.com', 'pat@pm.me'],
+      ['pat@fastmail.com', 'a@pat.fastmail.com', 'b@pat.fastmail.com'],
     ]) {
       it(`counts one flag for ${aliases.join(', ')}`, async () => {
         const { id } = (await (await world.a.signIn()).hazards.create()).body;
@@ -151,6 +156,16 @@ onEachDatabase(
         assert.equal((await world.b.guest.hazards.get(id)).body.flags, 2);
       });
     }
+
+    it('keeps a ban that version 0.2.0 stored for a deleted account under an alias', async () => {
+      const stored = keyedHash(readSettings({}).secret)('mailbox', 'pat@me.com');
+      await world.a.query(
+        `insert into bans (mailbox_hash, device_hashes, created_at) values ('${stored}', '{}', now())`,
+      );
+      for (const email of ['pat@mac.com', 'pat@me.com']) {
+        assertRefused(await (await world.a.signIn(email)).hazards.create(), 'banned');
+      }
+    });
 
     for (const when of ['before', 'after']) {
       it(`remembers for 90 days who hid a restored hazard, if they delete their accounts ${when} the review`, async () => {

@@ -10,18 +10,18 @@ type Props = StaticScreenProps<{ next?: AfterSignIn }>;
 
 export function SignInScreen({ route }: Props): ReactElement {
   const navigation = useNavigation();
-  const [{ email, isSent }, setStep] = useState({ email: '', isSent: false });
+  const [{ email, hasCode }, setStep] = useState({ email: '', hasCode: false });
   const { next } = route.params;
   return (
     <Page testID="signIn.screen">
-      {isSent ? (
+      {hasCode ? (
         <CodeStep
           email={email}
           onSignedIn={() => navigation.dispatch(next ? StackActions.replace(next) : StackActions.pop())}
-          onOtherEmail={() => setStep({ email, isSent: false })}
+          onOtherEmail={() => setStep({ email, hasCode: false })}
         />
       ) : (
-        <EmailStep email={email} onSent={(sentTo) => setStep({ email: sentTo, isSent: true })} />
+        <EmailStep email={email} onContinue={(typed) => setStep({ email: typed, hasCode: true })} />
       )}
     </Page>
   );

@@ -32,7 +32,8 @@ async function reserveMail({ db, now }: Context, emailHash: string): Promise<voi
 
   const [row] = await db.select().from(signInCodes).where(eq(signInCodes.emailHash, emailHash));
   const retryAfterMs = after(row?.firstMailAt ?? time, HOUR_MS).getTime() - time.getTime();
-  const message = `Too many codes were sent to this address. Try again in ${Math.ceil(retryAfterMs / MINUTE_MS)} min.`;
+  const minutes = Math.ceil(retryAfterMs / MINUTE_MS);
+  const message = `Too many codes were sent to this address. Enter the last one, or ask again in ${minutes} min.`;
   throw new Refusal('rate_limited', message, { retryAfterMs });
 }
 
@@ -64,13 +65,20 @@ export function badCode(): Refusal {
   return new Refusal('bad_code', message, { fields: { code: message } });
 }
 
-/** Counts the guess and uses up a right code in one statement, so parallel guesses gain nothing. */
-export async function redeemCode({ db, hash, now }: Context, { email, code }: SignInRequest): Promise<void> {
+/**
+ * Counts a wrong guess or uses up a right code in one statement, so parallel guesses gain nothing. A used code still
+ * works with the idempotency key that used it, in case the reply was lost.
+ */
+export async function redeemCode({ db, hash, now }: Context, request: SignInRequest): Promise<void> {
+  const { email, code, idempotencyKey } = request;
+  const unused = hash('code', `${email} ${code}`);
+  const used = idempotencyKey === undefined ? null : hash('code', `${email} ${code} ${idempotencyKey}`);
+  const isRight = sql`${signInCodes.codeHash} in (${unused}, ${used})`;
   const [row] = await db
     .update(signInCodes)
     .set({
-      guesses: sql`${signInCodes.guesses} + 1`,
-      codeHash: sql`nullif(${signInCodes.codeHash}, ${hash('code', `${email} ${code}`)})`,
+      guesses: sql`${signInCodes.guesses} + case when ${isRight} then 0 else 1 end`,
+      codeHash: sql`case when ${isRight} then ${used} else ${signInCodes.codeHash} end`,
     })
     .where(
       and(
@@ -81,7 +89,7 @@ export async function redeemCode({ db, hash, now }: Context, { email, code }: Si
       ),
     )
     .returning();
-  if (row?.codeHash !== null) throw badCode();
+  if (row?.codeHash !== used) throw badCode();
 }
 
 export async function deleteOldCodes({ db, now }: Context): Promise<void> {

@@ -8,6 +8,7 @@ import type { Router } from '../http/router';
 import { readLaunches } from '../launches/read';
 import { mailCode, redeemCode } from './codes';
 import { deleteAccount } from './deletion';
+import { mergeMailboxAliases } from './identity';
 import { bearerToken, openSession, signOut } from './sessions';
 
 export function accountRoutes(route: Router, context: Context): void {
@@ -15,6 +16,7 @@ export function accountRoutes(route: Router, context: Context): void {
 
   route(ROUTES.signIn, 'signIn', async ({ body }) => {
     await redeemCode(context, body);
+    await mergeMailboxAliases(context, [body.email]);
     return { token: await openSession(context, body.email, 'app'), email: body.email };
   });
 

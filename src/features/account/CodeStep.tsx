@@ -27,17 +27,21 @@ export function CodeStep({ email, onSignedIn, onOtherEmail }: Props): ReactEleme
       return keepSession(session);
     },
   });
-  const resending = useMutation({ mutationFn: requestCode, onSuccess: () => showToast(t('account.resent')) });
+  const resending = useMutation({
+    mutationFn: requestCode,
+    onSuccess: () => {
+      form.reset();
+      showToast(t('account.resent'));
+    },
+  });
   const error = signingIn.error ?? resending.error;
   const signIn = (): void => {
-    // A code works once.
     if (signingIn.isPending) return;
     resending.reset();
     void form.handleSubmit((values) => signingIn.mutate(values, { onSuccess: onSignedIn }))();
   };
   const resend = (): void => {
     signingIn.reset();
-    form.reset();
     resending.mutate({ email });
   };
   return (

@@ -13,15 +13,16 @@ import { ErrorMessage } from '../../ui/ErrorMessage';
 import { AppText } from '../../ui/AppText';
 import { FormText } from '../forms/FormText';
 
-type Props = { email: string; onSent: (email: string) => void };
+type Props = { email: string; onContinue: (email: string) => void };
 
-export function EmailStep({ email, onSent }: Props): ReactElement {
+export function EmailStep({ email, onContinue }: Props): ReactElement {
   const form = useForm({ resolver: valibotResolver(codeRequestSchema), defaultValues: { email } });
-  const sending = useMutation({ mutationFn: requestCode, onSuccess: (_reply, sent) => onSent(sent.email) });
+  const sending = useMutation({ mutationFn: requestCode, onSuccess: (_reply, sent) => onContinue(sent.email) });
   const send = (): void => {
     // A second code would void the first.
     if (!sending.isPending) void form.handleSubmit((values) => sending.mutate(values))();
   };
+  const skipSending = (): void => void form.handleSubmit((values) => onContinue(values.email))();
   return (
     <>
       <AppText>{t('account.signInWhy')}</AppText>
@@ -40,6 +41,7 @@ export function EmailStep({ email, onSent }: Props): ReactElement {
       </Panel>
       {sending.isError && <ErrorMessage message={explain(sending.error)} />}
       <ActionButton label={t('account.sendCode')} busy={sending.isPending} onPress={send} />
+      <ActionButton look="outlined" label={t('account.haveCode')} onPress={skipSending} />
       <AppText kind="caption" muted>
         {t('account.stored')}
       </AppText>

@@ -1,4 +1,5 @@
 import { type CodeRequest, type Contributions, ROUTES, type Session, type SignInRequest } from '@paddling/contract';
+import { randomUUID } from 'expo-crypto';
 
 import { t } from '../../i18n';
 import { askBackend, BackendError, explain, failedWith, mayHaveWorked } from './request';
@@ -7,8 +8,14 @@ export function requestCode(body: CodeRequest): Promise<void> {
   return askBackend(ROUTES.requestCode, { body });
 }
 
-export function openSession(body: SignInRequest): Promise<Session> {
-  return askBackend(ROUTES.signIn, { body });
+/** Kept until a sign-in succeeds, so that the same code works again after a lost reply. */
+let signInKey: string | undefined;
+
+export async function openSession({ email, code }: SignInRequest): Promise<Session> {
+  signInKey ??= randomUUID();
+  const session = await askBackend(ROUTES.signIn, { body: { email, code, idempotencyKey: signInKey } });
+  signInKey = undefined;
+  return session;
 }
 
 export function closeSession(token: string): Promise<void> {
