@@ -15,8 +15,13 @@ const DEFAULT_MODE = typeof PACKED === 'undefined' ? 'development' : 'production
 const USAGE = `Usage:
   paddling-server serve
   paddling-server import-osm <file> --water-type ${WATER_TYPES.join('|')}
+  paddling-server backup <file>
+  paddling-server restore <file>
 
 Settings come from the environment: see docs/server.md.`;
+
+// npm runs scripts from the package's folder, and says in INIT_CWD where the user was.
+const pathOf = (file: string): string => resolve(process.env.INIT_CWD ?? '', file);
 
 // Each command loads only its own modules, so that an import does not wait for the place data.
 async function serve(): Promise<void> {
@@ -33,9 +38,9 @@ async function serve(): Promise<void> {
     log: process.stderr,
   });
   // The listeners stay on, since npm and a terminal can each send the same signal.
-  const signalled = new Promise((done) => process.on('SIGINT', done).on('SIGTERM', done));
+  const signaled = new Promise((done) => process.on('SIGINT', done).on('SIGTERM', done));
   console.log(`Paddling Conditions server listening on port ${port}`);
-  await signalled;
+  await signaled;
   await stop();
 }
 
@@ -45,9 +50,14 @@ async function importFile(file: string, waterType = ''): Promise<void> {
     throw new OperatorError(`--water-type must be one of ${WATER_TYPES.join(', ')}. OpenStreetMap does not say which.`);
   }
   const { importOsm } = await import('./osm/command');
-  // npm runs scripts from the package's folder, and says in INIT_CWD where the user was.
-  const path = resolve(process.env.INIT_CWD ?? '', file);
-  console.log(await importOsm(readStorageSettings(process.env), path, chosen, new Date()));
+  console.log(await importOsm(readStorageSettings(process.env), pathOf(file), chosen, new Date()));
+}
+
+async function backUpOrRestore(command: 'backup' | 'restore', file: string): Promise<void> {
+  const { dataDir, databaseUrl } = readStorageSettings(process.env);
+  if (databaseUrl) throw new OperatorError('DATABASE_URL is set. For PostgreSQL, use pg_dump and pg_restore.');
+  const { backUp, restore } = await import('./db/backup');
+  await (command === 'backup' ? backUp : restore)(dataDir, pathOf(file));
 }
 
 async function run(): Promise<void> {
@@ -58,7 +68,9 @@ async function run(): Promise<void> {
   const [command, file, ...extra] = positionals;
   if (values.help) return console.log(USAGE);
   if (command === 'serve' && !file) return serve();
-  if (command === 'import-osm' && file && extra.length === 0) return importFile(file, values['water-type']);
+  if (!file || extra.length > 0) throw new OperatorError(USAGE);
+  if (command === 'import-osm') return importFile(file, values['water-type']);
+  if (command === 'backup' || command === 'restore') return backUpOrRestore(command, file);
   throw new OperatorError(USAGE);
 }
 

@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { access, constants, mkdir } from 'node:fs/promises';
+import { createServer } from 'node:net';
 
 import Fastify from 'fastify';
 
@@ -23,6 +25,21 @@ const IDLE_CHECK_MS = 50;
 type Surroundings = { now: Clock; gazetteer: Gazetteer; terminal: Output; log: Output; sweepIntervalMs?: number };
 type Server = { port: number; db: Db; stop: () => Promise<void> };
 
+function cannotListen({ host, port }: Settings, error: unknown): OperatorError {
+  return new OperatorError(
+    `Cannot listen on ${host}:${port} (${codeOf(error)}). Is a server running? Check HOST and PORT.`,
+  );
+}
+
+/** If the port is taken by an older server, migrating its database would break it. */
+async function checkPortIsFree(settings: Settings): Promise<void> {
+  const probe = createServer((socket) => socket.destroy()).listen(settings.port, settings.host);
+  await once(probe, 'listening').catch((error: unknown) => {
+    throw cannotListen(settings, error);
+  });
+  await once(probe.close(), 'close');
+}
+
 async function preparePhotoFolder(photoDir: string): Promise<void> {
   try {
     await mkdir(photoDir, { recursive: true, mode: 0o750 });
@@ -42,6 +59,7 @@ export async function startServer(settings: Settings, surroundings: Surroundings
     frameworkErrors: sendError,
   });
 
+  await checkPortIsFree(settings);
   await preparePhotoFolder(settings.photoDir);
   const { db, close } = await openDatabase(settings, (err) => app.log.error({ err }, 'database connection lost'));
   const sendMail = createMailer(settings, terminal);
@@ -64,9 +82,7 @@ export async function startServer(settings: Settings, surroundings: Surroundings
     await app.listen({ host: settings.host, port: settings.port, listenTextResolver: () => 'listening' });
   } catch (error) {
     await stop();
-    throw new OperatorError(
-      `Cannot listen on ${settings.host}:${settings.port} (${codeOf(error)}). Check HOST and PORT.`,
-    );
+    throw cannotListen(settings, error);
   }
   const address = app.server.address();
   return { port: typeof address === 'object' && address ? address.port : settings.port, db, stop };

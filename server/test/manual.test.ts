@@ -22,7 +22,7 @@ const {
   Start: [serve],
   'Import launches': [filter, importLaunches, exportLaunches],
   PostgreSQL: postgresBackup,
-  'The embedded database': embeddedBackup,
+  'The embedded database': [backUpEmbedded, restoreEmbedded, restoreOldBackup],
 } = COMMANDS;
 
 // A ramp, a take-out, a private ramp, a café, and a ramp that is mapped as a relation. In osmium's own text format.
@@ -85,7 +85,7 @@ describe("the operator's manual", () => {
   after(() => Promise.all([mailbox.stop(), rm(folder, { recursive: true, force: true })]));
 
   it('has no commands but those that are run here', () => {
-    assert.equal(Object.values(COMMANDS).flat().length, 10);
+    assert.equal(Object.values(COMMANDS).flat().length, 11);
   });
 
   it('installs no development tool, and a command that defaults to production', async () => {
@@ -105,7 +105,7 @@ describe("the operator's manual", () => {
   for (const engine of ENGINES) {
     it(`imports, serves, backs up and restores with default folders (${engine.name})`, engine.options, async (t) => {
       const [first, second] = [await engine.start(), await engine.start()];
-      const [backUp, restore] = first.url ? postgresBackup : embeddedBackup;
+      const [backUp, restore] = first.url ? postgresBackup : [backUpEmbedded, restoreEmbedded];
       const on = ({ url }) => ({ ...required, DATABASE_URL: url });
       const loseData = () => rm(join(folder, '.data'), { recursive: true, force: true });
       let server;
@@ -139,6 +139,14 @@ describe("the operator's manual", () => {
         truncated: false,
         cached: false,
       });
+      if (first.url) return;
+
+      // Version 0.2.0 backed up with this command.
+      await server.stop();
+      await runBlock('tar -czf database.tar.gz -C .data/database . && rm -r .data/database', folder);
+      await runBlock(restoreOldBackup, folder);
+      server = await serveCli(on(second), installed());
+      assert.deepEqual((await owner.on(server).contributions()).body.launches, [launch]);
     });
   }
 });
