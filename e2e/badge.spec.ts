@@ -1,7 +1,11 @@
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json';
+
 import { RAMP, SCENARIOS } from '../fixtures/scenarios';
 import { expect, test } from './support/app';
 import { expectBadge, MORNING } from './support/badge';
 import { inspect } from './support/inspect';
+
+const [TICK, BOLT] = ['check-circle', 'flash'].map((name) => String.fromCodePoint(glyphs[name]));
 
 test('a calm day is Green, with the weather, the sun and the line to verify', async ({ page, app }) => {
   await page.setViewportSize({ width: 390, height: 1500 });
@@ -18,7 +22,10 @@ test('a calm day is Green, with the weather, the sun and the line to verify', as
   );
   await expect(page.getByTestId('sun.golden')).toHaveText('Golden hour: 5:36 to 6:36 am, and 7:36 to 8:36 pm');
   await expect(page.getByTestId('sun.left')).toHaveText(/^Daylight remaining: 11 h 2\d min$/);
-  await expect(page.getByTestId('home.verify')).toContainText('National Weather Service and the Coast Guard');
+  await expect(page.getByTestId('home.verify')).toContainText(
+    /^Wear a life jacket.*Weather Service and the Coast Guard/,
+  );
+  await expect(page.getByTestId('badge.card')).toContainText(TICK);
   await expect(page.getByTestId('sample.mark')).toHaveCount(0);
   await inspect(page, 'home-green');
 });
@@ -35,11 +42,12 @@ test('a calm morning before a windy afternoon is Red, and says when and why', as
   await expectBadge(page, 'Red', 'Gusts 25 mph');
   await expect(page.getByTestId('badge.timing')).toHaveText('Red from 1 pm');
   await expect(page.getByTestId('badge.window')).toHaveText('Green now until 1 pm');
+  await expect(page.getByTestId('badge.ashore')).toHaveText('Be ashore by 1 pm');
   await expect(page.getByTestId('hours.bar.green')).toHaveCount(4);
   await expect(page.getByTestId('hours.bar.red')).toHaveCount(8);
   await expect(page.getByTestId('hours.card')).toBeInViewport({ ratio: 1 });
   await expect(page.getByTestId('hours.card')).toHaveAccessibleName(
-    'Hours: Green now until 1 pm; Red 1 to 9 pm. Wind up to 14 mph, gusts up to 25 mph.',
+    'Hours: Green now until 1 pm; Red from 1 pm. Wind up to 14 mph, gusts up to 25 mph.',
   );
   await inspect(page, 'home-windy-afternoon');
 
@@ -55,8 +63,8 @@ test('a calm morning before a windy afternoon is Red, and says when and why', as
   await page.getByRole('button', { name: 'Red: Gusts 25 mph; Red from 1 pm.' }).click();
   await expect(page.getByTestId('why.key')).toHaveCount(3);
   await expect(page.getByTestId('why.fired')).toContainText([
-    'Gusts 25 mphRed from 1 pmYellow from 15 mph, Red from 20 mph.',
-    'Wind 14 mphYellow from 1 pm',
+    'Gusts 25 mphPast the Red limit from 1 pmYellow from 15 mph, Red from 20 mph.',
+    'Wind 14 mphPast the Yellow limit from 1 pm',
   ]);
   await expect(page.getByTestId('why.passed')).toContainText('No advisories · Air 68°F');
   await expect(page.getByTestId('why.unchecked').last()).toHaveText('Current and river level');
@@ -69,6 +77,7 @@ test('a Small Craft Advisory beside a ramp is Red, and its name opens the whole 
   await app.open({ scene: SCENARIOS['small-craft'], time: MORNING });
   await expectBadge(page, 'Red', 'Small Craft Advisory');
   await expect(page.getByTestId('badge.advisory')).toContainText('Puget Sound and Hood Canal');
+  await expect(page.getByTestId('badge.card').getByText('Small Craft Advisory')).toHaveCount(1);
   await inspect(page, 'home-small-craft');
 
   await page.getByTestId('badge.advisory').click();
@@ -81,7 +90,7 @@ test('a Small Craft Advisory beside a ramp is Red, and its name opens the whole 
   await inspect(page, 'advisory');
 });
 
-test('three cautions at once leave the day Green, each with its hours, and the best time avoids the thunder', async ({
+test('three cautions lead a Green card and take its tick, and an hour with thunder has the bolt in place of one', async ({
   page,
   app,
 }) => {
@@ -90,10 +99,19 @@ test('three cautions at once leave the day Green, each with its hours, and the b
   await expect(page.getByTestId('badge.window')).toHaveText('Best now until 2 pm, and from 6 pm');
   await expect(page.getByTestId('badge.caution')).toHaveText([
     'Chance of thunderstorms, 2 to 6 pm',
-    'Water 45°F: dress for immersion',
-    'Wind blows away from the shore, rest of today',
+    'Water 45°F: cold shock can kill. Wear a wetsuit or drysuit',
+    'West wind can push you away from the shore, rest of today',
   ]);
+  await expect(page.getByTestId('badge.count')).toHaveText('3 cautions');
+  await expect(page.getByTestId('badge.caution').first()).toHaveCSS('font-size', '22px');
+  await expect(page.getByTestId('badge.card')).not.toContainText(TICK);
+  await expect(page.getByTestId('hours.bar.green').filter({ hasText: BOLT })).toHaveCount(4);
+  await expect(page.getByTestId('hours.bar.green').filter({ hasText: TICK })).toHaveCount(8);
   await inspect(page, 'home-cautions');
+  await page.getByTestId('hours.card').click();
+  await expect(page.getByTestId('day.hour').filter({ hasText: BOLT })).toHaveCount(4);
+  await expect(page.getByTestId('day.hour').filter({ hasText: TICK })).toHaveCount(8);
+  await inspect(page, 'day-cautions');
 });
 
 test('a statement without an end has the same one on the card and in its detail, and its gusts are Red', async ({
@@ -138,6 +156,7 @@ test('after sunset it warns of the dark and gives tomorrow', async ({ page, app 
   const weather = (ahead) => (ahead > 6 ? { windMph: 12 } : {});
   await app.open({ scene: { ...RAMP, weather }, time: '2027-05-13T04:10:00Z' });
   await expectBadge(page, 'Green', 'Wind up to 6 mph');
+  await expect(page.getByRole('heading', { name: 'Tonight' })).toBeVisible();
   await expect(page.getByTestId('badge.caution')).toHaveText('It is dark: show a white light');
   await expect(page.getByTestId('tomorrow.card')).toContainText('Yellow: Wind 12 mph');
   await expect(page.getByTestId('hours.card')).toHaveCount(0);

@@ -52,7 +52,7 @@ test('Cedar Rapids shows its Tornado Watch, its thunder and the next two days', 
 test("Taunton's evening is Green on its grid alone, with a Red tomorrow", async ({ page, app, sources }) => {
   await openRecording({ app, sources }, 'taunton-2026-07-15', { hoursLater: 6, changes: { alerts: { features: [] } } });
   await expectBadge(page, 'Green', 'Wind up to 3 mph');
-  await expect(page.getByTestId('tomorrow.card')).toContainText(/Red: Gusts 23 mph.*Green 5:2\d to 11 am/);
+  await expect(page.getByTestId('tomorrow.card')).toContainText(/Red: Gusts 23\smph.*Green 5:2\d to 11\sam/);
   await expect(page.getByTestId('hours.card')).toHaveCount(0);
   await inspect(page, 'home-recorded-taunton-night');
   await page.getByTestId('tomorrow.card').click();

@@ -8,13 +8,13 @@ test('the gauge shows its name, distance, age and readings', async ({ page, app 
   const card = page.getByTestId('water.card');
   await expect(card).toContainText('Temp 65°F · Level 4.37 ft · pH 7.8 · Oxygen 9.4 mg/L · Turbidity 3.1 FNU');
   await expect(card).toContainText('SAMPLE RIVER AT SEATTLE, WA, 2 mi away, 25 min ago. Provisional');
-  await expect(page.getByTestId('badge.card')).not.toContainText('immersion');
+  await expect(page.getByTestId('badge.card')).not.toContainText('cold shock');
 });
 
 test('there is no card where no gauge reports, and the temperature is said to be unknown', async ({ page, app }) => {
   await app.open({ scene: SCENARIOS['no-gauge'], time: MORNING });
   await expect(page.getByTestId('tides.row')).toHaveCount(2);
-  await expect(page.getByTestId('weather.water')).toContainText('Unknown');
+  await expect(page.getByTestId('weather.water')).toContainText('UnknownMay be cold');
   await expect(page.getByTestId('water.card')).toHaveCount(0);
 });
 
@@ -24,7 +24,7 @@ test('cold water is a caution that leaves the color alone, and the badge still f
 }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await app.open({ scene: SCENARIOS['cold-water'], time: MORNING });
-  await expect(page.getByTestId('badge.card')).toContainText('Water 48°F: dress for immersion');
+  await expect(page.getByTestId('badge.card')).toContainText('Water 48°F: cold shock can kill');
   await expectBadge(page, 'Green', 'Wind up to 6 mph');
   await expect(page.getByTestId('badge.card')).toBeInViewport({ ratio: 1 });
   await inspect(page, 'home-cold-water');
@@ -47,10 +47,10 @@ test('metric units and knots reach the badge, the weather, tides and water', asy
   await page.getByRole('radio', { name: 'Knots' }).click();
   await app.tab('Home');
   await expectBadge(page, 'Red', 'Gusts 19 kn');
-  await expect(page.getByTestId('badge.card')).toContainText('Water 9°C: dress for immersion');
+  await expect(page.getByTestId('badge.card')).toContainText('Water 9°C: cold shock can kill');
   await expect(page.getByTestId('water.card')).toContainText('Temp 9°C · Level 1.33 m');
   await expect(page.getByTestId('tides.row').first()).toContainText('3.42 m');
-  await expect(page.getByTestId('home.screen')).not.toContainText(/mph|°F|\d ?(ft|mi\b)/);
+  await expect(page.getByTestId('home.screen')).not.toContainText(/mph|°F|\d\s?(ft|mi\b)/);
   await page.getByTestId('tides.card').click();
   await expect(page.getByTestId('tides.station')).toContainText('1.5 km away');
   await expect(page.getByTestId('tides.screen')).not.toContainText(/\d ft/);
@@ -60,7 +60,13 @@ for (const [name, level, reason, testId, text] of [
   ['windy-water', 'Red', 'Wind 16 mph', 'badge.timing', /, on the water$/],
   ['water-forecast-down', 'Yellow', 'Wind on the water unavailable', 'badge.retry', 'Retry'],
   ['waves', 'Green', 'Wind up to 6 mph', 'badge.caution', 'Waves up to 4 ft, rest of today'],
-  ['offshore-wind', 'Green', 'Wind up to 6 mph', 'badge.caution', 'Wind blows away from the shore, rest of today'],
+  [
+    'offshore-wind',
+    'Green',
+    'Wind up to 6 mph',
+    'badge.caution',
+    'West wind can push you away from the shore, rest of today',
+  ],
   ['cold-lake', 'Green', 'Wind up to 6 mph', 'weather.water', /45 °F3\.\d mi away/],
   ['iced-lake-gauge', 'Green', 'Wind up to 6 mph', 'water.readings', /Surface elevation \(ice\)/],
   ['afloat', 'Red', 'Severe Thunderstorm Warning', 'badge.timing', 'Red now until 11 am'],

@@ -1,7 +1,7 @@
 // Prints the badge for a point, through the app's own controller and rules.
+import { summarizeCard } from '../src/features/badge/cardSummary';
 import { explain } from '../src/features/badge/explanation';
 import { noticeDetail, placeLabel, waveText } from '../src/features/badge/phrases';
-import { summarize } from '../src/features/badge/summary';
 import { comingTideText, stationText, tideHeightText } from '../src/features/tides/wording';
 import { gaugeText, readingText } from '../src/features/water/wording';
 import { t } from '../src/i18n';
@@ -20,17 +20,20 @@ function section(title: string, lines: string[]): string[] {
   return lines.length === 0 ? [] : [`\n${title}`, ...lines.map((line) => `  ${line}`)];
 }
 
-function badgeLines({ outlook, site, waterTemp }: ConditionsView, local: Local): string[] {
-  const summary = summarize(outlook, local);
+function badgeLines(view: ConditionsView, local: Local): string[] {
+  const { outlook, site, waterTemp } = view;
+  const summary = summarizeCard(view, local);
   if (summary === null) return [t('badge.offline')];
-  const { word, reason, timing, window, gaps, cautions } = summary;
+  const { word, reason, timing, window, measured, gaps, cautions } = summary;
   const card = [
     `${word}: ${reason}`,
     timing,
     window?.text,
+    window?.ashore,
+    measured,
     ...outlook.notices.map((notice) => `Advisory: ${notice.event} · ${noticeDetail(notice, local)}`),
     ...gaps,
-    ...cautions.map(({ text }) => text),
+    ...cautions.flatMap(({ text, note }) => [text, note && `  ${note}`]),
     site && `${placeLabel(null, site) ?? '?'} (${site.zone})`,
   ].filter((line) => typeof line === 'string');
   if (outlook.state !== 'judged') return card;

@@ -169,7 +169,7 @@ describe('a window', () => {
     check(aDay, ({ judged, window, isClear, isLit }) => {
       for (const span of window?.spans ?? []) {
         const inside = judged.hours.filter((hour) => overlaps(hour, span));
-        const worst = window.kind === 'yellow' ? RANK.yellow : RANK.green;
+        const worst = RANK[window.kind === 'best' ? judged.level : window.kind];
         expect(inside.filter((hour) => RANK[hour.level] > worst || !isClear(hour))).toEqual([]);
         expect([inside[0].start <= span.start, inside.at(-1).end >= span.end]).toEqual([true, true]);
         expect([span.start, ...inside.slice(1).map(({ start }) => start), span.end].every(isLit)).toBe(true);

@@ -37,9 +37,7 @@ const HERE = ['47.603', '-122.33'];
 
 test.concurrent('it prints the badge, its rules and each outcome, and names itself to NWS', async () => {
   const { code, stdout, asked } = await badge(SCENARIOS['small-craft'], HERE);
-  expect(stdout).toMatch(
-    /^Sample data, not real conditions\nRed: Small Craft Advisory\nRed now, for the rest of today\n/,
-  );
+  expect(stdout).toMatch(/^Sample data, not real conditions\nRed: Small Craft Advisory\nRed now.*\n/);
   expect(stdout).toMatch(/Advisory: Small Craft Advisory · Puget Sound.*Rules that passed\n +Wind 6 mph/s);
   expect(stdout).toMatch(/forecast +ok\n +advisories +ok\n +otherSide +ok\n +station +ok/);
   expect(asked.filter(({ agent }) => !agent.startsWith('PaddlingConditions/'))).toEqual([]);
@@ -50,7 +48,7 @@ test.concurrent.each([
   ['windy-water', /Red: Wind 16 mph\n.*, on the water\n/],
   ['water-forecast-down', /Yellow: Wind on the water unavailable.*otherSide +refused/s],
   ['waves', /Waves up to 4 ft.*Waves 4 ft/s],
-  ['cautions', /Water 45°F: dress for immersion\nWind blows away from the shore.*Water temperature from NOAA/s],
+  ['cautions', /Water 45°F: cold shock .*\nWest wind can push you away from the shore.*Water temperature from NOAA/s],
   ['iced-lake-gauge', /Surface elevation \(ice\)/],
   ['no-gauge', /Temperature unknown/],
 ])('it reports the scenario %s', async (name, expected) => {

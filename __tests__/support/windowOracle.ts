@@ -82,8 +82,10 @@ export function expectedWindow(grid, place, now, daysAhead) {
     }
     return runs;
   };
-  const green = runsUpTo(0).filter(([start, end]) => start <= now || end - start >= 2 * HOUR);
+  const counts = ([start, end]) => end - start >= (start <= now ? HOUR : 2 * HOUR);
+  const [green, notRed] = [0, 1].map((most) => runsUpTo(most).filter(counts));
   if (green.length > 0) return { kind: worst === 0 ? 'best' : 'green', spans: green.slice(0, 2) };
-  const longest = runsUpTo(1).reduce((best, run) => (run[1] - run[0] > best[1] - best[0] ? run : best), [0, 0]);
-  return worst === 2 && longest[1] - longest[0] >= 2 * HOUR ? { kind: 'yellow', spans: [longest] } : null;
+  if (notRed.length === 0) return null;
+  if (worst === 1) return hours.some(({ isMurky }) => isMurky) ? { kind: 'best', spans: notRed.slice(0, 2) } : null;
+  return { kind: 'yellow', spans: [notRed.reduce((best, run) => (run[1] - run[0] > best[1] - best[0] ? run : best))] };
 }

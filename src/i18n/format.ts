@@ -17,7 +17,9 @@ export function formatNumber(value: number): string {
   return String(value).replace('-', '−');
 }
 
-export const formatTemperature = (tempF: number, units: Units): string => formatAmount(temperatureIn(tempF, units));
+/** Rounded to a whole °F first, as it is judged, so that one reading gives one figure wherever it is shown. */
+export const formatTemperature = (tempF: number, units: Units): string =>
+  formatAmount(temperatureIn(Math.round(tempF), units));
 export const formatDistance = (miles: number, units: Units): string => formatAmount(distanceIn(miles, units));
 
 /** "3 pm" or "3:05 pm". */
@@ -81,4 +83,12 @@ export function formatAge(instant: number, now: number): string {
   if (age < 2 * HOUR_MS) return t('time.minutesAgo', { count: Math.floor(age / MINUTE_MS) });
   if (age < DAY_MS) return t('time.hoursAgo', { count: Math.floor(age / HOUR_MS) });
   return t('time.daysAgo', { count: Math.floor(age / DAY_MS) });
+}
+
+const FIGURE_AND_UNIT = /(\d) (?=(?:[ap]m|mph|km\/h|kn|mi|km|ft|m|h|min|mg\/L|FNU)\b)/g;
+const DATE = /\b([A-Z][a-z]{2},) ([A-Z][a-z]{2}) (?=\d)/g;
+
+/** For drawing: no time, date or figure in the text can break across lines. */
+export function unbroken(text: string): string {
+  return text.replace(FIGURE_AND_UNIT, '$1\u00a0').replace(DATE, '$1\u00a0$2\u00a0');
 }

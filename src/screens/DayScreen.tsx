@@ -43,6 +43,7 @@ export function DayScreen({ route }: Props): ReactElement {
                       key={`${notice.event} ${notice.start}`}
                       notice={notice}
                       local={local}
+                      isReason={day.reason?.kind === 'advisory' && day.reason.notice === notice}
                       testID="day.advisory"
                     />
                   ))}

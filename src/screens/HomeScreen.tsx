@@ -5,8 +5,11 @@ import { placeLabel } from '../features/badge/phrases';
 import { HomeCards } from '../features/home/HomeCards';
 import { PlaceChip } from '../features/search/PlaceChip';
 import { WithView } from '../features/sources/SourceStates';
+import { useLocalTime } from '../hooks/useLocalTime';
 import { t } from '../i18n';
 import { formatClockAndDay } from '../i18n/format';
+import { sunOn } from '../lib/sun/daylight';
+import { localDay } from '../lib/time/zone';
 import { conditions, type ConditionsView, reloadByUser, useIsBusy, useView } from '../store/conditions';
 import { IconButton } from '../ui/IconButton';
 import { Page } from '../ui/Page';
@@ -28,7 +31,9 @@ function RefreshButton(): ReactElement {
 }
 
 export function HomeScreen(): ReactElement {
-  const subtitle = subtitleOf(useView());
+  const view = useView();
+  const { now, zone } = useLocalTime();
+  const sunset = view && sunOn(localDay(now, zone), view.place.point).sunset;
   // The pull's own spinner moves the page, so a timed reload must not raise it.
   const [isPulled, setPulled] = useState(false);
   const onPull = (): void => {
@@ -37,8 +42,8 @@ export function HomeScreen(): ReactElement {
   };
   return (
     <Page
-      title={t('home.title')}
-      caption={subtitle}
+      title={t(sunset !== null && now >= sunset ? 'home.tonight' : 'home.title')}
+      caption={subtitleOf(view)}
       action={<RefreshButton />}
       pull={{ refreshing: isPulled, onRefresh: onPull }}
       footer={<AdBanner />}
@@ -46,7 +51,7 @@ export function HomeScreen(): ReactElement {
       testID="home.screen"
     >
       <PlaceChip />
-      <WithView offlineTestID="badge.card">{(view) => <HomeCards view={view} />}</WithView>
+      <WithView offlineTestID="badge.card">{(shown) => <HomeCards view={shown} />}</WithView>
     </Page>
   );
 }

@@ -1,5 +1,7 @@
+import { summarizeCard } from '../../../src/features/badge/cardSummary';
 import { explain } from '../../../src/features/badge/explanation';
 import { spoken, spokenInFull, summarize, summarizeDay } from '../../../src/features/badge/summary';
+import { readingText } from '../../../src/features/water/wording';
 import { judgeDay } from '../../../src/lib/badge/day';
 import { viewOf } from '../../../src/store/conditions/view';
 import { advisory, at, card, failed, inWords, localOf, NOW, outlook, spell, stateOf } from '../../support/badge';
@@ -10,6 +12,11 @@ const INDIANAPOLIS = { point: { lat: 39.77, lon: -86.16 }, zone: 'America/Los_An
 const OFFSHORE = { windFromDeg: 90 };
 const gauge = { id: 'A', name: 'Creek', miles: 4, readings: [{ parameter: 'temp', value: 48, time: NOW }] };
 const COLD = { water: { value: { gauges: [gauge] } } };
+const COLD_AT_DUSK = {
+  water: { value: { gauges: [{ ...gauge, readings: [{ ...gauge.readings[0], time: at(19) }] }] } },
+};
+const COLD_WATER = 'Water 48°F: cold shock can kill. Wear a wetsuit or drysuit';
+const RIVER = { name: 'Green River', miles: 4, time: NOW, upFt: 3.2, trend: 'rising' };
 
 describe('cautions', () => {
   const DARK = 'It is dark: show a white light';
@@ -32,6 +39,11 @@ describe('cautions', () => {
       { weather: [{ thunder: 'chance' }, spell(11, 12, { thunder: 'frequent' })] },
       ['Thunderstorms, rest of today'],
     ],
+    [
+      'two spells of thunder',
+      { weather: [spell(9, 11, { thunder: 'chance' }), spell(17, 30, { thunder: 'chance' })] },
+      ['Chance of thunderstorms, now until 11 am, and from 5 pm'],
+    ],
     ['thunder after the judged hours', { weather: spell(21, 30, { thunder: 'likely' }) }, []],
     [
       'thunder over the water',
@@ -52,17 +64,22 @@ describe('cautions', () => {
       ['Fog or low visibility, noon to 1 pm'],
     ],
     ['visibility of a mile', { weather: { visibilityMi: 1 } }, []],
-    ['cold water', { slots: COLD }, ['Water 48°F: dress for immersion']],
+    ['cold water', { slots: COLD }, [COLD_WATER]],
     [
       'wind off the shore',
       { weather: spell(10, 14, { ...OFFSHORE, windMph: 5 }) },
-      ['Wind blows away from the shore, 10 am to 2 pm'],
+      ['East wind can push you away from the shore, 10 am to 2 pm'],
+    ],
+    [
+      'wind off the shore that shifts',
+      { weather: [spell(10, 12, OFFSHORE), spell(12, 14, { windFromDeg: 60 })] },
+      ['Wind can push you away from the shore, 10 am to 2 pm'],
     ],
     ['a breath off the shore', { weather: { ...OFFSHORE, windMph: 4 } }, []],
     [
       "the water's stronger wind off the shore",
       { across: { ...OFFSHORE, windMph: 8 } },
-      ['Wind blows away from the shore, rest of today'],
+      ['East wind can push you away from the shore, rest of today'],
     ],
     ['wind of no known direction', { weather: { windFromDeg: null } }, []],
     ['that wind far from any water', { place: INDIANAPOLIS, weather: OFFSHORE }, []],
@@ -94,6 +111,73 @@ describe('cautions', () => {
     expect(inWords(summarizeDay(judgeDay(evidence, 1), evidence, localOf(given))).cautions).toEqual(cautions);
   });
 
+  test.each(['Dense Fog Advisory', 'Dense Smoke Advisory'])('a %s is one', (event) => {
+    expect(card({ listed: [advisory(event, { ends: at(13) })] }).cautions).toEqual([
+      'Fog or low visibility, now until 1 pm',
+    ]);
+  });
+
+  function withRiver(river, given = {}, daysAhead = 0) {
+    const evidence = { ...outlook(given).evidence, river: { ...RIVER, ...river } };
+    return summarizeDay(judgeDay(evidence, daysAhead), evidence, localOf(given));
+  }
+
+  test.each([
+    [{}, {}, ['River up 3 ft and rising: expect fast water and debris']],
+    [{ trend: 'falling' }, {}, ['River up 3 ft and falling: expect fast water and debris']],
+    [{ trend: 'steady' }, {}, ['River up 3 ft: expect fast water and debris']],
+    [{ trend: null }, { units: { system: 'metric' } }, ['River up 1 m: expect fast water and debris']],
+    [{ upFt: null }, {}, []],
+  ])('for a river %j', (river, given, cautions) => {
+    expect(inWords(withRiver(river, given))).toMatchObject({ word: 'Green', cautions });
+  });
+
+  test("a river that is up names its gauge, and is not taken for tomorrow's", () => {
+    expect(withRiver({}).cautions[0].note).toBe('At Green River, 4 mi away');
+    expect(withRiver({}, {}, 1).cautions).toEqual([]);
+  });
+
+  test('come gravest first', () => {
+    const weather = { ...OFFSHORE, thunder: 'chance', fog: true };
+    const { cautions } = withRiver({}, { now: at(19), weather, across: { waveFt: 4 }, slots: COLD_AT_DUSK });
+    expect(cautions.map(({ kind }) => kind).join()).toBe('thunder,river,coldWater,offshoreWind,fog,waves,dark');
+  });
+
+  test.each([
+    [
+      { now: at(19), weather: spell(20, 21, { thunder: 'chance' }), slots: COLD_AT_DUSK },
+      `Green, 2 cautions: Chance of thunderstorms, 8 to 9 pm; ${COLD_WATER}; Wind up to 6 mph; Rest of today.`,
+    ],
+    [{ now: at(19) }, 'Green: Wind up to 6 mph; Rest of today.'],
+    [{ now: at(21) }, `Green, 1 caution: ${DARK}; Wind up to 6 mph; Until midnight.`],
+    [{ weather: { windMph: 12 }, slots: COLD }, 'Yellow: Wind 12 mph; Yellow now, for the rest of today.'],
+  ])('lead a Green card and are counted, but for darkness still to come: %#', (given, expected) => {
+    expect(spoken(summarize(outlook(given), localOf(given)))).toBe(expected);
+  });
+
+  test('that need no forecast show without one', () => {
+    const given = { now: at(19), listed: [advisory('Dense Fog Advisory', { ends: at(21) })] };
+    const view = viewOf(stateOf({ ...given, slots: { ...COLD_AT_DUSK, forecast: failed('refused') } }));
+    expect(inWords(summarizeCard(view, localOf(given)))).toMatchObject({
+      word: 'Insufficient data',
+      cautions: [
+        COLD_WATER,
+        'Fog or low visibility, now until at least 9 pm',
+        'Dark after 8:36 pm: show a white light',
+      ],
+    });
+  });
+
+  test.each(['us', 'metric'])("cold water has the gauge's own figure in %s units", (system) => {
+    const units = { system };
+    for (let tenths = 0; tenths < 150; tenths += 1) {
+      const reading = { parameter: 'temp', value: 32 + 0.18 * tenths, time: NOW };
+      const slots = { water: { value: { gauges: [{ ...gauge, readings: [reading] }] } } };
+      const figure = readingText(reading, units).replace('Temp', 'Water');
+      expect(card({ units, slots }).cautions[0].split(':')[0]).toBe(figure);
+    }
+  });
+
   test('a screen reader hears the verdict as one sentence, and a day that is one button in full', () => {
     const summary = summarize(outlook({ weather: { windMph: 20, gustMph: null, fog: true } }), localOf());
     const verdict = 'Red: Wind 20 mph; Red now, for the rest of today.';
@@ -102,6 +186,13 @@ describe('cautions', () => {
       `${verdict} Gusts unavailable. Fog or low visibility, rest of today.`,
     ]);
   });
+});
+
+test("the card says when only the land's wind is judged", () => {
+  expect([card({ across: null }).gaps, card({ across: {} }).gaps]).toEqual([
+    ['Only the wind on land is judged here'],
+    [],
+  ]);
 });
 
 describe('Why', () => {
@@ -114,9 +205,9 @@ describe('Why', () => {
     const weather = [spell(13, 30, { gustMph: 25 }), spell(0, 11, { tempF: 50 })];
     const { fired, passed } = why({ weather, listed: [advisory('Heat Advisory', { start: at(12), ends: at(19) })] });
     expect(fired.map(({ title, when, limit }) => [title, when, limit])).toEqual([
-      ['Gusts 25 mph', 'Red from 1 pm', 'Yellow from 15 mph, Red from 20 mph.'],
-      ['Heat Advisory', 'Yellow · From noon until 7 pm', expect.stringContaining('Small Craft Advisory')],
-      ['Air 50°F', 'Yellow now until 11 am', 'Yellow under 55°F, Red under 40°F.'],
+      ['Gusts 25 mph', 'Past the Red limit from 1 pm', 'Yellow from 15 mph, Red from 20 mph.'],
+      ['Heat Advisory', 'From noon until 7 pm', expect.stringMatching(/^Yellow/)],
+      ['Air 50°F', 'Past the Yellow limit now until 11 am', 'Yellow under 55°F, Red under 40°F.'],
     ]);
     expect(passed).toEqual(['Wind 6 mph', 'Precipitation 10%', 'UV 2']);
   });
@@ -124,8 +215,8 @@ describe('Why', () => {
   test("says when a wind is the water's, or was measured, and names each source once", () => {
     const { fired, sources } = why({ across: { windMph: 16 }, station: { gustMph: 16 }, slots: COLD });
     expect(fired.map(({ when }) => when)).toEqual([
-      'Red now, for the rest of today, on the water',
-      'Yellow now, as measured at Pier',
+      'Past the Red limit now, for the rest of today, on the water',
+      'Past the Yellow limit now, as measured at Pier',
     ]);
     expect(sources).toEqual([
       'National Weather Service forecast for the land, issued 60 min ago',

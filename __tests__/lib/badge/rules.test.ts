@@ -282,15 +282,18 @@ describe('measured wind', () => {
     expect(card(given)).toMatchObject({ reason: 'Gusts 28 mph', timing: 'Red now, as measured at Pier', window: null });
   });
 
-  test('is named with its value when a stronger forecast is the reason', () => {
+  test('is named when a stronger forecast is the reason', () => {
     expect(card({ station: { gustMph: 28 }, weather: spell(13, 15, GALE) }).timing).toBe(
-      'Red now. Gusts 28 mph, as measured at Pier',
+      'Red now, as measured at Pier, and 1 to 3 pm',
     );
   });
 
-  test('takes the window away when it beats the forecast, and only then', () => {
+  test('takes the window away when it is Red and the forecast is not, and only then', () => {
     const station = { windMph: 12 };
-    expect(card({ station, weather: spell(15, 30, GALE) })).toMatchObject({ timing: 'Red from 3 pm', window: null });
+    expect(card({ station, weather: spell(15, 30, GALE) })).toMatchObject({
+      timing: 'Red from 3 pm',
+      window: 'Green 11 am to 3 pm',
+    });
     expect(card({ station, weather: [spell(9, 11, { windMph: 11 }), spell(15, 30, GALE)] }).window).toBe(
       'Green 11 am to 3 pm',
     );

@@ -1,8 +1,10 @@
-import { memo, type ReactElement, useState } from 'react';
+import isEqual from 'fast-deep-equal';
+import { type ReactElement, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { useLocalTime } from '../../hooks/useLocalTime';
 import { t } from '../../i18n';
+import { unbroken } from '../../i18n/format';
 import { type ConditionsView, reloadByUser, useIsBusy } from '../../store/conditions';
 import { RADIUS, SPACE } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
@@ -13,35 +15,58 @@ import { Tappable } from '../../ui/Tappable';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { AppText } from '../../ui/AppText';
 import { showLocationSettings } from '../location/LocationPrompt';
+import { summarizeCard } from './cardSummary';
 import { LevelShape, toneOf } from './LevelShape';
-import { canRetry, noticesOnCard, spoken, summarize, type Summary } from './summary';
-import { AdvisoryLink, CautionLines, GapLines, WindowLine } from './SummaryLines';
+import { canRetry, leadingCautions, noticesOnCard, spoken, type Summary, trailingCautions } from './summary';
+import { AdvisoryLink, CautionLines, GapLines, WindowLines } from './SummaryLines';
 import { WhySheet } from './WhySheet';
 
 const SHAPE_SIZE = 40;
 // Phones are told by an announcement, which a browser does not have.
 const LIVE = Platform.OS === 'web' ? 'polite' : undefined;
 
-/** The solid band, the reason and the timing. A screen reader hears them as one sentence. */
+/** The solid band, a Green day's cautions, the reason and the timing. A screen reader hears them as one sentence. */
 function Verdict({ summary, onWhy }: { summary: Summary; onWhy?: () => void }): ReactElement {
   const { level, word, reason, timing } = summary;
-  const { solid, onSolid } = usePalette()[toneOf(level)];
+  const palette = usePalette();
+  const { solid, onSolid } = palette[toneOf(level)];
+  const cautions = leadingCautions(summary);
+  const hasCautions = cautions.length > 0;
   const face = (
     <>
       <View style={[styles.band, { backgroundColor: solid }]}>
         <View style={styles.verdict} aria-live={LIVE}>
-          <LevelShape level={level} size={SHAPE_SIZE} isOnBand />
+          <LevelShape level={level} size={SHAPE_SIZE} isOnBand hasCautions={hasCautions} />
           <AppText kind={level === null ? 'value' : 'verdict'} color={onSolid} testID="badge.level">
             {word}
           </AppText>
         </View>
-        {onWhy && <IconLine icon="information-outline" kind="strong" color={onSolid} text={t('badge.why')} />}
+        <View style={styles.aside}>
+          {hasCautions && (
+            <AppText kind="bold" color={onSolid} testID="badge.count">
+              {t('badge.cautions', { count: cautions.length })}
+            </AppText>
+          )}
+          {onWhy && (
+            <IconLine
+              icon="information-outline"
+              kind={hasCautions ? 'captionStrong' : 'strong'}
+              color={onSolid}
+              text={t('badge.why')}
+            />
+          )}
+        </View>
       </View>
+      {hasCautions && (
+        <View style={[styles.cautions, { backgroundColor: palette.caution.tint }]}>
+          <CautionLines cautions={cautions} id="badge" isFirstLarge />
+        </View>
+      )}
       <View style={styles.reason}>
-        <AppText kind={level === null ? 'strong' : 'value'} testID="badge.reason">
-          {reason}
+        <AppText kind={level === null || hasCautions ? 'strong' : 'value'} testID="badge.reason">
+          {unbroken(reason)}
         </AppText>
-        {timing !== null && <AppText testID="badge.timing">{timing}</AppText>}
+        {timing !== null && <AppText testID="badge.timing">{unbroken(timing)}</AppText>}
       </View>
     </>
   );
@@ -67,19 +92,22 @@ function RetryButton(): ReactElement {
   );
 }
 
-type Props = Pick<ConditionsView, 'outlook' | 'waterTemp'>;
-
-export const BadgeCard = memo(function BadgeCard({ outlook, waterTemp }: Props): ReactElement {
+export function BadgeCard({ view }: { view: ConditionsView }): ReactElement {
+  const { outlook, waterTemp } = view;
   const palette = usePalette();
   const local = useLocalTime();
   const [isWhyOpen, setWhyOpen] = useState(false);
-  const summary = summarize(outlook, local);
-  useAnnouncement(summary?.word, summary ? spoken(summary) : '');
+  const summary = summarizeCard(view, local);
+  const news = summary ? `${summary.word} ${leadingCautions(summary).length}` : undefined;
+  useAnnouncement(news, summary ? spoken(summary) : '');
 
   const notices = noticesOnCard(outlook, local.now);
   const hasRetry = canRetry(outlook);
   const isApproximate = outlook.state === 'judged' && outlook.today.gaps.includes('approximate');
-  const hasDetails = notices.length > 0 || hasRetry || isApproximate || !!summary?.window || !!summary?.gaps.length;
+  const hasLines = summary !== null && (!!summary.window || !!summary.measured || summary.gaps.length > 0);
+  const hasDetails = hasLines || notices.length > 0 || hasRetry || isApproximate;
+  const reason = outlook.state === 'judged' ? outlook.today.reason : undefined;
+  const cautions = summary === null ? [] : trailingCautions(summary);
   const edge = summary === null ? palette.border : palette[toneOf(summary.level)].solid;
   return (
     <View style={[styles.card, { backgroundColor: palette.card, borderColor: edge }]} testID="badge.card">
@@ -92,12 +120,13 @@ export const BadgeCard = memo(function BadgeCard({ outlook, waterTemp }: Props):
       )}
       {hasDetails && (
         <View style={[styles.details, { borderColor: palette.border }]}>
-          {summary && <WindowLine summary={summary} id="badge" />}
+          {summary && <WindowLines summary={summary} id="badge" />}
           {notices.map((notice) => (
             <AdvisoryLink
               key={`${notice.event} ${notice.start}`}
               notice={notice}
               local={local}
+              isReason={reason?.kind === 'advisory' && isEqual(reason.notice, notice)}
               testID="badge.advisory"
             />
           ))}
@@ -112,9 +141,15 @@ export const BadgeCard = memo(function BadgeCard({ outlook, waterTemp }: Props):
           )}
         </View>
       )}
-      {summary !== null && summary.cautions.length > 0 && (
-        <View style={[styles.cautions, { backgroundColor: palette.caution.tint, borderColor: palette.border }]}>
-          <CautionLines summary={summary} id="badge" />
+      {cautions.length > 0 && (
+        <View
+          style={[
+            styles.cautions,
+            styles.ruled,
+            { backgroundColor: palette.caution.tint, borderColor: palette.border },
+          ]}
+        >
+          <CautionLines cautions={cautions} id="badge" />
         </View>
       )}
       {isWhyOpen && (
@@ -122,7 +157,7 @@ export const BadgeCard = memo(function BadgeCard({ outlook, waterTemp }: Props):
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { borderWidth: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
@@ -137,7 +172,9 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm + 2,
   },
   verdict: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', flexShrink: 1, columnGap: SPACE.sm },
+  aside: { alignItems: 'flex-end' },
   reason: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
   details: { marginHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: SPACE.sm, borderTopWidth: 1 },
-  cautions: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: SPACE.xs, borderTopWidth: 1 },
+  cautions: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: SPACE.sm },
+  ruled: { borderTopWidth: 1 },
 });

@@ -11,6 +11,8 @@ type Props = {
   size: number;
   /** Drawn on a band of its own color. */
   isOnBand?: boolean;
+  /** Green holds "!" in place of its tick. */
+  hasCautions?: boolean;
 };
 
 const LOOKS = {
@@ -25,8 +27,9 @@ export function toneOf(level: Level | null): Tone {
 }
 
 /** Each verdict has a shape of its own, so that none rests on color. */
-export function LevelShape({ level, size, isOnBand }: Props): ReactElement {
-  const { tone, icon } = LOOKS[level ?? 'grey'];
+export function LevelShape({ level, size, isOnBand, hasCautions }: Props): ReactElement {
+  const tone = toneOf(level);
+  const icon = level === 'green' && hasCautions ? 'alert-circle' : LOOKS[level ?? 'grey'].icon;
   const palette = usePalette();
   const { solid, onSolid } = palette[tone];
   if (level !== 'yellow' || isOnBand || palette.isDark)

@@ -4,7 +4,8 @@ import isEqual from 'fast-deep-equal';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Local } from '../../i18n/format';
+import { t } from '../../i18n';
+import { type Local, unbroken } from '../../i18n/format';
 import type { Notice } from '../../lib/badge/notices';
 import { SPACE } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
@@ -12,29 +13,51 @@ import { Icon } from '../../ui/Icon';
 import { IconLine } from '../../ui/IconLine';
 import { Tappable } from '../../ui/Tappable';
 import { AppText } from '../../ui/AppText';
+import type { CautionLine } from './cautionText';
 import { LevelShape } from './LevelShape';
 import { levelWord, noticeDetail } from './phrases';
-import type { Summary } from './summary';
+import { leadingCautions, type Summary, trailingCautions } from './summary';
 
 /** `id` starts each line's test ID. */
 type Props = { summary: Summary; id: string };
 
 const SHAPE_SIZE = 22;
 
-const CAUTION_ICONS = {
+export const CAUTION_ICONS = {
   thunder: 'flash',
-  fog: 'weather-fog',
-  coldWater: 'snowflake',
+  river: 'waves-arrow-up',
+  coldWater: 'thermometer-water',
   offshoreWind: 'weather-windy',
+  fog: 'weather-fog',
   waves: 'waves',
   dark: 'weather-night',
 } as const;
 
-export function WindowLine({ summary: { window }, id }: Props): ReactElement | null {
+/** When to go, and a measured wind that has a say in that. */
+export function WindowLines({ summary: { window, measured }, id }: Props): ReactElement {
   const { text } = usePalette();
-  if (window === null) return null;
-  const icon = window.kind === 'best' ? 'clock-outline' : <LevelShape level={window.kind} size={SHAPE_SIZE} />;
-  return <IconLine icon={icon} kind="bold" color={text} text={window.text} testID={`${id}.window`} />;
+  return (
+    <>
+      {window && (
+        <IconLine
+          icon={window.kind === 'best' ? 'clock-outline' : <LevelShape level={window.kind} size={SHAPE_SIZE} />}
+          kind="bold"
+          color={text}
+          text={unbroken(window.text)}
+          testID={`${id}.window`}
+        >
+          {window.ashore !== null && (
+            <AppText kind="strong" testID={`${id}.ashore`}>
+              {unbroken(window.ashore)}
+            </AppText>
+          )}
+        </IconLine>
+      )}
+      {measured !== null && (
+        <IconLine icon="windsock" kind="strong" color={text} text={unbroken(measured)} testID={`${id}.measured`} />
+      )}
+    </>
+  );
 }
 
 export function GapLines({ summary, id }: Props): ReactElement[] {
@@ -44,48 +67,60 @@ export function GapLines({ summary, id }: Props): ReactElement[] {
   ));
 }
 
-export function CautionLines({ summary, id }: Props): ReactElement[] {
+type CautionProps = { cautions: CautionLine[]; id: string; isFirstLarge?: boolean };
+
+export function CautionLines({ cautions, id, isFirstLarge }: CautionProps): ReactElement[] {
   const palette = usePalette();
-  return summary.cautions.map(({ kind, text }) => (
+  return cautions.map(({ kind, text, note }, index) => (
     <IconLine
       key={kind}
-      icon={CAUTION_ICONS[kind]}
-      kind="bold"
-      color={palette.text}
-      text={text}
+      icon={<Icon name={CAUTION_ICONS[kind]} size={SHAPE_SIZE} color={palette.text} />}
+      kind={isFirstLarge && index === 0 ? 'value' : 'bold'}
+      text={unbroken(text)}
       testID={`${id}.caution`}
-    />
+    >
+      {note !== null && <AppText kind="caption">{unbroken(note)}</AppText>}
+    </IconLine>
   ));
 }
 
 /** A day other than the badge's, in short. */
 export function DayLines({ summary, id }: Props): ReactElement {
   const { level, word, reason, timing } = summary;
+  const leading = leadingCautions(summary);
   return (
     <View style={styles.lines}>
-      <IconLine icon={<LevelShape level={level} size={SHAPE_SIZE} />}>
+      <IconLine icon={<LevelShape level={level} size={SHAPE_SIZE} hasCautions={leading.length > 0} />}>
         <AppText kind="bold">
           <AppText kind="bold" testID={`${id}.level`}>
             {word}
           </AppText>
           {': '}
           <AppText kind="bold" testID={`${id}.reason`}>
-            {reason}
+            {unbroken(reason)}
           </AppText>
         </AppText>
-        {timing !== null && <AppText testID={`${id}.timing`}>{timing}</AppText>}
+        {timing !== null && <AppText testID={`${id}.timing`}>{unbroken(timing)}</AppText>}
       </IconLine>
-      <WindowLine summary={summary} id={id} />
+      <CautionLines cautions={leading} id={id} />
+      <WindowLines summary={summary} id={id} />
       <GapLines summary={summary} id={id} />
-      <CautionLines summary={summary} id={id} />
+      <CautionLines cautions={trailingCautions(summary)} id={id} />
     </View>
   );
 }
 
-type AdvisoryProps = { notice: Notice; local: Local; testID: string };
+type AdvisoryProps = {
+  notice: Notice;
+  local: Local;
+  /** It is the reason just above, so its name is not printed again. */
+  isReason?: boolean;
+  testID: string;
+};
 
 /** An advisory by name, with its own hours. It opens the whole text. */
-export const AdvisoryLink = memo(function AdvisoryLink({ notice, local, testID }: AdvisoryProps): ReactElement {
+export const AdvisoryLink = memo(function AdvisoryLink(props: AdvisoryProps): ReactElement {
+  const { notice, local, isReason, testID } = props;
   const navigation = useNavigation();
   const { danger, text } = usePalette();
   const { event, level, start } = notice;
@@ -100,10 +135,10 @@ export const AdvisoryLink = memo(function AdvisoryLink({ notice, local, testID }
       <View style={styles.fill}>
         <IconLine icon={<LevelShape level={level} size={SHAPE_SIZE} />}>
           <AppText kind="bold" color={level === 'red' ? danger.ink : text}>
-            {event}
+            {isReason ? t('advisories.read') : event}
           </AppText>
           <AppText kind="caption" muted>
-            {detail}
+            {unbroken(detail)}
           </AppText>
         </IconLine>
       </View>

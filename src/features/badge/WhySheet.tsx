@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useLocalTime } from '../../hooks/useLocalTime';
 import { t } from '../../i18n';
-import { formatClockInWords } from '../../i18n/format';
+import { formatClockInWords, unbroken } from '../../i18n/format';
 import type { Judged } from '../../lib/badge/outlook';
 import type { WaterTemp } from '../../lib/water/temperature';
 import type { ConditionsView } from '../../store/conditions';
@@ -27,15 +27,17 @@ function Reasons({ judged, summary, waterTemp }: ReasonsProps): ReactElement {
   const { fired, passed, sources, unchecked } = explain(judged, waterTemp, local);
   return (
     <>
-      <AppText muted>{t('why.judged', { until: formatClockInWords(judged.today.span.end, local.zone) })}</AppText>
+      <AppText muted>
+        {unbroken(t('why.judged', { until: formatClockInWords(judged.today.span.end, local.zone) }))}
+      </AppText>
       {fired.length > 0 && <SectionTitle title={t('why.fired')} />}
       {fired.map(({ id, level, title, when, limit }) => (
         <View key={id} accessible testID="why.fired">
           <IconLine icon={<LevelShape level={level} size={SHAPE_SIZE} />}>
             <AppText kind="bold">{title}</AppText>
-            <AppText>{when}</AppText>
+            <AppText>{unbroken(when)}</AppText>
             <AppText kind="caption" muted>
-              {limit}
+              {unbroken(limit)}
             </AppText>
           </IconLine>
         </View>
@@ -45,7 +47,7 @@ function Reasons({ judged, summary, waterTemp }: ReasonsProps): ReactElement {
           <SectionTitle title={t('why.passed')} />
           <IconLine
             icon={<LevelShape level="green" size={SHAPE_SIZE} />}
-            text={passed.join(' · ')}
+            text={unbroken(passed.join(' · '))}
             testID="why.passed"
           />
         </>
@@ -53,7 +55,7 @@ function Reasons({ judged, summary, waterTemp }: ReasonsProps): ReactElement {
       {summary.cautions.length > 0 && (
         <>
           <SectionTitle title={t('why.cautions')} />
-          <CautionLines summary={summary} id="why" />
+          <CautionLines cautions={summary.cautions} id="why" />
           <AppText kind="caption" muted>
             {t('why.cautionsNote')}
           </AppText>
@@ -62,12 +64,12 @@ function Reasons({ judged, summary, waterTemp }: ReasonsProps): ReactElement {
       <SectionTitle title={t('why.sources')} />
       {sources.map((line) => (
         <AppText key={line} kind="caption" testID="why.source">
-          {line}
+          {unbroken(line)}
         </AppText>
       ))}
       <SectionTitle title={t('why.notChecked')} />
       {unchecked.map((line) => (
-        <IconLine key={line} icon="help-circle-outline" text={line} testID="why.unchecked" />
+        <IconLine key={line} icon="help-circle-outline" text={unbroken(line)} testID="why.unchecked" />
       ))}
     </>
   );

@@ -1,15 +1,15 @@
 // The words of Why. Free of React Native, so that the command line says the same.
 import { t } from '../../i18n';
 import { formatAge, formatDistance, type Local } from '../../i18n/format';
-import { type Finding, type MeasureFinding, worstOf } from '../../lib/badge/hour';
+import { type MeasureFinding, worstOf } from '../../lib/badge/hour';
 import type { Judged } from '../../lib/badge/outlook';
 import { isBetter, type Level, type Measure, MEASURES, RULES } from '../../lib/badge/rules';
-import { timingOf } from '../../lib/badge/timing';
 import { overlaps } from '../../lib/time/span';
 import type { WaterTemp } from '../../lib/water/temperature';
 import { UNCHECKED_SEA_MI } from '../../lib/weather/advisories';
 import { STATION_RANGE_MI } from '../../lib/weather/station';
-import { gapText, levelWord, measureText, noticeDetail, timingText } from './phrases';
+import { gapText, measureText, noticeDetail } from './phrases';
+import { ruleTimingText } from './timingText';
 
 export type FiredRule = { id: string; level: Level; title: string; when: string; limit: string };
 
@@ -34,15 +34,14 @@ function firedRules({ today, evidence }: Judged, worst: MeasureFinding[], local:
       id: `advisory ${notice.event} ${notice.start}`,
       level: notice.level,
       title: notice.event,
-      when: `${levelWord(notice.level)} · ${noticeDetail(notice, local)}`,
-      limit: t('why.advisoryLimit'),
+      when: noticeDetail(notice, local),
+      limit: t(`why.advisoryLimit.${notice.level}`),
     }));
   const measures = worst
     .filter(({ level }) => level !== 'green')
     .map((finding) => {
       const { measure, level, origin } = finding;
-      const isSameRule = (each: Finding): boolean => each.kind === 'measure' && each.measure === measure;
-      const timing = timingText(timingOf(today, level, isSameRule), finding, today, evidence, local.units);
+      const timing = ruleTimingText(finding, today, evidence);
       const when = origin === 'advisory' ? t('why.announced', { timing }) : timing;
       return { id: measure, level, title: valueText(finding, local), when, limit: limitText(measure, local) };
     });

@@ -1,25 +1,29 @@
 // All that is said of a day, on the card and wherever else the day is shown.
 import { t } from '../../i18n';
 import type { Local } from '../../i18n/format';
-import { type Caution, cautionsFor } from '../../lib/badge/cautions';
+import { cautionsFor } from '../../lib/badge/cautions';
 import type { Day } from '../../lib/badge/day';
 import type { Evidence } from '../../lib/badge/hour';
 import { isDueSoon, type Notice } from '../../lib/badge/notices';
 import type { Outlook } from '../../lib/badge/outlook';
 import { type Gap, type Level, RULES } from '../../lib/badge/rules';
-import { type GoWindow, timingOf, windowOf } from '../../lib/badge/timing';
+import { windowOf } from '../../lib/badge/timing';
 import { overlaps } from '../../lib/time/span';
-import { cautionText, failureText, gapText, levelWord, reasonText, timingText, windowText } from './phrases';
+import { type CautionLine, cautionLine } from './cautionText';
+import { failureText, gapText, levelWord, reasonText } from './phrases';
+import { measuredText, timingText, type WindowText, windowText } from './timingText';
 
 export type Summary = {
   level: Level | null;
   word: string;
   reason: string;
   timing: string | null;
-  window: { kind: GoWindow['kind']; text: string } | null;
+  window: WindowText | null;
+  /** A station's reading that colors an hour, unless the reason and the timing have given it. */
+  measured: string | null;
   /** What was not checked, unless the reason has said it. */
   gaps: string[];
-  cautions: { kind: Caution['kind']; text: string }[];
+  cautions: CautionLine[];
 };
 
 // Asking again does nothing for these.
@@ -33,10 +37,11 @@ export function summarizeDay(day: Day, evidence: Evidence, local: Local): Summar
     level,
     word: levelWord(level),
     reason: reasonText(reason, local.units),
-    timing: reason ? timingText(timingOf(day, reason.level), reason, day, evidence, local.units) : null,
-    window: window && { kind: window.kind, text: windowText(window, local) },
+    timing: reason ? timingText(reason, day, evidence) : null,
+    window: window && windowText(window, local),
+    measured: measuredText(day, evidence, local.units),
     gaps: [...withoutWind, ...day.gaps].filter((gap) => reason?.kind !== 'gap' || reason.gap !== gap).map(gapText),
-    cautions: cautionsFor(day, evidence).map((each) => ({ kind: each.kind, text: cautionText(each, day, local) })),
+    cautions: cautionsFor(day, evidence).map((each) => cautionLine(each, day, local)),
   };
 }
 
@@ -45,10 +50,26 @@ export function summarize(outlook: Outlook, local: Local): Summary | null {
   if (outlook.state === 'checking' || outlook.state === 'offline') return null;
   if (outlook.state === 'noForecast') {
     const reason = failureText(outlook.failure, local.now);
-    return { level: null, word: levelWord(null), reason, timing: null, window: null, gaps: [], cautions: [] };
+    const nothing = { timing: null, window: null, measured: null, gaps: [], cautions: [] };
+    return { level: null, word: levelWord(null), reason, ...nothing };
   }
   const summary = summarizeDay(outlook.today, outlook.evidence, local);
-  return outlook.lacksMarineZone ? { ...summary, gaps: [...summary.gaps, t('badge.noMarineZone')] } : summary;
+  const limits = [
+    outlook.lacksMarineZone && t('badge.noMarineZone'),
+    outlook.lacksWaterWind && t('badge.landWindOnly'),
+  ].filter((line) => line !== false);
+  return { ...summary, gaps: [...summary.gaps, ...limits] };
+}
+
+/** The cautions that come before the reason and take the tick away. Only a Green day has any. */
+export function leadingCautions({ level, cautions }: Summary): CautionLine[] {
+  return level === 'green' ? cautions.filter(({ isCounted }) => isCounted) : [];
+}
+
+/** The rest, which come last. */
+export function trailingCautions(summary: Summary): CautionLine[] {
+  const leading = leadingCautions(summary);
+  return summary.cautions.filter((each) => !leading.includes(each));
 }
 
 /** Those in force or due soon, those that color today, and with no verdict every Red one. */
@@ -71,13 +92,19 @@ export function canRetry(outlook: Outlook): boolean {
   return lacksWind || saved?.because === 'sourceDown' || today.gaps.some((gap) => !NO_RETRY_GAPS.includes(gap));
 }
 
-/** The band, the reason and the timing, as a screen reader hears them. */
-export function spoken({ word, reason, timing }: Summary): string {
-  return `${word}: ${[reason, timing].filter(Boolean).join('; ')}.`;
+const spokenCaution = ({ text, note }: CautionLine): string => (note === null ? text : `${text}. ${note}`);
+
+/** The band and what leads the card, as a screen reader hears them. */
+export function spoken(summary: Summary): string {
+  const { word, reason, timing } = summary;
+  const leading = leadingCautions(summary);
+  const band = leading.length === 0 ? word : `${word}, ${t('badge.cautions', { count: leading.length })}`;
+  return `${band}: ${[...leading.map(spokenCaution), reason, timing].filter(Boolean).join('; ')}.`;
 }
 
 /** The same with every line under them, for a day that is one button. */
 export function spokenInFull(summary: Summary): string {
-  const lines = [summary.window?.text, ...summary.gaps, ...summary.cautions.map(({ text }) => text)];
+  const { window, measured, gaps } = summary;
+  const lines = [window?.text, window?.ashore, measured, ...gaps, ...trailingCautions(summary).map(spokenCaution)];
   return [spoken(summary), ...lines.filter(Boolean).map((line) => `${line}.`)].join(' ');
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLocalTime } from '../../hooks/useLocalTime';
 import { t } from '../../i18n';
-import { formatDay } from '../../i18n/format';
+import { formatDay, unbroken } from '../../i18n/format';
 import { highAndLow, judgeDay } from '../../lib/badge/day';
 import type { Evidence } from '../../lib/badge/hour';
 import { middleOf } from '../../lib/time/span';
@@ -14,7 +14,7 @@ import { Tappable } from '../../ui/Tappable';
 import { AppText } from '../../ui/AppText';
 import { LevelShape } from '../badge/LevelShape';
 import { bareText, figureText } from '../badge/phrases';
-import { spokenInFull, summarizeDay } from '../badge/summary';
+import { leadingCautions, spokenInFull, summarizeDay } from '../badge/summary';
 
 type Props = { evidence: Evidence; daysAhead: number };
 
@@ -33,7 +33,8 @@ export function DayRow({ evidence, daysAhead }: Props): ReactElement {
     gust: figureText(day.findings, 'gust', units),
     rain: figureText(day.findings, 'precipitation', units),
   });
-  const notes = [...summary.gaps, ...summary.cautions.map(({ kind }) => t(`caution.short.${kind}`))];
+  const cautions = summary.cautions.map(({ kind }) => t(`caution.short.${kind}`));
+  const notes = [summary.window?.ashore, ...summary.gaps, ...cautions].filter(Boolean);
   return (
     <Tappable
       aria-label={`${formatDay(day.date.start, now, zone)}. ${spokenInFull(summary)} ${figures}`}
@@ -42,23 +43,23 @@ export function DayRow({ evidence, daysAhead }: Props): ReactElement {
       style={styles.row}
       testID="forecast.day"
     >
-      <LevelShape level={day.level} size={28} />
+      <LevelShape level={day.level} size={28} hasCautions={leadingCautions(summary).length > 0} />
       <View style={styles.words}>
         <AppText>
           <AppText kind="bold">{formatDay(day.date.start, now, zone, true)}</AppText>
           {' · '}
           <AppText testID="forecast.level">{summary.word}</AppText>
           {': '}
-          <AppText testID="forecast.reason">{summary.reason}</AppText>
+          <AppText testID="forecast.reason">{unbroken(summary.reason)}</AppText>
         </AppText>
         {summary.window && (
           <AppText kind="bold" testID="forecast.window">
-            {summary.window.text}
+            {unbroken(summary.window.text)}
           </AppText>
         )}
         {notes.length > 0 && (
           <AppText kind="captionStrong" testID="forecast.notes">
-            {notes.join(' · ')}
+            {unbroken(notes.join(' · '))}
           </AppText>
         )}
         <AppText kind="caption" muted>

@@ -3,18 +3,21 @@ import { StyleSheet, View } from 'react-native';
 
 import { t } from '../../i18n';
 import { formatClock, type Local } from '../../i18n/format';
-import { thunderIn } from '../../lib/badge/cautions';
 import type { Day } from '../../lib/badge/day';
 import { type Evidence, type Hour, worstOf } from '../../lib/badge/hour';
 import { RULES } from '../../lib/badge/rules';
+import { spellsOf } from '../../lib/badge/spells';
 import { useTextScale } from '../../theme/textScale';
 import { SPACE, TYPE } from '../../theme/tokens';
 import { useContentWidth } from '../../theme/useContentWidth';
 import { usePalette } from '../../theme/usePalette';
 import { Icon } from '../../ui/Icon';
 import { AppText } from '../../ui/AppText';
-import { LevelShape, toneOf } from '../badge/LevelShape';
-import { figureText, hoursText, levelWord, measureText } from '../badge/phrases';
+import { toneOf } from '../badge/LevelShape';
+import { figureText, levelWord, measureText } from '../badge/phrases';
+import { spellsText } from '../badge/timingText';
+import { barsWithFigures } from './barFigures';
+import { HourMarks, HourShape } from './HourMarks';
 
 type Props = { day: Day; evidence: Evidence; local: Local };
 
@@ -23,7 +26,7 @@ const BARS_HEIGHT = 56;
 const MOST_BAR_WIDTH = 72;
 const MOST_MARK_SIZE = 16;
 const GUST_OPACITY = 0.45;
-const FIGURE_WIDTH = 17;
+const FIGURE_WIDTH = 15;
 const TIME_WIDTH = 42;
 const LEAST_HOURS_PER_TIME = 3;
 
@@ -51,11 +54,12 @@ export function WindArrow({
 
 /** The bars as a screen reader hears them: each run of one color, then the strongest wind. */
 export function spokenBars(day: Day, local: Local): string {
-  const starts = day.hours.filter((hour, index) => index === 0 || hour.level !== day.hours[index - 1]?.level);
-  const runs = starts.map(({ level, start }, index) => {
-    const when = hoursText({ start, end: starts[index + 1]?.start ?? day.span.end }, day, local);
-    return t('timing.line', { level: levelWord(level), when });
-  });
+  const runs = [...new Set(day.hours.map(({ level }) => level))]
+    .flatMap((level) => spellsOf(day, (hour) => hour.level === level).map((spell) => ({ level, spell })))
+    .sort((a, b) => a.spell.start - b.spell.start)
+    .map(({ level, spell }) =>
+      t('timing.line', { level: levelWord(level), when: spellsText([spell], day, local.zone) }),
+    );
   const peak = (measure: 'wind' | 'gust'): string => {
     const worst = worstOf(day.findings, measure);
     return worst ? measureText(measure, worst.value, local.units) : t('common.notAvailable');
@@ -72,28 +76,24 @@ export function HourBars({ day: { hours }, evidence, local }: Props): ReactEleme
   const markSize = Math.min(Math.floor(width) - 1, MOST_MARK_SIZE);
   const tops = hours.map(topOf);
   const perMph = BARS_HEIGHT / Math.max(RULES.gust.red, ...tops);
-  // Counted from the strongest hour, so that it always has its figure.
-  const [figureStep, strongest] = [Math.ceil((FIGURE_WIDTH * scale) / width), tops.indexOf(Math.max(...tops))];
+  const hasFigure = barsWithFigures(tops, width, FIGURE_WIDTH * scale);
   const timeStep = Math.max(LEAST_HOURS_PER_TIME, Math.ceil((TIME_WIDTH * scale) / width));
-  const thundery = hours.map((hour) => thunderIn(hour, evidence).length > 0);
   const labelHeight = TYPE.tab.lineHeight * scale;
-  const figureWidth = Math.max(width, 1.5 * FIGURE_WIDTH * scale);
+  const figureWidth = Math.max(width, 1.7 * FIGURE_WIDTH * scale);
   return (
     <View aria-hidden>
       <View style={styles.row}>
         {hours.map((hour, index) => {
           const { solid } = palette[toneOf(hour.level)];
           const windHeight = Math.max(2, speedOf(hour, 'wind') * perMph);
-          // A figure can be wider than its bar, so it is lifted clear of the bars that it spans.
-          const spanned = figureStep > 1 ? tops.slice(Math.max(0, index - 1), index + 2) : [topOf(hour)];
           return (
             <View key={hour.end} style={[styles.column, { width }]} testID={`hours.bar.${hour.level ?? 'grey'}`}>
               <View style={[styles.bar, { height: Math.max(...tops) * perMph + labelHeight + 2 }]}>
-                {(index - strongest) % figureStep === 0 && (
+                {hasFigure[index] && (
                   <AppText
                     kind="tab"
                     centered
-                    style={[styles.figure, { width: figureWidth, bottom: Math.max(...spanned) * perMph + 1 }]}
+                    style={[styles.figure, { width: figureWidth, bottom: topOf(hour) * perMph + 1 }]}
                   >
                     {figureText(hour.findings, topMeasureOf(hour), local.units)}
                   </AppText>
@@ -106,9 +106,9 @@ export function HourBars({ day: { hours }, evidence, local }: Props): ReactEleme
                 />
                 <View style={{ height: windHeight, backgroundColor: solid }} />
               </View>
-              <LevelShape level={hour.level} size={markSize} />
+              <HourShape hour={hour} evidence={evidence} size={markSize} />
               <WindArrow fromDeg={hour.windFromDeg} size={markSize} />
-              {thundery[index] && <Icon name="flash" size={markSize} color={palette.text} />}
+              <HourMarks hour={hour} evidence={evidence} size={markSize} />
             </View>
           );
         })}

@@ -3,39 +3,47 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLocalTime } from '../../hooks/useLocalTime';
 import { t } from '../../i18n';
-import { formatClock, type Local } from '../../i18n/format';
-import { hasFog, thunderIn } from '../../lib/badge/cautions';
-import { type Day, reasonFor } from '../../lib/badge/day';
-import { type Evidence, type Hour, worstOf } from '../../lib/badge/hour';
+import { formatClock, type Local, unbroken } from '../../i18n/format';
+import { hasFog, hasThunder } from '../../lib/badge/cautions';
+import { causesOf, type Day } from '../../lib/badge/day';
+import { type Evidence, type Finding, type Hour, worstOf } from '../../lib/badge/hour';
 import type { Measure } from '../../lib/badge/rules';
 import { useTextScale } from '../../theme/textScale';
 import { SPACE } from '../../theme/tokens';
 import { useContentWidth } from '../../theme/useContentWidth';
+import { usePalette } from '../../theme/usePalette';
+import { Icon } from '../../ui/Icon';
 import { IconLine } from '../../ui/IconLine';
 import { RowList } from '../../ui/Rows';
 import { AppText } from '../../ui/AppText';
-import { LevelShape } from '../badge/LevelShape';
-import { compassPoint, figureText, levelWord, measureText, windUnitText } from '../badge/phrases';
+import { compassPoint, figureText, levelWord, measureText, reasonText, windUnitText } from '../badge/phrases';
 import { WindArrow } from './HourBars';
+import { HourShape } from './HourMarks';
 
 const COLUMNS = ['wind', 'gust', 'air', 'precipitation'] as const;
 const WIDTHS = { time: 48, wind: 40, gust: 40, air: 38, precipitation: 42 };
 // With less room than this, each hour is written out in words.
 const TABLE_WIDTH = 340;
 const SHAPE_SIZE = 20;
+const BOLT_SIZE = 16;
 
-/** What gave the hour its color, and any thunder or fog in it. */
-function causeText(hour: Hour, evidence: Evidence): string {
-  const reason = hour.level === 'green' ? undefined : reasonFor(hour.level, hour.findings);
-  return [
-    reason?.kind === 'advisory' && reason.notice.event,
-    reason?.kind === 'measure' && t(`measure.${reason.measure}.cause`),
-    (reason?.kind === 'gap' || hour.level === null) && t('hours.unchecked'),
-    thunderIn(hour, evidence).length > 0 && t('caution.short.thunder'),
+/** A cause by name, with its figure if no column holds that. */
+function causeText(cause: Finding, { units }: Local): string {
+  if (cause.kind === 'gap') return t('hours.unchecked');
+  if (cause.kind === 'advisory' || COLUMNS.every((column) => column !== cause.measure)) return reasonText(cause, units);
+  const name = t(`measure.${cause.measure}.cause`);
+  return cause.origin === 'station' ? t('hours.measured', { cause: name }) : name;
+}
+
+/** Every cause of the hour's color, and any thunder or fog in it. */
+function causesText(hour: Hour, evidence: Evidence, local: Local): string {
+  const causes = [
+    ...causesOf(hour.level, hour.findings).map((cause) => causeText(cause, local)),
+    hour.level === null && t('hours.unchecked'),
+    hasThunder(hour, evidence) && t('caution.short.thunder'),
     hasFog(hour, evidence) && t('caution.short.fog'),
-  ]
-    .filter(Boolean)
-    .join(', ');
+  ];
+  return [...new Set(causes)].filter(Boolean).join(', ');
 }
 
 function figuresInWords({ findings, windFromDeg }: Hour, { units }: Local): string {
@@ -53,14 +61,20 @@ function figuresInWords({ findings, windFromDeg }: Hour, { units }: Local): stri
 type RowProps = { hour: Hour; evidence: Evidence; local: Local; isTable: boolean };
 
 function HourRow({ hour, evidence, local, isTable }: RowProps): ReactElement {
+  const { text } = usePalette();
   const scale = useTextScale().wanted;
   const time = hour.start === local.now ? t('hours.now') : formatClock(hour.start, local.zone);
-  const cause = causeText(hour, evidence);
+  const cause = causesText(hour, evidence, local);
   const figures = figuresInWords(hour, local);
   const label = t('hours.spokenRow', { time, level: levelWord(hour.level), cause: cause && `, ${cause}`, figures });
-  const shape = <LevelShape level={hour.level} size={SHAPE_SIZE} />;
+  const shape = (
+    <View style={styles.shapes}>
+      <HourShape hour={hour} evidence={evidence} size={SHAPE_SIZE} />
+      {hour.level !== 'green' && hasThunder(hour, evidence) && <Icon name="flash" size={BOLT_SIZE} color={text} />}
+    </View>
+  );
   return (
-    <View accessible role="img" aria-label={label} style={styles.row} testID="day.hour">
+    <View accessible role="group" aria-label={label} style={styles.row} testID="day.hour">
       {isTable ? (
         <>
           <AppText style={{ width: WIDTHS.time * scale }}>{time}</AppText>
@@ -84,7 +98,7 @@ function HourRow({ hour, evidence, local, isTable }: RowProps): ReactElement {
       ) : (
         <View style={styles.fill}>
           <IconLine icon={shape} kind="bold" text={[time, cause].filter(Boolean).join(' · ')}>
-            <AppText kind="caption">{figures}</AppText>
+            <AppText kind="caption">{unbroken(figures)}</AppText>
           </IconLine>
         </View>
       )}
@@ -126,6 +140,7 @@ export function HourTable({ day, evidence }: { day: Day; evidence: Evidence }): 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACE.sm - 1 },
   header: { justifyContent: 'flex-end' },
+  shapes: { flexDirection: 'row', alignItems: 'center' },
   cause: { flex: 1, paddingLeft: SPACE.xs },
   cell: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
   fill: { flex: 1 },

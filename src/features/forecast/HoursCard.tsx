@@ -7,7 +7,6 @@ import { t } from '../../i18n';
 import { type Day, isEvening, judgeDay } from '../../lib/badge/day';
 import type { Evidence } from '../../lib/badge/hour';
 import type { Judged } from '../../lib/badge/outlook';
-import { isAfterSunset } from '../../lib/sun/daylight';
 import { middleOf } from '../../lib/time/span';
 import { SPACE } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
@@ -19,6 +18,7 @@ import { windUnitText } from '../badge/phrases';
 import { spokenInFull, summarizeDay } from '../badge/summary';
 import { DayLines } from '../badge/SummaryLines';
 import { BARS_PADDING, HourBars, spokenBars } from './HourBars';
+import { MarksKey } from './HourMarks';
 
 /** A day's bars, which open its hours. Tomorrow's come with its verdict, since the badge speaks only for today. */
 function HoursCard({ day, evidence }: { day: Day; evidence: Evidence }): ReactElement {
@@ -49,11 +49,7 @@ function HoursCard({ day, evidence }: { day: Day; evidence: Evidence }): ReactEl
         </View>
         {summary && <DayLines summary={summary} id="tomorrow" />}
         <HourBars day={day} evidence={evidence} local={local} />
-        {summary && (
-          <AppText kind="caption" muted>
-            {legend}
-          </AppText>
-        )}
+        <MarksKey day={day} evidence={evidence} caption={summary && legend} />
       </Panel>
     </Tappable>
   );
@@ -62,7 +58,7 @@ function HoursCard({ day, evidence }: { day: Day; evidence: Evidence }): ReactEl
 /** Today's hours, and in the evening tomorrow's, which take their place after sunset. */
 export const HoursCards = memo(function HoursCards({ judged: { today, evidence } }: { judged: Judged }): ReactElement {
   const hasTomorrow = isEvening(today, evidence);
-  const isTodayOver = hasTomorrow && isAfterSunset(today.date, evidence.point, evidence.now);
+  const isTodayOver = hasTomorrow && today.isNight;
   return (
     <>
       {!isTodayOver && <HoursCard day={today} evidence={evidence} />}

@@ -37,8 +37,8 @@ const VerifyLine = memo(function VerifyLine({ point }: { point: Point }): ReactE
 
 export function HomeCards({ view }: { view: ConditionsView }): ReactElement {
   const { outlook, waterTemp, sources } = view;
-  // What is under the badge first appears a moment after it, so that drawing that does not delay the verdict.
-  // From then on it is drawn from the same view as the badge, so that the two always agree.
+  // The first draw leaves out what is under the badge, so that the verdict shows sooner.
+  // After that the readings and bars use the badge's own view, so that they always agree with it.
   const lagging = useDeferredValue<ConditionsView | null>(view, null);
   const hasSettled = outlook.state !== 'checking' && lagging !== null && lagging.outlook.state !== 'checking';
   const judged = outlook.state === 'judged' ? outlook : null;
@@ -46,7 +46,7 @@ export function HomeCards({ view }: { view: ConditionsView }): ReactElement {
   return (
     <>
       {judged?.saved && <StaleBanner view={view} saved={judged.saved} />}
-      <BadgeCard outlook={outlook} waterTemp={waterTemp} />
+      <BadgeCard view={view} />
       {hasSettled && <Readings hour={judged?.today.hours[0]} waterTemp={waterTemp} isWaterLoading={isWaterLoading} />}
       {hasSettled && judged !== null && !judged.today.gaps.includes('checking') && <HoursCards judged={judged} />}
       <VerifyLine point={view.place.point} />

@@ -10,7 +10,7 @@ import { type Amount, temperatureIn, type UnitName, type Units } from '../../lib
 import type { WaterTemp } from '../../lib/water/temperature';
 import { useUnits } from '../../store/preferences';
 import { useTextScale } from '../../theme/textScale';
-import { RADIUS, SPACE } from '../../theme/tokens';
+import { RADIUS, SPACE, TYPE } from '../../theme/tokens';
 import { useContentWidth } from '../../theme/useContentWidth';
 import { usePalette } from '../../theme/usePalette';
 import { Panel } from '../../ui/Panel';
@@ -20,7 +20,13 @@ import { compassPoint, figureText, waveText } from '../badge/phrases';
 import { WindArrow } from '../forecast/HourBars';
 
 type Props = { hour: Hour | undefined; waterTemp: WaterTemp | null; isWaterLoading: boolean };
-type Reading = { id: 'wind' | 'air' | 'water'; amount: Amount<UnitName | null> | null; notes: (string | false)[] };
+type Reading = {
+  id: 'wind' | 'air' | 'water';
+  amount: Amount<UnitName | null> | null;
+  /** A word to show in place of a dash when there is no amount. */
+  instead?: string;
+  notes: (string | false)[];
+};
 
 // NWS's own bands of sky cover.
 const SKIES = [
@@ -61,10 +67,9 @@ function readingsOf({ hour, waterTemp, isWaterLoading }: Props, units: Units): R
     {
       id: 'water',
       amount: waterTemp && temperatureIn(waterTemp.tempF, units),
+      instead: t(isWaterLoading ? 'weather.checking' : 'weather.unknown'),
       notes: [
-        waterTemp
-          ? t('weather.away', { distance: formatDistance(waterTemp.miles, units) })
-          : t(isWaterLoading ? 'weather.checking' : 'weather.unknown'),
+        waterTemp ? t('weather.away', { distance: formatDistance(waterTemp.miles, units) }) : t('weather.mayBeCold'),
         waveFt !== null && t('weather.waves', { height: waveText(waveFt, units) }),
       ],
     },
@@ -85,15 +90,15 @@ export const Readings = memo(function Readings(props: Props): ReactElement {
       style={[styles.boxes, isAcross && styles.across]}
       testID="weather.card"
     >
-      {readingsOf(props, units).map(({ id, amount, notes }) => (
+      {readingsOf(props, units).map(({ id, amount, instead, notes }) => (
         <Panel key={id} style={[styles.box, isAcross && styles.fill]} testID={`weather.${id}`}>
           <AppText kind="label" muted>
             {t(`weather.${id}`)}
           </AppText>
           <View style={styles.amount}>
             {id === 'wind' && fromDeg !== null && <WindArrow fromDeg={fromDeg} size={18} color={text} />}
-            <AppText kind="value">
-              {amount ? formatNumber(amount.value) : t('common.missing')}
+            <AppText kind={!amount && instead ? 'bold' : 'value'}>
+              {amount ? formatNumber(amount.value) : (instead ?? t('common.missing'))}
               {amount?.unit && <AppText kind="captionStrong" muted>{` ${t(`unit.${amount.unit}`)}`}</AppText>}
             </AppText>
           </View>
@@ -116,5 +121,5 @@ const styles = StyleSheet.create({
   across: { flexDirection: 'row' },
   fill: { flex: 1 },
   box: { alignItems: 'center', gap: 0, paddingVertical: SPACE.sm, paddingHorizontal: 2, borderRadius: RADIUS.control },
-  amount: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  amount: { flexDirection: 'row', alignItems: 'center', gap: 2, minHeight: TYPE.value.lineHeight },
 });

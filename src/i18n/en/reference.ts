@@ -39,6 +39,7 @@ export const referenceStrings = {
       do: 'Oxygen',
       turbidity: 'Turbidity',
     },
+    trend: { rising: 'rising', falling: 'falling', steady: 'steady' },
     unit: { do: 'mg/L', turbidity: 'FNU' },
   },
   rules: {

@@ -6,7 +6,7 @@ import { valuesDuring } from '../weather/forecast';
 import { type Evidence, type Finding, type Hour, isSpeed, judgeHour, verdictOn, worstOf } from './hour';
 import { byPriority } from './notices';
 import { cellWith } from './readers';
-import { type Gap, GAPS, isBetter, type Level, type Measure, MEASURES, RULES } from './rules';
+import { type Gap, GAPS, type Level, type Measure, MEASURES, RULES } from './rules';
 
 export type Day = {
   daysAhead: number;
@@ -20,6 +20,8 @@ export type Day = {
   hourAfter: Hour;
   /** When the sun is up, on this day and its neighbors. */
   light: Span[];
+  /** It is today, and the sun has set or does not rise. */
+  isNight: boolean;
   findings: Finding[];
   /** Null when there is too little wind data for a verdict. */
   level: Level | null;
@@ -42,19 +44,31 @@ export function judgedHours(date: Span, point: Point, now: number): Span[] {
   return splitIntoHours({ start: now, end: Math.max(lastLight, nextHour(now) + NEXT_HOURS * HOUR_MS) });
 }
 
-/** The first rule that has the color, at its worst. Green is explained by its strongest wind. */
-export function reasonFor(level: Level | null, findings: Finding[]): Finding | undefined {
-  if (level === 'green') return worstOf(findings, 'wind');
-  const causes = findings.filter((finding) => finding.level === level);
-  const advisories = causes.filter((each) => each.kind === 'advisory').sort((a, b) => byPriority(a.notice, b.notice));
-  const measures = MEASURES.flatMap((measure) => worstOf(causes, measure) ?? []);
+/** Every rule that has a color, each once and at its worst, in the order in which they are given as the reason. */
+export function causesOf(level: Level | null, findings: Finding[]): Finding[] {
+  const fired = findings.filter((finding) => finding.level === level && level !== 'green');
+  const advisories = fired.filter((each) => each.kind === 'advisory').sort((a, b) => byPriority(a.notice, b.notice));
+  const measures = MEASURES.flatMap((measure) => worstOf(fired, measure) ?? []);
   // Speeds go by their fraction of the Red limit. They are reversed first, so that a tie goes to the gust.
   const speeds = measures
     .filter(isSpeed)
     .reverse()
     .sort((a, b) => b.value * RULES[a.measure].red - a.value * RULES[b.measure].red);
-  const gaps = GAPS.flatMap((gap) => causes.filter((each) => each.kind === 'gap' && each.gap === gap));
-  return advisories[0] ?? speeds[0] ?? measures[0] ?? gaps[0];
+  const gaps = GAPS.flatMap((gap) => fired.filter((each) => each.kind === 'gap' && each.gap === gap));
+  const causes = [...advisories, ...speeds, ...measures, ...gaps];
+  return causes.filter((cause, index) => causes.findIndex((each) => isSameRule(each, cause)) === index);
+}
+
+/** Whether two findings are of one measure, one kind of advisory or one gap. */
+export function isSameRule(a: Finding, b: Finding): boolean {
+  if (a.kind === 'measure') return b.kind === 'measure' && a.measure === b.measure;
+  if (a.kind === 'advisory') return b.kind === 'advisory' && a.notice.event === b.notice.event;
+  return b.kind === 'gap' && a.gap === b.gap;
+}
+
+/** The first rule that has the color, at its worst. Green is explained by its strongest wind. */
+export function reasonFor(level: Level | null, findings: Finding[]): Finding | undefined {
+  return level === 'green' ? worstOf(findings, 'wind') : causesOf(level, findings)[0];
 }
 
 /** A day takes the color of its worst judged hour. */
@@ -71,16 +85,8 @@ export function judgeDay(evidence: Evidence, daysAhead: number): Day {
   const level = verdictOn(findings, missing);
   const gaps = GAPS.filter((gap) => findings.some((each) => each.kind === 'gap' && each.gap === gap));
   const reason = reasonFor(level, findings);
-  return { daysAhead, date, span, hours, hourAfter, light, findings, level, reason, gaps, missing };
-}
-
-/** Whether a station measures enough wind to give some hour a worse color than the forecast does. */
-export function isRaisedByStation({ hours }: Day): boolean {
-  return hours.some(({ level, findings, missing }) => {
-    const forecast = findings.filter((each) => each.kind !== 'measure' || each.origin !== 'station');
-    const without = verdictOn(forecast, missing);
-    return without === null ? level !== null : isBetter(without, level);
-  });
+  const isNight = daysAhead === 0 && isAfterSunset(date, point, now);
+  return { daysAhead, date, span, hours, hourAfter, light, isNight, findings, level, reason, gaps, missing };
 }
 
 /** For the whole date. Late in the day the hourly layer has lost its earlier hours, so the daily layers fill in. */
