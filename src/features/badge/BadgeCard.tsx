@@ -64,7 +64,7 @@ function Verdict({ summary, onWhy }: { summary: Summary; onWhy?: () => void }): 
       )}
       <View style={styles.reason}>
         <AppText kind={level === null || hasCautions ? 'strong' : 'value'} testID="badge.reason">
-          {unbroken(reason)}
+          {reason}
         </AppText>
         {timing !== null && <AppText testID="badge.timing">{unbroken(timing)}</AppText>}
       </View>

@@ -26,7 +26,7 @@ const BARS_HEIGHT = 56;
 const MOST_BAR_WIDTH = 72;
 const MOST_MARK_SIZE = 16;
 const GUST_OPACITY = 0.45;
-const FIGURE_WIDTH = 15;
+const FIGURE_WIDTH = 14;
 const TIME_WIDTH = 42;
 const LEAST_HOURS_PER_TIME = 3;
 
@@ -79,7 +79,7 @@ export function HourBars({ day: { hours }, evidence, local }: Props): ReactEleme
   const hasFigure = barsWithFigures(tops, width, FIGURE_WIDTH * scale);
   const timeStep = Math.max(LEAST_HOURS_PER_TIME, Math.ceil((TIME_WIDTH * scale) / width));
   const labelHeight = TYPE.tab.lineHeight * scale;
-  const figureWidth = Math.max(width, 1.7 * FIGURE_WIDTH * scale);
+  const figureWidth = Math.max(width, 2 * FIGURE_WIDTH * scale);
   return (
     <View aria-hidden>
       <View style={styles.row}>

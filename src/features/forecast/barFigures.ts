@@ -1,4 +1,6 @@
-const GAP = 2;
+const GAP = 3;
+// A bar's margin and rounded corner leave a figure this much room on each side.
+const SLACK = 2;
 
 /**
  * Which bars get a figure on top. The tallest always does. A figure is left out where it would touch another,
@@ -6,7 +8,7 @@ const GAP = 2;
  */
 export function barsWithFigures(heights: number[], barWidth: number, figureWidth: number): boolean[] {
   const barsApart = Math.ceil((figureWidth + GAP) / barWidth);
-  const overhang = Math.ceil((figureWidth - barWidth) / 2 / barWidth);
+  const overhang = Math.ceil(((figureWidth - barWidth) / 2 - SLACK) / barWidth);
   const chosen: number[] = [];
   for (const [index, height] of [...heights.entries()].sort(([, a], [, b]) => b - a)) {
     const overhung = heights.slice(Math.max(0, index - overhang), index + overhang + 1);
