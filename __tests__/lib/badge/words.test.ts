@@ -194,9 +194,9 @@ test('the tallest bar has its figure, and no figure touches another or a taller 
       for (const index of labelled) {
         const apart = (other) => Math.abs(other - index) * barWidth;
         expect(labelled.filter((other) => other !== index && apart(other) <= figureWidth)).toEqual([]);
-        expect(tops.filter((top, other) => top > tops[index] && apart(other) < (barWidth + figureWidth) / 2 - 2)).toEqual(
-          [],
-        );
+        expect(
+          tops.filter((top, other) => top > tops[index] && apart(other) < (barWidth + figureWidth) / 2 - 2),
+        ).toEqual([]);
       }
     }),
     { seed: 20 },
