@@ -3,13 +3,17 @@ import { setTimeout as pause } from 'node:timers/promises';
 
 import { summarize } from '../src/features/badge/summary';
 import { formatAge } from '../src/i18n/format';
+import { milesToOutline } from '../src/lib/geo/lines';
 import type { Point } from '../src/lib/geo/point';
 import { US_UNITS } from '../src/lib/units/convert';
+import type { Advisory } from '../src/lib/weather/advisories';
 import type { LayerName } from '../src/lib/weather/forecast';
 import { IS_SAMPLE_DATA } from '../src/services/addresses';
 import { SourceError, withSourceLimit } from '../src/services/http';
 import { isRefusal, queuedAsker } from '../src/services/nws/ask';
 import { parseAlerts } from '../src/services/nws/parse/alerts';
+import { parseCellOutline } from '../src/services/nws/parse/grid';
+import { parseSite } from '../src/services/nws/parse/site';
 import { loadPredictions } from '../src/services/tides/predictions';
 import type { ConditionsView } from '../src/store/conditions/view';
 import { conditionsAt, NODE_ACCESS } from './lib/conditionsAt';
@@ -25,10 +29,11 @@ const WINDSOR = '42.29,-83.02';
 const MARINE_AREAS = 'PZ,AN,LM';
 const SUBORDINATE_STATION = '8533941';
 
+const INLAND: Place = { name: 'Indianapolis', lat: 39.77, lon: -86.16 };
 const RAMP: Place = { name: 'A Seattle ramp', lat: 47.603, lon: -122.33, hasWater: true };
 const GREAT_LAKE: Place = { name: 'Milwaukee', lat: 43.062, lon: -87.875, hasWater: true };
 const PLACES: Place[] = [
-  { name: 'Indianapolis', lat: 39.77, lon: -86.16 },
+  INLAND,
   RAMP,
   { name: 'Afloat off Seattle', lat: 47.603, lon: -122.355, hasWater: true, isAfloat: true },
   GREAT_LAKE,
@@ -61,7 +66,7 @@ function checkWater({ name, isAfloat }: Place, { outlook }: ConditionsView): voi
   const evidence = outlook.state === 'judged' ? outlook.evidence : null;
   const water = [evidence?.own, evidence?.otherSide].find((cell) => cell?.side === 'water')?.forecast;
   const count = (layer: LayerName): number => water?.[layer].length ?? 0;
-  print(`${name}: the aimed points find the other side of the shoreline`, {
+  print(`${name}: the aimed points find another cell across the shoreline`, {
     holds: !!evidence?.otherSide,
     got: evidence?.otherSide
       ? `the ${evidence.otherSide.side}'s grid`
@@ -76,7 +81,11 @@ function checkWater({ name, isAfloat }: Place, { outlook }: ConditionsView): voi
 function checkReadings({ sources, station, gauge, now }: ConditionsView): void {
   print('A station lists recent readings with wind', {
     holds: station !== null,
-    got: station ? `${station.name}, ${station.windMph} mph, ${formatAge(station.measuredAt, now)}` : 'none',
+    got: station ? `${station.name}, ${station.windMph} mph, ${formatAge(station.time, now)}` : 'none',
+  });
+  print("A station's listing gives its elevation", {
+    holds: station && station.elevationKm !== null,
+    got: `${station?.elevationKm ?? 'no'} km`,
   });
   const tides = 'value' in sources.tides ? sources.tides.value : null;
   print("NOAA's listing gives a tide station with highs and lows", {
@@ -87,6 +96,24 @@ function checkReadings({ sources, station, gauge, now }: ConditionsView): void {
     holds: !!gauge?.name,
     got: gauge ? `${gauge.name ?? 'unnamed'}: ${gauge.readings.map(({ parameter }) => parameter).join(', ')}` : 'none',
   });
+}
+
+function checkRiver({ sources: { river } }: ConditionsView): void {
+  const [gauge] = 'value' in river ? river.value : [];
+  print("USGS gives a stream gauge's past week in one page, with five days or more", {
+    holds: gauge !== undefined,
+    got: gauge ? `${gauge.name}, ${gauge.trend ?? 'no trend'}` : 'none',
+  });
+}
+
+async function checkGridReply({ lat, lon }: Place): Promise<Result> {
+  const { gridPath } = parseSite(await askNws(`/points/${lat},${lon}`));
+  const outline = parseCellOutline(await askNws(String(gridPath)));
+  const miles = outline && milesToOutline({ lat, lon }, outline);
+  return {
+    holds: miles === null ? null : miles < 1,
+    got: miles === null ? 'no outline' : `${miles.toFixed(1)} mi off`,
+  };
 }
 
 async function checkPlace(place: Place): Promise<void> {
@@ -114,19 +141,30 @@ async function checkPlace(place: Place): Promise<void> {
   });
   if (place.hasWater) checkWater(place, view);
   if (place === RAMP) checkReadings(view);
+  if (place === INLAND) checkRiver(view);
   if (place !== RAMP && place !== GREAT_LAKE) return;
-  const reading = 'value' in sources.thermometer ? sources.thermometer.value : undefined;
-  print(`${place.name}: NOAA gives a water temperature in °F`, {
-    holds: reading === null ? null : !!reading && reading.tempF > 27 && reading.tempF < 95,
-    got: reading ? `${reading.name}, ${reading.tempF}` : 'no thermometer within 15 mi reports',
+  const readings = 'value' in sources.thermometer ? sources.thermometer.value : null;
+  print(`${place.name}: NOAA gives its last hours of water temperature, in °F`, {
+    holds: readings?.length === 0 ? null : !!readings?.every(({ tempF }) => tempF > 27 && tempF < 95),
+    got: readings?.map(({ name, tempF }) => `${name}, ${tempF}`).join('; ') || 'no thermometer within 15 mi reports',
+  });
+}
+
+const named = (alerts: Advisory[], name: string): Advisory[] => alerts.filter(({ event }) => event === name);
+
+function printForEach(assumption: string, alerts: Advisory[], test: (alert: Advisory) => boolean): void {
+  const passed = alerts.filter(test).length;
+  print(assumption, {
+    holds: alerts.length === 0 ? null : passed === alerts.length,
+    got: `${passed} of ${alerts.length}`,
   });
 }
 
 async function checkAlerts(): Promise<void> {
-  const marineIds: string[] = [];
+  let marine: Advisory[] = [];
   await check('Marine alerts are readable, and their areas line up with their zones', async () => {
     const { live, isWhole } = parseAlerts(await askNws(`/alerts/active?area=${MARINE_AREAS}`));
-    marineIds.push(...live.map(({ id }) => id));
+    marine = live;
     const named = live.filter(({ areaNames }) => areaNames.length > 0).length;
     return {
       holds: isWhole && (live.length === 0 ? null : named === live.length),
@@ -135,9 +173,24 @@ async function checkAlerts(): Promise<void> {
   });
   await check('A point on land is given no marine alert', async () => {
     const { live } = parseAlerts(await askNws(`/alerts/active?point=${RAMP.lat},${RAMP.lon}`));
-    const marine = live.filter(({ id }) => marineIds.includes(id)).length;
-    return { holds: marineIds.length === 0 ? null : marine === 0, got: `${marine} of its ${live.length} are marine` };
+    const both = live.filter(({ id }) => marine.some((each) => each.id === id)).length;
+    return { holds: marine.length === 0 ? null : both === 0, got: `${both} of its ${live.length} are marine` };
   });
+  printForEach('A Small Craft Advisory has the VTEC code SC.Y', named(marine, 'Small Craft Advisory'), ({ codes }) =>
+    codes.includes('SC.Y'),
+  );
+  printForEach(
+    'A Special Marine Warning has an outline',
+    named(marine, 'Special Marine Warning'),
+    ({ outline }) => outline !== null,
+  );
+  await pause(PAUSE_MS);
+  const floods = await askNws('/alerts/active?event=Flood%20Warning').then(parseAlerts, () => null);
+  printForEach(
+    'A Flood Warning says when it was sent',
+    named(floods?.live ?? [], 'Flood Warning'),
+    ({ sentAt }) => sentAt !== null,
+  );
 }
 
 async function main(): Promise<void> {
@@ -149,6 +202,7 @@ async function main(): Promise<void> {
       (error: unknown) => ({ holds: isRefusal(error, 404, 'InvalidPoint'), got: describe(error) }),
     ),
   );
+  await check("A grid's outline lies at the point that it was looked up for", () => checkGridReply(INLAND));
   await checkAlerts();
   await check('A subordinate tide station gives highs and lows', async () => {
     const tides = await withSourceLimit((signal) =>

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { answer } from '../../fixtures/answer';
 import { problem } from '../../fixtures/nws';
-import { BEACH, RAMP } from '../../fixtures/scenarios';
+import { BEACH, INLAND, RAMP } from '../../fixtures/scenarios';
 import { standIn } from '../../fixtures/standIn';
 import { listen } from '../../scripts/lib/listen';
 
@@ -21,13 +21,25 @@ const WORLD = {
   ...RAMP,
   waterAt,
   thermometer: { tempF: 50 },
-  alerts: [{ event: 'Small Craft Advisory', on: 'water' }],
+  alerts: [
+    { event: 'Small Craft Advisory', on: 'water', wire: { parameters: { VTEC: ['/O.NEW.KSEW.SC.Y.0001./'] } } },
+    { event: 'Special Marine Warning', on: 'water', outline: [RAMP.place] },
+    { event: 'Flood Warning', on: 'land' },
+  ],
 };
 
 function healthy(scene, url) {
   if (url.pathname === '/points/42.29,-83.02') return problem(404, 'InvalidPoint');
-  const href = url.href.replace(/area=.*/, 'zone=PZZ135').replace('8533941', '9000002');
-  return answer(scene, new URL(href), Date.now());
+  const href = url.href
+    .replace(/area=.*/, 'zone=PZZ135')
+    .replace(/event=.*/, 'point=39.77,-86.16')
+    .replace('8533941', '9000002');
+  const isInland = url.searchParams.get('bbox')?.startsWith('-86');
+  const reply = answer(isInland ? { ...scene, ...INLAND } : scene, new URL(href), Date.now());
+  const outline = JSON.stringify({ coordinates: [[0, 0.01].map((step) => [-86.16, 39.77 + step])] });
+  return url.pathname.endsWith('/10,20')
+    ? { ...reply, body: reply.body.replace('{', `{"geometry":${outline},`) }
+    : reply;
 }
 
 async function checkLive(replyTo) {
@@ -48,7 +60,7 @@ async function checkLive(replyTo) {
 
 test.concurrent('against a stand-in that behaves as assumed, every line holds and says what came back', async () => {
   const { code, stdout, lines } = await checkLive((url) => healthy(WORLD, url));
-  expect([lines('FAIL'), lines('n/a'), lines('ok').length, code]).toEqual([[], [], 37, 0]);
+  expect([lines('FAIL'), lines('n/a'), lines('ok').length, code]).toEqual([[], [], 43, 0]);
   expect(stdout).toMatch(/^These are not the official addresses/);
   expect(stdout).toContain('Afloat off Seattle: /points calls it marine, and names its zone: marine, PZZ135');
 });
@@ -66,7 +78,8 @@ test.concurrent('each assumption that a stand-in breaks is named, and fails the 
   const failed = lines('FAIL').join('\n');
   for (const expected of [
     /Guam: the marine cell has wind and gusts: 1 wind, 0 gust/,
-    /every source answers a load, .*: tides refused/,
+    /every source answers a load, .*: water refused, river refused, tides refused/,
+    /USGS gives a stream gauge's past week .*: none/,
     /USGS gives fresh readings, .*: unnamed/,
     /A point abroad is a 404 InvalidPoint: refused 500/,
     /A subordinate tide station .*: refused 500/,

@@ -3,47 +3,31 @@ import * as v from 'valibot';
 
 import { gaugeText, readingText } from '../../src/features/water/wording';
 import { pointAt } from '../../src/lib/geo/point';
-import { HOUR_MS, MINUTE_MS } from '../../src/lib/time/span';
+import { HOUR_MS } from '../../src/lib/time/span';
 import { US_UNITS } from '../../src/lib/units/convert';
-import { nearestGauge, waterReportSchema } from '../../src/lib/water/report';
+import { nearestGauge, poolGauges, waterReportSchema } from '../../src/lib/water/report';
 import { waterTemperature } from '../../src/lib/water/temperature';
-import { withSourceLimit } from '../../src/services/http';
 import { loadWater } from '../../src/services/water/loadWater';
 import { loopbackSource } from '../support/loopback';
 import { hasShared, sharedText } from '../support/shared';
-
-const NOW = Date.parse('2027-01-06T15:00Z');
-const RAMP = { lat: 39.77, lon: -86.16 };
-const CODES = { temp: '00010', gage: '00065', elevation: '62614', do: '00300', ph: '00400', turbidity: '63680' };
-
-function sensor(parameter, value, { id = 'USGS-1', miles = 2, bearing = 0, minutesOld = 20, ...properties } = {}) {
-  const { lat, lon } = pointAt(RAMP, miles, bearing);
-  return {
-    geometry: { type: 'Point', coordinates: [lon, lat] },
-    properties: {
-      monitoring_location_id: id,
-      parameter_code: CODES[parameter],
-      time: new Date(NOW - minutesOld * MINUTE_MS).toISOString().replace('.000Z', '+00:00'),
-      value,
-      approval_status: 'Provisional',
-      qualifier: null,
-      ...properties,
-    },
-  };
-}
-
-const site = (id, name, type = 'ST') => ({ id, properties: { monitoring_location_name: name, site_type_code: type } });
-const collection = (features, links = []) => ({ body: { type: 'FeatureCollection', features, links } });
+import { CODES, collection, isNames, NOW, RAMP, sensor, sessionOn, site } from '../support/usgs';
 
 const usgs = loopbackSource();
-const isNames = (url) => url.pathname.includes('monitoring-locations');
-const load = (point = RAMP, now = NOW) => withSourceLimit((signal) => loadWater(usgs.access, point, now, signal));
-const coldWater = (report, now) => waterTemperature(report, null, now).cold;
+const load = (point = RAMP, now = NOW, report = () => {}) => loadWater(sessionOn(usgs, { point, now }), report);
+const tempOf = (report, now = NOW) => waterTemperature(report, [], now, now);
 const captionOf = (gauge, now = NOW) => gaugeText(gauge, { now, zone: 'America/Chicago', units: US_UNITS });
 const valuesOf = (gauge) => Object.fromEntries(gauge.readings.map(({ parameter, value }) => [parameter, value]));
 
 function serve(readings, names = collection([site('USGS-1', 'WHITE RIVER')])) {
   usgs.answer = (url) => (isNames(url) ? names : readings);
+}
+
+/** What is reported by a load whose names fail. */
+async function loadUnnamed(point = RAMP, now = NOW) {
+  const report = jest.fn();
+  await expect(load(point, now, report)).rejects.toHaveProperty('failure');
+  expect(report).toHaveBeenCalledTimes(1);
+  return report.mock.calls[0][0];
 }
 
 async function gaugeFrom(...features) {
@@ -123,7 +107,22 @@ test('of two sensors for one parameter, the newer counts', async () => {
   expect(valuesOf(await gaugeFrom(...sensors))).toEqual({ gage: 2 });
 });
 
-test.each(['62614', '62615', '62619', '62620'])(
+test.each([
+  ['temp', '20', '9', 48.2],
+  ['gage', '2', '3', 3],
+])('of two %s sensors at one time, the order of the rows does not decide', async (parameter, a, b, value) => {
+  const rows = [sensor(parameter, a, { time_series_id: 'a' }), sensor(parameter, b, { time_series_id: 'b' })];
+  for (const order of [rows, rows.toReversed()]) {
+    expect(valuesOf(await gaugeFrom(...order))).toEqual({ [parameter]: expect.closeTo(value) });
+  }
+});
+
+test('code 00011 is a temperature that is already in °F', async () => {
+  expect(valuesOf(await gaugeFrom(sensor('temp', '48.2', { parameter_code: '00011' })))).toEqual({ temp: 48.2 });
+  expect(usgs.asked[0].searchParams.get('parameter_code').split(',')).toContain('00011');
+});
+
+test.each(['00062', '62614', '62615', '62619', '62620'])(
   "a lake or estuary's gauge, code %s, is a surface elevation",
   async (code) => {
     const gauge = await gaugeFrom(
@@ -171,7 +170,10 @@ test("a later page is read from USGS's own host, whatever its link names", async
     [sensor('gage', '1', { id: 'USGS-2', miles: 9 })],
     [{ rel: 'next', href: 'http://127.0.0.1:1/x?cursor=2' }],
   );
-  usgs.answer = (url) => (url.searchParams.has('cursor') ? collection([sensor('gage', '2')]) : first);
+  usgs.answer = (url) => {
+    if (isNames(url)) return collection([site('USGS-1', 'WHITE RIVER')]);
+    return url.searchParams.has('cursor') ? collection([sensor('gage', '2')]) : first;
+  };
   expect(nearestGauge(await load(), NOW).id).toBe('USGS-1');
 });
 
@@ -195,10 +197,15 @@ test.each([
 test.each([
   ['a 429', { status: 429, body: {} }],
   ['a web page', { body: '<html>' }],
+  ['no site at all', collection([])],
   ['silence', null],
-])('after %s for the names, the readings stand', async (_name, names) => {
+])('after %s for the names, the readings stand and the load fails', async (_name, names) => {
   serve(collection([sensor('gage', '3.2')]), names);
-  expect(nearestGauge(await load(), NOW)).toMatchObject({ id: 'USGS-1', name: null, readings: [{ value: 3.2 }] });
+  expect(nearestGauge(await loadUnnamed(), NOW)).toMatchObject({
+    id: 'USGS-1',
+    name: null,
+    readings: [{ value: 3.2 }],
+  });
   expect(usgs.asked).toHaveLength(2);
 });
 
@@ -207,7 +214,7 @@ test('a saved report loses each reading as it goes stale', async () => {
   const report = await load();
   const later = (hours) => [
     nearestGauge(report, NOW + hours * HOUR_MS)?.id,
-    coldWater(report, NOW + hours * HOUR_MS)?.tempF,
+    tempOf(report, NOW + hours * HOUR_MS)?.tempF,
   ];
   expect([later(0), later(2), later(7)]).toEqual([
     ['USGS-1', 41],
@@ -220,35 +227,88 @@ test('as of the time it was loaded, a saved report keeps its gauge and tells its
   expect(captionOf(await gaugeFrom(sensor('gage', '1')), NOW + 72 * HOUR_MS)).toContain('2 mi away, 3 days ago');
 });
 
+describe('pooled reports', () => {
+  const DOWN = { status: 500, body: '' };
+  const reportOf = (...sensors) => (serve(collection(sensors)), load());
+  const shown = (...reports) => valuesOf(nearestGauge(poolGauges(reports, RAMP), NOW));
+
+  test('an older reading replaces nothing, an equal stamp does, and a missing one is kept', async () => {
+    const held = await reportOf(sensor('temp', '5'), sensor('gage', '1'), sensor('ph', '7'), sensor('do', '9'));
+    const later = await reportOf(
+      sensor('temp', '0', { minutesOld: 30 }),
+      sensor('gage', '0.5'),
+      sensor('ph', '8', { minutesOld: 5 }),
+    );
+    expect(shown(held, later, await reportOf())).toEqual({ temp: 41, gage: 0.5, ph: 8, do: 9 });
+  });
+
+  test("cold water is ended by its own sensor, and not by the site's other one", async () => {
+    const cold = await reportOf(sensor('temp', '5'));
+    const other = await reportOf(sensor('temp', '20', { minutesOld: 5, time_series_id: 'other' }));
+    expect([shown(cold, other), shown(other, cold)]).toEqual([{ temp: 41 }, { temp: 41 }]);
+    expect(shown(cold, await reportOf(sensor('temp', '20', { minutesOld: 5 })))).toEqual({ temp: 68 });
+  });
+
+  test('after a move, distances are measured again and what is out of reach goes', async () => {
+    const held = await reportOf(sensor('temp', '5'), sensor('gage', '1', { id: 'USGS-2', miles: 20, bearing: 180 }));
+    const after = (miles) => poolGauges([held], pointAt(RAMP, miles, 0));
+    expect(after(11).gauges).toMatchObject([{ id: 'USGS-1', miles: expect.closeTo(9) }]);
+    expect([tempOf(after(11))?.tempF, tempOf(after(13))]).toEqual([41, null]);
+  });
+
+  test('a gauge at 46 °F gives its caution once its name has come, and keeps it when the names fail again', async () => {
+    const readings = collection([sensor('temp', '7.8')]);
+    serve(readings, DOWN);
+    const unnamed = await loadUnnamed();
+    serve(readings);
+    expect(tempOf(unnamed)).toBeNull();
+    const pooled = poolGauges([unnamed, await load(), unnamed], RAMP);
+    expect(tempOf(pooled)).toMatchObject({ name: 'WHITE RIVER', tempF: expect.closeTo(46.04) });
+  });
+
+  test('a site that proves to be a well goes, and does not return when the names fail again', async () => {
+    serve(collection([sensor('temp', '11')]), DOWN);
+    const unnamed = await loadUnnamed();
+    serve(collection([sensor('temp', '11')]), collection([site('USGS-1', 'WELL 7', 'GW')]));
+    const saved = v.parse(waterReportSchema, JSON.parse(JSON.stringify(poolGauges([unnamed, await load()], RAMP))));
+    expect([saved.gauges, poolGauges([saved, unnamed], RAMP).gauges]).toEqual([[], []]);
+    expect(poolGauges([saved], pointAt(RAMP, 30, 90)).wells).toEqual([]);
+  });
+
+  test('what the release saved opens whole, and gives way to a newer reading', async () => {
+    const { value } = require('../store/conditions/format2.json').sources.water;
+    const saved = v.parse(waterReportSchema, value);
+    expect(poolGauges([saved], RAMP)).toMatchObject(value);
+    const [{ id, readings }] = value.gauges;
+    const now = readings[0].time + HOUR_MS;
+    serve(collection([sensor('temp', '25', { id, time: new Date(now).toISOString() })]), collection([site(id, 'A')]));
+    const pooled = poolGauges([saved, await load(RAMP, now)], RAMP);
+    expect(valuesOf(nearestGauge(pooled, now))).toMatchObject({ temp: 77, gage: 4.37 });
+  });
+});
+
 describe('cold water', () => {
-  test.each([
-    ['the names fail', { status: 429, body: {} }],
-    ['the names leave it out', collection([])],
-  ])('is not read from a site of unknown type, as when %s', async (_name, names) => {
-    serve(collection([sensor('temp', '11')]), names);
+  test('is not read from a site that the names leave out', async () => {
+    serve(collection([sensor('temp', '11')]), collection([site('USGS-2', 'ANOTHER')]));
     const report = await load();
-    expect(waterTemperature(report, null, NOW)).toEqual({ nearest: null, cold: null });
+    expect(tempOf(report)).toBeNull();
     expect(captionOf(nearestGauge(report, NOW))).toContain('It may be a well');
+  });
+
+  test('is read from the colder of two sensors, though the warmer is newer', async () => {
+    serve(collection([sensor('temp', '20', { minutesOld: 5, time_series_id: 'top' }), sensor('temp', '5')]));
+    expect(tempOf(await load()).tempF).toBe(41);
   });
 
   test('is read from a stream that has no name', async () => {
     serve(collection([sensor('temp', '5')]), collection([site('USGS-1', null)]));
-    expect(coldWater(await load(), NOW)).toMatchObject({ tempF: 41, name: 'USGS-1' });
-  });
-
-  test.each([
-    ['15.2', 9.9, 59],
-    ['15.3', 9.9, undefined],
-    ['4', 10.1, undefined],
-  ])('%s °C at %d mi gives %s', async (celsius, miles, tempF) => {
-    serve(collection([sensor('temp', celsius, { miles })]));
-    expect(coldWater(await load(), NOW)?.tempF).toBe(tempF);
+    expect(tempOf(await load(), NOW)).toMatchObject({ tempF: 41, name: 'USGS-1' });
   });
 
   test('is found behind any number of nearer gauges without a thermometer', async () => {
     const nearer = Array.from({ length: 200 }, (_, index) => sensor('gage', '1', { id: `USGS-9${index}` }));
     serve(collection([...nearer, sensor('temp', '5', { miles: 8 })]));
-    expect(coldWater(await load(), NOW)).toMatchObject({ tempF: 41, miles: expect.closeTo(8) });
+    expect(tempOf(await load(), NOW)).toMatchObject({ tempF: 41, miles: expect.closeTo(8) });
   });
 });
 
@@ -278,9 +338,23 @@ describe('cold water', () => {
   test('Pennsylvania, with a 404 for the names', async () => {
     const now = Date.parse('2026-10-13T19:45Z');
     serve(recorded('pennsylvania-latest-temperature'), recorded('error-404', 404));
-    const report = await load({ lat: 41, lon: -77.5 }, now);
+    const report = await loadUnnamed({ lat: 41, lon: -77.5 }, now);
     expect(summary(report)).toEqual([[null, { temp: expect.closeTo(56.84), gage: 2.64 }]]);
-    expect(coldWater(report, now)).toBeNull();
+    expect(tempOf(report, now)).toBeNull();
+  });
+
+  test('the Bronx River, with all five readings', async () => {
+    const now = Date.parse('2026-11-08T14:30Z');
+    serve(recorded('bronx-river-latest'), collection([site('USGS-01302020', 'BRONX RIVER')]));
+    const report = await load({ lat: 40.85, lon: -73.88 }, now);
+    expect(nearestGauge(report, now).readings.map((reading) => readingText(reading, US_UNITS))).toEqual([
+      'Temp 56°F',
+      'Level 0.6 ft',
+      'pH 7.4',
+      'Oxygen 5.7 mg/L',
+      'Turbidity 2.1 FNU',
+    ]);
+    expect(tempOf(report, now)).toMatchObject({ name: 'BRONX RIVER', tempF: expect.closeTo(55.76) });
   });
 
   test('every field asked for is one that USGS lists', async () => {

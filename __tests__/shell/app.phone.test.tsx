@@ -116,7 +116,10 @@ test('an approximate location is Yellow whatever its accuracy, lasts ten minutes
   const coarse = { ios: { ios: { accuracy: 'reduced' } }, android: { android: { accuracy: 'coarse' } } }[Platform.OS];
   Location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'granted', granted: true, ...coarse });
   Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
-  const eightMinutesOld = { coords: { ...position(phone.scene.place).coords, accuracy: 2000 } };
+  const eightMinutesOld = {
+    coords: { ...position(phone.scene.place).coords, accuracy: 2000 },
+    timestamp: Date.now() - 8 * 60_000,
+  };
   Location.getLastKnownPositionAsync.mockImplementation(async ({ maxAge, requiredAccuracy = Infinity }) =>
     maxAge >= 8 * 60_000 && requiredAccuracy >= 2000 ? eightMinutesOld : null,
   );
@@ -131,12 +134,29 @@ test('a fix that is vaguer than 3 mi is Yellow too', async () => {
   await phone.install();
   const report = (accuracy) =>
     act(() =>
-      Location.watchPositionAsync.mock.calls[0][1]({ coords: { ...position(phone.scene.place).coords, accuracy } }),
+      Location.watchPositionAsync.mock.calls[0][1]({
+        coords: { ...position(phone.scene.place).coords, accuracy },
+        timestamp: Date.now(),
+      }),
     );
   report(4800);
   expect(badge()).toEqual(GREEN);
   report(4900);
   expect(badge()).toEqual(['Yellow', 'Location is approximate']);
+});
+
+test('a cached position from the watcher is ignored, and a fresh one is followed', async () => {
+  await phone.install();
+  phone.scene = { ...phone.scene, weather: () => ({ gustMph: 22 }) };
+  const elsewhere = position({ ...phone.scene.place, lat: phone.scene.place.lat + 0.1 });
+  const report = async (minutesOld) => {
+    act(() =>
+      Location.watchPositionAsync.mock.calls[0][1]({ ...elsewhere, timestamp: Date.now() - minutesOld * 60_000 }),
+    );
+    await pass();
+    return badge();
+  };
+  expect([await report(180), await report(0)]).toEqual([GREEN, ['Red', 'Gusts 22 mph']]);
 });
 
 test('the timers heal a failure and reload within ten minutes, and rest in the background', async () => {
@@ -264,7 +284,7 @@ describe('saved places', () => {
     phone.isCutOff = false;
     await phone.restart();
     expect(savedFiles().map((each) => JSON.parse(each.textSync()))).toMatchObject([
-      { version: 2, name: 'Seattle, WA' },
+      { version: 3, name: 'Seattle, WA' },
     ]);
   });
 

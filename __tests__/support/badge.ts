@@ -3,7 +3,7 @@ import { pointAt } from '../../src/lib/geo/point';
 import { HOUR_MS } from '../../src/lib/time/span';
 import { US_UNITS } from '../../src/lib/units/convert';
 import { NO_ADVISORIES } from '../../src/lib/weather/advisories';
-import { initialConditions } from '../../src/store/conditions/state';
+import { initialConditions, slotsFrom } from '../../src/store/conditions/state';
 import { viewOf } from '../../src/store/conditions/view';
 
 /** Hours from midnight on 12 May 2027 in Seattle, where the sun rises at 5:36 am and sets at 8:36 pm. */
@@ -54,6 +54,8 @@ export function forecastOf(weather = {}, now = NOW, overrides = {}) {
 export const advisory = (event, overrides = {}) => ({
   id: `${event} ${overrides.start ?? ''}`,
   hazardIds: [],
+  codes: [],
+  outline: null,
   areaIds: [],
   sentAt: at(3),
   gustMph: null,
@@ -74,51 +76,57 @@ export const listing = (each, overrides = {}) => ({
   water: null,
   listedAt: NOW,
   listedNear: SEATTLE.point,
-  wasAbsent: false,
+  absentSince: null,
   ...overrides,
 });
 
-export const loaded = (value, loadedAt = NOW) => ({ value, loadedAt, failure: null, pending: false });
+export const loaded = (value, loadedAt = NOW) => ({
+  value,
+  loadedAt,
+  failure: null,
+  pending: false,
+  needsCheck: false,
+});
 
 export const advisoriesOf = (listed = [], listedAt = NOW) => ({
   ...NO_ADVISORIES,
   listings: listed.map((each) => listing(each, { listedAt })),
 });
 
+const PIER = { id: 'PIER', name: 'Pier', miles: 2, point: null, elevationKm: null, windMph: null, gustMph: null };
+
 /** The cell across the shoreline, which lies to the west. */
 export const otherSideOf = (forecast, shoreMi = 0.2) => ({
   point: pointAt(SEATTLE.point, shoreMi + 0.3, 270),
   shoreMi,
+  cellPoint: null,
   forecast,
 });
 
 /**
  * The controller's state with everything just loaded. `across` is the weather across the shoreline, if there is one.
- * `slots` overrides fields of the slots, and `state` fields of the state.
+ * `slots` overrides fields of the slots, and `state` fields of the state. `shown` describes what was on show before.
  */
 export function stateOf({ now = NOW, place = SEATTLE, weather, grid, listed, station, across, ...given } = {}) {
-  const { slots = {}, state, shoreMi, isAfloat = false, beforeReload = null, isSubscriber } = given;
+  const { slots = {}, state, shoreMi, isAfloat = false, shown, isSubscriber } = given;
   const values = {
     forecast: forecastOf(weather, now, grid),
     otherSide: across === undefined ? null : otherSideOf(across && forecastOf(across, now), shoreMi),
     advisories: advisoriesOf(listed, now),
-    station: station ? { name: 'Pier', miles: 2, measuredAt: now, windMph: null, gustMph: null, ...station } : null,
+    station: station ? [{ ...PIER, time: now, ...station }] : [],
     tides: { station: null, tides: [], until: now },
     water: { gauges: [] },
-    thermometer: null,
   };
   return {
     ...initialConditions(),
     now,
     fix: { point: place.point, isVague: false },
+    view: shown ? viewOf(stateOf(shown)) : null,
     snapshots: isSubscriber ? [] : null,
     loaded: {
       anchor: place.point,
       site: { name: null, zone: place.zone, gridPath: '/gridpoints/TST/1,1', isMarine: isAfloat, areaIds: [] },
-      slots: Object.fromEntries(
-        Object.entries(values).map(([name, value]) => [name, { ...loaded(value, now), ...slots[name] }]),
-      ),
-      beforeReload,
+      slots: slotsFrom((name) => ({ ...loaded(name in values ? values[name] : [], now), ...slots[name] })),
     },
     ...state,
   };
@@ -144,8 +152,8 @@ export function headline(shown, local) {
 export const badge = (given = {}) => headline(outlook(given), localOf(given));
 
 /** A slot whose first load is under way, or has failed. */
-export const AWAITED = { value: undefined, loadedAt: null, failure: null, pending: true };
-export const failed = (cause) => ({ ...AWAITED, failure: { cause }, pending: false });
+export const AWAITED = { value: undefined, loadedAt: null, failure: null, pending: true, needsCheck: true };
+export const failed = (cause) => ({ ...AWAITED, failure: { cause }, pending: false, needsCheck: false });
 export const REFUSED = { failure: { cause: 'refused' } };
 
 export const GREEN = 'Green: Wind up to 6 mph';

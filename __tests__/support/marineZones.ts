@@ -3,7 +3,8 @@ import fc from 'fast-check';
 import { feature } from 'topojson-client';
 
 import { movedBy, offsetFrom } from '../../src/lib/geo/flatMap';
-import { milesToLines, US_OUTLINES } from '../../src/lib/geo/outlines';
+import { milesToLines } from '../../src/lib/geo/lines';
+import { US_OUTLINES } from '../../src/lib/geo/outlines';
 import { LAND_ABROAD, WATER_ABROAD } from '../../src/lib/shore/format';
 import { patchAround } from '../../src/lib/shore/waterMap';
 import { sharedJson } from './shared';
@@ -46,6 +47,16 @@ const isAbroad = (point) => [LAND_ABROAD, WATER_ABROAD].includes(patchAround(poi
 
 const REGIONS = { atlantic: /^A/, gulf: /^G/, lakes: /^[LS]/, pacific: /^PZ/, alaska: /^PK/, islands: /^P[HMS]/ };
 export const regionOf = ({ id }) => Object.keys(REGIONS).find((name) => REGIONS[name].test(id));
+
+/** The cell that holds a point, of NWS's 2,539.7 m squares on a Lambert conformal projection at 25°N, 95°W. */
+export function gridCellAt({ lat, lon }) {
+  const radians = (degrees) => (degrees * Math.PI) / 180;
+  const cone = Math.sin(radians(25));
+  const stretch = (degrees) => Math.tan(radians(45 + degrees / 2)) ** cone;
+  const radius = ((6_371_200 / Math.tan(radians(25))) * stretch(25)) / stretch(lat);
+  const angle = cone * radians(((lon + 95 + 540) % 360) - 180);
+  return [Math.sin(angle), -Math.cos(angle)].map((part) => Math.floor((radius * part) / 2539.7) + 10_000).join();
+}
 
 const share = fc.noBias(fc.integer({ min: 0, max: RESOLUTION - 1 })).map((step) => step / RESOLUTION);
 

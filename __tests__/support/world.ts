@@ -4,7 +4,6 @@ import { answer } from '../../fixtures/answer';
 import { nwsPart } from '../../fixtures/nws';
 import { UNSTORED_LISTING } from '../../src/services/tides/stations';
 import { createController } from '../../src/store/conditions/controller';
-import { viewOf } from '../../src/store/conditions/view';
 import { headline, localOf, NOW } from './badge';
 
 const NWS = 'http://nws.invalid';
@@ -42,19 +41,23 @@ export function worldOf(scene, { perHost = Infinity, isSubscriber = false, watch
     const change = world.override(request);
     if (change === 'abort') throw new TypeError('Failed to connect');
     const usual = () => answer(world.scene, url, Date.now());
-    const { status, body, delayMs, bodyDelayMs, isDeaf } = change?.status ? change : { ...usual(), ...change };
+    const { status, body, delayMs, bodyDelayMs, isDeaf, onRead } = change?.status ? change : { ...usual(), ...change };
     // A deaf reply comes even if its request is aborted.
     const heeded = isDeaf ? new AbortController().signal : signal;
     await wait(delayMs ?? world.latency(request), heeded);
-    return { ok: status === 200, status, text: () => wait(bodyDelayMs, heeded).then(() => body) };
+    const text = async () => {
+      await wait(bodyDelayMs, heeded);
+      if (!signal.aborted) onRead?.();
+      return body;
+    };
+    return { ok: status === 200, status, text };
   };
-  const fix = () => ({ point: world.point, isVague: false });
+  const fix = () => ({ point: world.point, isVague: false, time: Date.now() });
   const watchers = new Set();
   const controller = createController({
     access: { urls: { nws: NWS, tides: OTHERS, water: OTHERS }, fetch, headers: {}, perHost },
     listings: { tides: UNSTORED_LISTING, thermometers: UNSTORED_LISTING },
     isOfflineCertain: settings.isOfflineCertain ?? false,
-    untilDrawn: settings.untilDrawn,
     findFix: async (isByUser) => {
       world.searches.push(isByUser);
       if (world.fixDelayMs) await new Promise((resolve) => setTimeout(resolve, world.fixDelayMs));
@@ -86,7 +89,7 @@ export function worldOf(scene, { perHost = Infinity, isSubscriber = false, watch
     ...settings,
     state: () => controller.store.getState(),
     slots: () => world.state().loaded.slots,
-    view: () => viewOf(world.state()),
+    view: () => world.state().view,
     asked: (part) => world.requests.filter((request) => request.part === part),
     outlook: () => world.view().outlook,
     local: () => localOf({ now: world.state().now, place: world.scene.place }),

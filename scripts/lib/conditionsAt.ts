@@ -3,7 +3,7 @@ import { PHONE_HEADERS, SOURCE_URLS } from '../../src/services/addresses';
 import type { Access } from '../../src/services/http';
 import { UNSTORED_LISTING } from '../../src/services/tides/stations';
 import { createController } from '../../src/store/conditions/controller';
-import { type ConditionsView, viewOf } from '../../src/store/conditions/view';
+import type { ConditionsView } from '../../src/store/conditions/view';
 
 export const NODE_ACCESS: Access = {
   urls: SOURCE_URLS,
@@ -22,15 +22,14 @@ export function conditionsAt(
     access,
     listings: { tides: UNSTORED_LISTING, thermometers: UNSTORED_LISTING },
     isOfflineCertain: false,
-    findFix: async () => ({ fix: { point, isVague: false }, isCoarse: false }),
+    findFix: async () => ({ fix: { point, isVague: false, time: Date.now() }, isCoarse: false }),
     watchFixes: () => () => {},
   });
   return new Promise((resolve) => {
-    const unsubscribe = controller.store.subscribe((state) => {
-      const view = viewOf(state);
+    const unsubscribe = controller.store.subscribe(({ view }) => {
       if (view === null) return;
       onView?.(view);
-      if (Object.values(view.sources).some(({ state }) => state === 'loading')) return;
+      if (Object.values(view.sources).some(({ state, pending }) => pending || state === 'loading')) return;
       unsubscribe();
       stop();
       resolve(view);

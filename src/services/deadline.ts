@@ -1,39 +1,30 @@
-/** Holds a way to end each piece of work that is running, so that all can be ended together. */
-export type Scope = Set<() => void>;
+/** Rejects with `onAbort()` as soon as `signal` aborts, even if the work ignores the signal and never settles. */
+export function untilAborted<T>(signal: AbortSignal, onAbort: () => Error, work: () => Promise<T>): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const abort = (): void => reject(onAbort());
+    if (signal.aborted) return abort();
+    signal.addEventListener('abort', abort);
+    work()
+      .then(resolve, reject)
+      .finally(() => signal.removeEventListener('abort', abort));
+  });
+}
 
-/**
- * Rejects with `onTimeout()` once `ms` have passed, and aborts the work's signal then, even if the work ignores it.
- * `scope` can end it early in the same way.
- */
-export async function withDeadline<T>(
+/** Aborts the work and rejects with `onTimeout()` once `ms` have passed, or sooner if `parent` aborts. */
+export function withDeadline<T>(
   ms: number,
   onTimeout: () => Error,
   work: (signal: AbortSignal) => Promise<T>,
-  scope?: Scope,
+  parent?: AbortSignal,
 ): Promise<T> {
-  const controller = new AbortController();
-  let expire = (): void => {};
-  const expired = new Promise<never>((_resolve, reject) => {
-    expire = () => {
-      reject(onTimeout());
-      controller.abort();
-    };
-  });
-  const timer = setTimeout(expire, ms);
-  scope?.add(expire);
-  try {
-    return await Promise.race([work(controller.signal), expired]);
-  } finally {
-    clearTimeout(timer);
-    scope?.delete(expire);
-  }
+  // Unlike `AbortSignal.timeout`, this timer can be cleared when the work ends.
+  const deadline = new AbortController();
+  const timer = setTimeout(() => deadline.abort(), ms);
+  const signal = parent ? AbortSignal.any([parent, deadline.signal]) : deadline.signal;
+  return untilAborted(signal, onTimeout, () => work(signal)).finally(() => clearTimeout(timer));
 }
 
 /** Resolves when `work` has ended, well or not, or after `ms` at the latest. */
 export async function waitAtMost(ms: number, work: Promise<unknown>): Promise<void> {
-  await withDeadline(
-    ms,
-    () => new Error('Waited long enough'),
-    () => work,
-  ).catch(() => null);
+  await withDeadline(ms, Error, () => work).catch(() => null);
 }

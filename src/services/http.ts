@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import type { Failure, FailureCause } from '../lib/loading/slot';
 import { SECOND_MS } from '../lib/time/span';
 import type { SourceUrls } from './addresses';
-import { type Scope, withDeadline } from './deadline';
+import { untilAborted, withDeadline } from './deadline';
 
 /** How this platform reaches the official sources. */
 export type Access = {
@@ -40,9 +40,11 @@ export function failureOf(error: unknown): Failure {
   return { cause: error instanceof SourceError ? error.failure : 'malformed' };
 }
 
+const timedOut = (): Error => new SourceError('timeout');
+
 /** A source's 10 s, for all of its requests, retries and bodies. */
-export function withSourceLimit<T>(work: (signal: AbortSignal) => Promise<T>, scope?: Scope): Promise<T> {
-  return withDeadline(SOURCE_LIMIT_MS, () => new SourceError('timeout'), work, scope);
+export function withSourceLimit<T>(work: (signal: AbortSignal) => Promise<T>, parent?: AbortSignal): Promise<T> {
+  return withDeadline(SOURCE_LIMIT_MS, timedOut, work, parent);
 }
 
 /** The reply as `schema` reads it; anything else is a `SourceError`. */
@@ -54,20 +56,23 @@ export function readReply<T>(schema: v.GenericSchema<unknown, T>, reply: unknown
 
 const jsonSchema = v.pipe(v.string(), v.maxLength(MAX_REPLY_CHARS), v.parseJson());
 
-export async function getJson(
+export function getJson(
   access: Access,
   url: string,
   signal: AbortSignal,
   accept = 'application/json',
 ): Promise<unknown> {
   const fail = (failure: FailureCause) => (): never => {
-    throw new SourceError(signal.aborted ? 'timeout' : failure);
+    throw new SourceError(failure);
   };
   const init: RequestInit = { signal, cache: 'no-store', credentials: 'omit' };
-  const response = await access
-    .fetch(url, { ...init, headers: { ...access.headers, Accept: accept } })
-    .catch(fail('unreachable'));
-  const body = await response.text().catch(fail('malformed'));
-  if (!response.ok) throw new SourceError('refused', response.status, body);
-  return readReply(jsonSchema, body);
+  // On Android an aborted `text()` may never settle, and would hold its place in the request queue for good.
+  return untilAborted(signal, timedOut, async () => {
+    const response = await access
+      .fetch(url, { ...init, headers: { ...access.headers, Accept: accept } })
+      .catch(fail('unreachable'));
+    const body = await response.text().catch(fail('malformed'));
+    if (!response.ok) throw new SourceError('refused', response.status, body);
+    return readReply(jsonSchema, body);
+  });
 }

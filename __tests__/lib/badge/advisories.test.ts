@@ -1,13 +1,13 @@
 import { noticeDetail } from '../../../src/features/badge/phrases';
 import { noticesOnCard } from '../../../src/features/badge/summary';
-import { carriedTo, noteReply, noteWholeCheck } from '../../../src/lib/badge/feed';
+import { noteReply, noteWholeCheck, poolAdvisories } from '../../../src/lib/badge/feed';
 import { advisoryLevel, noticesFrom } from '../../../src/lib/badge/notices';
 import { pointAt } from '../../../src/lib/geo/point';
 import { advisory, at, badge, card, GREEN, listing, localOf, NOW, outlook, SEATTLE } from '../../support/badge';
 
 const feed = (listed, water = null) => listed.map((each) => listing(each, { water }));
 const SMALL_CRAFT = 'Small Craft Advisory';
-const chips = (...listed) => noticesFrom(feed(listed), NOW);
+const chips = (...listed) => noticesFrom(feed(listed), SEATTLE.point, NOW);
 const details = (...listed) => chips(...listed).map((notice) => noticeDetail(notice, localOf()));
 const window = (from, until, overrides) => advisory(SMALL_CRAFT, { start: at(from), ends: at(until), ...overrides });
 
@@ -29,7 +29,7 @@ describe('by name', () => {
     ['yellow', ['Tornado Watch', 'Wind Advisory', 'Never Heard Of', 'Warning Siren Outage', 'Test Of Nerve']],
     [null, ['Child Abduction Emergency', 'Blue Alert', '911 Telephone Outage', 'Administrative Message', 'Test']],
   ])('%s: %j', (level, events) => {
-    expect(events.map(advisoryLevel)).toEqual(events.map(() => level));
+    expect(events.map((event) => advisoryLevel(advisory(event)))).toEqual(events.map(() => level));
   });
 
   test('an ignored one has no chip and no colour', () => {
@@ -48,6 +48,15 @@ describe('by time', () => {
     ['starts after it', { start: at(21) }, GREEN],
   ])('one that %s', (_name, times, expected) => {
     expect(badge({ listed: [advisory(SMALL_CRAFT, times)] })).toBe(expected);
+  });
+
+  test.each([
+    ['Flood Warning', 'Red: Flood Warning'],
+    ['Flood Advisory', 'Yellow: Flood Advisory'],
+    ['Coastal Flood Warning', GREEN],
+    ['Flood Watch', GREEN],
+  ])('a %s whose onset is tomorrow gives %s', (event, expected) => {
+    expect(badge({ listed: [advisory(event, { start: at(30) })] })).toBe(expected);
   });
 
   test('it colours only the hours that it overlaps', () => {
@@ -80,15 +89,15 @@ describe('by time', () => {
   });
 
   test.each([
-    ['absent from the last check', { expires: at(9) }, { wasAbsent: true }, []],
+    ['absent from the last check', { expires: at(9) }, { absentSince: NOW }, []],
     ['last listed an hour ago', { expires: at(8) }, { listedAt: at(8, 10) }, [at(10, 10)]],
     ['last listed longer ago', { expires: at(9) }, { listedAt: at(8, 9) }, []],
     ['just expiring, and still listed', { expires: NOW }, {}, [at(10, 10)]],
-    ['expiring as it starts', { start: at(15), expires: at(15) }, { wasAbsent: true }, [at(16)]],
-    ['absent, and without `expires`', { expires: null }, { wasAbsent: true, listedAt: at(9) }, [at(10)]],
+    ['expiring as it starts', { start: at(15), expires: at(15) }, { absentSince: NOW }, [at(16)]],
+    ['absent, and without `expires`', { expires: null }, { absentSince: NOW, listedAt: at(9) }, [at(10)]],
   ])('a Yellow one with no end that is %s', (_name, times, seen, ends) => {
     const listed = listing(advisory('Air Quality Alert', { ends: null, ...times }), seen);
-    expect(noticesFrom([listed], NOW).map(({ end }) => end)).toEqual(ends);
+    expect(noticesFrom([listed], SEATTLE.point, NOW).map(({ end }) => end)).toEqual(ends);
   });
 
   test('a statement ends when it expires, and its gusts are Red in its hours alone', () => {
@@ -158,11 +167,11 @@ describe('among several', () => {
   test('one message in several feeds is one chip that names each water, in any order of arrival', () => {
     const [a, b] = [window(6, 20, { id: 'a' }), window(6, 20, { id: 'b' })];
     const feeds = [feed([b, a], 'Sandy Hook'), feed([b]), feed([a], 'New York Harbor'), feed([b], 'Sandy Hook')].flat();
-    const notices = noticesFrom(feeds, NOW);
+    const notices = noticesFrom(feeds, SEATTLE.point, NOW);
     expect(notices).toMatchObject([{ messages: [a, b] }]);
     expect(noticeDetail(notices[0], localOf())).toBe('New York Harbor · Sandy Hook · Until 8 pm');
-    expect(noticesFrom(feeds.toReversed(), NOW)).toEqual(notices);
-    expect(noticesFrom([...feed([a], 'Sandy Hook'), ...feed([b], 'Hudson')], NOW)[0].waters).toEqual([
+    expect(noticesFrom(feeds.toReversed(), SEATTLE.point, NOW)).toEqual(notices);
+    expect(noticesFrom([...feed([a], 'Sandy Hook'), ...feed([b], 'Hudson')], SEATTLE.point, NOW)[0].waters).toEqual([
       'Hudson',
       'Sandy Hook',
     ]);
@@ -183,11 +192,11 @@ describe('a feed that flickers', () => {
   const ids = (listings) => listings.map((each) => each.advisory.id);
   const seen = note([], reply({ live: [gale] }));
 
-  test('keeps an advisory through one whole check without it, and drops it at the second in a row', () => {
-    const absent = (listings) => noteWholeCheck(listings, () => false);
-    expect([ids(absent(seen)), ids(absent(absent(seen)))]).toEqual([['gale'], []]);
-    expect(ids(absent(note(absent(seen), reply({ live: [gale] }))))).toEqual(['gale']);
-    expect(noteWholeCheck(seen, () => true)).toEqual(seen);
+  test('drops an advisory that is absent from two whole checks five minutes apart', () => {
+    const absent = (listings, minutes = 0) => noteWholeCheck(listings, () => true, at(9, 10 + minutes));
+    expect([4.99, 5].map((minutes) => ids(absent(absent(absent(seen), 3), minutes)))).toEqual([['gale'], []]);
+    expect(ids(absent(note(absent(seen), reply({ live: [gale] })), 9))).toEqual(['gale']);
+    expect(noteWholeCheck(seen, () => false, NOW)).toEqual(seen);
   });
 
   test.each([
@@ -201,6 +210,12 @@ describe('a feed that flickers', () => {
       { live: [message('new', { hazardIds: ['SC.1'] })], replacedIds: ['other'] },
       ['gale', 'new'],
     ],
+    [
+      'absent from a stale list with an earlier message',
+      { live: [message('old', { sentAt: at(2) })] },
+      ['gale', 'old'],
+    ],
+    ['absent from a stale list with an earlier cancellation', { cancellations: [cancel({ sentAt: at(2) })] }, ['gale']],
     ['cancelled by its hazard', { cancellations: [cancel({ sentAt: null })] }, []],
     ['cancelled, and still listed', { live: [gale], cancellations: [cancel()] }, []],
     [
@@ -275,6 +290,8 @@ describe('a feed that flickers', () => {
   });
 
   test('carries it 3 mi from where it was last listed', () => {
-    expect([2.99, 3.01].map((miles) => ids(carriedTo(seen, pointAt(SEATTLE.point, miles, 0))))).toEqual([['gale'], []]);
+    const carried = (miles) =>
+      poolAdvisories({ listings: seen }, [{ listings: seen }], pointAt(SEATTLE.point, miles, 0));
+    expect([2.99, 3.01].map((miles) => ids(carried(miles).listings))).toEqual([['gale'], []]);
   });
 });

@@ -12,7 +12,6 @@ import {
   card,
   DOWN,
   failed,
-  forecastOf,
   GREEN,
   LATE,
   loaded,
@@ -286,19 +285,17 @@ describe('the place', () => {
 describe('a reload', () => {
   /** The new grid is in, and the advisories are awaited. */
   function reloading(before, weather, age = 10, old = {}) {
-    const slots = {
-      otherSide: loaded(null, ago(age)),
-      advisories: { ...loaded(advisoriesOf(), ago(age)), pending: true },
-    };
-    return { weather, slots, beforeReload: { ...slots, forecast: loaded(forecastOf(before), ago(age)), ...old } };
+    const slots = { otherSide: { loadedAt: ago(age) }, advisories: { loadedAt: ago(age) } };
+    const shown = { weather: before, slots: { ...slots, ...old } };
+    return { weather, shown, slots: { ...slots, advisories: { loadedAt: ago(age), pending: true } } };
   }
 
   test.each([
-    [{}, { windMph: 8 }, GREEN],
-    [{}, YELLOW, 'checking'],
-    [{}, { gustMph: null }, 'checking'],
+    [{}, { windMph: 8 }, 'Green: Wind up to 8 mph'],
+    [{}, YELLOW, 'Yellow: Wind 12 mph'],
+    [{}, { gustMph: null }, 'Yellow: Gusts unavailable'],
     [{}, RED, 'Red: Gusts 25 mph'],
-    [{}, { windMph: null }, 'checking'],
+    [{}, { windMph: null }, NO_WIND],
     [YELLOW, {}, 'Yellow: Wind 12 mph'],
     [RED, {}, 'Red: Gusts 25 mph'],
     [RED, YELLOW, 'Red: Gusts 25 mph'],
@@ -313,15 +310,16 @@ describe('a reload', () => {
     expect(badge(reloading({}, {}, 14))).toBe(GREEN);
     expect(badge(reloading({}, {}, 14.001))).toBe('checking');
     expect(badge(reloading(YELLOW, YELLOW, 16))).toBe('checking');
-    expect(badge(reloading({}, {}, 16, { forecast: loaded(forecastOf()) }))).toBe('checking');
   });
 
-  test('does not bring back a failure that it has mended, nor go Green before the advisories', () => {
-    expect(badge(reloading({}, {}, 1, { forecast: failed('refused') }))).toBe('checking');
+  test('keeps a grey card until the advisories are in, and nothing that was judged for an earlier minute', () => {
+    expect(badge(reloading({}, {}, 1, { forecast: failed('refused') }))).toBe(DOWN);
+    expect(badge({ ...reloading(YELLOW, {}), now: at(9, 11) })).toBe('checking');
   });
 
   test.each([
-    ['grid', { forecast: { pending: true } }],
+    ['grid, from before an interruption', { forecast: { needsCheck: true } }],
+    ['advisories, from before one', { advisories: { needsCheck: true } }],
     ['grid, from 16 minutes ago', { forecast: { loadedAt: ago(16) } }],
     ['advisories, from 16 minutes ago', { advisories: { loadedAt: ago(16) } }],
     ['water, from 16 minutes ago', { otherSide: { loadedAt: ago(16) } }],
@@ -332,11 +330,11 @@ describe('a reload', () => {
   });
 
   test("keeps a subscriber's saved badge up, under its banner, unless the new grid is worse", () => {
-    const old = (value) => ({ ...loaded(value, ago(40)), ...REFUSED, pending: true });
-    const beforeReload = { forecast: old(forecastOf()), otherSide: old(null), advisories: old(advisoriesOf()) };
-    const given = { isSubscriber: true, beforeReload, slots: { advisories: beforeReload.advisories } };
+    const old = { loadedAt: ago(40), ...REFUSED };
+    const shown = { isSubscriber: true, slots: all(old) };
+    const given = { isSubscriber: true, shown, slots: { advisories: { ...old, pending: true } } };
     expect(outlook(given)).toMatchObject({ today: { level: 'green' }, saved: { loadedAt: ago(40) } });
-    expect(badge({ ...given, weather: YELLOW })).toBe('checking');
+    expect(badge({ ...given, weather: YELLOW })).toBe('Yellow: Wind 12 mph');
   });
 });
 

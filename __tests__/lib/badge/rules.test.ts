@@ -264,10 +264,10 @@ describe('measured wind', () => {
     [{ windMph: 9, gustMph: 14 }, GREEN],
     [{ windMph: 10 }, 'Yellow: Wind 10 mph'],
     [{ windMph: 9, gustMph: 25 }, 'Red: Gusts 25 mph'],
-    [{ gustMph: 25, measuredAt: NOW - 90 * 60_000 + 1 }, 'Red: Gusts 25 mph'],
-    [{ gustMph: 25, measuredAt: NOW - 90 * 60_000 }, GREEN],
-    [{ gustMph: 25, measuredAt: at(9, 15) }, 'Red: Gusts 25 mph'],
-    [{ gustMph: 25, measuredAt: at(48) }, GREEN],
+    [{ gustMph: 25, time: NOW - 90 * 60_000 + 1 }, 'Red: Gusts 25 mph'],
+    [{ gustMph: 25, time: NOW - 90 * 60_000 }, GREEN],
+    [{ gustMph: 25, time: at(9, 15) }, 'Red: Gusts 25 mph'],
+    [{ gustMph: 25, time: at(48) }, GREEN],
   ])('%j gives %s', (station, expected) => {
     expect(badge({ station })).toBe(expected);
   });

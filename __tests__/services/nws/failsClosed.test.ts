@@ -170,7 +170,7 @@ describe('the order in which replies arrive', () => {
         world.stop();
       }
     }
-    expect([...badges].sort()).toEqual(['Red: Small Craft Advisory', 'Yellow: 12', UNCHECKED, 'Yellow: text']);
+    expect([...badges].sort()).toEqual(['Red: 12', 'Red: Small Craft Advisory', 'Red: text', UNCHECKED]);
   });
 
   // Each is Yellow or Red for something other than precipitation; Taunton six hours on, only for its advisory.

@@ -1,5 +1,6 @@
+import { answer } from '../../../fixtures/answer';
 import { json } from '../../../fixtures/reply';
-import { RAMP } from '../../../fixtures/scenarios';
+import { INLAND, RAMP } from '../../../fixtures/scenarios';
 import { levelWord, noticeDetail, reasonText } from '../../../src/features/badge/phrases';
 import { summarize } from '../../../src/features/badge/summary';
 import { highAndLow, judgeDay } from '../../../src/lib/badge/day';
@@ -273,7 +274,7 @@ withRecordings('recorded alerts', () => {
     expect(smallCraft).toHaveLength(71);
     expect(smallCraft.some(({ expires }) => expires < NATIONAL.time)).toBe(true);
     for (const each of smallCraft) {
-      expect(noticesFrom([listing(each)], NATIONAL.time)).toMatchObject([{ level: 'red', end: each.ends }]);
+      expect(noticesFrom([listing(each)], RAMP.place, NATIONAL.time)).toMatchObject([{ level: 'red', end: each.ends }]);
     }
   });
 
@@ -301,7 +302,7 @@ withRecordings('recorded alerts', () => {
       'Test',
     ];
     const { eventTypes } = recording('alert-types.json');
-    const named = (level) => eventTypes.filter((event) => advisoryLevel(event) === level).sort();
+    const named = (level) => eventTypes.filter((event) => advisoryLevel({ event, codes: [] }) === level).sort();
     expect([eventTypes.length, named('red'), named(null), named('yellow').length]).toEqual([
       111,
       red.sort(),
@@ -326,6 +327,70 @@ withRecordings('recorded alerts', () => {
     const world = await replayed('taunton-2026-07-15', {}, 6);
     expect(chipsOf(world)).toEqual(['Air Quality Alert: Until midnight']);
     expect(world.badge()).toBe('Yellow: Air Quality Alert');
+  });
+
+  test.each([
+    ['Cibolo Creek', '9da585fbda.005.1', /^Until .* on Sun, Jul 19$/],
+    ['the Nueces', '9da585fbda.007.1', /^Until further notice$/],
+  ])('the Flood Warning for %s is Red from when it was sent, over a day before its onset', async (_name, id, hours) => {
+    const features = recording(NATIONAL.file, NATIONAL.time).features.filter(({ properties }) =>
+      properties.id.endsWith(id),
+    );
+    expect(Date.parse(features[0].properties.onset)).toBeGreaterThan(NATIONAL.time + 24 * HOUR_MS);
+    jest.setSystemTime(NATIONAL.time);
+    const world = worldOf(INLAND, { override: ({ part }) => (part === 'alerts' ? json({ features }) : undefined) });
+    expect(await world.load()).toBe('Red: Flood Warning');
+    const { today, notices } = world.outlook();
+    expect(today.hours.filter(({ level }) => level !== 'red')).toEqual([]);
+    expect(noticeDetail(notices[0], localTo(world))).toMatch(hours);
+  });
+
+  test.each([
+    ['WIC011', GREEN],
+    ['WIC053', 'Red: Severe Thunderstorm Warning'],
+  ])('a warning that is canceled for one county and goes on in others leaves %s %s', async (county, expected) => {
+    const { features } = recording('alerts-cancel/alerts.json');
+    const update = features.at(-1).properties;
+    // The first message was not recorded, so it is made up from its update.
+    const [{ identifier: id, sent }] = update.references;
+    const first = {
+      ...update,
+      id,
+      sent,
+      onset: sent,
+      references: [],
+      geocode: { UGC: ['WIC011', ...update.geocode.UGC] },
+    };
+    let listed = [{ properties: first }];
+    const override = (request) => {
+      if (request.part === 'alerts') return json({ features: listed });
+      return request.part === 'points'
+        ? { body: answer(INLAND, request.url, 0).body.replace('TSC001', county) }
+        : undefined;
+    };
+    jest.setSystemTime(Date.parse('2026-09-02T07:48Z'));
+    const world = worldOf(INLAND, { override });
+    expect(await world.load()).toBe('Red: Severe Thunderstorm Warning');
+    listed = features.filter(
+      ({ properties }) => properties.status === 'Test' || properties.geocode.UGC.includes(county),
+    );
+    expect([await world.load(), world.outlook().notices.flatMap(({ messages }) => messages).length]).toEqual([
+      expected,
+      expected === GREEN ? 0 : 1,
+    ]);
+  });
+
+  test('a Special Marine Warning off Galveston is Red under its outline, and Yellow from a ramp far away', async () => {
+    const { live } = parseAlerts(recording(NATIONAL.file, NATIONAL.time));
+    const warning = live.find(({ id }) => id.endsWith('37d9e1a424.001.1'));
+    const [lon, lat] = warning.outline[0][0];
+    const levelAt = (point) => noticesFrom([listing(warning)], point, NATIONAL.time)[0].level;
+    expect(
+      [
+        { lat, lon },
+        { lat: lat + 1, lon },
+      ].map(levelAt),
+    ).toEqual(['red', 'yellow']);
   });
 
   const marine = (zone) => () => recording(`marine-2026-11-08/alerts-zone-${zone}.json`);
@@ -363,10 +428,29 @@ withRecordings('recorded places', () => {
     ['florida-gulf-2022-02-04/points.json', 'Sumatra, FL', 'America/New_York', '/gridpoints/TAE/58,65', false],
     ['tuscaloosa-2024-02-23/points.json', 'Tuscaloosa, AL', 'America/Chicago', '/gridpoints/BMX/32,69', false],
     ['marine-2026-11-08/points-battery.json', 'New York, NY', 'America/New_York', '/gridpoints/OKX/33,41', true],
+    ['marine-cells-2026/points-lake-erie.json', 'Cleveland, OH', 'America/New_York', '/gridpoints/CLE/82,67', true],
     ['marine-2026-11-08/points-offshore.json', 'East Quogue, NY', 'America/New_York', null, true],
   ])('%s', (file, name, zone, gridPath, isMarine) => {
     expect(parseSite(recording(file))).toMatchObject({ name, zone, gridPath, isMarine });
     expect(parseSite(recording(file)).areaIds).toHaveLength(isMarine ? 1 : 2);
+  });
+
+  test.each([
+    ['san-francisco-bay', '2026-11-25T16:05Z', 35, null],
+    ['lake-huron', '2026-11-24T17:49Z', 35, 7],
+  ])('the marine cell of %s', async (name, time, gustMph, waveFt) => {
+    jest.setSystemTime(Date.parse(time));
+    const grid = json(recording(`marine-cells-2026/gridpoint-${name}.json`));
+    const world = worldOf(RAMP, { override: ({ part }) => (part === 'waterGrid' ? grid : undefined) });
+    await world.load();
+    const { evidence, today } = world.outlook();
+    const highest = (layer) =>
+      evidence.otherSide.forecast[layer].map(({ value }) => value).sort((a, b) => b - a)[0] ?? null;
+    expect([highest('gustMph'), highest('waveFt'), today.hours[0].waveFt === null]).toEqual([
+      gustMph,
+      waveFt,
+      waveFt === null,
+    ]);
   });
 
   test('the Battery is on water, and its chip names the harbor', async () => {
@@ -404,13 +488,13 @@ withRecordings('recorded places', () => {
 
 withRecordings('recorded stations', () => {
   test.each([
-    // 10.224 and 19.044 km/h, and nearer than the station that reads 0.
+    // 10.224 and 19.044 km/h, beside a station that reads 0.
     ['berkeley-2026-03-04', { name: 'Berkeley Lab', windMph: 6, gustMph: 12, miles: expect.closeTo(1.3, 1) }],
     // Its wind is null, and its raw report says 13 kt.
     ['tuscaloosa-2024-02-23', { windMph: 15, gustMph: null }],
-    // 9.252 km/h.
-    ['seattle-2026-03-04', { name: expect.stringContaining('Boeing Field'), windMph: 6, gustMph: null }],
-  ])('%s is measured at its nearest', async (folder, expected) => {
+    // Boeing Field is nearer, and reads 6.
+    ['seattle-2026-03-04', { name: 'Renton Municipal Airport', windMph: 7, gustMph: null }],
+  ])('%s is measured at its windiest station', async (folder, expected) => {
     expect((await replayed(folder)).outlook().evidence.station).toMatchObject(expected);
   });
 
@@ -418,7 +502,7 @@ withRecordings('recorded stations', () => {
     ['taunton-2026-07-15', 'its nearest is 10.7 mi away'],
     ['cedar-rapids-2024-05-21', 'its reading is 94 minutes old'],
   ])('%s has none, since %s', async (folder) => {
-    expect((await replayed(folder)).slots().station).toMatchObject({ value: null, failure: null });
+    expect((await replayed(folder)).slots().station).toMatchObject({ value: [], failure: null });
   });
 
   test('Central Park reads 9 mph with gusts of 25, and Anchorage a true calm', () => {

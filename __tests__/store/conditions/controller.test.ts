@@ -61,16 +61,25 @@ describe('one retry checks everything', () => {
     });
   });
 
-  test('a double tap is one reload, and a tap after it has ended is another', async () => {
+  test('any number of taps during a reload make one more, which begins when it ends', async () => {
     const world = await opened(INLAND, { latency: () => 200 });
+    const startedAt = Date.now();
     world.start();
-    await world.pass(100);
-    void world.controller.reload(true);
-    await world.pass(150);
-    expect(world.asked('grid')).toHaveLength(1);
-    void world.controller.reload(true);
+    for (let tap = 0; tap < 3; tap += 1) void world.controller.reload(true);
     await world.settle();
-    expect(world.asked('grid')).toHaveLength(2);
+    expect(world.asked('grid').map(({ sentAt }) => sentAt - startedAt)).toEqual([0, 200]);
+  });
+
+  test.each([
+    ['a station', ({ part }) => part === 'stations'],
+    ['the river', ({ url }) => url.searchParams.has('time_series_id')],
+    ['a thermometer', ({ url }) => url.search.includes('water_temperature')],
+  ])('it is busy until %s is in, though the badge is not held up', async (_name, isSlow) => {
+    const world = worldOf(RAMP, { latency: (request) => (isSlow(request) ? 2_000 : 0) });
+    world.start();
+    expect([await world.pass(1_000), isBusy(world.state())]).toEqual([GREEN, true]);
+    await world.pass(4_000);
+    expect(isBusy(world.state())).toBe(false);
   });
 
   test('a reload is busy, and its promise open, until the verdict is in', async () => {
@@ -107,13 +116,12 @@ describe('during a hang', () => {
     expect([await world.pass(1_000), isBusy(world.state())]).toEqual([GREEN, true]);
   });
 
-  test('a tap after the source has recovered does not wait for it, nor heed its failure', async () => {
+  test('a tap after the source has recovered is answered as soon as the hang ends', async () => {
     const world = worldOf(SCENARIOS.slow);
     world.start();
     await world.pass(2_000);
     world.start({ faults: {} });
-    await world.pass(20_000);
-    expect([world.shown, world.shownAt - NOW]).toEqual([['checking', GREEN], 2_000]);
+    expect([await world.pass(20_000), world.shownAt - NOW]).toEqual([GREEN, 10_000]);
   });
 
   test("an earlier reload's result stays up whole while a newer one brings a calmer grid first", async () => {
@@ -130,7 +138,7 @@ describe('during a hang', () => {
     const world = await opened({ ...RAMP, weather: gusty });
     world.latency = ({ part }) => (part === 'marineAlerts' ? 500 : 0);
     await world.load({ weather: undefined, alerts: [{ event: 'Dense Fog Advisory', on: 'water' }] });
-    expect([world.shown, world.state().loaded.beforeReload]).toEqual([[GUSTS, 'Yellow: Dense Fog Advisory'], null]);
+    expect(world.shown).toEqual([GUSTS, 'Yellow: Dense Fog Advisory']);
   });
 
   test('a reply that comes after its own time limit changes nothing', async () => {
@@ -193,17 +201,20 @@ describe('a failed check', () => {
     expect(reloadTimes(world)).toEqual([675, 680]);
   });
 
-  test('of a station that is slow to fail is tried less and less often too, and only once it has', async () => {
+  test('of a station is tried alone, less and less often, and only once it has failed', async () => {
     const override = ({ part }) => (part === 'stations' ? { ...problem(403, 'Problem'), delayMs: 1_000 } : undefined);
     const world = await opened(INLAND, { override });
     await world.pass(40_000);
-    expect(reloadTimes(world)).toEqual([0, 6, 17, 38]);
+    const times = world.asked('stations').map(({ sentAt }) => (sentAt - NOW) / SECOND_MS);
+    expect([times, reloadTimes(world), world.searches]).toEqual([[0, 6, 17, 38], [0], [true]]);
   });
 
-  test('is not tried again while the station that failed is being asked', async () => {
-    const world = await opened({ ...INLAND, faults: { stations: 'slow' } });
-    await world.pass(15_000);
-    expect(reloadTimes(world)).toEqual([0, 15]);
+  test('of the badge is tried after 5 s, however long a station has been failing', async () => {
+    const world = await opened({ ...INLAND, faults: { stations: 'html' } });
+    await world.pass(9 * MINUTE_MS);
+    world.scene = { ...INLAND, faults: { stations: 'html', alerts: 'html' } };
+    await world.pass(MINUTE_MS + 6_000);
+    expect(reloadTimes(world)).toEqual([0, 600, 605]);
   });
 
   test.each([
@@ -236,7 +247,7 @@ describe('a failed check', () => {
     world.override = refusing(500);
     await world.load({}, north(0.2));
     const questions = new Set(world.requests.map(({ url }) => url.href)).size;
-    expect([questions > 8, world.requests.length, questions <= 12]).toEqual([true, questions + 18, true]);
+    expect([questions > 8, world.requests.length, questions <= 15]).toEqual([true, questions + 15, true]);
   });
 });
 
@@ -369,11 +380,15 @@ describe('a move', () => {
     expect(await world.settle()).toBe(expected);
   });
 
-  test('away from an advisory clears it at the second good check', async () => {
+  test('away from an advisory clears it at a good check five minutes after the first', async () => {
     const world = await opened({ ...INLAND, alerts: [STORM] });
     world.scene = INLAND;
     world.moveTo(north(2, INLAND.place));
-    expect([await world.settle(), await world.load()]).toEqual([RED_ASHORE, GREEN]);
+    expect([await world.settle(), await world.load(), await world.pass(10 * MINUTE_MS)]).toEqual([
+      RED_ASHORE,
+      RED_ASHORE,
+      GREEN,
+    ]);
   });
 
   test('is not undone by anything still coming for the old place', async () => {
@@ -387,17 +402,6 @@ describe('a move', () => {
       'Indianapolis, IN',
       1,
     ]);
-  });
-
-  test('carries an outage next door while it is confirmed, and no further', async () => {
-    for (const [miles, expected] of [
-      [3.9, DOWN],
-      [4.1, 'checking'],
-    ]) {
-      const world = await opened(INLAND, { override: refusing(403) });
-      world.moveTo(north(miles, INLAND.place));
-      expect(world.badge()).toBe(expected);
-    }
   });
 
   test("frees the slots of the old place's requests", async () => {
@@ -514,7 +518,7 @@ describe('time', () => {
 
   test.each([5, -1.5, -5])('that jumps by %s minutes brings a reload at the next minute', async (minutes) => {
     const world = await opened();
-    world.scene = SCENARIOS.gust;
+    world.scene = { ...SCENARIOS.gust, forecastAgeHours: 0 };
     jest.setSystemTime(NOW + minutes * MINUTE_MS);
     expect(await world.pass(MINUTE_MS)).toBe(GUSTS);
   });
@@ -529,7 +533,6 @@ describe('time', () => {
     await world.pass(20 * MINUTE_MS);
     jest.setSystemTime(NOW + 5 * MINUTE_MS);
     world.controller.setActive(true);
-    expect(world.slots().forecast.value).toBeUndefined();
     expect([world.outlook(), world.state().now]).toMatchObject([
       { state: 'checking', notices: [{}] },
       NOW + 5 * MINUTE_MS,
@@ -620,8 +623,9 @@ describe('tides and water', () => {
     ['tideStations', ['tides']],
     ['tides', ['tides']],
     ['thermometer', ['thermometer']],
-    ['water', ['water']],
-    ['gaugeNames', []],
+    ['water', ['water', 'river']],
+    ['gaugeNames', ['water', 'river']],
+    ['gaugeWeek', ['river']],
   ])('%s', (part, failing) => {
     test.each(['down', 'html', 'truncated', 'empty', 'wrongShape'])(
       'when %s, takes no other source with it',
@@ -635,14 +639,18 @@ describe('tides and water', () => {
   test.each([
     [500, 500],
     [9_000, 3_000],
-  ])('beside a grid that takes %i ms, are asked after %i', async (gridMs, waitMs) => {
-    const world = await opened(RAMP, { latency: ({ part }) => (part === 'grid' ? gridMs : 0) });
-    expect(Math.min(...world.otherRequests.map(({ sentAt }) => sentAt - NOW))).toBe(waitMs);
-  });
+  ])(
+    'beside a grid that takes %i ms, the cautions are asked at once, and the tides after %i',
+    async (gridMs, waitMs) => {
+      const world = await opened(RAMP, { latency: ({ part }) => (part === 'grid' ? gridMs : 0) });
+      const sentAfter = (words) => asked(world, words)[0].sentAt - NOW;
+      expect([READINGS, 'type=watertemp', 'type=tidepredictions'].map(sentAfter)).toEqual([0, 0, waitMs]);
+    },
+  );
 
   test('do not wait for a station', async () => {
     const world = await opened({ ...RAMP, faults: { stations: 'slow' } });
-    expect(world.otherRequests[0].sentAt).toBe(NOW);
+    expect(asked(world, 'type=tidepredictions')[0].sentAt).toBe(NOW);
   });
 
   test('have a retry that asks nothing else, shows that it is trying, and is not doubled', async () => {
@@ -693,20 +701,56 @@ describe('tides and water', () => {
     expect(failed(world)).toEqual([]);
   });
 
-  test('coming in leave the outlook as it was, so that the badge is not drawn again', async () => {
-    const world = await opened(SCENARIOS['tides-down']);
-    const before = world.outlook();
-    world.scene = RAMP;
-    world.controller.retry('tides');
-    await world.settle();
-    expect(world.outlook()).toBe(before);
+  test('cold water and the river come with the badge, in two round trips at five requests a host', async () => {
+    const scenes = [
+      { ...RAMP, gauge: { tempC: 9, upFt: 3 } },
+      { ...SCENARIOS['cold-lake'], gauge: { tempC: 20, upFt: 3 } },
+    ];
+    for (const scene of scenes) {
+      const world = worldOf(scene, { perHost: 5, latency: () => 200 });
+      world.start();
+      expect(await world.pass(400)).toBe(GREEN);
+      expect(world.outlook().evidence).toMatchObject({ coldWater: {}, river: { upFt: expect.closeTo(3) } });
+      world.stop();
+    }
+  });
+
+  describe('on a drive', () => {
+    async function driven(mph, minutes) {
+      const world = await opened(INLAND, { watches: false });
+      for (let step = 1; step <= minutes * 2; step += 1) {
+        await world.pass(30_000);
+        const place = { ...INLAND.place, ...north((step * mph * 1.01) / 120, INLAND.place) };
+        world.scene = { place };
+        world.moveTo(place);
+      }
+      return world;
+    }
+    const toUsgs = (world) => asked(world, '/ogcapi/').length;
+
+    test.each([25, 60])(
+      'at %i mph, USGS is asked at the start, after the first mile, and 90 s after stopping',
+      async (mph) => {
+        const world = await driven(mph, 30);
+        await world.pass(89_000);
+        expect([toUsgs(world), world.view().sources.water.state, isBusy(world.state())]).toEqual([6, 'loading', false]);
+        await world.pass(1_000);
+        expect([toUsgs(world), world.view().sources.river.state]).toEqual([9, 'live']);
+      },
+    );
+
+    test("the user's refresh asks it at once", async () => {
+      const world = await driven(60, 5);
+      await world.load();
+      expect([toUsgs(world), world.view().sources.water.state]).toEqual([9, 'live']);
+    });
   });
 
   test('after a 429, USGS is left alone for an hour, wherever the user goes, unless they retry', async () => {
     const world = await opened(SCENARIOS['water-limited']);
     await world.pass(40 * MINUTE_MS);
     await world.load({}, pointAt(RAMP.place, 2, 90));
-    expect([asked(world, READINGS).length, failed(world)]).toEqual([1, ['water']]);
+    expect([asked(world, READINGS).length, failed(world)]).toEqual([1, ['water', 'river']]);
     world.controller.retry('water');
     await world.settle();
     world.scene = RAMP;
@@ -716,7 +760,7 @@ describe('tides and water', () => {
 
   test.each([
     [SCENARIOS['cold-lake'], { tempF: 45, source: 'noaa' }],
-    [SCENARIOS['cold-water'], { tempF: 48, source: 'usgs' }],
+    [SCENARIOS['cold-water'], { tempF: expect.closeTo(48.2), source: 'usgs' }],
     [SCENARIOS['no-gauge'], null],
   ])("the water's temperature reaches the view and the cautions: %#", async (scene, expected) => {
     const world = await opened(scene);

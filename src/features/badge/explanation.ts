@@ -67,7 +67,7 @@ function sourceTexts(
       t(`why.source.${side}`, { age: formatAge(forecast.issuedAt, now) }),
     ),
     advisoriesCheckedAt !== null && t('why.source.advisories', { age: formatAge(advisoriesCheckedAt, now) }),
-    station !== null && t('why.source.station', reading(station.name, station.miles, station.measuredAt)),
+    station !== null && t('why.source.station', reading(station.name, station.miles, station.time)),
     ...temps.map(({ source, name, miles, time }) => t(`why.source.${source}`, reading(name, miles, time))),
     t('why.source.uv'),
   ].filter((line) => line !== false);

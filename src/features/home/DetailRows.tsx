@@ -37,12 +37,12 @@ function ForecastRow({ view }: Props): ReactElement {
 function MeasuredWindRow({ view: { station } }: Props): ReactElement | null {
   const { now, units } = useLocalTime();
   if (station === null) return null;
-  const { name, miles, measuredAt } = station;
+  const { name, miles, time } = station;
   const title = t('weather.measured', { readings: stationWindText(station, units) });
   return (
     <DetailRow icon="windsock" title={title} testID="weather.measured">
       <RowNote>
-        {t('weather.station', { name, distance: formatDistance(miles, units), age: formatAge(measuredAt, now) })}
+        {t('weather.station', { name, distance: formatDistance(miles, units), age: formatAge(time, now) })}
       </RowNote>
     </DetailRow>
   );

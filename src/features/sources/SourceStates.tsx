@@ -13,7 +13,7 @@ import { Spinner } from '../../ui/Spinner';
 import { Unavailable } from '../../ui/ErrorMessage';
 import { AppText } from '../../ui/AppText';
 import { LocationPrompt } from '../location/LocationPrompt';
-import { savedText } from './StaleBanner';
+import { isUnderBanner, savedText } from './StaleBanner';
 
 type WithViewProps = { offlineTestID: string; children: (view: ConditionsView) => ReactNode };
 
@@ -41,12 +41,12 @@ type NoteProps = { view: ConditionsView; source: Source; title: string; loading:
 
 /**
  * A source's spinner or retry, and the date of its saved value while the source is down.
- * Nothing while it is live, or offline with a value, which the page's banner dates.
+ * Nothing while it is live, or while the page's banner dates it.
  */
 export function SourceNote({ view, source, title, loading }: NoteProps): ReactElement | null {
   const local = useLocalTime();
   const status = view.sources[source];
-  if (status.state === 'live' || (status.state === 'saved' && status.because === 'offline')) return null;
+  if (status.state === 'live' || (status.state === 'saved' && isUnderBanner(view, status))) return null;
   return (
     <>
       {status.state === 'saved' && (

@@ -17,6 +17,11 @@ export function savedText({ because, loadedAt }: Saved, { now, zone }: Local): s
   return t(`saved.${because}`, { when: formatStamp(loadedAt, now, zone) });
 }
 
+/** Whether all that is on the page was saved, so that one banner dates it. */
+export function isUnderBanner({ standIn }: ConditionsView, { because }: Saved): boolean {
+  return because === 'offline' || standIn !== null;
+}
+
 /** Dates the saved data on show, and names its place if that is not where the user is. */
 export function StaleBanner({ view: { standIn, place, site }, saved }: Props): ReactElement {
   const local = useLocalTime();

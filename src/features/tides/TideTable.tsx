@@ -13,7 +13,7 @@ import { IconLine } from '../../ui/IconLine';
 import { Panel } from '../../ui/Panel';
 import { AppText } from '../../ui/AppText';
 import { SourceNote } from '../sources/SourceStates';
-import { StaleBanner } from '../sources/StaleBanner';
+import { isUnderBanner, StaleBanner } from '../sources/StaleBanner';
 import { tideHeightText, tideText } from './wording';
 
 // With less room than this for the words, the height moves to a line of its own.
@@ -32,7 +32,7 @@ function TideRow({ tide }: { tide: Tide }): ReactElement {
   );
 }
 
-export function TideTable({ view }: { view: ConditionsView }): ReactElement {
+function Tides({ view }: { view: ConditionsView }): ReactElement {
   const { now, zone, units, isPhoneZone } = useLocalTime();
   const { place, sources } = view;
   const status = sources.tides;
@@ -46,7 +46,6 @@ export function TideTable({ view }: { view: ConditionsView }): ReactElement {
   const distance = formatDistance(station.miles, units);
   return (
     <>
-      {status.state === 'saved' && status.because === 'offline' && <StaleBanner view={view} saved={status} />}
       <Panel tone="neutral" title={t('tides.station')} testID="tides.station">
         <AppText kind="heading">{station.name}</AppText>
         <AppText>
@@ -68,6 +67,17 @@ export function TideTable({ view }: { view: ConditionsView }): ReactElement {
       <AppText kind="caption" muted>
         {t('tides.datum')}
       </AppText>
+    </>
+  );
+}
+
+export function TideTable({ view }: { view: ConditionsView }): ReactElement {
+  // A saved place may have no tides, and must still be named.
+  const [saved] = [view.sources.tides, view.sources.forecast].filter((status) => status.state === 'saved');
+  return (
+    <>
+      {saved && isUnderBanner(view, saved) && <StaleBanner view={view} saved={saved} />}
+      <Tides view={view} />
     </>
   );
 }

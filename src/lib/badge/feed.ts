@@ -1,6 +1,7 @@
-// NWS's alert feed flickers. So an advisory, once seen, stays until it ends, is withdrawn, or is absent twice in a row.
+// NWS's alert feed flickers. So an alert, once seen, stays until it ends, is withdrawn, or has been absent for a while.
 import { milesBetween, type Point } from '../geo/point';
-import type { Advisory, Listing } from '../weather/advisories';
+import { MINUTE_MS } from '../time/span';
+import { type Advisories, type Advisory, type Listing, NO_ADVISORIES } from '../weather/advisories';
 
 export type Cancellation = Pick<Advisory, 'hazardIds' | 'areaIds' | 'sentAt'> & { messageIds: string[] };
 
@@ -22,6 +23,7 @@ export type Feed = {
 };
 
 const CARRIED_MI = 3;
+const ABSENT_FOR_MS = 5 * MINUTE_MS;
 
 const shares = (a: string[], b: string[]): boolean => a.some((each) => b.includes(each));
 
@@ -33,10 +35,15 @@ function coversAreas(cancellation: Cancellation, { areaIds }: Advisory, asked: s
   return areaIds.length === 0 || shares(areaIds, cancellation.areaIds);
 }
 
+/** False unless both are dated. */
+function wasSentBefore(a: Pick<Advisory, 'sentAt'>, b: Pick<Advisory, 'sentAt'>): boolean {
+  return (a.sentAt ?? Infinity) < (b.sentAt ?? -Infinity);
+}
+
 function isAbout(cancellation: Cancellation, advisory: Advisory, isStillListed: boolean): boolean {
   if (cancellation.messageIds.includes(advisory.id)) return true;
-  const isEarlier = (advisory.sentAt ?? Infinity) < (cancellation.sentAt ?? -Infinity);
-  return shares(cancellation.hazardIds, advisory.hazardIds) && (isEarlier || !isStillListed);
+  const isSuperseded = isStillListed ? wasSentBefore(advisory, cancellation) : !wasSentBefore(cancellation, advisory);
+  return shares(cancellation.hazardIds, advisory.hazardIds) && isSuperseded;
 }
 
 /** Adds what one feed lists, and removes what it cancels or replaces. Noting a reply twice changes nothing. */
@@ -49,13 +56,15 @@ export function noteReply(
   const listed = new Map(
     reply.live.map(({ areaNames, ...advisory }): [string, Listing] => {
       const water = areaNames[advisory.areaIds.findIndex((id) => id === feed.marineZone)] ?? null;
-      return [advisory.id, { advisory, feed: feed.name, water, ...at, wasAbsent: false }];
+      const outline = feed.marineZone === null ? null : advisory.outline;
+      return [advisory.id, { advisory: { ...advisory, outline }, feed: feed.name, water, ...at, absentSince: null }];
     }),
   );
-  const continued = reply.live.flatMap(({ hazardIds }) => hazardIds);
+  // A stale list can hold an earlier message about the same hazard, which replaces nothing.
+  const isContinued = (held: Advisory): boolean =>
+    reply.live.some((each) => shares(each.hazardIds, held.hazardIds) && !wasSentBefore(each, held));
   const earlier = listings.filter(
-    ({ advisory, feed: name }) =>
-      name !== feed.name || !(listed.has(advisory.id) || shares(advisory.hazardIds, continued)),
+    ({ advisory, feed: name }) => name !== feed.name || !(listed.has(advisory.id) || isContinued(advisory)),
   );
   const isWithdrawn = ({ advisory, feed: name }: Listing): boolean => {
     const isOurs = name === feed.name;
@@ -70,15 +79,27 @@ export function noteReply(
   );
 }
 
-/** After every feed has answered well: marks what was not listed, and drops what was not listed last time either. */
-export function noteWholeCheck(listings: Listing[], wasListed: (listing: Listing) => boolean): Listing[] {
+/** After every feed has answered well: marks what was absent, and drops what was also absent 5 minutes ago or more. */
+export function noteWholeCheck(listings: Listing[], isAbsent: (listing: Listing) => boolean, now: number): Listing[] {
   return listings.flatMap((listing) => {
-    if (wasListed(listing)) return listing;
-    return listing.wasAbsent ? [] : { ...listing, wasAbsent: true };
+    if (!isAbsent(listing)) return listing;
+    const absentSince = Math.min(listing.absentSince ?? now, now);
+    return now - absentSince >= ABSENT_FOR_MS ? [] : { ...listing, absentSince };
   });
 }
 
-/** What still counts after a move to `point`. */
-export function carriedTo(listings: Listing[], point: Point): Listing[] {
-  return listings.filter(({ listedNear }) => milesBetween(listedNear, point) <= CARRIED_MI);
+/** `own`, with the alerts of `others` too: those that were last listed within reach of `point`, each once. */
+export function poolAdvisories(
+  own: Advisories | undefined,
+  others: Advisories[],
+  point: Point,
+  reachMi = CARRIED_MI,
+): Advisories {
+  const base = own ?? NO_ADVISORIES;
+  const oldestFirst = [...others, base]
+    .flatMap(({ listings }) => listings)
+    .filter(({ listedNear }) => milesBetween(listedNear, point) <= reachMi)
+    .sort((a, b) => a.listedAt - b.listedAt);
+  const newest = new Map(oldestFirst.map((each) => [`${each.feed} ${each.advisory.id}`, each]));
+  return { ...base, listings: [...newest.values()] };
 }

@@ -1,3 +1,5 @@
+import { milesToOutline } from '../geo/lines';
+import type { Point } from '../geo/point';
 import { HOUR_MS, isRecent, type Span } from '../time/span';
 import type { Advisory, Listing } from '../weather/advisories';
 
@@ -9,6 +11,8 @@ export type Notice = Span & {
   /** False where NWS gave no end. `end` is then Infinity for a Red one, and a rolling hour for a Yellow one. */
   isEndKnown: boolean;
   waters: string[];
+  /** It is for the user's marine zone, but drawn far from them, and so is only Yellow. */
+  isElsewhere: boolean;
   /** The gusts that its messages announce, each for its own message's time. */
   gusts: (Span & { mph: number })[];
   messages: Advisory[];
@@ -21,37 +25,56 @@ const RED = [
   'tsunami advisory',
   'evacuation immediate',
 ];
+// The VTEC codes of the first three, which NWS plans to rename.
+const RED_CODES = ['SC.Y', 'BW.Y', 'LW.Y'];
 const MILD_WARNINGS = ['red flag warning', 'freeze warning', 'extreme heat warning', 'avalanche warning'];
 const IGNORED = ['child abduction emergency', 'blue alert', '911 telephone outage', 'administrative message', 'test'];
+// Their onset is when the river passes flood stage, and the rise before that is the danger.
+const COUNTED_FROM_SENDING = ['flood warning', 'flood advisory'];
+// A marine zone can be 60 mi long.
+const ELSEWHERE_MI = 10;
 const SEVERITIES = ['Minor', 'Moderate', 'Severe', 'Extreme'];
 const DUE_SOON_MS = 12 * HOUR_MS;
 
 /** Null for a message that has nothing to do with conditions. An unknown name always gets a color. */
-export function advisoryLevel(event: string): Notice['level'] | null {
+export function advisoryLevel({ event, codes }: Pick<Advisory, 'event' | 'codes'>): Notice['level'] | null {
   const name = event.toLowerCase();
   if (IGNORED.includes(name)) return null;
   const isSevereWarning = name.endsWith('warning') && !MILD_WARNINGS.includes(name);
-  return isSevereWarning || RED.includes(name) ? 'red' : 'yellow';
+  return isSevereWarning || RED.includes(name) || codes.some((code) => RED_CODES.includes(code)) ? 'red' : 'yellow';
 }
 
 /** For a Yellow message with no `ends`. Its `expires` is only when it is due to be sent again, and NWS can be late. */
-function openEnd({ advisory: { start, expires }, listedAt, wasAbsent }: Listing, now: number): number {
+function openEnd({ advisory: { start, expires }, listedAt, absentSince }: Listing, now: number): number {
   if (expires !== null && expires > Math.max(start, now)) return expires;
-  const isStillListed = !wasAbsent && isRecent(listedAt, now, HOUR_MS);
+  const isStillListed = absentSince === null && isRecent(listedAt, now, HOUR_MS);
   if (isStillListed) return Math.max(start, now) + HOUR_MS;
   return expires !== null && expires > start ? expires : Math.max(start, listedAt) + HOUR_MS;
 }
 
-function toNotice(listing: Listing, now: number): Notice[] {
-  const { advisory, water } = listing;
-  const { event, severity, start, ends, expires, gustMph } = advisory;
-  const level = advisoryLevel(event);
-  const end = ends ?? (level === 'red' ? Infinity : openEnd(listing, now));
-  if (level === null || end <= now) return [];
-  const isEndKnown = end === (ends ?? expires);
-  const waters = water === null ? [] : [water];
-  const gusts = gustMph === null ? [] : [{ start, end, mph: gustMph }];
-  return [{ event, level, severity, start, end, isEndKnown, waters, gusts, messages: [advisory] }];
+function toNotice(listing: Listing, point: Point, now: number): Notice[] {
+  const { advisory, water, listedAt } = listing;
+  const { event, severity, sentAt, ends, expires, gustMph, outline } = advisory;
+  const levelNearby = advisoryLevel(advisory);
+  const end = ends ?? (levelNearby === 'red' ? Infinity : openEnd(listing, now));
+  if (levelNearby === null || end <= now) return [];
+  const countsFromSending = COUNTED_FROM_SENDING.includes(event.toLowerCase());
+  const start = countsFromSending ? Math.min(advisory.start, sentAt ?? listedAt, now) : advisory.start;
+  const isElsewhere = outline !== null && milesToOutline(point, outline) > ELSEWHERE_MI;
+  return [
+    {
+      event,
+      level: isElsewhere ? 'yellow' : levelNearby,
+      severity,
+      start,
+      end,
+      isEndKnown: end === (ends ?? expires),
+      waters: water === null ? [] : [water],
+      isElsewhere,
+      gusts: gustMph === null || isElsewhere ? [] : [{ start, end, mph: gustMph }],
+      messages: [advisory],
+    },
+  ];
 }
 
 const severityRank = ({ severity }: Notice): number => SEVERITIES.indexOf(severity);
@@ -75,19 +98,21 @@ export function byPriority(a: Notice, b: Notice): number {
 }
 
 /** What is in force or still to come, whatever order the feeds answered in. */
-export function noticesFrom(listings: Listing[], now: number): Notice[] {
+export function noticesFrom(listings: Listing[], point: Point, now: number): Notice[] {
   const singles = [...listings]
-    .sort((a, b) => a.advisory.start - b.advisory.start || a.advisory.id.localeCompare(b.advisory.id))
-    .flatMap((listing) => toNotice(listing, now));
+    .sort((a, b) => a.advisory.id.localeCompare(b.advisory.id))
+    .flatMap((listing) => toNotice(listing, point, now))
+    .sort((a, b) => a.start - b.start);
   const latest = new Map<string, Notice>();
   const merged: Notice[] = [];
   for (const single of singles) {
-    const earlier = latest.get(single.event);
+    const kind = `${single.event} ${single.level} ${single.isElsewhere}`;
+    const earlier = latest.get(kind);
     if (earlier !== undefined && single.start < earlier.end) {
       merge(earlier, single);
     } else {
       merged.push(single);
-      latest.set(single.event, single);
+      latest.set(kind, single);
     }
   }
   return merged.sort(byPriority);

@@ -44,21 +44,26 @@ export const RULES = {
 export type Measure = keyof typeof RULES;
 export const MEASURES = Object.keys(RULES) as Measure[];
 
-/** What can go unchecked besides a measure. Each holds the badge to Yellow at best. */
-const OTHER_GAPS = [
+/** Why the data may not be for where the user is. */
+const PLACE_GAPS = ['elsewhere', 'noFix', 'approximate'] as const;
+export type PlaceGap = (typeof PLACE_GAPS)[number];
+
+/** What can go unchecked, in the order in which it is named. Each holds the badge to Yellow at best. */
+export const GAPS = [
+  'advisories',
+  ...MEASURES,
   'forecast',
   'waterWind',
   'shoreWind',
   'oldForecast',
-  'elsewhere',
-  'noFix',
-  'approximate',
+  ...PLACE_GAPS,
   'checking',
 ] as const;
-
-/** In the order in which they are named. */
-export const GAPS = ['advisories', ...MEASURES, ...OTHER_GAPS] as const;
 export type Gap = (typeof GAPS)[number];
+
+export function isPlaceGap(gap: Gap): gap is PlaceGap {
+  return PLACE_GAPS.some((each) => each === gap);
+}
 
 export function isWorse(measure: Measure, a: number, b: number): boolean {
   return RULES[measure].worse === 'higher' ? a > b : a < b;

@@ -12,6 +12,10 @@ export function milesBetween(a: Point, b: Point): number {
   return distance([a.lon, a.lat], [b.lon, b.lat], { units: 'miles' });
 }
 
+export function isSamePoint(a: Point, b: Point): boolean {
+  return a.lat === b.lat && a.lon === b.lon;
+}
+
 /** A move of this much loads a place afresh. */
 export const SAME_PLACE_MI = 1;
 

@@ -1,7 +1,15 @@
 import { MINUTE_MS } from '../time/span';
 
 export type FailureCause =
-  'unreachable' | 'timeout' | 'refused' | 'malformed' | 'outsideCoverage' | 'noGrid' | 'outdated' | 'wrongClock';
+  | 'unreachable'
+  | 'timeout'
+  | 'refused'
+  | 'malformed'
+  | 'outsideCoverage'
+  | 'noGrid'
+  | 'noWind'
+  | 'outdated'
+  | 'wrongClock';
 
 /** `issuedAt` dates a forecast that was turned down as outdated. */
 export type Failure = { cause: FailureCause; issuedAt?: number };
@@ -15,9 +23,11 @@ export type Slot<T> = {
   /** How the last load ended. It stays set during the next one. */
   failure: Failure | null;
   pending: boolean;
+  /** No load has ended since the place was opened, or since the app was offline, away or without a fix. */
+  needsCheck: boolean;
 };
 
-export const EMPTY_SLOT: Slot<never> = { loadedAt: null, failure: null, pending: true };
+export const EMPTY_SLOT: Slot<never> = { loadedAt: null, failure: null, pending: false, needsCheck: true };
 
 export type Viewer = { now: number; isOffline: boolean; isSubscriber: boolean };
 
@@ -38,12 +48,13 @@ export function isLoadedWithin(loadedAt: number | null, now: number, maxAgeMs: n
 
 /** How a source stands, for the badge, the banner and every card. A live value over `maxAgeMs` old counts as loading. */
 export function statusOf<T>(slot: Slot<T>, viewer: Viewer, maxAgeMs?: number): Status<T> {
-  const { value, loadedAt, pending } = slot;
+  const { value, loadedAt, pending, needsCheck } = slot;
   const failure: Failure | null = viewer.isOffline ? { cause: 'unreachable' } : slot.failure;
-  const isReconnecting = !viewer.isOffline && pending && failure?.cause === 'unreachable';
+  const isReconnecting = !viewer.isOffline && (pending || needsCheck) && failure?.cause === 'unreachable';
   const hasValue = value !== undefined && loadedAt !== null;
   if (failure === null) {
-    const isLive = hasValue && (maxAgeMs === undefined || isLoadedWithin(loadedAt, viewer.now, maxAgeMs));
+    const isLive =
+      hasValue && !needsCheck && (maxAgeMs === undefined || isLoadedWithin(loadedAt, viewer.now, maxAgeMs));
     return isLive ? { state: 'live', value, loadedAt } : { state: 'loading' };
   }
   if (viewer.isSubscriber && hasValue) {

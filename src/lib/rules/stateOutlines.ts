@@ -2,7 +2,8 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import type { Position } from 'geojson';
 import { feature } from 'topojson-client';
 
-import { milesToLines, US_OUTLINES } from '../geo/outlines';
+import { milesToLines } from '../geo/lines';
+import { US_OUTLINES } from '../geo/outlines';
 import type { Point } from '../geo/point';
 import { STATE_CODES, STATE_RULES, type StateCode } from './book';
 

@@ -24,15 +24,14 @@ export type SurveyPlan = {
   ashore: () => Probe[];
   /** To the sea or a Great Lake; Infinity beyond 65 mi. */
   seaMi: number;
-  /** Whether finding no zone is worth telling the paddler. */
+  /** The sea is within 3 mi, or water joined to it within 1, so finding no zone is worth a line on the card. */
   expectsZone: boolean;
 };
 
 const REACH_MI = 3;
 const COASTAL_MI = 65;
-// A zone is expected this near the sea, or further up where there is water at hand.
+// This near the sea, water at hand may be a tidal creek that the map shows as a pond.
 const SEASIDE_MI = 5;
-const TIDAL_MI = 15;
 const AT_HAND_MI = 1;
 // How far mapped land is tried as water, when the sea is in reach.
 const FLATS_MI = 1.6;
@@ -110,7 +109,8 @@ export function surveyPlan(place: Point): SurveyPlan {
 
   const nearSeaMi = milesToNearest(patch, SEA);
   const seaMi = nearSeaMi <= REACH_MI ? nearSeaMi : Math.max(REACH_MI, roughMilesToSea(place, COASTAL_MI));
-  const waterMi = Math.min(nearSeaMi, milesToNearest(patch, JOINED), milesToNearest(patch, APART));
+  const joinedMi = milesToNearest(patch, JOINED);
+  const waterMi = Math.min(nearSeaMi, joinedMi, milesToNearest(patch, APART));
   const isCoastal = seaMi <= COASTAL_MI;
   const isSeaside = seaMi <= SEASIDE_MI;
   const hasWaterAtHand = waterMi <= AT_HAND_MI;
@@ -141,6 +141,6 @@ export function surveyPlan(place: Point): SurveyPlan {
         .sort((a, b) => a.miles - b.miles)
         .map(forLand),
     seaMi,
-    expectsZone: isSeaside || (hasWaterAtHand && seaMi <= TIDAL_MI),
+    expectsZone: nearSeaMi <= REACH_MI || joinedMi <= AT_HAND_MI,
   };
 }

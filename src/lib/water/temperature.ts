@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 
-import { type Gauge, isFreshReading, type WaterReport } from './report';
+import type { Point } from '../geo/point';
+import { instrumentFields, newestOfEach, withinReach } from '../loading/measurements';
+import { type Gauge, isFreshReading, readingOf, type WaterReport } from './report';
 
 export const THERMOMETER_REACH_MI = 15;
 // Less than NOAA's, since a river changes over a shorter way than the sea.
@@ -9,9 +11,8 @@ export const COLD_BELOW_F = 60;
 
 /** The latest reading of a NOAA station, as it was sent. */
 export const thermometerReadingSchema = v.object({
-  id: v.string(),
+  ...instrumentFields,
   name: v.string(),
-  miles: v.number(),
   tempF: v.number(),
   time: v.number(),
 });
@@ -19,33 +20,38 @@ export const thermometerReadingSchema = v.object({
 export type ThermometerReading = v.InferOutput<typeof thermometerReadingSchema>;
 export type WaterTemp = { tempF: number; miles: number; time: number; name: string | null; source: 'usgs' | 'noaa' };
 
-function gaugeTemps({ name, miles, readings }: Gauge): WaterTemp[] {
+/** Joins lists, oldest first, into what holds at `point`: the newest reading of each station within reach. */
+export function poolThermometers(lists: ThermometerReading[][], point: Point): ThermometerReading[] {
+  return withinReach(newestOfEach(lists.flat()), point, THERMOMETER_REACH_MI);
+}
+
+/** Rounded first, so that the number judged is the number shown. */
+export function isCold({ tempF }: WaterTemp): boolean {
+  return Math.round(tempF) < COLD_BELOW_F;
+}
+
+function gaugeTemp({ name, miles, readings }: Gauge, asOf: number): WaterTemp[] {
+  const reading = readingOf(readings, 'temp', asOf);
   // A site of unknown type may be a well, whose temperature says nothing of the water that one paddles on.
-  if (name === null || miles > GAUGE_TEMP_REACH_MI) return [];
-  return readings
-    .filter(({ parameter }) => parameter === 'temp')
-    .map(({ value, time }) => ({ tempF: value, miles, time, name, source: 'usgs' }));
+  if (reading === undefined || name === null || miles > GAUGE_TEMP_REACH_MI) return [];
+  return [{ tempF: reading.value, miles, time: reading.time, name, source: 'usgs' }];
 }
 
-function thermometerTemps({ tempF, miles, time, name }: ThermometerReading): WaterTemp[] {
-  return miles > THERMOMETER_REACH_MI ? [] : [{ tempF, miles, time, name, source: 'noaa' }];
+function thermometerTemp({ tempF, miles, time, name }: ThermometerReading, asOf: number): WaterTemp[] {
+  if (!isFreshReading({ time }, asOf) || miles > THERMOMETER_REACH_MI) return [];
+  return [{ tempF, miles, time, name, source: 'noaa' }];
 }
 
-/**
- * The nearest fresh reading of either source, and the nearest cold one, which may lie behind a warm one.
- * Temperatures are rounded first, so that the number judged is the number shown.
- */
+/** The one figure for the water: the coldest fresh reading of either source if that is cold, or else the nearest. */
 export function waterTemperature(
   gauges: WaterReport | null,
-  thermometer: ThermometerReading | null,
+  thermometers: ThermometerReading[],
   gaugesAsOf: number,
-  thermometerAsOf = gaugesAsOf,
-): { nearest: WaterTemp | null; cold: WaterTemp | null } {
+  thermometersAsOf: number,
+): WaterTemp | null {
   const temps = [
-    ...(gauges?.gauges.flatMap(gaugeTemps) ?? []).filter((temp) => isFreshReading(temp, gaugesAsOf)),
-    ...(thermometer ? thermometerTemps(thermometer) : []).filter((temp) => isFreshReading(temp, thermometerAsOf)),
-  ]
-    .map((temp) => ({ ...temp, tempF: Math.round(temp.tempF) }))
-    .sort((a, b) => a.miles - b.miles);
-  return { nearest: temps[0] ?? null, cold: temps.find(({ tempF }) => tempF < COLD_BELOW_F) ?? null };
+    ...(gauges?.gauges ?? []).flatMap((gauge) => gaugeTemp(gauge, gaugesAsOf)),
+    ...thermometers.flatMap((thermometer) => thermometerTemp(thermometer, thermometersAsOf)),
+  ].sort((a, b) => a.miles - b.miles);
+  return temps.filter(isCold).sort((a, b) => a.tempF - b.tempF)[0] ?? temps[0] ?? null;
 }

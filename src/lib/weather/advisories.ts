@@ -7,7 +7,11 @@ export const advisorySchema = v.object({
   id: v.string(),
   /** Names that NWS keeps for one hazard from message to message. */
   hazardIds: v.array(v.string()),
+  /** The VTEC codes of the hazards that it says are in force, such as "SC.Y". */
+  codes: v.optional(v.array(v.string()), []),
   areaIds: v.optional(v.array(v.string()), []),
+  /** The polygon that it was drawn for, as rings of [lon, lat]. Kept only for a marine zone's. */
+  outline: v.optional(v.nullable(v.array(v.array(v.array(v.number())))), null),
   event: v.string(),
   severity: v.string(),
   sentAt: v.optional(v.nullable(v.number()), null),
@@ -30,18 +34,18 @@ const listingSchema = v.object({
   listedAt: v.number(),
   /** Where the user was then. */
   listedNear: pointSchema,
-  /** The last whole check did not list it. */
-  wasAbsent: v.boolean(),
+  /** When the first whole check since then did not list it. */
+  absentSince: v.nullable(v.number()),
 });
 export type Listing = v.InferOutput<typeof listingSchema>;
 
-export const UNCHECKED_SEA_MI = { from: 5, to: 50 };
+export const UNCHECKED_SEA_MI = { from: 3, to: 50 };
 
 export const advisoriesSchema = v.object({
   listings: v.array(listingSchema),
   /** A reply since the last whole check held an entry that could not be read, and so could be anything. */
   hasUnreadable: v.boolean(),
-  /** No marine zone was found where one was expected. */
+  /** No marine zone was found, though the sea is within 3 mi, or water joined to it within 1. */
   lacksMarineZone: v.boolean(),
   /** No marine zone was found, and the sea or a Great Lake is within `UNCHECKED_SEA_MI`. */
   isSeaUnchecked: v.boolean(),

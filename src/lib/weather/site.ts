@@ -18,8 +18,9 @@ export type Site = v.InferOutput<typeof siteSchema>;
 /** NWS's answers about a place that seldom change. Remembering them makes a reload one round trip. */
 export const placeFactsSchema = v.object({
   learnedAt: v.number(),
-  /** By the point asked about; null for a point abroad. */
-  sites: v.record(v.string(), v.nullable(siteSchema)),
+  /** By the point asked about. */
+  sites: v.record(v.string(), siteSchema),
+  /** Those in range, nearest first. */
   stations: v.nullable(v.array(stationSchema)),
 });
 export type PlaceFacts = v.InferOutput<typeof placeFactsSchema>;

@@ -1,24 +1,61 @@
 // Wind as NWS's stations measure it.
 import * as v from 'valibot';
 
+import { levelFor, RULES } from '../badge/rules';
+import { instrumentFields } from '../loading/measurements';
 import { MINUTE_MS } from '../time/span';
+import { METRES_PER_FOOT } from '../units/convert';
 
-export const stationSchema = v.object({ id: v.string(), name: v.string(), miles: v.number() });
+export const stationSchema = v.object({
+  ...instrumentFields,
+  name: v.string(),
+  elevationKm: v.optional(v.nullable(v.number()), null),
+});
 export type Station = v.InferOutput<typeof stationSchema>;
 
+/** A station's worst wind and gust in the 20 minutes up to `time`, its newest reading with wind. */
 export const stationWindSchema = v.object({
-  name: v.string(),
-  miles: v.number(),
-  measuredAt: v.number(),
+  ...stationSchema.entries,
+  time: v.number(),
   windMph: v.nullable(v.number()),
   gustMph: v.nullable(v.number()),
 });
 export type StationWind = v.InferOutput<typeof stationWindSchema>;
 
 export const STATION_RANGE_MI = 10;
-const STATION_MAX_AGE_MS = 90 * MINUTE_MS;
+const MAX_AGE_MS = 90 * MINUTE_MS;
+const MAX_HEIGHT_APART_KM = METRES_PER_FOOT; // 1,000 ft
+const WINDOW_MS = 20 * MINUTE_MS;
 
 /** A reading dated far ahead is not current either, or it would never grow old. */
-export function isCurrentWind({ measuredAt }: StationWind, now: number): boolean {
-  return Math.abs(now - measuredAt) < STATION_MAX_AGE_MS;
+const isCurrent = ({ time }: StationWind, now: number): boolean => Math.abs(now - time) < MAX_AGE_MS;
+
+/** A summit's wind says nothing of the valley's. True if either elevation is unknown. */
+export function isAtHeightOf({ elevationKm }: Station, cellKm: number | null): boolean {
+  return elevationKm === null || cellKm === null || Math.abs(elevationKm - cellKm) <= MAX_HEIGHT_APART_KM;
+}
+
+/** One station's readings as one, or null if none is current. A lull between gusts must not hide them. */
+export function recentWorst(readings: StationWind[], now: number): StationWind | null {
+  const [newest] = readings.filter((each) => isCurrent(each, now)).sort((a, b) => b.time - a.time);
+  if (newest === undefined) return null;
+  const recent = readings.filter(({ time }) => time <= newest.time && newest.time - time <= WINDOW_MS);
+  const worst = (speed: 'windMph' | 'gustMph'): number | null => {
+    const values = recent.flatMap((each) => each[speed] ?? []);
+    return values.length === 0 ? null : Math.max(...values);
+  };
+  return { ...newest, windMph: worst('windMph'), gustMph: worst('gustMph') };
+}
+
+/** By color, then by the larger fraction of a Red limit. */
+function severity({ windMph, gustMph }: StationWind): number {
+  const [wind, gust] = [windMph ?? 0, gustMph ?? 0];
+  const isPastGreen = levelFor('wind', wind) !== 'green' || levelFor('gust', gust) !== 'green';
+  return Number(isPastGreen) + Math.max(wind / RULES.wind.red, gust / RULES.gust.red);
+}
+
+/** The worst counts, since the nearest station is often in a sheltered yard. A tie goes to the nearer. */
+export function worstStation(stations: StationWind[], cellKm: number | null, now: number): StationWind | null {
+  const counted = stations.filter((each) => isCurrent(each, now) && isAtHeightOf(each, cellKm));
+  return counted.sort((a, b) => severity(b) - severity(a) || a.miles - b.miles)[0] ?? null;
 }

@@ -1,6 +1,6 @@
 import { type Feed, noteReply, noteWholeCheck } from '../../lib/badge/feed';
 import { milesBetween, type Point } from '../../lib/geo/point';
-import { type Advisories, NO_ADVISORIES, UNCHECKED_SEA_MI } from '../../lib/weather/advisories';
+import { type Advisories, type Listing, NO_ADVISORIES, UNCHECKED_SEA_MI } from '../../lib/weather/advisories';
 import type { Site } from '../../lib/weather/site';
 import { SourceError } from '../http';
 import { pointText } from './ask';
@@ -16,7 +16,7 @@ type Request = {
   signal: AbortSignal;
   known: () => Advisories | undefined;
   /** Hears each reply as it comes, so that one slow feed cannot hide another's warning. */
-  update: (advisories: Advisories) => void;
+  report: (advisories: Advisories) => void;
 };
 
 // A fix wanders this far while the phone lies still.
@@ -27,7 +27,7 @@ function areasOf(site: Site | null): Omit<Feed, 'name'> {
 }
 
 /** Both sides of the shoreline: a point on land gets no marine alerts, and one on water none for land. */
-export async function loadAdvisories({ nws, point, now, signal, known, update }: Request): Promise<Advisories> {
+export async function loadAdvisories({ nws, point, now, signal, known, report }: Request): Promise<Advisories> {
   const current = (): Advisories => known() ?? NO_ADVISORIES;
   const hasMoved = milesBetween(nws.anchor, point) > JITTER_MI;
   const errors: unknown[] = [];
@@ -39,7 +39,7 @@ export async function loadAdvisories({ nws, point, now, signal, known, update }:
     for (const { id } of reply.live) listed.add(`${name} ${id}`);
     const note = (about: Site | null): void => {
       const { listings, hasUnreadable, ...rest } = current();
-      update({
+      report({
         ...rest,
         listings: noteReply(listings, { name, ...areasOf(about) }, reply, { listedAt: now, listedNear: point }),
         hasUnreadable: hasUnreadable || !reply.isWhole,
@@ -79,8 +79,12 @@ export async function loadAdvisories({ nws, point, now, signal, known, update }:
   errors.push(...answers.flatMap((answer) => answer.errors));
   if (errors.length > 0) throw errors[0];
   const { seaMi, expectsZone } = nws.plan;
+  // NWS sometimes calls a point abroad by mistake. A feed that went unasked for that reason has said nothing.
+  const mayHaveMissedFeed = answers.some((answer) => answer.site === null);
+  const isAbsent = ({ feed, advisory }: Listing): boolean =>
+    asked.has(feed) ? !listed.has(`${feed} ${advisory.id}`) : !mayHaveMissedFeed;
   return {
-    listings: noteWholeCheck(current().listings, ({ feed, advisory }) => listed.has(`${feed} ${advisory.id}`)),
+    listings: noteWholeCheck(current().listings, isAbsent, now),
     hasUnreadable: false,
     lacksMarineZone: !hasZone && expectsZone,
     isSeaUnchecked: !hasZone && seaMi >= UNCHECKED_SEA_MI.from && seaMi <= UNCHECKED_SEA_MI.to,

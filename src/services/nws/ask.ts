@@ -4,11 +4,11 @@ import type { Point } from '../../lib/geo/point';
 import { roundTo } from '../../lib/units/convert';
 import { type Access, getJson, SourceError } from '../http';
 
-// Where the platform queues requests, what the badge waits on longest goes first.
+// Where the platform queues requests, those that the badge waits for go first.
 const PRIORITY = { badge: 2, probe: 1, station: 0 };
 const RETRY_PAUSES_MS = [150, 600];
-// A reload asks at most 12 things of an NWS that is failing, so with these it sends at most 30 requests.
-const RETRIES_PER_RELOAD = 18;
+// A reload asks at most 15 things of an NWS that is failing, so with these it sends at most 30 requests.
+const RETRIES_PER_RELOAD = 15;
 
 export type Purpose = keyof typeof PRIORITY;
 export type AskNws = (path: string, signal: AbortSignal, purpose?: Purpose) => Promise<unknown>;
@@ -29,10 +29,7 @@ export function queuedAsker(access: Access): AskNws {
   const extras = new PQueue({ concurrency: Math.max(1, access.perHost - 1) });
   return (path, signal, purpose = 'badge') => {
     const options = { priority: PRIORITY[purpose] };
-    const request = async (): Promise<unknown> => {
-      if (signal.aborted) throw new SourceError('timeout');
-      return getJson(access, access.urls.nws + path, signal, 'application/geo+json');
-    };
+    const request = (): Promise<unknown> => getJson(access, access.urls.nws + path, signal, 'application/geo+json');
     const send = (): Promise<unknown> => all.add(request, options);
     return purpose === 'badge' ? send() : extras.add(send, options);
   };

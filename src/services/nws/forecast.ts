@@ -1,83 +1,96 @@
-import { NEAR_SHORE_MI } from '../../lib/badge/outlook';
-import { type Point, SAME_PLACE_MI } from '../../lib/geo/point';
-import { HOUR_MS } from '../../lib/time/span';
-import type { Forecast, OtherSide } from '../../lib/weather/forecast';
+import { milesToOutline } from '../../lib/geo/lines';
+import { isSamePoint, type Point, SAME_PLACE_MI } from '../../lib/geo/point';
+import { type Forecast, NEAR_SHORE_MI, type OtherSide } from '../../lib/weather/forecast';
 import type { Site } from '../../lib/weather/site';
-import { OutdatedError, SourceError } from '../http';
+import { SourceError } from '../http';
 import { isRefusal } from './ask';
-import { parseGrid } from './parse/grid';
+import { isStillHeld } from './heldGrid';
+import { parseCellOutline, parseGrid } from './parse/grid';
 import type { NwsSession } from './session';
 import { type Answer, askProbe, byShoreDistance, isAcrossFrom, surveyShore } from './shore';
 
-// NWS's cache has been known to answer 200 with a forecast that is days old.
-const MAX_AGE_MS = 18 * HOUR_MS;
-// A forecast from the future means that the phone's clock is wrong, and with it the hours that would be judged.
-const CLOCK_SLACK_MS = 3 * HOUR_MS;
 const OTHER_SIDE_REACH_MI = 3;
+const MOVED_CELL_MI = 3;
 
-type Request = { nws: NwsSession; now: number; signal: AbortSignal };
+type Request<T> = { nws: NwsSession; now: number; signal: AbortSignal; known: () => T | undefined };
 
+const isFailure = (error: unknown, ...causes: SourceError['failure'][]): boolean =>
+  error instanceof SourceError && causes.includes(error.failure);
+
+/** NWS renumbers its cells. A 404, or a remembered cell that now lies elsewhere, has the point looked up once more. */
 async function loadGrid(
-  { nws, now, signal }: Request,
+  { nws, signal }: Request<unknown>,
   point: Point,
   lookUp: () => Promise<Site | null>,
 ): Promise<Forecast> {
-  const attempt = async (): Promise<unknown> => {
-    const path = (await lookUp())?.gridPath;
-    if (!path) throw new SourceError('noGrid');
-    return nws.ask(path, signal);
+  const findCell = async (): Promise<string> => {
+    const cell = (await lookUp())?.gridPath;
+    if (!cell) throw new SourceError('noGrid');
+    return cell;
   };
-  const forecast = parseGrid(
-    await attempt().catch((error: unknown) => {
-      if (!isRefusal(error, 404)) throw error;
-      // Cells move.
-      nws.forget(point);
-      return attempt();
-    }),
-  );
-  if (now - forecast.issuedAt > MAX_AGE_MS) throw new OutdatedError(forecast.issuedAt);
-  if (forecast.issuedAt - now > CLOCK_SLACK_MS) throw new SourceError('wrongClock');
-  return forecast;
+  const cell = await findCell();
+  const reply = await nws.ask(cell, signal).catch((error: unknown) => {
+    if (!isRefusal(error, 404)) throw error;
+  });
+  if (reply !== undefined) {
+    const outline = nws.isRemembered(point) ? parseCellOutline(reply) : null;
+    if (outline === null || milesToOutline(point, outline) <= MOVED_CELL_MI) return parseGrid(reply, cell);
+  }
+  nws.forget(point);
+  const newCell = await findCell();
+  return parseGrid(newCell === cell && reply !== undefined ? reply : await nws.ask(newCell, signal), newCell);
 }
 
 /** The grid of the place's own cell. `onSite` hears its name and time zone even if the grid then fails. */
-export function loadForecast(request: Request, onSite: (site: Site) => void): Promise<Forecast> {
-  return loadGrid(request, request.nws.anchor, async () => {
-    const site = await request.nws.ownSite();
+export function loadForecast(request: Request<Forecast>, onSite: (site: Site) => void): Promise<Forecast> {
+  const { nws, known, now } = request;
+  const lookUp = async (): Promise<Site> => {
+    const site = await nws.ownSite();
     onSite(site);
     return site;
+  };
+  return loadGrid(request, nws.anchor, lookUp).catch((error: unknown) => {
+    const isPassing = isFailure(error, 'noGrid', 'outsideCoverage') && isStillHeld(known(), now);
+    throw isPassing ? new SourceError('refused') : error;
   });
 }
 
-async function findOtherSide(nws: NwsSession): Promise<Answer | undefined> {
+async function findOtherSide({ nws, known }: Request<OtherSide | null>): Promise<Omit<OtherSide, 'forecast'> | null> {
   const first = byShoreDistance(nws.plan.first, nws).map((probe) => askProbe(nws, probe));
   const own = await nws.ownSite();
+  const held = known();
+  // A point that gave the held grid keeps its turn through a passing fault, or a calmer cell could take its place.
+  const hasLostItsGrid = ({ point, site }: Answer): boolean =>
+    !site?.gridPath && !!held?.forecast && !!held.cellPoint && isSamePoint(point, held.cellPoint);
+  const isAcross = (answer: Answer): boolean => isAcrossFrom(own, answer) || hasLostItsGrid(answer);
+  const hasCellOfItsOwn = (answer: Answer): boolean =>
+    answer.site?.gridPath ? isAcross(answer) && answer.site.gridPath !== own.gridPath : hasLostItsGrid(answer);
+
   // Nearest first, so that a further probe that hangs cannot hold the grid up.
-  for (const asking of first) {
-    const answer = await asking;
-    if (isAcrossFrom(own, answer) && answer.site?.gridPath) return answer;
+  let answers: Answer[] = [];
+  for (const asking of first) if (!answers.some(hasCellOfItsOwn)) answers.push(await asking);
+  if (!answers.some(hasCellOfItsOwn)) {
+    answers = (await surveyShore(nws)).filter(({ shoreMi }) => shoreMi <= OTHER_SIDE_REACH_MI);
   }
-  const answers = (await surveyShore(nws)).filter(({ shoreMi }) => shoreMi <= OTHER_SIDE_REACH_MI);
-  const across = answers.filter((answer) => isAcrossFrom(own, answer));
-  const found = across.find(({ site }) => site?.gridPath) ?? across[0];
+  const [nearest, inCell] = [answers.find(isAcross), answers.find(hasCellOfItsOwn)];
   // The user can move this much nearer to a shore without the place being loaded afresh.
   const failed = answers.find(({ errors, shoreMi }) => errors.length > 0 && shoreMi <= NEAR_SHORE_MI + SAME_PLACE_MI);
-  if (found === undefined && failed !== undefined) throw failed.errors[0];
-  return found;
+  if (inCell === undefined && failed !== undefined) throw failed.errors[0];
+  return nearest ? { point: nearest.point, shoreMi: nearest.shoreMi, cellPoint: inCell?.point ?? null } : null;
 }
 
-/** The nearest cell across the shoreline, or null if there is none. `onFound` hears where it is, even if its grid fails. */
+/** Null where there is no shoreline in reach. `report` hears where it is, even if its grid then fails. */
 export async function loadOtherSide(
-  request: Request,
-  onFound: (where: Omit<OtherSide, 'forecast'>) => void,
+  request: Request<OtherSide | null> & { report: (found: OtherSide) => void },
 ): Promise<OtherSide | null> {
-  const found = await findOtherSide(request.nws);
-  if (found === undefined) return null;
-  const { point, shoreMi } = found;
-  onFound({ point, shoreMi });
-  const forecast = await loadGrid(request, point, () => request.nws.lookUp(point)).catch((error: unknown) => {
-    if (isRefusal(error, 404) || (error instanceof SourceError && error.failure === 'noGrid')) return null;
+  const found = await findOtherSide(request);
+  if (found === null) return null;
+  const { cellPoint } = found;
+  if (cellPoint === null) return { ...found, forecast: null };
+  request.report({ ...found, forecast: request.known()?.forecast ?? null });
+  const forecast = await loadGrid(request, cellPoint, () => request.nws.lookUp(cellPoint)).catch((error: unknown) => {
+    if (isRefusal(error, 404) || isFailure(error, 'noGrid')) return null;
     throw error;
   });
-  return { point, shoreMi, forecast };
+  return { ...found, forecast };
 }

@@ -30,7 +30,7 @@ const MOST_ZONES = 3;
 
 /**
  * Every probe's answer, nearest first; `onAnswer` hears each as it comes. More probes follow only if the first all
- * answered. Any number of sources can call this for the price of one.
+ * answered. The session shares its look-ups, so a second caller sends no more requests.
  */
 export async function surveyShore(
   nws: NwsSession,

@@ -1,44 +1,57 @@
 import { SECOND_MS } from '../../lib/time/span';
-import { isCurrentWind, type Station, STATION_RANGE_MI, type StationWind } from '../../lib/weather/station';
+import { isAtHeightOf, recentWorst, type Station, STATION_RANGE_MI, type StationWind } from '../../lib/weather/station';
 import { waitAtMost } from '../deadline';
 import { isRefusal } from './ask';
 import { parseObservations, parseStations } from './parse/stations';
 import type { NwsSession } from './session';
 import { surveyShore } from './shore';
 
-type Request = { nws: NwsSession; now: number; signal: AbortSignal; known: () => StationWind | null | undefined };
+type Request = {
+  nws: NwsSession;
+  now: number;
+  signal: AbortSignal;
+  cellElevationKm: () => Promise<number | null>;
+  /** Hears each station's wind as it comes, so that one that fails or hangs cannot hide another's gale. */
+  report: (winds: StationWind[]) => void;
+};
 
-// Readings are often hours old, so the nearest few stations are asked together.
-const STATIONS_ASKED = 3;
-// Ninety minutes of five-minute readings, many of which have no wind.
-const READINGS_ASKED = 18;
+const STATIONS = { wanted: 3, most: 6 };
+// Five-minute readings, many without wind, for 90 minutes and the 20 before those.
+const READINGS_ASKED = 22;
 const SURVEY_WAIT_MS = SECOND_MS;
 
-/** The newest wind of the nearest station that has a current one, or null. Fails only if none has and a request failed. */
-export async function loadStationWind({ nws, now, signal, known }: Request): Promise<StationWind | null> {
+async function stationsInRange({ nws, signal }: Request): Promise<Station[]> {
+  const { gridPath } = await nws.ownSite();
+  if (gridPath === null || nws.facts.stations !== null) return nws.facts.stations ?? [];
+  const listed = parseStations(await nws.ask(`${gridPath}/stations`, signal, 'station'), nws.anchor);
+  const inRange = listed.filter(({ miles }) => miles <= STATION_RANGE_MI);
+  // A real list runs to dozens, so an empty one is asked for again.
+  if (listed.length > 0) nws.facts.stations = inRange;
+  return inRange;
+}
+
+/** The wind at the three nearest stations that have a current one. Fails if any request does. */
+export async function loadStationWinds(request: Request): Promise<StationWind[]> {
+  const { nws, now, signal, cellElevationKm, report } = request;
   // The badge's own requests are sent as the survey ends, and on Android they need all five slots.
   await waitAtMost(SURVEY_WAIT_MS, surveyShore(nws));
-  const { gridPath } = await nws.ownSite();
-  if (gridPath === null) return null;
-  nws.facts.stations ??= parseStations(await nws.ask(`${gridPath}/stations`, signal, 'station'), nws.anchor)
-    .filter(({ miles }) => miles <= STATION_RANGE_MI)
-    .slice(0, STATIONS_ASKED);
+  const [inRange, cellKm] = await Promise.all([stationsInRange(request), cellElevationKm()]);
+  const unasked = inRange.filter((station) => isAtHeightOf(station, cellKm)).slice(0, STATIONS.most);
 
-  const errors: unknown[] = [];
-  const read = (station: Station): Promise<StationWind[]> =>
-    nws
-      .ask(`/stations/${encodeURIComponent(station.id)}/observations?limit=${READINGS_ASKED}`, signal, 'station')
-      .then((reply) => parseObservations(reply, station))
-      .catch((error: unknown) => {
-        // A failure must not swap this station's gale for the next one's calm.
-        const last = known();
-        if (!isRefusal(error, 404)) errors.push(error);
-        return last?.name === station.name ? [last] : [];
-      });
-  for (const asking of nws.facts.stations.map(read)) {
-    const reading = (await asking).find((each) => isCurrentWind(each, now));
-    if (reading !== undefined) return reading;
+  /** Asks the next station, and the one after it if that is silent. */
+  async function readNext(): Promise<StationWind[]> {
+    const station = unasked.shift();
+    if (station === undefined) return [];
+    const path = `/stations/${encodeURIComponent(station.id)}/observations?limit=${READINGS_ASKED}`;
+    const wind = await nws.ask(path, signal, 'station').then(
+      (reply) => recentWorst(parseObservations(reply, station), now),
+      (error: unknown) => (isRefusal(error, 404) ? null : Promise.reject(error)),
+    );
+    if (wind === null) return readNext();
+    report([wind]);
+    return [wind];
   }
-  if (errors.length > 0) throw errors[0];
-  return null;
+  const asking = Array.from({ length: STATIONS.wanted }, readNext);
+  await Promise.allSettled(asking);
+  return (await Promise.all(asking)).flat();
 }

@@ -14,7 +14,7 @@ export const gmtTime = v.pipe(
 );
 
 /** Whether NOAA itself turned the station down, as against its gateway or the network failing. */
-export function isStationRefusal(error: unknown): boolean {
+export function isStationRefusal(error: unknown): error is SourceError {
   return error instanceof SourceError && error.failure === 'refused' && [200, 400].includes(error.status);
 }
 
@@ -32,6 +32,6 @@ export async function getStationData(
     application: 'PaddlingConditions',
   });
   const reply = await getJson(access, `${access.urls.tides}/api/prod/datagetter?${query}`, signal);
-  if (v.is(errorSchema, reply)) throw new SourceError('refused', 200);
+  if (v.is(errorSchema, reply)) throw new SourceError('refused', 200, reply.error.message);
   return reply;
 }

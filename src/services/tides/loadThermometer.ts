@@ -3,8 +3,8 @@ import * as v from 'valibot';
 import { nearestFirst } from '../../lib/geo/nearest';
 import type { Point } from '../../lib/geo/point';
 import type { StationListing } from '../../lib/tides/listing';
-import { isFreshReading } from '../../lib/water/report';
-import { THERMOMETER_REACH_MI, type ThermometerReading } from '../../lib/water/temperature';
+import { isFreshReading, READING_FRESH_HOURS } from '../../lib/water/report';
+import { poolThermometers, THERMOMETER_REACH_MI, type ThermometerReading } from '../../lib/water/temperature';
 import { type Access, readReply } from '../http';
 import { decimalText, readable } from '../replyParts';
 import type { StoredValue } from '../storedValue';
@@ -14,6 +14,8 @@ import { loadStations } from './stations';
 // Outside these, the sensor is faulty or out of the water.
 const MIN_TEMP_F = 23;
 const MAX_TEMP_F = 110;
+// Any other error from NOAA leaves it unknown whether the station has a reading.
+const NO_SENSOR = /no data was found/i;
 
 const replySchema = v.object({ data: v.array(v.object({ t: gmtTime, v: v.unknown(), f: v.optional(v.unknown()) })) });
 const goodRowSchema = v.object({
@@ -24,32 +26,47 @@ const goodRowSchema = v.object({
 });
 
 /** The station's good readings: none when it has no working sensor. */
-async function loadLatest(
+async function loadRows(
   access: Access,
   station: string,
   signal: AbortSignal,
 ): Promise<{ tempF: number; time: number }[]> {
   try {
-    const reply = await getStationData(access, { product: 'water_temperature', date: 'latest', station }, signal);
+    // NOAA's `date=latest` looks back only 18 minutes, which misses a station that is late.
+    const request = { product: 'water_temperature', range: String(READING_FRESH_HOURS), station };
+    const reply = await getStationData(access, request, signal);
     return readable(goodRowSchema, readReply(replySchema, reply).data).map((row) => ({ tempF: row.v, time: row.t }));
   } catch (error) {
-    if (isStationRefusal(error)) return [];
+    if (isStationRefusal(error) && NO_SENSOR.test(error.body)) return [];
     throw error;
   }
 }
 
-/** The nearest fresh water temperature of NOAA's, or null if none in reach has one. A failure is a `SourceError`. */
-export async function loadThermometer(
+/**
+ * The newest fresh reading of each NOAA station in reach, nearest first. All are asked at once, since the coldest counts.
+ * `report` gets the readings so far as each comes, so that they stand if another station fails or never answers.
+ */
+export async function loadThermometers(
   access: Access,
   point: Point,
   now: number,
   signal: AbortSignal,
   listing: StoredValue<StationListing>,
-): Promise<ThermometerReading | null> {
+  report: (partial: ThermometerReading[]) => void,
+): Promise<ThermometerReading[]> {
   const stations = await loadStations(access, 'watertemp', now, signal, listing);
-  for (const { id, name, miles } of nearestFirst(stations, point, THERMOMETER_REACH_MI)) {
-    const reading = (await loadLatest(access, id, signal)).find((latest) => isFreshReading(latest, now));
-    if (reading !== undefined) return { id, name, miles, ...reading };
-  }
-  return null;
+  let readings: ThermometerReading[] = [];
+  const asked = nearestFirst(stations, point, THERMOMETER_REACH_MI).map(async ({ id, name, lat, lon, miles }) => {
+    const rows = (await loadRows(access, id, signal)).filter((row) => isFreshReading(row, now));
+    if (rows.length === 0) return;
+    readings = poolThermometers(
+      [readings, rows.map((row) => ({ id, point: { lat, lon }, miles, name, ...row }))],
+      point,
+    );
+    report(readings);
+  });
+  // Every station has its turn before one's failure is thrown.
+  await Promise.allSettled(asked);
+  await Promise.all(asked);
+  return readings;
 }

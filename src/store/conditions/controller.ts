@@ -1,35 +1,43 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { isReloading } from '../../lib/badge/outlook';
+import type { Failure } from '../../lib/loading/slot';
 import { isRecent, MINUTE_MS } from '../../lib/time/span';
 import type { Access } from '../../services/http';
-import type { Fix, FoundFix, LocationProblem } from '../../services/location/fix';
 import { queuedAsker } from '../../services/nws/ask';
 import { waterQuota } from '../../services/water/quota';
 import { createHealer } from './healing';
-import { type Snapshot, snapshotFor } from './snapshots';
-import { type Clients, type Loaded, type Source, SOURCES } from './sources';
-import { type Conditions, initialConditions, isOffline, type NamedPlace, trustedPlace } from './state';
-import { arrivalAt, startVisit, type Visit } from './visit';
+import { createLocator, type Gps } from './locator';
+import { loadedFrom, type Snapshot, snapshotFor, withSnapshotOf } from './snapshots';
+import { type Source, SOURCE_NAMES, SOURCES, sourcesWithRole } from './sources';
+import {
+  initialConditions,
+  isAnchorFor,
+  isBusy,
+  isOffline,
+  isPending,
+  type Loaded,
+  type NamedPlace,
+  type Place,
+  trustedPlace,
+} from './state';
+import { type ControllerState, viewOf } from './view';
+import { type Clients, startVisit, type Visit } from './visit';
 
 /** What the controller needs of the phone. The command line and the tests bring their own. */
-export type Platform = Pick<Clients, 'access' | 'listings'> & {
-  /** False where the phone can say that it is offline when it is not, so that requests are still tried. */
-  isOfflineCertain: boolean;
-  /** Where there is a screen, gives it time to draw the verdict. */
-  untilDrawn?: () => Promise<void>;
-  findFix: (mayAsk: boolean) => Promise<FoundFix | LocationProblem>;
-  watchFixes: (onFix: (fix: Fix) => void) => () => void;
-};
+export type Platform = Gps &
+  Pick<Clients, 'access' | 'listings'> & {
+    /** False where the phone can say that it is offline when it is not, so that requests are still tried. */
+    isOfflineCertain: boolean;
+  };
 
-/** Wherever it appears, `isByUser` allows the system's permission dialog, which a timer must never raise. */
+/** `isByUser` allows the system's permission dialog, which a timer must never raise. */
 export type Controller = {
-  store: StoreApi<Conditions>;
+  store: StoreApi<ControllerState>;
   /** Loads, and keeps the conditions true until the returned function is called. Nothing is sent before this. */
   start: () => () => void;
-  /** The one reload: finds the phone again, and asks again for every source. Resolves when the verdict is in. */
+  /** The one reload: finds the phone again, and asks again for every source. Resolves when it is no longer busy. */
   reload: (isByUser?: boolean) => Promise<void>;
-  /** A card's source is asked alone. Any other brings the whole reload, so that no retry can check only part of the badge. */
+  /** A source that bears on the color brings the whole reload, so that no retry checks only part of the badge. */
   retry: (source: Source) => void;
   locate: (isByUser?: boolean) => Promise<void>;
   /** Null goes back to the phone's own place. */
@@ -42,27 +50,34 @@ export type Controller = {
 
 const RELOAD_EVERY_MS = 10 * MINUTE_MS;
 const AWAY_MS = 2 * MINUTE_MS;
+// A mile's move this soon after the last means that the phone is only passing through.
+const PASSING_MS = 3 * MINUTE_MS;
+const UNREACHABLE: Failure = { cause: 'unreachable' };
 
 const minuteOf = (instant: number): number => Math.floor(instant / MINUTE_MS);
 
 /** The one owner of the place, the loading and the retrying. It is free of React Native. */
 export function createController(platform: Platform): Controller {
-  const store = createStore<Conditions>(initialConditions);
+  const store = createStore<ControllerState>(() => ({ ...initialConditions(), snapshots: null, view: null }));
   const get = store.getState;
-  const healer = createHealer(() => isActive && void reload());
+  const locator = createLocator(platform, get, movePlace);
+  const healer = createHealer((trouble) => {
+    if (isActive && trouble === 'measured') visit?.ask(sourcesWithRole('measured'));
+    else if (isActive) void reload();
+  });
   let isStarted = false;
   let isActive = true;
   let visit: Visit | null = null;
+  let hasHeardReply = false;
   let reloadedAt = Date.now();
+  let movedAt: number | null = null;
   /** When the app was last known to be running in the foreground. */
   let awakeAt = Date.now();
-  let repliesHeard = 0;
-  let search: Promise<void> | null = null;
-  let stopWatching: (() => void) | null = null;
 
-  function set(change: Partial<Conditions>): void {
+  function set(change: Partial<ControllerState>): void {
     const now = Date.now();
-    store.setState(minuteOf(now) > minuteOf(get().now) ? { ...change, now } : change);
+    const next = { ...get(), ...(minuteOf(now) > minuteOf(get().now) && { now }), ...change };
+    store.setState({ ...next, view: viewOf(next) });
   }
 
   const access: Access = {
@@ -70,121 +85,89 @@ export function createController(platform: Platform): Controller {
     fetch: async (url, init) => {
       if (platform.isOfflineCertain && !get().isOnline) throw new Error('Offline');
       const response = await platform.access.fetch(url, init);
-      repliesHeard += 1;
-      // A reply outranks the phone's word that it is offline, unless that word is certain.
+      hasHeardReply = true;
+      // A reply proves that there is a connection, even if the phone has said otherwise.
       if (isOffline(get())) set({ isOnline: get().isOnline || !platform.isOfflineCertain, isUnreachable: false });
       return response;
     },
   };
-  const clients = { access, listings: platform.listings, quota: waterQuota() };
-  const host = { clients, askNws: queuedAsker(access), onChange, untilDrawn: platform.untilDrawn };
+  const clients = { access, listings: platform.listings, askNws: queuedAsker(access), quota: waterQuota() };
 
-  function withSaved(snapshots: Snapshot[] | null): Snapshot[] | null {
-    return snapshots && visit ? visit.savedInto(snapshots) : snapshots;
+  function withSaved(snapshots: Snapshot[] | null, loaded: Loaded | null): Snapshot[] | null {
+    if (snapshots === null || loaded === null || visit === null) return snapshots;
+    const { chosen } = get();
+    const name = chosen && isAnchorFor(loaded.anchor, chosen) ? chosen.name : undefined;
+    return withSnapshotOf(snapshots, loaded, { name, facts: visit.facts(), now: Date.now() });
   }
 
-  function onChange(loaded: Loaded): void {
-    set({ loaded, snapshots: withSaved(get().snapshots) });
+  function onLoaded(loaded: Loaded): void {
+    const { failure, needsCheck } = loaded.slots.forecast;
+    const isCutOff =
+      failure?.cause === 'unreachable' && !needsCheck && !hasHeardReply && !isPending(loaded, SOURCE_NAMES);
+    set({ loaded, snapshots: withSaved(get().snapshots, loaded), ...(isCutOff && { isUnreachable: true }) });
     healer.review(get());
   }
 
-  function leave(): void {
-    visit?.leave();
-    visit = null;
+  function isVisiting(place: Place): boolean {
+    const { loaded } = get();
+    return loaded !== null && isAnchorFor(loaded.anchor, place);
   }
 
-  function load(): void {
+  function arriveAt(place: Place): Visit {
+    const { loaded, snapshots } = get();
+    const isMove = loaded !== null && place.name === undefined;
+    const isPassing = isMove && isRecent(movedAt, Date.now(), PASSING_MS);
+    movedAt = isMove ? Date.now() : null;
+    const [latest] = snapshots ?? [];
+    const from = loaded ?? (latest ? loadedFrom(latest) : null);
+    visit?.leave();
+    return startVisit({ place, saved: snapshotFor(snapshots ?? [], place), from, isPassing }, clients, onLoaded);
+  }
+
+  function load(isByUser = false): void {
     const place = trustedPlace(get());
     if (!isStarted || place === null) return;
-    if (!visit?.isFor(place)) {
-      leave();
-      const saved = snapshotFor(get().snapshots ?? [], place);
-      visit = startVisit(arrivalAt(place, saved, get().loaded), saved?.facts, host);
-    }
+    if (visit === null || !isVisiting(place)) visit = arriveAt(place);
     healer.cancel();
     reloadedAt = Date.now();
-    const heardBefore = repliesHeard;
-    void visit.reload(place).then((hasFailedToConnect) => {
-      if (hasFailedToConnect && repliesHeard === heardBefore) set({ isUnreachable: true });
-    });
+    hasHeardReply = false;
+    visit.reload(isByUser);
   }
 
   /** Every change of place comes through here, so none can leave the old place's badge up, or skip its load. */
-  function movePlace(change: Partial<Conditions>, isAskedFor = false): void {
+  function movePlace(change: Partial<ControllerState>, isSearchResult = false): void {
     const hadPlace = trustedPlace(get()) !== null;
     set(change);
     const place = trustedPlace(get());
-    if (place !== null && !(hadPlace && visit?.isFor(place) && (!isAskedFor || visit.wasAskedNear(place)))) load();
-    watchIfNeeded();
-  }
-
-  function watchIfNeeded(): void {
-    if (isStarted && get().fix !== null && get().chosen === null) {
-      stopWatching ??= platform.watchFixes((fix) => movePlace({ fix, isFixInDoubt: false }));
-    } else {
-      stopWatching?.();
-      stopWatching = null;
-    }
-  }
-
-  async function searchForFix(isByUser: boolean): Promise<void> {
-    // A prompt must not sit behind the system's dialog, saying that permission was refused.
-    const mayPrompt = isByUser && get().locationProblem === 'denied';
-    set(mayPrompt ? { isLocating: true, locationProblem: null } : { isLocating: true });
-    const found = await platform.findFix(isByUser);
-    search = null;
-    const outcome =
-      typeof found === 'string' ? { fix: null, locationProblem: found } : { ...found, locationProblem: null };
-    movePlace({ ...outcome, isLocating: false, isFixInDoubt: false }, true);
-    if (isStarted) healer.review(get());
-  }
-
-  /** Joins a search that is under way, and asks for permission after it if that is all that it lacked. */
-  async function locate(isByUser = false): Promise<void> {
-    if (search !== null) {
-      await search;
-      if (!isByUser || get().locationProblem !== 'denied') return;
-    }
-    search ??= searchForFix(isByUser);
-    await search;
+    if (place === null && hadPlace) visit?.interrupt();
+    // A reload runs on the fix in hand while a new one is found. If that shows a move, it needs another.
+    const hasDrifted = place !== null && isVisiting(place) && visit?.driftTo(place);
+    if (place !== null && (!hadPlace || !isVisiting(place) || (hasDrifted && isSearchResult))) load();
+    locator.setWatching(isStarted && get().fix !== null && get().chosen === null);
+    if (isStarted && isSearchResult) healer.review(get());
   }
 
   /** Returns whether time has passed unseen: in the background, asleep, or by a change of the clock. */
   function wake(): boolean {
-    const { now, loaded } = get();
-    const isSetBack = minuteOf(Date.now()) < minuteOf(now);
+    const isSetBack = minuteOf(Date.now()) < minuteOf(get().now);
     const wasAway = !isRecent(awakeAt, Date.now(), AWAY_MS);
     awakeAt = Date.now();
-    if (isSetBack) {
-      // What was loaded would now look newer than it is, so the place starts afresh.
-      leave();
-      set({ now: awakeAt, loaded: loaded && arrivalAt({ point: loaded.anchor }, undefined, loaded) });
-    }
-    set(wasAway ? { isFixInDoubt: true } : {});
+    if (wasAway || isSetBack) visit?.interrupt();
+    set({ ...(wasAway && { isFixInDoubt: true }), ...(isSetBack && { now: awakeAt }) });
     return wasAway || isSetBack;
   }
 
-  function verdictIsIn(): Promise<void> {
-    return new Promise((resolve) => {
-      const check = (): void => {
-        const { loaded } = get();
-        if (isStarted && loaded !== null && isReloading(loaded.slots)) return;
-        unsubscribe();
-        resolve();
-      };
+  async function reload(isByUser = false): Promise<void> {
+    if (isByUser) healer.cancel(true);
+    wake();
+    reloadedAt = Date.now();
+    load(isByUser);
+    if (get().chosen === null) await locator.find(isByUser);
+    await new Promise<void>((resolve) => {
+      const check = (): void => void (isBusy(get()) || resolve(unsubscribe()));
       const unsubscribe = store.subscribe(check);
       check();
     });
-  }
-
-  async function reload(isByUser = false): Promise<void> {
-    if (isByUser) healer.reset();
-    wake();
-    reloadedAt = Date.now();
-    // The fix in hand is loaded while a new one is found. If that shows a move, it starts a load of its own.
-    load();
-    if (get().chosen === null) await locate(isByUser);
-    await verdictIsIn();
   }
 
   /** Hours, advisories, sunset and midnight all turn on a whole minute, so the badge is judged again on each. */
@@ -204,16 +187,14 @@ export function createController(platform: Platform): Controller {
   function start(): () => void {
     isStarted = true;
     const stopTicking = everyMinute();
-    watchIfNeeded();
     void reload(true);
     return () => {
-      isStarted = false;
+      [isStarted, isActive] = [false, true];
       stopTicking();
-      healer.cancel();
-      watchIfNeeded();
-      leave();
-      search = null;
-      isActive = true;
+      healer.cancel(true);
+      locator.setWatching(false);
+      visit?.leave();
+      visit = null;
       set({ loaded: null });
     };
   }
@@ -222,28 +203,34 @@ export function createController(platform: Platform): Controller {
     store,
     start,
     reload,
-    locate,
+    locate: locator.find,
     retry: (source) => {
-      if (SOURCES[source].role === 'badge') void reload(true);
-      else visit?.retry(source);
+      const { role, isRationed } = SOURCES[source];
+      if (role === 'badge' || role === 'measured' || get().view?.standIn) return void reload(true);
+      if (isRationed) clients.quota.release();
+      // Rationed sources share their requests, so those that failed together are retried together.
+      const alsoFailed = (other: Source): boolean =>
+        !!(isRationed && SOURCES[other].isRationed && get().loaded?.slots[other].failure);
+      visit?.ask(SOURCE_NAMES.filter((other) => other === source || alsoFailed(other)));
     },
     choose: (chosen, isByUser = false) => {
       if (chosen === null && get().chosen === null) return;
-      healer.reset();
       // The phone is not followed while a place is chosen, so its last fix is dropped on the way back.
       movePlace(chosen === null ? { chosen, fix: null } : { chosen });
-      if (chosen === null) void locate(isByUser);
+      if (chosen === null) void locator.find(isByUser);
     },
     setOnline: (isOnline) => {
-      const isBack = isOnline && !get().isOnline;
-      set(isBack ? { isOnline, isUnreachable: false } : { isOnline });
-      if (isBack && isStarted) void reload();
+      if (isOnline === get().isOnline) return;
+      if (!isOnline) set({ isOnline });
+      visit?.interrupt(UNREACHABLE);
+      if (isOnline) set({ isOnline, isUnreachable: false });
+      if (isOnline && isStarted) void reload();
     },
     setActive: (isNowActive) => {
       if (isActive) wake();
       isActive = isNowActive;
       if (isActive && isStarted) void reload();
     },
-    setSnapshots: (snapshots) => set({ snapshots: withSaved(snapshots) }),
+    setSnapshots: (snapshots) => set({ snapshots: withSaved(snapshots, get().loaded) }),
   };
 }

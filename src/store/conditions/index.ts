@@ -5,21 +5,17 @@ import { IS_OFFLINE_CERTAIN } from '../../services/connection';
 import { deviceAccess } from '../../services/deviceAccess';
 import { findFix, watchFixes } from '../../services/location/fix';
 import { storedListing, storedThermometerListing } from '../../services/tides/storedListing';
-import { batchedCopyOf } from './batching';
 import { createController } from './controller';
-import { activePlace, type Conditions, isBusy, type Place } from './state';
-import { type ConditionsView, viewOf } from './view';
+import { activePlace, isBusy, type Place } from './state';
+import type { ConditionsView, ControllerState } from './view';
 
 export type { NamedPlace, Place } from './state';
 export type { ConditionsView } from './view';
-
-const DRAWING_MS = 50;
 
 export const conditions = createController({
   access: deviceAccess,
   listings: { tides: storedListing, thermometers: storedThermometerListing },
   isOfflineCertain: IS_OFFLINE_CERTAIN,
-  untilDrawn: () => new Promise((resolve) => setTimeout(resolve, DRAWING_MS)),
   findFix,
   watchFixes,
 });
@@ -29,14 +25,12 @@ export function reloadByUser(): void {
   void conditions.reload(true);
 }
 
-const onScreen = batchedCopyOf(conditions.store);
-
-export function useConditions<T>(select: (state: Conditions) => T): T {
-  return useStore(onScreen, select);
+export function useConditions<T>(select: (state: ControllerState) => T): T {
+  return useStore(conditions.store, select);
 }
 
 export function useView(): ConditionsView | null {
-  return useConditions(viewOf);
+  return useConditions((state) => state.view);
 }
 
 export function useIsBusy(): boolean {

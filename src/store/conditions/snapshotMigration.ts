@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { pointSchema } from '../../lib/geo/point';
-import { noFacts } from '../../lib/weather/site';
+import { noFacts, siteSchema } from '../../lib/weather/site';
 import { type Snapshot, snapshotSchema } from './snapshots';
 
 function slotSchema<T>(
@@ -15,7 +15,7 @@ const feedSchema = v.object({
   seen: v.array(v.object({ advisory: v.unknown(), wasAbsent: v.boolean() })),
 });
 
-// Only what changes shape is spelled out. The rest is checked as version 2.
+// Only what changes shape is spelled out. The rest is checked by the current schema.
 const version1Schema = v.object({
   version: v.literal(1),
   name: v.unknown(),
@@ -61,9 +61,49 @@ function fromVersion1({
   };
 }
 
+/** A saved source whose value is changed in shape by `value`. */
+function sourceSchema(value: v.GenericSchema): v.GenericSchema {
+  return v.optional(v.looseObject({ value: v.optional(value) }));
+}
+
+// Version 2 kept one station and one thermometer, where there are now lists.
+const listOfOneSchema = v.pipe(
+  v.nullable(v.looseObject({ name: v.string(), measuredAt: v.optional(v.number()) })),
+  v.transform((reading) => (reading === null ? [] : [{ id: reading.name, time: reading.measuredAt, ...reading }])),
+);
+
+const listingSchema = v.pipe(
+  v.looseObject({ wasAbsent: v.boolean(), listedAt: v.number() }),
+  v.transform((listing) => ({ ...listing, absentSince: listing.wasAbsent ? listing.listedAt : null })),
+);
+
+const otherSideSchema = v.pipe(
+  v.looseObject({ point: pointSchema }),
+  v.transform((otherSide) => ({ ...otherSide, cellPoint: otherSide.point })),
+);
+
+const fromVersion2Schema = v.pipe(
+  v.looseObject({
+    version: v.literal(2),
+    facts: v.looseObject({ sites: v.record(v.string(), v.nullable(siteSchema)) }),
+    sources: v.looseObject({
+      station: sourceSchema(listOfOneSchema),
+      thermometer: sourceSchema(listOfOneSchema),
+      otherSide: sourceSchema(v.nullable(otherSideSchema)),
+      advisories: sourceSchema(v.looseObject({ listings: v.array(listingSchema) })),
+    }),
+  }),
+  v.transform(({ facts, ...snapshot }): unknown => {
+    // Points with no grid are no longer remembered, and the stations are listed again with their elevations.
+    const sites = Object.fromEntries(Object.entries(facts.sites).filter(([, site]) => site?.gridPath));
+    return { ...snapshot, version: 3, facts: { ...facts, sites, stations: null } };
+  }),
+  snapshotSchema,
+);
+
 /** A snapshot file of any version, as the current one. */
 export const snapshotFileSchema: v.GenericSchema<unknown, Snapshot> = v.pipe(
   v.string(),
   v.parseJson(),
-  v.union([snapshotSchema, v.pipe(version1Schema, v.transform(fromVersion1), snapshotSchema)]),
+  v.union([snapshotSchema, fromVersion2Schema, v.pipe(version1Schema, v.transform(fromVersion1), fromVersion2Schema)]),
 );

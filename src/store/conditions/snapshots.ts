@@ -2,11 +2,12 @@
 import * as v from 'valibot';
 import { shallow } from 'zustand/shallow';
 
-import { milesBetween, type Point, pointSchema, SAME_PLACE_MI } from '../../lib/geo/point';
-import { EMPTY_SLOT } from '../../lib/loading/slot';
-import { isRecent, MINUTE_MS } from '../../lib/time/span';
+import { isSamePoint, milesBetween, type Point, pointSchema } from '../../lib/geo/point';
+import { EMPTY_SLOT, type Failure, isLoadedWithin } from '../../lib/loading/slot';
+import { HOUR_MS, isRecent, MINUTE_MS } from '../../lib/time/span';
 import { type PlaceFacts, placeFactsSchema, siteSchema } from '../../lib/weather/site';
-import { type Loaded, slotsFrom, type Source, SOURCE_NAMES, SOURCES, type ValueOf } from './sources';
+import { type Source, SOURCE_NAMES, SOURCES, type ValueOf } from './sources';
+import { isAnchorFor, type Loaded, type Place, slotsFrom } from './state';
 
 type SavedSources = { [S in Source]?: { value?: ValueOf<S>; loadedAt: number | null } };
 
@@ -22,7 +23,7 @@ const savedSourcesSchema = v.object(
 
 /** One place's file. It holds what the sources said and never a verdict, so that it is judged afresh when opened. */
 export const snapshotSchema = v.object({
-  version: v.literal(2),
+  version: v.literal(3),
   /** As the subscriber chose it; null for a place found by GPS. */
   name: v.nullable(v.string()),
   anchor: pointSchema,
@@ -35,43 +36,52 @@ export const snapshotSchema = v.object({
 });
 export type Snapshot = v.InferOutput<typeof snapshotSchema>;
 
-type Wanted = { point: Point; name?: string };
-
 const MOST_PLACES = 10;
 const PASSED_THROUGH = { withinMi: 3, withinMs: 15 * MINUTE_MS };
-const STAND_IN_MI = 25;
+const SAVES_REACH_MI = 25;
+const MUCH_NEWER_MS = 12 * HOUR_MS;
 
-const isSamePoint = (a: Point, b: Point): boolean => a.lat === b.lat && a.lon === b.lon;
-
-/** A place chosen by name is its own point exactly. The phone's may drift by up to a mile. */
-export function isAnchorFor(anchor: Point, { point, name }: Wanted): boolean {
-  return name === undefined ? milesBetween(anchor, point) < SAME_PLACE_MI : isSamePoint(anchor, point);
-}
-
-function nearestTo(point: Point, snapshots: Snapshot[]): Snapshot | undefined {
-  return [...snapshots].sort((a, b) => milesBetween(a.anchor, point) - milesBetween(b.anchor, point))[0];
+function byDistance(snapshots: Snapshot[], point: Point): Snapshot[] {
+  return [...snapshots].sort((a, b) => milesBetween(a.anchor, point) - milesBetween(b.anchor, point));
 }
 
 /** The place's own snapshot. */
-export function snapshotFor(snapshots: Snapshot[], place: Wanted): Snapshot | undefined {
-  return nearestTo(
-    place.point,
-    snapshots.filter(({ anchor }) => isAnchorFor(anchor, place)),
-  );
+export function snapshotFor(snapshots: Snapshot[], place: Place): Snapshot | undefined {
+  return byDistance(snapshots, place.point).find(({ anchor }) => isAnchorFor(anchor, place));
 }
 
-/** What to show for a place that has no data: the nearest snapshot within 25 mi, or with no place the latest. */
-export function standInFor(snapshots: Snapshot[], point: Point | null): Snapshot | undefined {
-  if (point === null) return snapshots[0];
-  return nearestTo(
-    point,
-    snapshots.filter(({ anchor }) => milesBetween(anchor, point) <= STAND_IN_MI),
+/**
+ * With no live forecast: the nearest save within 25 mi that has one for now, then the nearest that is over 12 hours
+ * newer. The save at `ownAnchor` counts as the nearest. With no fix, the latest alone.
+ */
+export function savesToJudge(
+  snapshots: Snapshot[],
+  point: Point | undefined,
+  ownAnchor: Point | undefined,
+  now: number,
+): Snapshot[] {
+  if (point === undefined) return snapshots.slice(0, 1);
+  const isOwn = ({ anchor }: Snapshot): number => Number(!!ownAnchor && isSamePoint(anchor, ownAnchor));
+  const inReach = byDistance(snapshots, point)
+    .filter(({ anchor }) => milesBetween(anchor, point) <= SAVES_REACH_MI)
+    .sort((a, b) => isOwn(b) - isOwn(a));
+  const [nearest, ...further] = inReach.filter(({ sources }) =>
+    sources.forecast?.value?.windMph.some(({ end }) => end > now),
   );
+  if (nearest === undefined) return inReach.slice(0, 1);
+  return [nearest, ...further.filter(({ savedAt }) => savedAt - nearest.savedAt > MUCH_NEWER_MS).slice(0, 1)];
 }
 
-/** Saved values, with every source still to be asked. */
-export function loadedFrom({ anchor, site, sources }: Snapshot): Loaded {
-  return { anchor, site, slots: slotsFrom((source) => ({ ...EMPTY_SLOT, ...sources[source] })), beforeReload: null };
+/** Saved values as slots. With a `failure`, every source reads as saved; without, as still to be asked. */
+export function loadedFrom({ anchor, site, sources }: Snapshot, failure: Failure | null = null): Loaded {
+  const slots = slotsFrom((source) => {
+    const slot = { ...EMPTY_SLOT, ...sources[source], failure };
+    return {
+      ...slot,
+      needsCheck: !failure && !isLoadedWithin(slot.loadedAt, Date.now(), SOURCES[source].reuseMs ?? 0),
+    };
+  });
+  return { anchor, site, slots };
 }
 
 /** Newest first, one for each place, and at most ten. Of two for a place, the one listed first wins a tie. */
@@ -84,27 +94,23 @@ export function newestPlaces(snapshots: Snapshot[]): Snapshot[] {
 
 type About = { name: string | undefined; facts: PlaceFacts; now: number };
 
-/** Null while there is no good forecast. A source with nothing good keeps what `previous` had. */
+/** Null while there is no forecast with wind. */
 function takeSnapshot({ anchor, site, slots }: Loaded, about: About, previous?: Snapshot): Snapshot | null {
-  // NWS can answer 200 with a grid that has no wind.
-  const isGood = (source: Source): boolean =>
-    slots[source].value !== undefined && (source !== 'forecast' || !!slots.forecast.value?.windMph.length);
-  const good = SOURCE_NAMES.filter(isGood).map((source) => {
+  const { value: forecast, loadedAt: savedAt } = slots.forecast;
+  if (site === null || savedAt === null || !forecast?.windMph.length) return null;
+  const held = SOURCE_NAMES.flatMap((source) => {
     const { value, loadedAt } = slots[source];
-    return [source, { value, loadedAt }];
+    return value === undefined ? [] : [[source, { value, loadedAt }]];
   });
-  const sources: SavedSources = { ...previous?.sources, ...Object.fromEntries(good) };
-  const savedAt = sources.forecast?.loadedAt ?? null;
-  if (site === null || savedAt === null) return null;
   return {
-    version: 2,
+    version: 3,
     name: about.name ?? previous?.name ?? null,
     anchor,
     firstSavedAt: previous?.firstSavedAt ?? about.now,
     savedAt,
     site,
     facts: { ...about.facts, sites: { ...about.facts.sites } },
-    sources,
+    sources: Object.fromEntries(held) as SavedSources,
   };
 }
 

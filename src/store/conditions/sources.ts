@@ -1,121 +1,155 @@
-// The table of sources, and the state that the controller keeps of them.
+// The table of sources. Loading, retrying, saving, and what the badge waits for all follow from it.
 import * as v from 'valibot';
 
+import { poolAdvisories } from '../../lib/badge/feed';
+import { forecastGap, type GapFor, otherSideGap } from '../../lib/badge/outlook';
 import type { Point } from '../../lib/geo/point';
-import { EMPTY_SLOT, type Slot } from '../../lib/loading/slot';
+import { newestOfEach, withinReach } from '../../lib/loading/measurements';
 import type { StationListing } from '../../lib/tides/listing';
 import { tideReportSchema } from '../../lib/tides/report';
 import { MINUTE_MS } from '../../lib/time/span';
-import { waterReportSchema } from '../../lib/water/report';
-import { thermometerReadingSchema } from '../../lib/water/temperature';
+import { poolGauges, type WaterReport, waterReportSchema } from '../../lib/water/report';
+import { poolRivers, type River, riverSchema } from '../../lib/water/river';
+import { poolThermometers, type ThermometerReading, thermometerReadingSchema } from '../../lib/water/temperature';
 import { advisoriesSchema } from '../../lib/weather/advisories';
 import { forecastSchema, otherSideSchema } from '../../lib/weather/forecast';
 import type { Site } from '../../lib/weather/site';
-import { stationWindSchema } from '../../lib/weather/station';
+import { STATION_RANGE_MI, type StationWind, stationWindSchema } from '../../lib/weather/station';
 import type { Access } from '../../services/http';
 import { loadAdvisories } from '../../services/nws/advisories';
 import { loadForecast, loadOtherSide } from '../../services/nws/forecast';
+import { mergeGrid, mergeOtherSide } from '../../services/nws/heldGrid';
 import type { NwsSession } from '../../services/nws/session';
-import { loadStationWind } from '../../services/nws/stationWind';
+import { loadStationWinds } from '../../services/nws/stationWind';
 import type { StoredValue } from '../../services/storedValue';
-import { loadThermometer } from '../../services/tides/loadThermometer';
+import { loadThermometers } from '../../services/tides/loadThermometer';
 import { loadTides } from '../../services/tides/loadTides';
+import { loadRiver } from '../../services/water/loadRiver';
 import { loadWater } from '../../services/water/loadWater';
-import type { WaterQuota } from '../../services/water/quota';
+import type { UsgsSession } from '../../services/water/session';
 
-/** What the sources' clients share from one place to the next. */
-export type Clients = {
+/** Where the user is, and how far that is from the sea or a Great Lake. */
+export type Here = { point: Point; seaMi: number };
+
+/** What the sources that are asked together share. */
+export type Round = Here & {
+  now: number;
   access: Access;
   listings: Record<'tides' | 'thermometers', StoredValue<StationListing>>;
-  quota: WaterQuota;
-};
-
-export type LoadRequest<T> = Clients & {
   nws: NwsSession;
-  point: Point;
-  now: number;
-  signal: AbortSignal;
-  /** The user tapped this source's own retry. */
-  isRetry: boolean;
-  known: () => T | undefined;
-  /** Shows part of the value before the load has ended. */
-  update: (value: T) => void;
+  usgs: UsgsSession;
   setSite: (site: Site) => void;
+  cellElevationKm: () => Promise<number | null>;
 };
 
-export type SourceRow<T> = {
+type Request<T> = Round & {
+  signal: AbortSignal;
+  known: () => T | undefined;
+  /** Makes part of a reply count before the load has ended, and even if it then fails. */
+  report: (part: T) => void;
+};
+
+/**
+ * - `badge`: Green and Yellow wait for it, and until it passes the badge shows its `gap`.
+ * - `measured`: can raise the color, and never delays it.
+ * - `caution`: asked at the same moment as the badge, and retried alone.
+ * - `card`: asked once the verdict is in, and retried alone.
+ */
+type Role = { role: 'badge'; gap: GapFor } | { role: 'measured' | 'caution' | 'card' };
+
+type SourceRow<T> = Role & {
   /** Reads its value back from a snapshot. */
   schema: v.GenericSchema<unknown, T>;
-  /** A `badge` source bears on the color. A `card` source is asked once the badge is in, and has a retry of its own. */
-  role: 'badge' | 'card';
+  load: (request: Request<T>) => Promise<T>;
+  /** What to hold once a reply has come; by default the reply. It throws if the reply is not a good check. */
+  merge?: (held: T | undefined, reply: T, round: Round) => T;
+  /** Adds what still holds here of another place's value. Without it, nothing outlasts a move. */
+  pool?: (own: T | undefined, nearby: T, here: Here) => T;
   /** A reload leaves a good value alone for this long. */
   reuseMs?: number;
-  load: (request: LoadRequest<T>) => Promise<T>;
+  /** It draws on USGS's hourly allowance, which a drive must not spend. */
+  isRationed?: boolean;
 };
 
 const row = <T>(source: SourceRow<T>): SourceRow<T> => source;
 
-// USGS limits requests per address per hour, and many phones can share a carrier's address.
-const READINGS_REUSE_MS = 15 * MINUTE_MS;
+/** For instruments' readings, which are joined in the same way after a reply and after a move. */
+function readings<T>(join: (values: T[], here: Here) => T): Pick<SourceRow<T>, 'merge' | 'pool'> {
+  const given = (...values: (T | undefined)[]): T[] => values.filter((value) => value !== undefined);
+  return {
+    merge: (held, reply, here) => join(given(held, reply), here),
+    pool: (own, nearby, here) => join(given(nearby, own), here),
+  };
+}
+
+// About how often gauges and thermometers report.
+const WATER_REUSE_MS = 15 * MINUTE_MS;
 
 const TABLE = {
-  forecast: row({ schema: forecastSchema, role: 'badge', load: (request) => loadForecast(request, request.setSite) }),
-  advisories: row({ schema: advisoriesSchema, role: 'badge', load: loadAdvisories }),
-  otherSide: row({
-    schema: v.nullable(otherSideSchema),
+  forecast: row({
     role: 'badge',
-    load: (request) =>
-      loadOtherSide(request, (where) => request.update({ ...where, forecast: request.known()?.forecast ?? null })),
+    gap: forecastGap,
+    schema: forecastSchema,
+    load: (request) => loadForecast(request, request.setSite),
+    merge: (held, reply, { now }) => mergeGrid(held, reply, now),
   }),
-  station: row({ schema: v.nullable(stationWindSchema), role: 'badge', load: loadStationWind }),
-  tides: row({
-    schema: tideReportSchema,
-    role: 'card',
-    load: ({ access, point, now, signal, listings }) => loadTides(access, point, now, signal, listings.tides),
+  advisories: row({
+    role: 'badge',
+    gap: () => 'advisories',
+    schema: advisoriesSchema,
+    load: loadAdvisories,
+    pool: (own, nearby, { point }) => poolAdvisories(own, [nearby], point),
+  }),
+  otherSide: row({
+    role: 'badge',
+    gap: otherSideGap,
+    schema: v.nullable(otherSideSchema),
+    load: loadOtherSide,
+    merge: (held, reply, { now }) => mergeOtherSide(held, reply, now),
+  }),
+  station: row({
+    role: 'measured',
+    schema: v.array(stationWindSchema),
+    load: loadStationWinds,
+    ...readings<StationWind[]>((lists, { point }) => withinReach(newestOfEach(lists.flat()), point, STATION_RANGE_MI)),
   }),
   water: row({
+    role: 'caution',
+    reuseMs: WATER_REUSE_MS,
+    isRationed: true,
     schema: waterReportSchema,
-    role: 'card',
-    reuseMs: READINGS_REUSE_MS,
-    load: ({ access, point, now, signal, quota, isRetry }) => {
-      if (isRetry) quota.release();
-      return quota.spend(now, () => loadWater(access, point, now, signal));
-    },
+    load: ({ usgs, report }) => loadWater(usgs, report),
+    ...readings<WaterReport>((reports, { point }) => poolGauges(reports, point)),
+  }),
+  river: row({
+    role: 'caution',
+    reuseMs: WATER_REUSE_MS,
+    isRationed: true,
+    schema: v.array(riverSchema),
+    load: ({ usgs, seaMi }) => loadRiver(usgs, seaMi),
+    ...readings<River[]>((lists, { point, seaMi }) => poolRivers(lists, point, seaMi)),
   }),
   thermometer: row({
-    schema: v.nullable(thermometerReadingSchema),
+    role: 'caution',
+    reuseMs: WATER_REUSE_MS,
+    schema: v.array(thermometerReadingSchema),
+    load: ({ access, point, now, signal, listings, report }) =>
+      loadThermometers(access, point, now, signal, listings.thermometers, report),
+    ...readings<ThermometerReading[]>((lists, { point }) => poolThermometers(lists, point)),
+  }),
+  tides: row({
     role: 'card',
-    reuseMs: READINGS_REUSE_MS,
-    load: ({ access, point, now, signal, listings }) =>
-      loadThermometer(access, point, now, signal, listings.thermometers),
+    schema: tideReportSchema,
+    load: ({ access, point, now, signal, listings }) => loadTides(access, point, now, signal, listings.tides),
   }),
 };
 
 export type Source = keyof typeof TABLE;
 export type ValueOf<S extends Source> = v.InferOutput<(typeof TABLE)[S]['schema']>;
-export type Slots = { [S in Source]: Slot<ValueOf<S>> };
 
 export const SOURCES: { [S in Source]: SourceRow<ValueOf<S>> } = TABLE;
 export const SOURCE_NAMES = Object.keys(SOURCES) as Source[];
 
-export function sourcesWithRole(role: SourceRow<unknown>['role']): Source[] {
-  return SOURCE_NAMES.filter((source) => SOURCES[source].role === role);
-}
-
-export function slotsFrom(slotFor: <S extends Source>(source: S) => Slots[S]): Slots {
-  return Object.fromEntries(SOURCE_NAMES.map((source) => [source, slotFor(source)])) as Slots;
-}
-
-/** All that has been loaded for one place. */
-export type Loaded = {
-  /** Where the sources are asked about. The user may drift up to a mile from it. */
-  anchor: Point;
-  site: Site | null;
-  slots: Slots;
-  /** The slots as they stood before the reload that is running. Null during the place's first load. */
-  beforeReload: Slots | null;
-};
-
-export function nothingAt(anchor: Point): Loaded {
-  return { anchor, site: null, slots: slotsFrom(() => EMPTY_SLOT), beforeReload: null };
+export function sourcesWithRole(...roles: Role['role'][]): Source[] {
+  return SOURCE_NAMES.filter((source) => roles.includes(SOURCES[source].role));
 }

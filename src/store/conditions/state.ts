@@ -1,19 +1,25 @@
-import { isReloading } from '../../lib/badge/outlook';
-import type { Point } from '../../lib/geo/point';
-import type { Fix, LocationProblem } from '../../services/location/fix';
-import type { Snapshot } from './snapshots';
-import type { Loaded } from './sources';
+import type { Fix, LocationProblem } from '../../lib/geo/fix';
+import { isSamePoint, milesBetween, type Point, SAME_PLACE_MI } from '../../lib/geo/point';
+import { EMPTY_SLOT, type Slot } from '../../lib/loading/slot';
+import type { Site } from '../../lib/weather/site';
+import { type Here, type Source, SOURCE_NAMES, SOURCES, sourcesWithRole, type ValueOf } from './sources';
 
 /** Where the app looks. It has a name if a subscriber chose it, and none if it is where the phone is. */
 export type Place = { point: Point; name?: string };
 export type NamedPlace = Required<Place>;
 
-/** Everything that the controller knows. Screens read it through `viewOf`. */
-export type Conditions = {
-  /** The present. It moves on once a minute, so that every part of a screen shows the same moment. */
-  now: number;
+export type Slots = { [S in Source]: Slot<ValueOf<S>> };
 
-  chosen: NamedPlace | null;
+/** All that has been loaded for one place. */
+export type Loaded = {
+  /** Where the sources are asked about. The user may drift up to a mile from it. */
+  anchor: Point;
+  site: Site | null;
+  slots: Slots;
+};
+
+/** What is known of where the phone is. */
+export type Whereabouts = {
   fix: Fix | null;
   /** The user allows only an approximate location. */
   isCoarse: boolean;
@@ -21,16 +27,18 @@ export type Conditions = {
   isFixInDoubt: boolean;
   isLocating: boolean;
   locationProblem: LocationProblem | null;
+};
 
+export type Conditions = Whereabouts & {
+  /** The present. It moves on once a minute, so that every part of a screen shows the same moment. */
+  now: number;
+  chosen: NamedPlace | null;
   /** What the phone says. */
   isOnline: boolean;
   /** Every request of the last reload failed to connect. */
   isUnreachable: boolean;
-
   /** Null until there is a place. */
   loaded: Loaded | null;
-  /** Newest first. Null for anyone but a subscriber. */
-  snapshots: Snapshot[] | null;
 };
 
 export function initialConditions(): Conditions {
@@ -45,8 +53,25 @@ export function initialConditions(): Conditions {
     isOnline: true,
     isUnreachable: false,
     loaded: null,
-    snapshots: null,
   };
+}
+
+export function slotsFrom(slotFor: <S extends Source>(source: S) => Slot<ValueOf<S>>): Slots {
+  return Object.fromEntries(SOURCE_NAMES.map((source) => [source, slotFor(source)])) as Slots;
+}
+
+/** `own`, with what still holds `here` of the advisories and readings of another place. */
+export function pooledSlots(own: Slots | undefined, other: Slots | undefined, here: Here): Slots {
+  return slotsFrom(<S extends Source>(source: S) => {
+    const slot: Slot<ValueOf<S>> = own?.[source] ?? EMPTY_SLOT;
+    const [{ pool }, carried] = [SOURCES[source], other?.[source].value];
+    return pool && carried ? { ...slot, value: pool(slot.value, carried, here) } : slot;
+  });
+}
+
+/** A place chosen by name is its own point exactly. The phone's may drift by up to a mile. */
+export function isAnchorFor(anchor: Point, { point, name }: Place): boolean {
+  return name === undefined ? milesBetween(anchor, point) < SAME_PLACE_MI : isSamePoint(anchor, point);
 }
 
 /** The chosen place, else the phone's. */
@@ -63,7 +88,16 @@ export function isOffline({ isOnline, isUnreachable }: Conditions): boolean {
   return !isOnline || isUnreachable;
 }
 
-/** A fix or a verdict is on its way. */
+export function isPending(loaded: Loaded | null, sources: Source[]): boolean {
+  return sources.some((source) => loaded?.slots[source].pending);
+}
+
+/** A verdict is on its way. */
+export function isReloading(loaded: Loaded | null): boolean {
+  return isPending(loaded, sourcesWithRole('badge'));
+}
+
+/** A fix, a verdict, a station's wind or a caution is on its way. */
 export function isBusy({ isLocating, loaded }: Conditions): boolean {
-  return isLocating || (loaded !== null && isReloading(loaded.slots));
+  return isLocating || isPending(loaded, sourcesWithRole('badge', 'measured', 'caution'));
 }

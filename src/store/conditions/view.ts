@@ -1,19 +1,32 @@
-// What the screens show, as a pure function of the controller's state.
-import isEqual from 'fast-deep-equal';
+// What the screens show: one pure step from the controller's state, and what is on show, to what is shown next.
 import { shallow } from 'zustand/shallow';
 
-import { type BadgeInputs, type Outlook, outlookFor } from '../../lib/badge/outlook';
-import { milesBetween, SAME_PLACE_MI } from '../../lib/geo/point';
-import { type Slot, type Status, statusOf } from '../../lib/loading/slot';
+import { poolAdvisories } from '../../lib/badge/feed';
+import { nextOutlook } from '../../lib/badge/nextOutlook';
+import { type Outlook, outlookFor } from '../../lib/badge/outlook';
+import { isBetter, type PlaceGap } from '../../lib/badge/rules';
+import { isSamePoint, milesBetween, SAME_PLACE_MI } from '../../lib/geo/point';
+import { EMPTY_SLOT, type Slot, type Status, statusOf } from '../../lib/loading/slot';
 import { offshoreWindAt } from '../../lib/shore/offshoreWind';
 import { type Gauge, nearestGauge } from '../../lib/water/report';
-import { type WaterTemp, waterTemperature } from '../../lib/water/temperature';
-import { NO_ADVISORIES } from '../../lib/weather/advisories';
+import { type River, riverUp, trendAt } from '../../lib/water/river';
+import { isCold, type WaterTemp, waterTemperature } from '../../lib/water/temperature';
 import type { Site } from '../../lib/weather/site';
-import { isCurrentWind, type StationWind } from '../../lib/weather/station';
-import { isAnchorFor, loadedFrom, type Snapshot, standInFor } from './snapshots';
-import { type Loaded, nothingAt, type Slots, slotsFrom, type Source, SOURCE_NAMES, type ValueOf } from './sources';
-import { activePlace, type Conditions, isOffline, type Place, trustedPlace } from './state';
+import { type StationWind, worstStation } from '../../lib/weather/station';
+import { loadedFrom, savesToJudge, type Snapshot } from './snapshots';
+import { type Source, SOURCE_NAMES, SOURCES, type ValueOf } from './sources';
+import {
+  activePlace,
+  type Conditions,
+  isAnchorFor,
+  isOffline,
+  isReloading,
+  type Loaded,
+  type Place,
+  pooledSlots,
+  slotsFrom,
+  trustedPlace,
+} from './state';
 
 export type Statuses = { [S in Source]: Status<ValueOf<S>> & { pending: boolean } };
 
@@ -22,121 +35,129 @@ export type ConditionsView = {
   /** The place that the data is about. */
   place: Place;
   site: Site | null;
-  /** Set when the place has no data, and one that was saved stands in. `miles` is null without a fix. */
+  /** Set when the data on show was saved for another place. `miles` is null without a fix. */
   standIn: { miles: number | null } | null;
   outlook: Outlook;
   sources: Statuses;
-  /** A current reading, whatever became of the forecast. */
+  /** These readings outlast a move and a failure of their source, while they are fresh and in reach. */
   station: StationWind | null;
-  gauge: Gauge | null;
+  gauge: (Gauge & Pick<River, 'trend'>) | null;
   waterTemp: WaterTemp | null;
+  river: River | null;
 };
 
-/** Gives the last result again while the input's fields or the result are unchanged, so that it is not drawn again. */
+export type ControllerState = Conditions & {
+  /** Newest first. Null for anyone but a subscriber. */
+  snapshots: Snapshot[] | null;
+  /** What is on show. Null while there is no place. */
+  view: ConditionsView | null;
+};
+
+const SAVED_ADVISORIES_MI = 5;
+
+/** Gives the last result again while the input's fields are unchanged. */
 function keepingLast<I, R>(compute: (input: I) => R): (input: I) => R {
   let last: { input: I; result: R } | undefined;
-  return (input) => {
-    if (last !== undefined && shallow(last.input, input)) return last.result;
-    const result = compute(input);
-    last = { input, result: last !== undefined && isEqual(last.result, result) ? last.result : result };
-    return last.result;
-  };
+  return (input) => (last && shallow(last.input, input) ? last : (last = { input, result: compute(input) })).result;
 }
 
-const judged = keepingLast(outlookFor);
 const offshoreWind = keepingLast(offshoreWindAt);
-const temperatures = keepingLast((readings: Parameters<typeof waterTemperature>) => waterTemperature(...readings));
 
-/** The snapshot fills in for each source that has nothing. Its advisories count beside any that are known here. */
-function filledFrom(snapshot: Snapshot, here: Loaded | null): Loaded {
-  const saved = loadedFrom(snapshot);
-  if (here === null) return saved;
-  const fill = (ours: Slots): Slots => {
-    const slots = slotsFrom((source) => {
-      // The other side of the shoreline goes with the forecast, so it is always the snapshot's.
-      const { value, loadedAt } = (source === 'otherSide' || ours[source].loadedAt === null ? saved.slots : ours)[
-        source
-      ];
-      return { ...ours[source], value, loadedAt };
-    });
-    const listings = [ours, saved.slots].flatMap(({ advisories }) => (advisories.value ?? NO_ADVISORIES).listings);
-    return {
-      ...slots,
-      advisories: { ...slots.advisories, value: { ...NO_ADVISORIES, ...slots.advisories.value, listings } },
-    };
-  };
-  return { ...saved, slots: fill(here.slots), beforeReload: here.beforeReload && fill(here.beforeReload) };
-}
-
-function lacksForecast(state: Conditions, here: Loaded | null): boolean {
-  if (here === null) return isOffline(state);
-  const { value, failure } = here.slots.forecast;
-  const isDown = failure !== null && failure.cause !== 'outsideCoverage' && failure.cause !== 'noGrid';
-  return value === undefined && (isOffline(state) || isDown);
-}
-
-function placeGapOf(
-  { chosen, fix, isCoarse }: Conditions,
-  standIn: ConditionsView['standIn'],
-): BadgeInputs['placeGap'] {
+function placeGapOf({ chosen, fix, isCoarse }: Conditions, standIn: ConditionsView['standIn']): PlaceGap | null {
   if (standIn?.miles === null) return 'noFix';
   if (standIn !== null && standIn.miles > SAME_PLACE_MI) return 'elsewhere';
   return chosen === null && (isCoarse || fix?.isVague) ? 'approximate' : null;
 }
 
-function computeView(state: Conditions): ConditionsView | null {
-  const { now, snapshots } = state;
-  const trusted = trustedPlace(state);
-  const here = trusted && state.loaded && isAnchorFor(state.loaded.anchor, trusted) ? state.loaded : null;
-  const snapshot = lacksForecast(state, here) ? standInFor(snapshots ?? [], trusted?.point ?? null) : undefined;
-  const place = snapshot ? { point: snapshot.anchor, name: snapshot.name ?? undefined } : activePlace(state);
-  if (place === null) return null;
-
-  const standIn = snapshot ? { miles: trusted && milesBetween(snapshot.anchor, trusted.point) } : null;
-  const placeGap = placeGapOf(state, standIn);
-  const { point } = place;
-  const { anchor, site, slots, beforeReload } = snapshot
-    ? filledFrom(snapshot, here)
-    : (here ?? nothingAt(place.point));
-  const viewer = { now, isOffline: isOffline(state), isSubscriber: snapshots !== null };
+function judgedView(
+  state: ControllerState,
+  { anchor, site, slots }: Loaded,
+  { place, standIn }: Pick<ConditionsView, 'place' | 'standIn'>,
+): ConditionsView {
+  const { now } = state;
+  const viewer = { now, isOffline: isOffline(state), isSubscriber: state.snapshots !== null };
   const statuses = SOURCE_NAMES.map((source) => {
     const slot: Slot<unknown> = slots[source];
     return [source, { ...statusOf(slot, viewer), pending: slot.pending && !viewer.isOffline }];
   });
   const sources = Object.fromEntries(statuses) as Statuses;
 
-  // Saved readings stay on show however old, each with its age.
+  // Where nothing is fresh, saved readings stay on show however old, each with its age.
   const asOf = (status: Status<unknown>): number => (status.state === 'saved' ? status.loadedAt : now);
-  const [gauges, thermometer] = [slots.water.value ?? null, slots.thermometer.value ?? null];
-  const { nearest, cold } = temperatures([gauges, thermometer, asOf(sources.water), asOf(sources.thermometer)]);
-  const station = slots.station.value && isCurrentWind(slots.station.value, now) ? slots.station.value : null;
-  const outlook = judged({
-    ...viewer,
-    point,
-    anchor,
-    site,
-    forecast: slots.forecast,
-    otherSide: slots.otherSide,
-    advisories: slots.advisories,
-    beforeReload,
-    station,
-    coldWater: cold,
-    // Not before the first requests are sent, which reading the map would delay.
-    isOffshoreWind: here === null && snapshot === undefined ? null : offshoreWind(point),
-    placeGap,
+  const [gauges, thermometers, rivers] = [
+    slots.water.value ?? null,
+    slots.thermometer.value ?? [],
+    slots.river.value ?? [],
+  ];
+  const gauge = gauges && (nearestGauge(gauges, now) ?? nearestGauge(gauges, asOf(sources.water)));
+  const waterTemp =
+    waterTemperature(gauges, thermometers, now, now) ??
+    waterTemperature(gauges, thermometers, asOf(sources.water), asOf(sources.thermometer));
+  const station = worstStation(slots.station.value ?? [], slots.forecast.value?.elevationKm ?? null, now);
+  const river = riverUp(rivers, now);
+  const outlook = outlookFor({
+    ...{ ...viewer, ...slots, point: place.point, anchor, site, station, river },
+    checks: SOURCE_NAMES.flatMap((source) => {
+      const row = SOURCES[source];
+      return row.role === 'badge' ? { slot: slots[source], gap: row.gap } : [];
+    }),
+    coldWater: waterTemp && isCold(waterTemp) ? waterTemp : null,
+    // Reading the map would delay the first requests, so it waits for the forecast.
+    isOffshoreWind: slots.forecast.value ? offshoreWind(place.point) : null,
+    placeGap: placeGapOf(state, standIn),
   });
-  return {
-    now,
-    place,
-    site,
-    standIn,
-    outlook,
-    sources,
-    station,
-    gauge: 'value' in sources.water ? nearestGauge(sources.water.value, asOf(sources.water)) : null,
-    waterTemp: nearest,
-  };
+  const withTrend = gauge && { ...gauge, trend: trendAt(gauge.id, rivers, now) };
+  return { now, place, site, standIn, outlook, sources, station, gauge: withTrend, waterTemp, river };
 }
 
-/** Null while there is no place to show. */
-export const viewOf: (state: Conditions) => ConditionsView | null = keepingLast(computeView);
+/** A save, judged beside the bad news that is known here and in the other saves nearby. */
+function savedView(state: ControllerState, save: Snapshot, here: Loaded | null): ConditionsView {
+  const trusted = trustedPlace(state);
+  const isOwn = here !== null && isSamePoint(save.anchor, here.anchor) && here.slots.forecast.value !== undefined;
+  const loaded = isOwn ? here : loadedFrom(save, here?.slots.forecast.failure);
+  const point = trusted?.point ?? save.anchor;
+  const nearby = (state.snapshots ?? []).filter(({ anchor }) => milesBetween(anchor, point) <= SAVED_ADVISORIES_MI);
+  const known = [...nearby.map(({ sources }) => sources.advisories?.value), here?.slots.advisories.value];
+  const others = known.filter((value) => value !== undefined);
+  const { advisories, station } = loaded.slots;
+  const slots = {
+    ...pooledSlots(loaded.slots, here?.slots, { point: save.anchor, seaMi: Infinity }),
+    // What bears on the color counts however far it is from the save.
+    advisories: { ...advisories, value: poolAdvisories(advisories.value, others, point, Infinity) },
+    station: { ...station, value: [...(station.value ?? []), ...(here?.slots.station.value ?? [])] },
+  };
+  const standIn = { miles: trusted && milesBetween(save.anchor, trusted.point) };
+  const about =
+    isOwn && trusted
+      ? { place: trusted, standIn: null }
+      : { place: { point: save.anchor, name: save.name ?? undefined }, standIn };
+  return judgedView(state, { ...loaded, slots }, about);
+}
+
+function latestView(state: ControllerState, here: Loaded | null): ConditionsView | null {
+  const cause = here?.slots.forecast.failure?.cause;
+  const isDown = isOffline(state) || (cause !== undefined && cause !== 'outsideCoverage' && cause !== 'noGrid');
+  const saves = isDown ? savesToJudge(state.snapshots ?? [], trustedPlace(state)?.point, here?.anchor, state.now) : [];
+  const [nearest, newer] = saves.map((save) => savedView(state, save, here));
+  if (nearest !== undefined) {
+    const [level, newerLevel] = [nearest, newer].map((view) =>
+      view?.outlook.state === 'judged' ? view.outlook.today.level : null,
+    );
+    return newer && newerLevel && !isBetter(newerLevel, level ?? null) ? newer : nearest;
+  }
+  const place = activePlace(state);
+  if (place === null) return null;
+  const loaded = here ?? { anchor: place.point, site: null, slots: slotsFrom(() => EMPTY_SLOT) };
+  return judgedView(state, loaded, { place, standIn: null });
+}
+
+export function viewOf(state: ControllerState): ConditionsView | null {
+  const { loaded, view: shown } = state;
+  const place = trustedPlace(state);
+  const here = place && loaded && isAnchorFor(loaded.anchor, place) ? loaded : null;
+  const latest = latestView(state, here);
+  if (latest === null) return null;
+  const outlook = nextOutlook(shown?.outlook, latest.outlook, isReloading(here) && !isOffline(state));
+  // A badge that is kept keeps its whole view, so that every part of a screen shows the same moment.
+  return outlook === shown?.outlook ? shown : { ...latest, outlook };
+}

@@ -1,187 +1,158 @@
-// The loading of one place. Only the controller uses this: it decides when, and for where.
-import { carriedTo } from '../../lib/badge/feed';
-import { isReloading } from '../../lib/badge/outlook';
-import { milesBetween, type Point } from '../../lib/geo/point';
-import { isLoadedWithin, type Slot } from '../../lib/loading/slot';
+// The loading of one place. The controller decides when, and for where.
+import { milesBetween } from '../../lib/geo/point';
+import { type Failure, isLoadedWithin, type Slot } from '../../lib/loading/slot';
 import { surveyPlan } from '../../lib/shore/plan';
 import { DAY_MS, isRecent, SECOND_MS } from '../../lib/time/span';
-import { NO_ADVISORIES } from '../../lib/weather/advisories';
 import { noFacts, type PlaceFacts } from '../../lib/weather/site';
-import { type Scope, waitAtMost } from '../../services/deadline';
-import { failureOf, SourceError, withSourceLimit } from '../../services/http';
+import { waitAtMost } from '../../services/deadline';
+import { failureOf, withSourceLimit } from '../../services/http';
 import type { AskNws } from '../../services/nws/ask';
-import { type NwsSession, nwsSession } from '../../services/nws/session';
-import { isAnchorFor, loadedFrom, type Snapshot, withSnapshotOf } from './snapshots';
-import { type Clients, type Loaded, nothingAt, type Source, SOURCES, sourcesWithRole, type ValueOf } from './sources';
-import type { Place } from './state';
+import { nwsSession } from '../../services/nws/session';
+import type { WaterQuota } from '../../services/water/quota';
+import { usgsSession } from '../../services/water/session';
+import { loadedFrom, type Snapshot } from './snapshots';
+import { type Round, type Source, SOURCE_NAMES, SOURCES, sourcesWithRole, type ValueOf } from './sources';
+import { isReloading, type Loaded, type Place, pooledSlots } from './state';
 
-export type Visit = {
-  isFor: (place: Place) => boolean;
-  /** Whether the last reload asked about a point close enough to stand for this one. */
-  wasAskedNear: (place: Place) => boolean;
-  /** Asks again for every source. Resolves when all have ended, with whether NWS could not be reached. */
-  reload: (place: Place) => Promise<boolean>;
-  retry: (source: Source) => void;
-  /** The snapshots, with what has been loaded here saved among them. */
-  savedInto: (snapshots: Snapshot[]) => Snapshot[];
-  /** Aborts its requests. Nothing of it is heard again. */
-  leave: () => void;
+export type Clients = Pick<Round, 'access' | 'listings'> & { askNws: AskNws; quota: WaterQuota };
+
+export type Arrival = {
+  place: Place;
+  /** The place's own snapshot. */
+  saved: Snapshot | undefined;
+  /** The last place, whose advisories and readings may still hold here. */
+  from: Loaded | null;
+  /** The phone is on the move, so rationed sources wait until it has stopped. */
+  isPassing: boolean;
 };
 
-type Host = { clients: Clients; askNws: AskNws; onChange: (loaded: Loaded) => void; untilDrawn?: () => Promise<void> };
+export type Visit = {
+  /** Asks again for every source that is due. While one reload is in flight, at most one more waits. */
+  reload: (isByUser: boolean) => void;
+  /** Asks for these alone, leaving out any that are on their way. */
+  ask: (sources: Source[]) => void;
+  /** Notes a move within the place. Returns whether it is far enough from the last reload's point to need another. */
+  driftTo: (place: Place) => boolean;
+  /** Aborts its requests. No badge is live again until a later reload has passed. */
+  interrupt: (failure?: Failure) => void;
+  leave: () => void;
+  facts: () => PlaceFacts;
+};
 
-type Run = { id: number; nws: NwsSession; point: Point; now: number; isRetry: boolean };
-
-// Tides and gauges, NOAA's 2 MB listing above all, would take the connection and the processor from the badge.
-// So they wait for its verdict, for this long at most, and then for it to be drawn.
+// NOAA's 2 MB list of tide stations would slow the badge, so cards wait this long at most for its verdict.
 const HEAD_START_MS = 3 * SECOND_MS;
-
-const DOUBLE_TAP_MS = SECOND_MS;
 // A warning's outline can pass between two points this far apart.
 const NOTABLE_MOVE_MI = 0.25;
-// From anchor to anchor: the 3 mi that an advisory is carried, and the mile that the user may have drifted.
-const NEXT_DOOR_MI = 4;
+const STOPPED = { withinMi: 0.1, forMs: 90 * SECOND_MS };
 
-/** A place's starting point: its snapshot if it has one, and what still holds from the place next door. */
-export function arrivalAt(place: Place, saved: Snapshot | undefined, from: Loaded | null): Loaded {
-  const loaded = saved ? loadedFrom(saved) : nothingAt(place.point);
-  if (from === null || milesBetween(from.anchor, place.point) > NEXT_DOOR_MI) return loaded;
-  const { advisories, forecast } = loaded.slots;
-  const known = advisories.value ?? NO_ADVISORIES;
-  const listings = [...known.listings, ...carriedTo(from.slots.advisories.value?.listings ?? [], place.point)];
-  const slots = {
-    ...loaded.slots,
-    advisories: { ...advisories, value: { ...known, listings } },
-    // An outage goes on next door, so a saved badge stays up while that is confirmed.
-    forecast: { ...forecast, failure: from.slots.forecast.failure },
-  };
-  return { ...loaded, slots, beforeReload: slots.forecast.failure && slots };
-}
+export function startVisit(arrival: Arrival, clients: Clients, onChange: (loaded: Loaded) => void): Visit {
+  const { saved, from } = arrival;
+  let { point } = arrival.place;
+  let [askedAt, stoppedAt] = [point, point];
+  const plan = surveyPlan(saved?.anchor ?? point);
+  const { seaMi } = plan;
+  let facts = saved ? { ...saved.facts, sites: { ...saved.facts.sites } } : noFacts(Date.now());
+  const slots = pooledSlots(saved && loadedFrom(saved).slots, from?.slots, { point, seaMi });
+  let loaded: Loaded = { anchor: saved?.anchor ?? point, site: saved?.site ?? null, slots };
+  let requests = new AbortController();
+  let isAnotherWaiting = false;
+  /** Runs for as long as the phone counts as passing through. */
+  let stopTimer: ReturnType<typeof setTimeout> | undefined;
 
-/**
- * A reload does not cancel the one before it, so asking again can shorten a wait but never lengthen it.
- * Each source takes the outcome of its newest load that has ended.
- */
-export function startVisit(
-  start: Loaded,
-  savedFacts: PlaceFacts | undefined,
-  { clients, askNws, onChange, untilDrawn }: Host,
-): Visit {
-  const scope: Scope = new Set();
-  let hasLeft = false;
-  // A load that was between two requests when the place was left must not send the next.
-  const ask: AskNws = (...request) => (hasLeft ? Promise.reject(new SourceError('timeout')) : askNws(...request));
-  const plan = surveyPlan(start.anchor);
-  const newestBegun = new Map<Source, number>();
-  const newestEnded = new Map<Source, number>();
-  let loaded = start;
-  let facts = savedFacts ? { ...savedFacts, sites: { ...savedFacts.sites } } : noFacts(Date.now());
-  let last: { place: Place; at: number } = { place: { point: start.anchor }, at: -Infinity };
-  let runs = 0;
-
-  function change(changed: Partial<Loaded>): void {
-    loaded = { ...loaded, ...changed };
-    if (!hasLeft) onChange(loaded);
+  function update(sources: Source[], change: Partial<Slot<unknown>>): void {
+    const changed = Object.fromEntries(sources.map((source) => [source, { ...loaded.slots[source], ...change }]));
+    loaded = { ...loaded, slots: { ...loaded.slots, ...changed } };
+    onChange(loaded);
   }
 
-  function end<S extends Source>(source: S, id: number, outcome: Partial<Slot<ValueOf<S>>>): void {
-    newestEnded.set(source, id);
-    const slots = {
-      ...loaded.slots,
-      [source]: { ...loaded.slots[source], ...outcome, pending: id !== newestBegun.get(source) },
+  /** The one place where a reply meets what is held. */
+  async function load<S extends Source>(source: S, round: Round, aborted: AbortSignal): Promise<void> {
+    const row = SOURCES[source];
+    const known = (): ValueOf<S> | undefined => loaded.slots[source].value;
+    const merged = (reply: ValueOf<S>): ValueOf<S> => (row.merge ? row.merge(known(), reply, round) : reply);
+    const ask = (signal: AbortSignal): Promise<ValueOf<S>> => {
+      const report = (part: ValueOf<S>): void => void (signal.aborted || update([source], { value: merged(part) }));
+      return row.load({ ...round, signal, known, report });
     };
-    const before = loaded.beforeReload;
-    const { failure } = outcome;
-    // A failure counts at once, against the badge that is on show too.
-    const failed = failure && { [source]: slots[source] };
-    change({ slots, beforeReload: before && isReloading(slots) ? { ...before, ...failed } : null });
-  }
-
-  async function load<S extends Source>(source: S, { id, ...run }: Run): Promise<void> {
-    const isCurrent = (): boolean => id > (newestEnded.get(source) ?? 0);
-    const request = {
-      ...clients,
-      ...run,
-      known: () => loaded.slots[source].value,
-      update: (value: ValueOf<S>) => {
-        if (isCurrent()) change({ slots: { ...loaded.slots, [source]: { ...loaded.slots[source], value } } });
-      },
-      setSite: (site: Loaded['site']) => change({ site }),
-    };
-    const outcome = await withSourceLimit((signal) => SOURCES[source].load({ ...request, signal }), scope).then(
+    const outcome = await withSourceLimit(ask, aborted)
       // Dated from the asking, since a phone can sleep while a reply waits to be read.
-      (value) => ({ value, loadedAt: run.now, failure: null }),
-      (error: unknown) => ({ failure: failureOf(error) }),
-    );
-    if (isCurrent()) end(source, id, outcome);
+      .then((reply) => ({ value: merged(reply), loadedAt: round.now, failure: null }))
+      .catch((error: unknown) => ({ failure: failureOf(error) }));
+    if (aborted.aborted) return;
+    update([source], { ...outcome, pending: false, needsCheck: false });
+    if (isAnotherWaiting && !isReloading(loaded)) reload(false);
   }
 
-  function begin(sources: Source[], isRetry: boolean): Run {
-    const now = Date.now();
-    runs += 1;
-    for (const source of sources) newestBegun.set(source, runs);
+  function ask(wanted: Source[]): void {
+    const sources = wanted.filter((source) => !loaded.slots[source].pending);
+    const [now, { signal }] = [Date.now(), requests];
     // Grid cells and marine zones are redrawn from time to time.
     if (!isRecent(facts.learnedAt, now, DAY_MS)) facts = noFacts(now);
-    return {
-      id: runs,
-      nws: nwsSession(ask, { anchor: loaded.anchor, plan, facts }, scope),
-      point: last.place.point,
-      now,
-      isRetry,
+    const round: Round = {
+      ...{ ...clients, now, point, seaMi },
+      nws: nwsSession(clients.askNws, { anchor: loaded.anchor, plan, facts }, signal),
+      usgs: usgsSession({ ...clients, point, now, limit: (work) => withSourceLimit(work, signal) }),
+      setSite: (site) => void (loaded = { ...loaded, site }),
+      cellElevationKm: async () => {
+        if (loaded.slots.forecast.value === undefined) await verdict;
+        return loaded.slots.forecast.value?.elevationKm ?? null;
+      },
     };
-  }
-
-  function markPending(sources: Source[]): void {
-    const waiting = Object.fromEntries(sources.map((source) => [source, { ...loaded.slots[source], pending: true }]));
-    const slots = { ...loaded.slots, ...waiting };
-    const isStarting = isReloading(slots) && !isReloading(loaded.slots);
-    change({ slots, beforeReload: isStarting ? slots : loaded.beforeReload });
+    const start = (...roles: Parameters<typeof sourcesWithRole>): Promise<unknown> =>
+      Promise.all(sourcesWithRole(...roles).map((source) => sources.includes(source) && load(source, round, signal)));
+    const verdict = waitAtMost(HEAD_START_MS, start('badge'));
+    void start('measured', 'caution');
+    void verdict.then(() => start('card'));
+    update(sources, { pending: true });
   }
 
   function isDue(source: Source): boolean {
-    const { pending, failure, loadedAt } = loaded.slots[source];
-    if (pending) return !newestBegun.has(source);
-    return failure !== null || !isLoadedWithin(loadedAt, Date.now(), SOURCES[source].reuseMs ?? 0);
+    const [{ failure, loadedAt }, { reuseMs = 0, isRationed }] = [loaded.slots[source], SOURCES[source]];
+    if (isRationed && stopTimer !== undefined) return false;
+    return failure !== null || !isLoadedWithin(loadedAt, Date.now(), reuseMs);
   }
 
-  const wasAskedNear = ({ point }: Place): boolean => milesBetween(last.place.point, point) < NOTABLE_MOVE_MI;
-
-  async function reload(place: Place): Promise<boolean> {
-    const isDoubleTap =
-      isReloading(loaded.slots) && wasAskedNear(place) && isRecent(last.at, Date.now(), DOUBLE_TAP_MS);
-    if (isDoubleTap) return false;
-    last = { place, at: Date.now() };
-    const [forBadge, cards] = [sourcesWithRole('badge'), sourcesWithRole('card').filter(isDue)];
-    const run = begin([...forBadge, ...cards], false);
-    // Sent before the state changes, so that drawing the spinner does not delay them.
-    const loading = forBadge.map((source) => ({ source, ended: load(source, run) }));
-    markPending([...forBadge, ...cards]);
-    const awaited = loading.filter(({ source }) => source !== 'station').map(({ ended }) => ended);
-    const verdict = Promise.all(awaited).then(() => {
-      // With a newer reload running, this one's result is what stays on show meanwhile.
-      if (isReloading(loaded.slots)) change({ beforeReload: loaded.slots });
-    });
-    await waitAtMost(HEAD_START_MS, verdict);
-    await untilDrawn?.();
-    if (hasLeft) return false;
-    await Promise.all([verdict, ...cards.map((source) => load(source, run))]);
-    return !hasLeft && loaded.slots.forecast.failure?.cause === 'unreachable';
+  function stopPassing(): void {
+    clearTimeout(stopTimer);
+    stopTimer = undefined;
   }
 
+  function waitForStop(): void {
+    stopPassing();
+    stoppedAt = point;
+    stopTimer = setTimeout(() => {
+      stopPassing();
+      ask(SOURCE_NAMES.filter((source) => SOURCES[source].isRationed && isDue(source)));
+    }, STOPPED.forMs);
+  }
+
+  function reload(isByUser: boolean): void {
+    if (isByUser) stopPassing();
+    askedAt = point;
+    isAnotherWaiting = isReloading(loaded);
+    if (!isAnotherWaiting) ask(SOURCE_NAMES.filter(isDue));
+  }
+
+  if (arrival.isPassing) waitForStop();
   return {
-    isFor: (place) => isAnchorFor(loaded.anchor, place),
-    wasAskedNear,
     reload,
-    retry: (source) => {
-      if (loaded.slots[source].pending) return;
-      const run = begin([source], true);
-      markPending([source]);
-      void load(source, run);
+    ask,
+    driftTo: (place) => {
+      point = place.point;
+      if (stopTimer !== undefined && milesBetween(stoppedAt, point) > STOPPED.withinMi) waitForStop();
+      return milesBetween(askedAt, point) >= NOTABLE_MOVE_MI;
     },
-    savedInto: (snapshots) => withSnapshotOf(snapshots, loaded, { name: last.place.name, facts, now: Date.now() }),
+    interrupt: (failure) => {
+      requests.abort();
+      [requests, isAnotherWaiting] = [new AbortController(), false];
+      update(sourcesWithRole('badge'), { pending: false, needsCheck: true, ...(failure && { failure }) });
+      update(SOURCE_NAMES, { pending: false });
+    },
     leave: () => {
-      hasLeft = true;
-      for (const expire of scope) expire();
+      isAnotherWaiting = false;
+      requests.abort();
+      stopPassing();
     },
+    facts: () => facts,
   };
 }

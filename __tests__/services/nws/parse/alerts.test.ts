@@ -37,6 +37,8 @@ test('a message covers its onset to its end, whenever it expires', () => {
   const advisory = {
     id: 'a',
     hazardIds: ['KOKX.SC.Y.0100'],
+    codes: ['SC.Y'],
+    outline: null,
     areaIds: [],
     areaNames: [],
     sentAt: null,

@@ -75,7 +75,7 @@ describe('stations', () => {
 
   test('are listed nearest first, without those that cannot be read', () => {
     const features = [listed('FAR', 48), listed('BAD', null), listed('NEAR', 47.1), listed('MID', 46.5)];
-    expect(parseStations({ features }, { lat: 47, lon: -122 })).toEqual([
+    expect(parseStations({ features }, { lat: 47, lon: -122 })).toMatchObject([
       { id: 'NEAR', name: 'NEAR field', miles: expect.closeTo(6.9, 1) },
       { id: 'MID', name: 'MID field', miles: expect.closeTo(34.55, 1) },
       { id: 'FAR', name: 'FAR field', miles: expect.closeTo(69.1, 1) },
@@ -84,9 +84,10 @@ describe('stations', () => {
 
   test('a reading has its station, time, wind and gust', () => {
     expect(read({ windSpeed: speed(14.76), windGust: speed(40.68, 'S') })).toEqual({
+      id: 'K',
       name: 'Pier',
       miles: 2,
-      measuredAt: Date.parse(timestamp),
+      time: Date.parse(timestamp),
       windMph: 9,
       gustMph: 25,
     });
@@ -113,9 +114,9 @@ describe('stations', () => {
     expect(read({ rawMessage, windSpeed, windGust: speed(null, 'Z') })).toMatchObject(expected);
   });
 
-  test('readings come newest first, without those that have no wind or no time', () => {
+  test('readings that have no wind or no time are left out', () => {
     const at = (clock, kmh) => ({ timestamp: clock && `2027-05-12T${clock}:00Z`, windSpeed: speed(kmh) });
     const readings = readAll(at('16:10', null), at('15:50', 8), at('16:00', 40), at(null, 90));
-    expect(readings.map(({ windMph }) => windMph)).toEqual([25, 5]);
+    expect(readings.map(({ windMph }) => windMph)).toEqual([5, 25]);
   });
 });

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import type { Cancellation, FeedReply } from '../../../lib/badge/feed';
 import { readReply } from '../../http';
 import { readable } from '../../replyParts';
-import { convert, featuresSchema, instantSchema, MPH, nameSchema, orNull } from './values';
+import { convert, featuresSchema, instantSchema, MPH, nameSchema, orNull, outlineSchema } from './values';
 
 const drillSchema = v.object({ properties: v.object({ status: v.picklist(['Exercise', 'System', 'Test', 'Draft']) }) });
 
@@ -13,6 +13,7 @@ const textsSchema = v.fallback(v.array(v.string()), []);
 
 const messageSchema = v.pipe(
   v.object({
+    geometry: outlineSchema,
     properties: v.object({
       status: v.literal('Actual'),
       id: nameSchema,
@@ -34,19 +35,23 @@ const messageSchema = v.pipe(
       parameters: orNull(v.object({ VTEC: textsSchema, maxWindGust: textsSchema, expiredReferences: textsSchema })),
     }),
   }),
-  v.transform(({ properties }) => ({ ...properties, start: properties.onset ?? properties.effective ?? NaN })),
+  v.transform(({ geometry, properties }) => ({
+    ...properties,
+    geometry,
+    start: properties.onset ?? properties.effective ?? NaN,
+  })),
   v.check(({ start }) => !Number.isNaN(start)),
 );
 type Message = v.InferOutput<typeof messageSchema>;
 
-/** "/O.CAN.KOKX.SC.Y.0100.…/" is an action, CAN, on the hazard KOKX.SC.Y.0100. */
-function codesIn({ parameters, start, ends }: Message): { isEnded: boolean; hazardId: string }[] {
+/** "/O.CAN.KOKX.SC.Y.0100.…/" is an action, CAN, on the hazard KOKX.SC.Y.0100, whose code is SC.Y. */
+function codesIn({ parameters, start, ends }: Message): { isEnded: boolean; hazardId: string; code: string }[] {
   // Word that a hazard has expired can be sent after its end, and must not start it afresh.
   const isOver = ends !== null && ends <= start;
-  return (parameters?.VTEC ?? []).flatMap((code) => {
-    const [, action, hazardId] = /\.([A-Z]{3})\.(\w{4}\.\w\w\.\w\.\d{4})\./.exec(code) ?? [];
+  return (parameters?.VTEC ?? []).flatMap((text) => {
+    const [, action, hazardId, code = ''] = /\.([A-Z]{3})\.(\w{4}\.(\w\w\.\w)\.\d{4})\./.exec(text) ?? [];
     const isEnded = action === 'CAN' || action === 'UPG' || (action === 'EXP' && isOver);
-    return hazardId === undefined ? [] : [{ isEnded, hazardId }];
+    return hazardId === undefined ? [] : [{ isEnded, hazardId, code }];
   });
 }
 
@@ -57,7 +62,10 @@ function isCancellation(message: Message): boolean {
   return codes.length > 0 ? codes.every(({ isEnded }) => isEnded) : message.urgency === 'Past';
 }
 
-const hazardsIn = (message: Message): string[] => codesIn(message).map(({ hazardId }) => hazardId);
+/** Two rivers' flood (FL) messages can share a number, so theirs does not identify a hazard. */
+function hazardsIn(message: Message): string[] {
+  return codesIn(message).flatMap(({ hazardId, code }) => (code.startsWith('FL.') ? [] : hazardId));
+}
 
 function referencesIn({ id, references }: Message): string[] {
   return (references ?? []).map(({ identifier }) => identifier).filter((identifier) => identifier !== id);
@@ -87,6 +95,8 @@ function toAdvisory(message: Message): FeedReply['live'][number] {
     sentAt: message.sent,
     severity: message.severity ?? 'Unknown',
     hazardIds: hazardsIn(message),
+    codes: codesIn(message).flatMap(({ isEnded, code }) => (isEnded ? [] : code)),
+    outline: message.geometry,
     areaIds,
     areaNames: areaNames.length === areaIds.length ? areaNames : [],
     gustMph: gustIn(message),

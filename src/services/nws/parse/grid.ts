@@ -7,11 +7,12 @@ import { readable } from '../../replyParts';
 import {
   BEARING,
   convert,
-  ELEVATION_KM,
+  elevationSchema,
   FAHRENHEIT,
   instantSchema,
   MPH,
   orNull,
+  outlineSchema,
   PERCENT,
   type Quantity,
   VISIBILITY_MI,
@@ -50,7 +51,7 @@ const weatherEntrySchema = v.object({
 const gridSchema = v.object({
   properties: v.looseObject({
     updateTime: instantSchema,
-    elevation: orNull(v.object({ unitCode: v.string(), value: v.number() })),
+    elevation: elevationSchema,
     weather: orNull(v.object({ values: entriesSchema })),
   }),
 });
@@ -70,7 +71,12 @@ function layerReader(): (sent: unknown, quantity: Quantity) => Layer {
   };
 }
 
-export function parseGrid(reply: unknown): Forecast {
+/** The rings of the cell's outline, if the reply has one. */
+export function parseCellOutline(reply: unknown): number[][][] | null {
+  return readReply(v.object({ geometry: outlineSchema }), reply).geometry;
+}
+
+export function parseGrid(reply: unknown, cell: string | null = null): Forecast {
   const grid = readReply(gridSchema, reply).properties;
   const toLayer = layerReader();
   const layers: Record<LayerName, Layer> = {
@@ -93,9 +99,12 @@ export function parseGrid(reply: unknown): Forecast {
         .map(({ coverage }) => ({ ...validTime, chance: coverage })),
     );
   return {
+    cell,
     issuedAt: grid.updateTime,
-    elevationKm: grid.elevation && convert(grid.elevation.value, grid.elevation.unitCode, ELEVATION_KM),
+    elevationKm: grid.elevation,
     ...layers,
+    // Some offices send zero all week in place of a wave forecast, even under a gale.
+    waveFt: layers.waveFt.some(({ value }) => value > 0) ? layers.waveFt : [],
     thunder: spansOf('thunder'),
     fog: spansOf('fog').map(({ start, end }) => ({ start, end })),
   };

@@ -56,7 +56,7 @@ export const PERCENT = quantity(0, 100, 0, { percent: Number });
 export const BEARING = quantity(0, 360, 0, { 'degree_(angle)': Number });
 export const VISIBILITY_MI = quantity(0, Infinity, 2, { m: (metres) => metres / 1000 / KM_PER_MILE });
 export const WAVE_FT = quantity(0, 100, 0, { m: (metres) => metres / METRES_PER_FOOT });
-export const ELEVATION_KM = quantity(-0.1, 7, 3, { m: (metres) => metres / 1000 });
+const ELEVATION_KM = quantity(-0.1, 7, 3, { m: (metres) => metres / 1000 });
 
 // Enough to shed floating-point dust, so that a value at the very edge of its range counts.
 const EXACT_DECIMALS = 9;
@@ -66,3 +66,29 @@ export function convert(value: number, unit: string, { from, min, max, decimals 
   const exact = roundTo(from.get(unit)?.(value) ?? NaN, EXACT_DECIMALS);
   return exact >= min && exact <= max ? roundTo(exact, decimals) : null;
 }
+
+/** In kilometers. */
+export const elevationSchema = orNull(
+  v.pipe(
+    v.object({ unitCode: v.string(), value: v.number() }),
+    v.transform(({ unitCode, value }) => convert(value, unitCode, ELEVATION_KM)),
+  ),
+);
+
+const ringsSchema = v.pipe(v.array(v.array(v.tuple([v.number(), v.number()]))), v.nonEmpty());
+
+/** A GeoJSON polygon's rings, or those of all of a multipolygon's parts. */
+export const outlineSchema = orNull(
+  v.pipe(
+    v.object({
+      coordinates: v.union([
+        ringsSchema,
+        v.pipe(
+          v.array(ringsSchema),
+          v.transform((parts) => parts.flat()),
+        ),
+      ]),
+    }),
+    v.transform(({ coordinates }): number[][][] => coordinates),
+  ),
+);

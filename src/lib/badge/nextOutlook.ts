@@ -1,0 +1,38 @@
+// The step from what is on show to what is shown next, so that no order of replies can flash a better color.
+import type { Outlook } from './outlook';
+import { isPlaceGap, type Level, worstLevel } from './rules';
+
+// A card with no color promises less than Yellow, and warns less than Red.
+const RANK = { green: 0, yellow: 1, none: 2, red: 3 };
+
+const rank = (level: Level | null): number => RANK[level ?? 'none'];
+const levelOf = (outlook: Outlook): Level | null => (outlook.state === 'judged' ? outlook.today.level : null);
+
+/** The color that the replies so far call for, leaving aside the checks that have yet to pass. */
+function levelSoFar(outlook: Outlook): Level | null {
+  if (outlook.state !== 'judged' || outlook.today.level === null) return null;
+  const news = outlook.today.findings.filter((each) => each.kind !== 'gap' || isPlaceGap(each.gap));
+  return worstLevel(news.map(({ level }) => level));
+}
+
+/**
+ * Red shows as soon as it is known, and Green and Yellow wait for every check.
+ * While a reload runs, the card keeps what it was showing, and can only worsen.
+ */
+export function nextOutlook(shown: Outlook | undefined, latest: Outlook, isReloading: boolean): Outlook {
+  const checking: Outlook = { state: 'checking', notices: latest.notices };
+  const isAwaited = latest.state === 'judged' && latest.evidence.gaps.includes('checking');
+  const candidate = isAwaited && levelOf(latest) !== 'red' ? checking : latest;
+  if (!isReloading) return candidate;
+
+  const before = shown === undefined || shown.state === 'checking' || shown.state === 'offline' ? checking : shown;
+  // A saved badge stands on its own checks, so it stays until the live one is whole, unless that is already worse.
+  const isComingLive = before.state === 'judged' && before.saved !== null && latest.state === 'judged' && !latest.saved;
+  const shownRank = rank(levelOf(before));
+  const isKept = isComingLive ? rank(levelSoFar(latest)) <= shownRank : rank(levelOf(candidate)) < shownRank;
+  if (!isKept || levelOf(latest) === 'red') return candidate;
+  // What was judged for an earlier minute may no longer be true.
+  return before.state === 'judged' && latest.state === 'judged' && before.evidence.now !== latest.evidence.now
+    ? checking
+    : before;
+}
