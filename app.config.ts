@@ -3,10 +3,17 @@ import type { ExpoConfig } from 'expo/config';
 const APP_ID = process.env.APP_ID ?? 'app.paddlingconditions';
 const androidGoogleMapsApiKey = process.env.EXPO_PUBLIC_ANDROID_MAPS_KEY;
 
+const FONTS = [
+  '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
+  '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf',
+  '@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf',
+  '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf',
+];
+
 const config: ExpoConfig = {
   name: 'Paddling Conditions',
   slug: 'paddling-conditions',
-  version: '0.1.0',
+  version: '0.3.0',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: {
@@ -29,6 +36,16 @@ const config: ExpoConfig = {
   },
   web: { favicon: './assets/favicon.png', output: 'single' },
   plugins: [
+    ['expo-font', { fonts: FONTS.map((file) => `./node_modules/${file}`) }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/adaptive-icon.png',
+        imageWidth: 240,
+        backgroundColor: '#0073ad',
+        dark: { image: './assets/adaptive-icon.png', backgroundColor: '#0b1622' },
+      },
+    ],
     [
       'expo-location',
       {

@@ -83,6 +83,11 @@ describe('the generated iOS project', () => {
     expect(generated('AppDelegate.swift')).not.toContain('UIWindow(frame');
   });
 
+  test('embeds the four fonts, and shows a splash', () => {
+    expect(generated('Info.plist').match(/\w+(?=\.ttf)/g)).toEqual(['Inter_400Regular', 'Inter_600SemiBold', 'Inter_700Bold', 'MaterialCommunityIcons']);
+    expect(generated('SplashScreen.storyboard')).toContain('image="SplashScreenLogo"');
+  });
+
   test('turns off the URL cache first thing at launch, once', async () => {
     const source = generated('AppDelegate.swift');
     expect(source).toMatch(

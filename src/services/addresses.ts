@@ -18,7 +18,7 @@ export const SOURCE_URLS: SourceUrls = {
 export const BACKEND_URL: string = process.env.EXPO_PUBLIC_BACKEND_URL || 'http://localhost:8787';
 
 /** NWS asks every client to name itself, and a way to reach its owner. */
-const USER_AGENT = `PaddlingConditions/0.1 ${process.env.EXPO_PUBLIC_CONTACT ?? ''}`.trim();
+const USER_AGENT = `PaddlingConditions/0.3 ${process.env.EXPO_PUBLIC_CONTACT ?? ''}`.trim();
 
 /** A phone's fetch ignores the `cache` option. In a browser, either header would force a preflight that NWS refuses. */
 export const PHONE_HEADERS = { 'User-Agent': USER_AGENT, 'Cache-Control': 'no-store' };

@@ -1,18 +1,23 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { loadAsync } from 'expo-font';
 import { startTransition, useEffect, useState } from 'react';
 
-const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...MaterialCommunityIcons.font };
+/** Null in a phone's release, which has its fonts embedded. A browser and Expo Go have to load them. */
+function loadFonts(): Promise<unknown> | null {
+  if (__DEV__ || process.env.EXPO_OS === 'web') {
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would bundle the files in a release too.
+    const { FONT_FILES } = require('../theme/fontFiles') as typeof import('../theme/fontFiles');
+    // On failure the app goes on in the system's font.
+    return loadAsync(FONT_FILES).catch(() => null);
+  }
+  return null;
+}
 
-// Begun as the module runs, so that they are in before the first request. The system's font is better than no badge.
-const loading = loadAsync(FONTS).catch(() => null);
+// Starts before the first render, so that the fonts do not compete with the first request.
+const loading = loadFonts();
 
 export function useFontsReady(): boolean {
-  const [isReady, setReady] = useState(false);
-  // As a transition, the first screen's drawing gives way to the location fix.
-  useEffect(() => void loading.then(() => startTransition(() => setReady(true))), []);
+  const [isReady, setReady] = useState(loading === null);
+  // A transition, so that drawing the first screen does not delay the location fix.
+  useEffect(() => void loading?.then(() => startTransition(() => setReady(true))), []);
   return isReady;
 }

@@ -53,7 +53,16 @@ export const TOUCH_SIZE = 48;
 export const PAGE_MAX_WIDTH = 720;
 export const OPACITY = { pressed: 0.7, disabled: 0.45 } as const;
 
-export const FONT = { regular: 'Inter_400Regular', semibold: 'Inter_600SemiBold', bold: 'Inter_700Bold' } as const;
+// iOS knows an embedded font by its PostScript name, and Android by its file's.
+export const FONT =
+  process.env.EXPO_OS === 'ios'
+    ? { regular: 'Inter-Regular', semibold: 'Inter-SemiBold', bold: 'Inter-Bold', icons: 'MaterialDesignIcons' }
+    : {
+        regular: 'Inter_400Regular',
+        semibold: 'Inter_600SemiBold',
+        bold: 'Inter_700Bold',
+        icons: 'MaterialCommunityIcons',
+      };
 
 export const TYPE = {
   verdict: { fontFamily: FONT.bold, fontSize: 34, lineHeight: 40 },
