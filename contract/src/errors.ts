@@ -13,6 +13,8 @@ export const ERROR_STATUS = {
   banned: 403,
   /** There is no such post, or it is hidden. */
   not_found: 404,
+  /** The post has changed since the version that the save was made from. */
+  conflict: 409,
   too_large: 413,
   /** A photo is not a readable JPEG, PNG or WebP. */
   bad_photo: 415,

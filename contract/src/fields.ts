@@ -15,16 +15,34 @@ import {
 // Control characters other than tab and line feed, a byte-order mark, and halves of a split emoji.
 const UNPRINTABLE = /[\u0000-\u0008\u000b-\u001f\u007f-\u009f\ufeff\ud800-\udfff]/gu;
 
+// Characters that take no room, such as a zero-width space, and the blank braille cell.
+const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\u2800]/gu;
+// After a character these shape it: they join letters and emoji, or choose a variant or a flag.
+const SHAPING = /[\u200c\u200d\p{Variation_Selector}\u{e0020}-\u{e007f}]/u;
+
+function tidyWord(word: string): string {
+  if (word.replace(INVISIBLE, '') === '') return '';
+  return word.replace(INVISIBLE, (character) => (SHAPING.test(character) ? character : ''));
+}
+
+/** Removes what cannot be seen, and leaves at most one blank line in a row. */
 function tidyText(text: string): string {
-  return text.replace(UNPRINTABLE, '').normalize('NFC').trim();
+  return text
+    .replace(UNPRINTABLE, '')
+    .replace(/\S+/g, tidyWord)
+    .replace(/[\u2028\u2029]/g, '\n')
+    .replace(/\n\s*\n/g, '\n\n')
+    .normalize('NFC')
+    .trim();
 }
 
 export function tidyLine(text: string): string {
   return tidyText(text).replace(/\s+/g, ' ');
 }
 
-const atLeast = (count: number): string => `Use at least ${count} characters.`;
-const atMost = (count: number): string => `Use at most ${count} characters.`;
+const atLeast = (count: number) =>
+  v.check((text: string) => text.replace(INVISIBLE, '').length >= count, `Use at least ${count} characters.`);
+const atMost = (count: number) => v.maxLength<string, number, string>(count, `Use at most ${count} characters.`);
 
 const PIN_MESSAGE = 'Place the pin on the map.';
 const degrees = (limit: number) =>
@@ -68,19 +86,19 @@ export const codeSchema = v.pipe(
 export const launchNameSchema = v.pipe(
   v.string('Enter a name.'),
   v.transform(tidyLine),
-  v.minLength(LAUNCH_NAME_MIN, atLeast(LAUNCH_NAME_MIN)),
-  v.maxLength(LAUNCH_NAME_MAX, atMost(LAUNCH_NAME_MAX)),
+  atLeast(LAUNCH_NAME_MIN),
+  atMost(LAUNCH_NAME_MAX),
 );
 
 export const launchNotesSchema = v.pipe(
   v.string('Notes must be text.'),
   v.transform(tidyText),
-  v.maxLength(LAUNCH_NOTES_MAX, atMost(LAUNCH_NOTES_MAX)),
+  atMost(LAUNCH_NOTES_MAX),
 );
 
 export const hazardDescriptionSchema = v.pipe(
   v.string('Describe the hazard.'),
   v.transform(tidyText),
-  v.minLength(HAZARD_DESCRIPTION_MIN, atLeast(HAZARD_DESCRIPTION_MIN)),
-  v.maxLength(HAZARD_DESCRIPTION_MAX, atMost(HAZARD_DESCRIPTION_MAX)),
+  atLeast(HAZARD_DESCRIPTION_MIN),
+  atMost(HAZARD_DESCRIPTION_MAX),
 );

@@ -10,7 +10,7 @@ import {
   lonSchema,
   photoUrlSchema,
 } from './fields';
-import { createEntries, editEntries, SEARCH_RADII_MI } from './posts';
+import { createEntries, editEntries, SEARCH_RADII_MI, versionSchema } from './posts';
 
 export const HAZARD_TYPES = ['dam', 'strainer', 'current', 'other'] as const;
 export type HazardType = (typeof HAZARD_TYPES)[number];
@@ -44,11 +44,14 @@ export const hazardSchema = v.object({
   confirmations: v.number(),
   /** The latest "still there", the owner's included. Equal to `createdAt` until the first. */
   lastConfirmedAt: instantSchema,
+  /** The same, leaving out the owner's. Earlier releases do not send it. */
+  lastCountedAt: v.optional(instantSchema),
   /** Flags that count toward hiding it. */
   flags: v.number(),
   /** Only its owner ever receives an expired or hidden hazard. */
   status: v.picklist(HAZARD_STATUSES),
   createdAt: instantSchema,
+  version: versionSchema,
 });
 export type Hazard = v.InferOutput<typeof hazardSchema>;
 

@@ -10,7 +10,7 @@ import {
   lonSchema,
   photoUrlSchema,
 } from './fields';
-import { createEntries, editEntries, SEARCH_RADII_MI } from './posts';
+import { createEntries, editEntries, SEARCH_RADII_MI, versionSchema } from './posts';
 
 export const WATER_TYPES = ['river', 'lake', 'coast', 'bay'] as const;
 export type WaterType = (typeof WATER_TYPES)[number];
@@ -62,6 +62,7 @@ export const launchSchema = v.object({
   status: v.picklist(LAUNCH_STATUSES),
   createdAt: instantSchema,
   updatedAt: instantSchema,
+  version: versionSchema,
 });
 export type Launch = v.InferOutput<typeof launchSchema>;
 

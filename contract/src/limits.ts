@@ -11,8 +11,9 @@ export const PLACE_QUERY_MAX = 100;
 export const LAUNCH_PHOTOS_MAX = 4;
 export const HAZARD_PHOTOS_MAX = 1;
 export const PHOTO_BYTES_MAX = 15 * 1024 * 1024;
-export const PHOTO_PIXELS_MAX = 52_000_000;
-/** The server shrinks a photo to this longest side, so uploading a larger one gains nothing. */
+/** The server refuses a photo with a longer side than this. */
+export const PHOTO_UPLOAD_SIDE_MAX_PX = 2048;
+/** The longest side of a stored photo. The app shrinks each to it before uploading. */
 export const PHOTO_SIDE_PX = 1600;
 
 export const CODE_DIGITS = 6;

@@ -11,14 +11,27 @@ export const DEFAULT_RADIUS_MI: SearchRadiusMi = 10;
 export const DATA_PART = 'data';
 export const PHOTO_PART = 'photo';
 
+const countSchema = v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(2 ** 31 - 1));
+
+/** A post starts at version 1, and each save adds one. Earlier releases have no versions. */
+export const versionSchema = v.optional(countSchema);
+
+/** Orders one client's saves. `writer` is a UUID made when the app starts, and `sequence` rises with each save. */
+const saveStampSchema = v.object({ writer: v.pipe(idSchema, v.toLowerCase()), sequence: countSchema });
+export type SaveStamp = v.InferOutput<typeof saveStampSchema>;
+
+const saveEntries = { deviceId: deviceIdSchema, stamp: v.optional(saveStampSchema) };
+
 export const createEntries = {
+  ...saveEntries,
   /** A UUID made when the form opens. Sending it again saves over the same post and is not a new post. */
   idempotencyKey: idSchema,
-  deviceId: deviceIdSchema,
 };
 
 export const editEntries = {
-  deviceId: deviceIdSchema,
+  ...saveEntries,
+  /** The version that the edit was made from. Without it, the edit replaces whatever is there. */
+  version: versionSchema,
   /** The post's photos to keep, in order. New photos follow them; the rest are deleted. */
   keepPhotoUrls: v.array(photoUrlSchema),
 };

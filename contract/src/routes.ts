@@ -69,10 +69,10 @@ export const ROUTES = {
   getLaunch: { method: 'GET', path: '/v1/launches/:id', reply: launchSchema },
   /**
    * Answers 201, or 200 for a repeated key. The post and its photos are saved together or not at all.
-   * Errors: `post_limit`, `banned`, `bad_photo`.
+   * Errors: `post_limit`, `banned`, `bad_photo`; for a repeated key, `conflict` and `not_found` (since deleted).
    */
   createLaunch: { method: 'POST', path: '/v1/launches', auth: true, upload: launchCreateSchema, reply: launchSchema },
-  /** For the owner. Safe to retry. Errors: `not_found`, `forbidden`, `banned`, `bad_photo`. */
+  /** For the owner. Safe to retry. Errors: `not_found`, `forbidden`, `conflict`, `banned`, `bad_photo`. */
   editLaunch: { method: 'PUT', path: '/v1/launches/:id', auth: true, upload: launchEditSchema, reply: launchSchema },
   /** For the owner. Errors: `forbidden`, `not_found` (on a retry, that means it is done). */
   deleteLaunch: { method: 'DELETE', path: '/v1/launches/:id', auth: true, reply: noContentSchema },

@@ -2,4 +2,3 @@ import { fileURLToPath } from 'node:url';
 
 // This file and the packed bundle both sit one folder below the package, so the same paths serve both.
 export const MIGRATIONS_DIR = fileURLToPath(new URL('../migrations', import.meta.url));
-export const PHOTO_WORKER = fileURLToPath(new URL('./photos/worker.js', import.meta.url));

@@ -31,12 +31,14 @@ onEachDatabase(
       await other.hazards.confirm(id);
       await other.hazards.flag(id, { reason: 'spam' });
       await other.hazards.flag(id, { reason: 'gone' });
-      await world.a.query(`update hazards set created_at = '2026-03-04 15:06Z', confirmed_at = '2026-03-05 09:00Z'`);
+      await world.a.query(
+        `update hazards set created_at = '2026-03-04 15:06Z', counted_at = '2026-03-05 09:00Z', confirmed_at = '2026-03-07 10:00Z'`,
+      );
       await world.a.query(`update flags set created_at = '2026-03-06 00:30Z'`);
 
       const page = (await (await signInAsModerator(world.a)).page()).replace(/\s+/g, ' ');
       assert.match(page, /Posted Mar 4, 2026, 3:06 PM UTC/);
-      assert.match(page, /1 confirmation · Last &quot;still there&quot; Mar 5, 2026, 9:00 AM UTC/);
+      assert.match(page, /1 confirmation, last Mar 5, 2026, 9:00 AM UTC · Renewed by its author Mar 7/);
       assert.match(page, /1 flag<.*<li>No longer there · Mar 6, 2026, 12:30 AM UTC</);
     });
 
@@ -95,6 +97,24 @@ onEachDatabase(
         /Still visible[^]*3 flags[^]*No longer there.*Reported again after a review/,
       );
       assert.equal((await world.a.guest.hazards.get(id)).body.flags, 0);
+    });
+
+    it('restores only the text that the moderator was shown, and removes any', async () => {
+      const [owner, moderator] = [await world.a.signIn(), await signInAsModerator(world.a)];
+      const { id } = (await owner.launches.create()).body;
+      await hide(world.a, 'launches', id);
+      const versionShown = async () => /name="version" value="(\d+)"/.exec(await moderator.page())[1];
+      const decide = async (verdict, version) =>
+        moderator.noticeAfter(
+          await moderator.submit(MODERATION.decide, { verdict, kind: 'launch', id, version, confirmed: 'yes' }),
+        );
+      const first = await versionShown();
+      await owner.launches.edit(id, { name: 'Buy pills' });
+
+      assert.match(await decide('restore', first), /^Nothing was done: “Launch: Buy pills” has been edited/);
+      assert.match(await moderator.page(), /Hidden<.*3 flags/);
+      assert.match(await decide('restore', await versionShown()), /^Restored/);
+      assert.match(await decide('remove', first), /^Removed/);
     });
 
     it('mails the moderators once when a hazard is hidden, even if mail is down at the time', async () => {

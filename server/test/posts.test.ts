@@ -46,7 +46,7 @@ onEachDatabase('launches and hazards', (world) => {
       const { body } = await owner[kind].create({}, [await jpeg()]);
       const stored = await dumpTables(world.a);
 
-      assertRefused(await other[kind].edit(body.id, { [textField]: 'Vandalised text' }, [await jpeg()]), 'forbidden');
+      assertRefused(await other[kind].edit(body.id, { [textField]: 'Vandalized text' }, [await jpeg()]), 'forbidden');
       assertRefused(await other[kind].delete(body.id), 'forbidden');
       assert.deepEqual(await dumpTables(world.a), stored);
       assert.equal((await world.a.photoFiles()).length, 1);
@@ -136,6 +136,21 @@ onEachDatabase('launches and hazards', (world) => {
     );
   });
 
+  it('counts no invisible character, and keeps one blank line in a row', async () => {
+    const owner = await world.a.signIn();
+    for (const name of ['\u200b\u200b\u200b', '\u200d \u2060 \u3164\u2800', 'a\u200d\ufe0f\u200d']) {
+      assert.equal(
+        assertRefused(await owner.launches.create({ name }), 'invalid').fields.name,
+        'Use at least 3 characters.',
+      );
+    }
+    // A joiner and a variation selector make this one emoji.
+    const rower = '\u{1f6a3}\u200d\u2640\ufe0f';
+    const notes = `Gate\n${' \u200b\r\n'.repeat(400)}shuts\n  at dusk`;
+    const { body } = await owner.launches.create({ name: `Mi\u00adll\u200b \u200d race ${rower}`, notes });
+    assert.deepEqual([body.name, body.notes], [`Mill race ${rower}`, 'Gate\n\nshuts\n  at dusk']);
+  });
+
   it('answers not_found for an unknown or malformed ID', async () => {
     const user = await world.a.signIn();
     for (const id of [randomUUID(), "1' or '1'='1"]) {
@@ -166,8 +181,9 @@ onEachDatabase('launches and hazards', (world) => {
 
   it('renews a hazard for its owner, under any address, and adds no count', async () => {
     const owner = await world.a.signIn();
-    const { id, createdAt } = (await owner.hazards.create()).body;
-    let lastConfirmedAt = createdAt;
+    const { id } = (await owner.hazards.create()).body;
+    const { lastCountedAt } = (await (await world.a.signIn()).hazards.confirm(id)).body.hazard;
+    let lastConfirmedAt = lastCountedAt;
     for (const samePerson of [
       owner,
       await world.a.signIn(owner.email.replace('@', '+2@')),
@@ -175,7 +191,8 @@ onEachDatabase('launches and hazards', (world) => {
     ]) {
       await world.advanceClock(DAY_MS);
       const { hazard, counted } = (await samePerson.hazards.confirm(id)).body;
-      assert.deepEqual([counted, hazard.confirmations, hazard.lastConfirmedAt > lastConfirmedAt], [true, 0, true]);
+      assert.deepEqual([counted, hazard.confirmations, hazard.lastConfirmedAt > lastConfirmedAt], [true, 1, true]);
+      assert.equal(hazard.lastCountedAt, lastCountedAt);
       lastConfirmedAt = hazard.lastConfirmedAt;
     }
   });
@@ -190,7 +207,8 @@ onEachDatabase('launches and hazards', (world) => {
     const { lastConfirmedAt } = (await other.hazards.confirm(id)).body.hazard;
     assert.equal(await countAfter({ ...north(0.24), description: 'Now with better words' }), 1);
     assert.equal(await countAfter(north(0.26)), 0);
-    assert.equal((await other.hazards.get(id)).body.lastConfirmedAt, lastConfirmedAt);
+    const moved = (await other.hazards.get(id)).body;
+    assert.deepEqual([moved.lastConfirmedAt, moved.lastCountedAt], [lastConfirmedAt, lastConfirmedAt]);
 
     assert.equal((await other.hazards.confirm(id)).body.hazard.confirmations, 1);
     assert.equal(await countAfter(north(0.5)), 1);

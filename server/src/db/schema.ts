@@ -48,7 +48,7 @@ export const sessions = pgTable(
   (table) => [index().on(table.userId), index().on(table.expiresAt)],
 );
 
-/** Apart from the app's codes, since a moderator can have several that work at once. */
+/** Separate from the app's codes, because a moderator can have several that work at once. */
 export const moderatorCodes = pgTable('moderator_codes', {
   codeHash: text().primaryKey(),
   emailHash: text().notNull(),
@@ -92,8 +92,12 @@ const postColumns = () => ({
   ownerId: userReference(),
   deviceHash: text(),
   idempotencyKey: uuid(),
-  /** Of what the create sent, to tell a plain retry from one with corrections. */
+  /** A hash of what the create sent, to tell a plain retry from one with corrections. */
   contentHash: text(),
+  version: integer().notNull().default(1),
+  /** The stamp of the latest save. `writer` is null if it had none. */
+  writer: uuid(),
+  sequence: integer().notNull().default(0),
   lat: doublePrecision().notNull(),
   lon: doublePrecision().notNull(),
   hidden: boolean().notNull().default(false),
@@ -126,8 +130,10 @@ export const hazards = pgTable(
     type: text().$type<HazardType>().notNull(),
     description: text().notNull(),
     confirmations: integer().notNull().default(0),
-    /** Null until the first confirmation. */
+    /** The latest "still there", the owner's included. Null until the first. */
     confirmedAt: instant(),
+    /** The latest from anyone but the owner. */
+    countedAt: instant(),
     /** Where the hazard lay when its count of confirmations began. */
     confirmedLat: doublePrecision(),
     confirmedLon: doublePrecision(),
@@ -143,6 +149,13 @@ export const hazards = pgTable(
   ],
 );
 
+/** The idempotency keys of deleted posts, so that a create that arrives late cannot bring one back. */
+export const deletedPosts = pgTable(
+  'deleted_posts',
+  { ownerId: userReference().notNull(), idempotencyKey: uuid().notNull() },
+  (table) => [primaryKey({ columns: [table.ownerId, table.idempotencyKey] })],
+);
+
 const postReferences = (onDelete: 'cascade' | 'set null') => ({
   launchId: uuid().references(() => launches.id, { onDelete }),
   hazardId: uuid().references(() => hazards.id, { onDelete }),
@@ -155,7 +168,7 @@ export const photos = pgTable(
     id: uuid().primaryKey(),
     ...postReferences('set null'),
     position: integer().notNull().default(0),
-    /** Spares the file of a save that is still under way. */
+    /** Until then, clean-up leaves the file alone: its save is still under way. */
     reservedUntil: instant(),
   },
   (table) => [index().on(table.launchId, table.hazardId), index().on(table.hazardId)],

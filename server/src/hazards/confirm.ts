@@ -18,8 +18,9 @@ type StoredHazard = typeof hazards.$inferSelect;
 const olderThanADay = (now: Date) => lte(recentConfirmations.createdAt, before(now, DAY_MS));
 
 /** Counts one more, and notes where the hazard lay if this is the first. */
-function withOneMore({ confirmations, lat, lon }: StoredHazard): Partial<StoredHazard> {
-  return { confirmations: confirmations + 1, ...(confirmations === 0 && { confirmedLat: lat, confirmedLon: lon }) };
+function withOneMore({ confirmations, lat, lon }: StoredHazard, now: Date): Partial<StoredHazard> {
+  const place = confirmations === 0 && { confirmedLat: lat, confirmedLon: lon };
+  return { confirmations: confirmations + 1, countedAt: now, ...place };
 }
 
 /** "Still there" puts off expiry, once a day for each person. It adds to the count unless it is the owner's. */
@@ -30,7 +31,7 @@ export function confirmHazard(
   deviceId?: string,
 ): Promise<ConfirmReply> {
   const { db, hash } = context;
-  // With no device ID in the request, the account's last known device stands in.
+  // With no device ID in the request, use the account's last known device.
   const deviceHash = deviceId === undefined ? user.deviceHash : hash('device', deviceId);
   const actor = { userId: user.id, mailboxHash: hashMailbox(hash, user.email), deviceHash };
 
@@ -58,7 +59,7 @@ export function confirmHazard(
       await tx.insert(recentConfirmations).values({ hazardId, ...actor, createdAt: now });
       await tx
         .update(hazards)
-        .set({ confirmedAt: now, ...(!isOwner && withOneMore(hazard)) })
+        .set({ confirmedAt: now, ...(!isOwner && withOneMore(hazard, now)) })
         .where(eq(hazards.id, hazardId));
     }
     return { hazard: await readHazard(tx, hazardId, now), counted };

@@ -10,8 +10,9 @@ import { photoUrl } from '../photos/urls';
 import { before, DAY_MS } from '../time';
 
 // Public columns are named one by one, so that a new private column cannot leak.
-const { id, lat, lon, type, description, confirmations, createdAt } = hazards;
+const { id, lat, lon, type, description, confirmations, createdAt, version } = hazards;
 const lastConfirmedAt = sql`coalesce(${hazards.confirmedAt}, ${createdAt})`.mapWith(createdAt);
+const lastCountedAt = sql`coalesce(${hazards.countedAt}, ${createdAt})`.mapWith(createdAt);
 const countedFlags = sql<number>`(select count(*)::int from ${flags} where ${eq(flags.hazardId, id)} and not reviewed and not repeated)`;
 
 // Expiry is worked out on reading, so it never waits for a job.
@@ -21,9 +22,21 @@ function statusAt(now: Date): SQL<Hazard['status']> {
 }
 
 async function select(db: Db, where: SQL | undefined, now: Date, order: SQL, limit?: number): Promise<Hazard[]> {
-  const derived = { lastConfirmedAt, status: statusAt(now), photoIds: photoIdsOf(HAZARD), flags: countedFlags };
+  const derived = { status: statusAt(now), photoIds: photoIdsOf(HAZARD), flags: countedFlags };
   const query = db
-    .select({ id, lat, lon, type, description, confirmations, createdAt, ...derived })
+    .select({
+      id,
+      lat,
+      lon,
+      type,
+      description,
+      confirmations,
+      createdAt,
+      lastConfirmedAt,
+      lastCountedAt,
+      version,
+      ...derived,
+    })
     .from(hazards)
     .where(where)
     .orderBy(order);
@@ -32,6 +45,7 @@ async function select(db: Db, where: SQL | undefined, now: Date, order: SQL, lim
     ...row,
     photoUrl: photoIds.map(photoUrl)[0] ?? null,
     lastConfirmedAt: row.lastConfirmedAt.toISOString(),
+    lastCountedAt: row.lastCountedAt.toISOString(),
     createdAt: row.createdAt.toISOString(),
   }));
 }

@@ -8,13 +8,13 @@ import { LAUNCH, photoIdsOf } from '../posts/kinds';
 import { photoUrl } from '../photos/urls';
 
 // Public columns are named one by one, so that a new private column cannot leak.
-const { id, lat, lon, name, waterType, amenities, source, notes, hidden, createdAt, updatedAt } = launches;
+const { id, lat, lon, name, waterType, amenities, source, notes, hidden, createdAt, updatedAt, version } = launches;
 export const SUMMARY_COLUMNS = { id, lat, lon, name, waterType, amenities, source };
 
 /** Newest first. */
 export async function readLaunches(db: Db, where: SQL): Promise<Launch[]> {
   const rows = await db
-    .select({ ...SUMMARY_COLUMNS, notes, hidden, createdAt, updatedAt, photoIds: photoIdsOf(LAUNCH) })
+    .select({ ...SUMMARY_COLUMNS, notes, hidden, createdAt, updatedAt, version, photoIds: photoIdsOf(LAUNCH) })
     .from(launches)
     .where(where)
     .orderBy(desc(createdAt));

@@ -8,7 +8,7 @@ import { MODERATION_ROOT } from './paths';
 const RETRY_MS = 2 * MINUTE_MS;
 
 async function sendAlerts({ db, now, sendMail, settings }: Context): Promise<void> {
-  // Putting off the due time first keeps other instances from sending the same mail, and leaves it due if this fails.
+  // Postponing the due time first keeps other instances from sending the same mail, and leaves it due if this fails.
   const due = await db
     .update(hazards)
     .set({ alertDueAt: after(now(), RETRY_MS) })
@@ -26,7 +26,7 @@ async function sendAlerts({ db, now, sendMail, settings }: Context): Promise<voi
     ].join('\n');
     const mails = settings.moderatorEmails.map((to) => sendMail({ to, subject, text }));
     await Promise.allSettled(mails);
-    // Reaching one moderator is enough. Otherwise one dead address would have the rest mailed for ever.
+    // Reaching one moderator is enough. Otherwise one dead address would have the rest mailed forever.
     await Promise.any(mails);
   }
   await db

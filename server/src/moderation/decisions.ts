@@ -10,12 +10,18 @@ import { readEntry, type QueueEntry } from './queue';
 
 export const KINDS = { launch: LAUNCH, hazard: HAZARD };
 
+/** A post is not published unread. A removal goes ahead whatever has changed, or editing could put it off forever. */
+export function isUnreadRestore({ post }: QueueEntry, { verdict, version = post.version }: Decision): boolean {
+  return verdict === 'restore' && version !== post.version;
+}
+
 /** Carries out a decision. Returns the post as it stood before, or undefined if it was already gone. */
-export function decide(context: Context, { kind: kindName, id, verdict }: Decision): Promise<QueueEntry | undefined> {
+export function decide(context: Context, decision: Decision): Promise<QueueEntry | undefined> {
+  const { kind: kindName, id, verdict } = decision;
   const kind = KINDS[kindName];
   return changeWithPhotos(context, [], async (tx) => {
     const entry = await readEntry(tx, kind, id);
-    if (!entry) return undefined;
+    if (!entry || isUnreadRestore(entry, decision)) return entry;
     const { post } = entry;
     if (verdict === 'restore') {
       await tx.update(flags).set({ reviewed: true }).where(eq(flags[kind.link], id));

@@ -3,6 +3,7 @@ import { OSM_CREDIT, pathTo, type FlagReason, type Route } from '@paddling/contr
 import { html, type Html } from '../http/html';
 import type { Post } from '../posts/kinds';
 import type { Ban } from './bans';
+import { isUnreadRestore } from './decisions';
 import { MODERATION, type Decision } from './paths';
 import { QUEUE_PAGE_SIZE, type QueueEntry } from './queue';
 
@@ -76,8 +77,11 @@ function photo(id: string, index: number): Html {
 
 function confirmationsLine(post: Post): Html | string {
   if (!('confirmations' in post)) return '';
-  const latest = post.confirmedAt ? ` · Last "still there" ${dateText(post.confirmedAt)}` : '';
-  return html`<p>${counted(post.confirmations, 'confirmation')}${latest}</p>`;
+  const { confirmations, countedAt, confirmedAt } = post;
+  const latest = confirmations > 0 && countedAt ? `, last ${dateText(countedAt)}` : '';
+  const isRenewed = confirmedAt && confirmedAt.getTime() !== countedAt?.getTime();
+  const renewal = isRenewed ? ` · Renewed by its author ${dateText(confirmedAt)}` : '';
+  return html`<p>${counted(confirmations, 'confirmation')}${latest}${renewal}</p>`;
 }
 
 function flagLine({ reason, repeated, createdAt }: QueueEntry['flags'][number]): Html {
@@ -108,7 +112,7 @@ function verdictForm({ kind, post, ownerEmail }: QueueEntry, state: PageState): 
   const buttons = html`<button name="verdict" value="restore">${post.hidden ? 'Restore' : 'Keep'}</button>
     <button name="verdict" value="remove" class="danger">Remove</button>
     ${ownerEmail ? html`<button name="verdict" value="ban" class="danger">Remove and ban</button>` : ''}`;
-  return signedForm(MODERATION.decide, state, { kind, id: post.id }, buttons);
+  return signedForm(MODERATION.decide, state, { kind, id: post.id, version: String(post.version) }, buttons);
 }
 
 export function queuePage({ entries, more }: { entries: QueueEntry[]; more: boolean }, state: PageState): Html {
@@ -136,9 +140,12 @@ export function confirmRemovalPage(entry: QueueEntry, { kind, id, verdict }: Dec
 }
 
 /** `entry` is the post as it stood before the decision, or undefined if it was already gone. */
-export function decisionNotice(entry: QueueEntry | undefined, { verdict }: Decision): string {
+export function decisionNotice(entry: QueueEntry | undefined, decision: Decision): string {
+  const { verdict } = decision;
   if (!entry) return 'That post has already been removed, so nothing more was done.';
   const title = `“${titleOf(entry.post)}”`;
+  if (isUnreadRestore(entry, decision))
+    return `Nothing was done: ${title} has been edited since you loaded it. Read it again.`;
   if (verdict === 'restore') return `${entry.post.hidden ? 'Restored' : 'Kept'} ${title} and cleared its flags.`;
   return verdict === 'ban' && entry.ownerEmail
     ? `Removed ${title} and banned ${entry.ownerEmail}.`

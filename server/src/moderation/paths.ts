@@ -10,6 +10,8 @@ const decisionSchema = v.object({
   kind: v.picklist(['launch', 'hazard']),
   id: idSchema,
   verdict: v.picklist(['restore', 'remove', 'ban']),
+  /** The version of the post that the moderator was shown. */
+  version: v.optional(v.pipe(v.string(), v.digits(), v.transform(Number))),
   confirmed,
 });
 export type Decision = v.InferOutput<typeof decisionSchema>;

@@ -20,8 +20,8 @@ async function upsert(tx: Db, batch: OsmLaunch[], now: Date): Promise<number> {
       as given("osmId" text, lat float8, lon float8, name text, "waterType" text, amenities text[], notes text)
     where not exists (select from removed_osm_launches where osm_id = given."osmId")
     on conflict (osm_id) do update
-      set (lat, lon, name, water_type, amenities, updated_at)
-        = (excluded.lat, excluded.lon, excluded.name, excluded.water_type, excluded.amenities, excluded.updated_at)
+      set (lat, lon, name, water_type, amenities, updated_at, version)
+        = (excluded.lat, excluded.lon, excluded.name, excluded.water_type, excluded.amenities, excluded.updated_at, old.version + 1)
       where (old.lat, old.lon, old.name, old.water_type, old.amenities)
         is distinct from (excluded.lat, excluded.lon, excluded.name, excluded.water_type, excluded.amenities)
     returning id`);

@@ -7,8 +7,9 @@ import { Refusal } from '../failures';
 import { MINUTE_MS } from '../time';
 
 export type Original = {
-  fd: number;
   append: (chunk: Buffer) => Promise<void>;
+  /** Returns the part of `buffer` that it filled. */
+  readInto: (buffer: Buffer) => Promise<Buffer>;
   discard: () => Promise<void>;
 };
 
@@ -18,12 +19,11 @@ let waitingBytes = 0;
 export async function openOriginal(photoDir: string): Promise<Original> {
   const path = join(photoDir, `${randomUUID()}.upload`);
   const file = await open(path, 'ax+', 0o600);
-  // It may say where it was taken. With no name it is in no backup, and goes with the process.
+  // The original may hold a GPS position. Once unlinked it is in no backup, and disappears if the process dies.
   await unlink(path);
 
   let size = 0;
   return {
-    fd: file.fd,
     async append(chunk) {
       if (waitingBytes + chunk.length > WAITING_BYTES_MAX) {
         throw new Refusal('rate_limited', 'The server is busy. Try again in a minute.', { retryAfterMs: MINUTE_MS });
@@ -31,6 +31,10 @@ export async function openOriginal(photoDir: string): Promise<Original> {
       size += chunk.length;
       waitingBytes += chunk.length;
       await file.appendFile(chunk);
+    },
+    async readInto(buffer) {
+      const { bytesRead } = await file.read(buffer, 0, size, 0);
+      return buffer.subarray(0, bytesRead);
     },
     discard() {
       waitingBytes -= size;

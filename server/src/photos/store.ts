@@ -1,5 +1,5 @@
 // Keeps the photo folder in step with the database. A row is written before its file and deleted after it.
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
@@ -14,6 +14,8 @@ import { codeOf, notFound } from '../failures';
 import { after, MINUTE_MS } from '../time';
 
 const RESERVATION_MS = 10 * MINUTE_MS;
+
+export type NewPhoto = { id: string; digest: Buffer };
 
 const fileOf = ({ settings }: Context, id: string): string => join(settings.photoDir, `${id}.jpg`);
 
@@ -32,32 +34,34 @@ export async function deleteLoosePhotos(context: Context): Promise<void> {
 }
 
 /**
- * Writes the new photos, runs a change that may attach them or let others go, and then deletes every file left
+ * Writes the new photos, runs a change that may attach them or detach others, and then deletes every file left
  * without a post, whether the change went through or not.
  */
 export async function changeWithPhotos<Result>(
   context: Context,
-  jpegs: Buffer[],
-  change: (tx: Db, newPhotoIds: string[]) => Promise<Result>,
+  jpegs: AsyncIterable<Buffer> | Buffer[],
+  change: (tx: Db, added: NewPhoto[]) => Promise<Result>,
 ): Promise<Result> {
   const { db, now, log } = context;
-  const files = jpegs.map((jpeg) => ({ id: randomUUID(), jpeg }));
-  const ids = files.map(({ id }) => id);
+  const added: NewPhoto[] = [];
   const tidy = async (): Promise<void> => {
+    const ids = added.map(({ id }) => id);
     const unattached = and(inArray(photos.id, ids), isNotNull(photos.reservedUntil));
     if (ids.length > 0) await db.update(photos).set({ reservedUntil: null }).where(unattached);
     await deleteLoosePhotos(context);
   };
 
   try {
-    for (const { id, jpeg } of files) {
+    for await (const jpeg of jpegs) {
+      const id = randomUUID();
+      added.push({ id, digest: createHash('sha256').update(jpeg).digest() });
       await db.insert(photos).values({ id, reservedUntil: after(now(), RESERVATION_MS) });
       await writeFile(fileOf(context, id), jpeg, { flush: true });
     }
-    if (files.length > 0) await syncToDisk(context.settings.photoDir);
-    return await withWriteLock(db, (tx) => change(tx, ids));
+    if (added.length > 0) await syncToDisk(context.settings.photoDir);
+    return await withWriteLock(db, (tx) => change(tx, added));
   } finally {
-    // The change stands or fails on its own. Housekeeping tries this again.
+    // A failed clean-up does not fail the change. Housekeeping tries it again.
     await tidy().catch((error: unknown) => log.error({ err: error }, 'photo clean-up failed'));
   }
 }

@@ -1,4 +1,4 @@
-// Who may post or flag, and how often. These run inside `withWriteLock`, so parallel requests cannot slip past a count.
+// Who may post or flag, and how often. Check and count in one `withWriteLock`, or parallel requests could pass a limit.
 import { FLAGS_PER_DAY, POSTS_PER_DAY } from '@paddling/contract';
 import { and, desc, eq, gt, lte, sql } from 'drizzle-orm';
 
@@ -13,6 +13,7 @@ const DAILY_LIMITS = {
   post: { max: POSTS_PER_DAY, code: 'post_limit' },
   flag: { max: FLAGS_PER_DAY, code: 'flag_limit' },
 } as const;
+type Action = keyof typeof DAILY_LIMITS;
 
 export async function refuseIfBanned(
   tx: Db,
@@ -27,8 +28,8 @@ export async function refuseIfBanned(
   }
 }
 
-/** Records a post or a flag, or refuses it when the mailbox or the device has used up its 24 hours' worth. */
-export async function spendAllowance(tx: Db, action: 'post' | 'flag', actor: Actor, now: Date): Promise<void> {
+/** Refuses a post or a flag when the mailbox or the device has reached its limit for the last 24 hours. */
+export async function refuseIfOverLimit(tx: Db, action: Action, actor: Actor, now: Date): Promise<void> {
   const { max, code } = DAILY_LIMITS[action];
   const dayAgo = before(now, DAY_MS);
   let retryAfterMs = 0;
@@ -50,6 +51,9 @@ export async function spendAllowance(tx: Db, action: 'post' | 'flag', actor: Act
     const message = `You have reached the limit of ${max} ${action}s in 24 hours. Try again in ${hours} h.`;
     throw new Refusal(code, message, { retryAfterMs });
   }
+}
+
+export async function countAction(tx: Db, action: Action, actor: Actor, now: Date): Promise<void> {
   await tx.insert(recentActions).values({ action, ...actor, createdAt: now });
 }
 

@@ -5,7 +5,7 @@ import { isSamePerson, type Actor } from '../account/identity';
 import type { Db } from '../db/open';
 import { flags, hazards } from '../db/schema';
 import { notFound } from '../failures';
-import { refuseIfBanned, spendAllowance } from './allowance';
+import { countAction, refuseIfBanned, refuseIfOverLimit } from './allowance';
 import { findPost, setHidden, type PostKind } from './kinds';
 
 type Flag = { kind: PostKind; id: string; actor: Actor; reason: FlagReason; now: Date };
@@ -31,7 +31,8 @@ export async function flagPost(tx: Db, { kind, id, actor, reason, now }: Flag): 
     return { hidden: false };
   }
 
-  await spendAllowance(tx, 'flag', actor, now);
+  await refuseIfOverLimit(tx, 'flag', actor, now);
+  await countAction(tx, 'flag', actor, now);
   const repeated = own.length > 0;
   await tx.insert(flags).values({ [kind.link]: id, ...actor, reason, repeated, createdAt: now });
   const countedBefore = earlier.filter((flag) => !flag.reviewed && !flag.repeated).length;

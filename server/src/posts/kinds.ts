@@ -3,7 +3,7 @@ import { HAZARD_PHOTOS_MAX, LAUNCH_PHOTOS_MAX, type Point } from '@paddling/cont
 import { eq, sql, type SQL } from 'drizzle-orm';
 
 import type { Db } from '../db/open';
-import { hazards, launches, photos } from '../db/schema';
+import { deletedPosts, hazards, launches, photos } from '../db/schema';
 import { notFound, Refusal } from '../failures';
 import { forgetSearchesNear } from '../launches/cache';
 
@@ -56,7 +56,10 @@ export async function setHidden(tx: Db, kind: PostKind, post: Post, hidden: bool
 }
 
 export async function deletePost(tx: Db, kind: PostKind, post: Post): Promise<void> {
-  await tx.delete(kind.table).where(eq(kind.table.id, post.id));
+  const { id, ownerId, idempotencyKey } = post;
+  await tx.delete(kind.table).where(eq(kind.table.id, id));
+  if (ownerId && idempotencyKey)
+    await tx.insert(deletedPosts).values({ ownerId, idempotencyKey }).onConflictDoNothing();
   await kind.changedAt(tx, [post]);
 }
 

@@ -7,12 +7,12 @@ import type { Db } from '../db/open';
 import { idInPath, parseInput } from '../http/input';
 import type { Router } from '../http/router';
 import { alertModerators } from '../moderation/alerts';
-import { changeWithPhotos } from '../photos/store';
+import { commit } from './commit';
 import { flagPost } from './flag';
 import { deletePost, findOwnPost, type PostKind } from './kinds';
-import { createPost, editPost, hashContent } from './save';
+import { checkCreate, checkEdit, createPost, editPost } from './save';
 import { refuseOutsideUs } from './territory';
-import { readUpload } from './upload';
+import { withUpload } from './upload';
 
 type PostApi<Routes extends PostRoutes> = {
   kind: PostKind;
@@ -23,40 +23,45 @@ type PostApi<Routes extends PostRoutes> = {
 /** The four writing routes that launches and hazards share. */
 export function postRoutes<Routes extends PostRoutes>(route: Router, context: Context, api: PostApi<Routes>): void {
   const { kind, routes, read }: PostApi<PostRoutes> = api;
-  const { db, hash, now } = context;
+  const { db, hash, now, settings } = context;
 
-  route(routes.create, 'write', async ({ request, user }, reply) => {
-    const { data, jpegs } = await readUpload(request, kind, context.settings);
-    const { idempotencyKey, deviceId, ...form } = parseInput(routes.create.upload, data);
-    refuseOutsideUs(form);
-    const attempt = { idempotencyKey, contentHash: hashContent(form, jpegs) };
-    return changeWithPhotos(context, jpegs, async (tx, newPhotoIds) => {
-      const save = { kind, actor: actorOf(hash, user, deviceId), form, newPhotoIds, now: now() };
-      const { id, repeated } = await createPost(tx, save, attempt);
-      reply.code(repeated ? 200 : 201);
-      return read(tx, id);
-    });
-  });
+  route(routes.create, 'write', ({ request, user }, reply) =>
+    withUpload(request, kind, settings, (data, originals) => {
+      const { idempotencyKey, deviceId, stamp, ...form } = parseInput(routes.create.upload, data);
+      refuseOutsideUs(form);
+      const save = { kind, actor: actorOf(hash, user, deviceId), form, origin: { stamp }, now: now() };
+      return commit(context, request, {
+        upload: { originals, check: (tx) => checkCreate(tx, save, idempotencyKey) },
+        async apply(tx, added) {
+          const { id, repeated } = await createPost(tx, save, idempotencyKey, added);
+          reply.code(repeated ? 200 : 201);
+          return read(tx, id);
+        },
+      });
+    }),
+  );
 
   route(routes.edit, 'write', async ({ request, user }) => {
     const id = idInPath(request);
-    const { data, jpegs } = await readUpload(request, kind, context.settings);
-    const { keepPhotoUrls, deviceId, ...form } = parseInput(routes.edit.upload, data);
-    refuseOutsideUs(form);
-    return changeWithPhotos(context, jpegs, async (tx, newPhotoIds) => {
-      await editPost(
-        tx,
-        { kind, actor: actorOf(hash, user, deviceId), form, newPhotoIds, now: now() },
-        id,
-        keepPhotoUrls,
-      );
-      return read(tx, id);
+    return withUpload(request, kind, settings, (data, originals) => {
+      const { keepPhotoUrls, deviceId, version, stamp, ...form } = parseInput(routes.edit.upload, data);
+      refuseOutsideUs(form);
+      const save = { kind, actor: actorOf(hash, user, deviceId), form, origin: { version, stamp }, now: now() };
+      return commit(context, request, {
+        upload: { originals, check: (tx) => checkEdit(tx, save, id) },
+        async apply(tx, added) {
+          await editPost(tx, save, id, keepPhotoUrls, added);
+          return read(tx, id);
+        },
+      });
     });
   });
 
   route(routes.delete, 'write', async ({ request, user }) => {
     const id = idInPath(request);
-    await changeWithPhotos(context, [], async (tx) => deletePost(tx, kind, await findOwnPost(tx, kind, id, user.id)));
+    await commit(context, request, {
+      apply: async (tx) => deletePost(tx, kind, await findOwnPost(tx, kind, id, user.id)),
+    });
   });
 
   route(routes.flag, 'write', async ({ request, user, body: { deviceId, reason } }) => {

@@ -3,7 +3,7 @@ import { DATA_PART, PHOTO_BYTES_MAX, PHOTO_PART } from '@paddling/contract';
 import type { FastifyRequest } from 'fastify';
 
 import { Refusal } from '../failures';
-import { encodePhotos, photoRefusal } from '../photos/encode';
+import { photoRefusal } from '../photos/encode';
 import { openOriginal, type Original } from '../photos/originals';
 import type { Settings } from '../settings';
 import type { PostKind } from './kinds';
@@ -41,19 +41,20 @@ async function receivePhoto({ file }: MultipartFile, original: Original): Promis
 function readData({ value, valueTruncated }: MultipartValue): unknown {
   if (valueTruncated) throw new Refusal('too_large', 'The text is too long to send.');
   try {
-    // The plugin has already parsed a part that is labelled as JSON.
+    // The plugin has already parsed a part that is labeled as JSON.
     return typeof value === 'string' ? JSON.parse(value) : value;
   } catch {
     throw malformed();
   }
 }
 
-/** The body of a create or an edit, with its photos ready to store. */
-export async function readUpload(
+/** Receives the body of a create or an edit and passes it to `save`. The photos, not yet decoded, last until that ends. */
+export async function withUpload<Result>(
   request: FastifyRequest,
   kind: PostKind,
   settings: Settings,
-): Promise<{ data: unknown; jpegs: Buffer[] }> {
+  save: (data: unknown, originals: Original[]) => Promise<Result>,
+): Promise<Result> {
   const bodyBytesMax = kind.photosMax * PHOTO_BYTES_MAX + JSON_BYTES_MAX + PART_HEADERS_BYTES_MAX;
   if (Number(request.headers['content-length']) > bodyBytesMax) throw photoTooLarge();
 
@@ -74,7 +75,7 @@ export async function readUpload(
       }
     }
     if (data === undefined) throw malformed();
-    return { data, jpegs: await encodePhotos(originals, settings) };
+    return await save(data, originals);
   } finally {
     await Promise.all(originals.map((original) => original.discard()));
   }
