@@ -6,7 +6,10 @@ const PARTS = {
   rules: { mutate: ['src/lib/badge/*.ts', 'src/lib/loading/*.ts'], tests: ['lib/badge/*'] },
   parsing: { mutate: ['src/services/nws/parse/*.ts'], tests: ['services/nws/parse/*'] },
   controller: {
-    mutate: ['src/store/conditions/{controller,healing,visit,view,state,snapshots,batching}.ts'],
+    mutate: [
+      'src/store/conditions/{controller,healing,visit,view,state,snapshots,locator}.ts',
+      'src/services/nws/heldGrid.ts',
+    ],
     tests: ['store/conditions/*', 'lib/badge/outlook'],
   },
 };

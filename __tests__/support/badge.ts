@@ -125,6 +125,8 @@ export function stateOf({ now = NOW, place = SEATTLE, weather, grid, listed, sta
     snapshots: isSubscriber ? [] : null,
     loaded: {
       anchor: place.point,
+      name: null,
+      facts: { learnedAt: now, sites: {}, stations: null },
       site: { name: null, zone: place.zone, gridPath: '/gridpoints/TST/1,1', isMarine: isAfloat, areaIds: [] },
       slots: slotsFrom((name) => ({ ...loaded(name in values ? values[name] : [], now), ...slots[name] })),
     },

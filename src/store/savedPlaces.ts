@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { t } from '../i18n';
 import { listFiles, readFile, removeFile, writeNewFile } from '../services/saved/folder';
 import { conditions } from './conditions';
-import { snapshotFileSchema } from './conditions/snapshotMigration';
+import { snapshotFileSchema } from './snapshotMigration';
 import { newestPlaces, type Snapshot } from './conditions/snapshots';
 import { reportFailure } from './failures';
 import { isSubscriber } from './tier';

@@ -4,7 +4,7 @@ import { INLAND, RAMP, SCENARIOS } from '../../../fixtures/scenarios';
 import { judgeDay } from '../../../src/lib/badge/day';
 import { pointAt } from '../../../src/lib/geo/point';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/lib/time/span';
-import { snapshotFileSchema } from '../../../src/store/conditions/snapshotMigration';
+import { snapshotFileSchema } from '../../../src/store/snapshotMigration';
 import { newestPlaces } from '../../../src/store/conditions/snapshots';
 import { DOWN, GREEN, NOW, UNCHECKED } from '../../support/badge';
 import { onFakeClock, worldOf } from '../../support/world';
@@ -390,6 +390,13 @@ describe('with NWS down', () => {
     await world.load();
     world.controller.setOnline(false);
     expect(world.outlook().evidence.isOffshoreWind(90)).toBe(true);
+  });
+
+  test("a calm save next door does not hide the wind that this place's water has just been given", async () => {
+    const world = await subscriberAt(RAMP);
+    world.scene = { ...SCENARIOS['windy-water'], faults: { grid: 'down' } };
+    world.controller.choose({ name: 'Next door', point: north(0.1, RAMP.place) });
+    expect([await world.settle(), world.view().standIn]).toEqual(['Red: Wind 16 mph', { miles: expect.closeTo(0.1) }]);
   });
 
   test('a saved place whose advisories never loaded stands in after a move', async () => {

@@ -6,7 +6,7 @@ import { isPlaceGap, type Level, worstLevel } from './rules';
 const RANK = { green: 0, yellow: 1, none: 2, red: 3 };
 
 const rank = (level: Level | null): number => RANK[level ?? 'none'];
-const levelOf = (outlook: Outlook): Level | null => (outlook.state === 'judged' ? outlook.today.level : null);
+export const levelOf = (outlook: Outlook): Level | null => (outlook.state === 'judged' ? outlook.today.level : null);
 
 /** The color that the replies so far call for, leaving aside the checks that have yet to pass. */
 function levelSoFar(outlook: Outlook): Level | null {

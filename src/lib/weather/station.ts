@@ -2,7 +2,8 @@
 import * as v from 'valibot';
 
 import { levelFor, RULES } from '../badge/rules';
-import { instrumentFields } from '../loading/measurements';
+import type { Point } from '../geo/point';
+import { instrumentFields, newestOfEach, withinReach } from '../loading/measurements';
 import { MINUTE_MS } from '../time/span';
 import { METRES_PER_FOOT } from '../units/convert';
 
@@ -45,6 +46,11 @@ export function recentWorst(readings: StationWind[], now: number): StationWind |
     return values.length === 0 ? null : Math.max(...values);
   };
   return { ...newest, windMph: worst('windMph'), gustMph: worst('gustMph') };
+}
+
+/** Joins lists, oldest first, into what holds at `point`: the newest wind of each station in range. */
+export function poolStations(lists: StationWind[][], point: Point): StationWind[] {
+  return withinReach(newestOfEach(lists.flat()), point, STATION_RANGE_MI);
 }
 
 /** By color, then by the larger fraction of a Red limit. */

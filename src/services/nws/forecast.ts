@@ -41,12 +41,12 @@ async function loadGrid(
   return parseGrid(newCell === cell && reply !== undefined ? reply : await nws.ask(newCell, signal), newCell);
 }
 
-/** The grid of the place's own cell. `onSite` hears its name and time zone even if the grid then fails. */
-export function loadForecast(request: Request<Forecast>, onSite: (site: Site) => void): Promise<Forecast> {
-  const { nws, known, now } = request;
+/** The grid of the place's own cell. `setSite` hears its name and time zone even if the grid then fails. */
+export function loadForecast(request: Request<Forecast> & { setSite: (site: Site) => void }): Promise<Forecast> {
+  const { nws, known, now, setSite } = request;
   const lookUp = async (): Promise<Site> => {
     const site = await nws.ownSite();
-    onSite(site);
+    setSite(site);
     return site;
   };
   return loadGrid(request, nws.anchor, lookUp).catch((error: unknown) => {

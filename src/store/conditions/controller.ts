@@ -9,17 +9,8 @@ import { createHealer } from './healing';
 import { createLocator, type Gps } from './locator';
 import { loadedFrom, type Snapshot, snapshotFor, withSnapshotOf } from './snapshots';
 import { type Source, SOURCE_NAMES, SOURCES, sourcesWithRole } from './sources';
-import {
-  initialConditions,
-  isAnchorFor,
-  isBusy,
-  isOffline,
-  isPending,
-  type Loaded,
-  type NamedPlace,
-  type Place,
-  trustedPlace,
-} from './state';
+import { initialConditions, isBusy, isOffline, isPending, loadedFor, trustedPlace } from './state';
+import type { Loaded, NamedPlace, Place } from './state';
 import { type ControllerState, viewOf } from './view';
 import { type Clients, startVisit, type Visit } from './visit';
 
@@ -77,6 +68,7 @@ export function createController(platform: Platform): Controller {
   function set(change: Partial<ControllerState>): void {
     const now = Date.now();
     const next = { ...get(), ...(minuteOf(now) > minuteOf(get().now) && { now }), ...change };
+    if (next.snapshots && next.loaded) next.snapshots = withSnapshotOf(next.snapshots, next.loaded, now);
     store.setState({ ...next, view: viewOf(next) });
   }
 
@@ -93,41 +85,30 @@ export function createController(platform: Platform): Controller {
   };
   const clients = { access, listings: platform.listings, askNws: queuedAsker(access), quota: waterQuota() };
 
-  function withSaved(snapshots: Snapshot[] | null, loaded: Loaded | null): Snapshot[] | null {
-    if (snapshots === null || loaded === null || visit === null) return snapshots;
-    const { chosen } = get();
-    const name = chosen && isAnchorFor(loaded.anchor, chosen) ? chosen.name : undefined;
-    return withSnapshotOf(snapshots, loaded, { name, facts: visit.facts(), now: Date.now() });
-  }
-
   function onLoaded(loaded: Loaded): void {
     const { failure, needsCheck } = loaded.slots.forecast;
     const isCutOff =
       failure?.cause === 'unreachable' && !needsCheck && !hasHeardReply && !isPending(loaded, SOURCE_NAMES);
-    set({ loaded, snapshots: withSaved(get().snapshots, loaded), ...(isCutOff && { isUnreachable: true }) });
+    set({ loaded, ...(isCutOff && { isUnreachable: true }) });
     healer.review(get());
-  }
-
-  function isVisiting(place: Place): boolean {
-    const { loaded } = get();
-    return loaded !== null && isAnchorFor(loaded.anchor, place);
   }
 
   function arriveAt(place: Place): Visit {
     const { loaded, snapshots } = get();
     const isMove = loaded !== null && place.name === undefined;
-    const isPassing = isMove && isRecent(movedAt, Date.now(), PASSING_MS);
+    const isPassingThrough = isMove && isRecent(movedAt, Date.now(), PASSING_MS);
     movedAt = isMove ? Date.now() : null;
-    const [latest] = snapshots ?? [];
-    const from = loaded ?? (latest ? loadedFrom(latest) : null);
+    const [saved, latest] = [snapshotFor(snapshots ?? [], place), snapshots?.[0]].map(
+      (each) => each && loadedFrom(each),
+    );
     visit?.leave();
-    return startVisit({ place, saved: snapshotFor(snapshots ?? [], place), from, isPassing }, clients, onLoaded);
+    return startVisit({ place, saved, from: loaded ?? latest, isPassingThrough }, clients, onLoaded);
   }
 
   function load(isByUser = false): void {
     const place = trustedPlace(get());
     if (!isStarted || place === null) return;
-    if (visit === null || !isVisiting(place)) visit = arriveAt(place);
+    if (visit === null || loadedFor(get()) === null) visit = arriveAt(place);
     healer.cancel();
     reloadedAt = Date.now();
     hasHeardReply = false;
@@ -141,8 +122,9 @@ export function createController(platform: Platform): Controller {
     const place = trustedPlace(get());
     if (place === null && hadPlace) visit?.interrupt();
     // A reload runs on the fix in hand while a new one is found. If that shows a move, it needs another.
-    const hasDrifted = place !== null && isVisiting(place) && visit?.driftTo(place);
-    if (place !== null && (!hadPlace || !isVisiting(place) || (hasDrifted && isSearchResult))) load();
+    const isSamePlace = place !== null && loadedFor(get()) !== null;
+    const hasDrifted = isSamePlace && visit?.driftTo(place);
+    if (place !== null && (!hadPlace || !isSamePlace || (hasDrifted && isSearchResult))) load();
     locator.setWatching(isStarted && get().fix !== null && get().chosen === null);
     if (isStarted && isSearchResult) healer.review(get());
   }
@@ -208,10 +190,8 @@ export function createController(platform: Platform): Controller {
       const { role, isRationed } = SOURCES[source];
       if (role === 'badge' || role === 'measured' || get().view?.standIn) return void reload(true);
       if (isRationed) clients.quota.release();
-      // Rationed sources share their requests, so those that failed together are retried together.
-      const alsoFailed = (other: Source): boolean =>
-        !!(isRationed && SOURCES[other].isRationed && get().loaded?.slots[other].failure);
-      visit?.ask(SOURCE_NAMES.filter((other) => other === source || alsoFailed(other)));
+      // USGS's sources share their requests, so they are retried together.
+      visit?.ask(isRationed ? SOURCE_NAMES.filter((other) => SOURCES[other].isRationed) : [source]);
     },
     choose: (chosen, isByUser = false) => {
       if (chosen === null && get().chosen === null) return;
@@ -231,6 +211,6 @@ export function createController(platform: Platform): Controller {
       isActive = isNowActive;
       if (isActive && isStarted) void reload();
     },
-    setSnapshots: (snapshots) => set({ snapshots: withSaved(snapshots, get().loaded) }),
+    setSnapshots: (snapshots) => set({ snapshots }),
   };
 }

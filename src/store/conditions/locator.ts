@@ -1,7 +1,7 @@
 // Finds the phone and follows it.
 import { type Fix, type FoundFix, type LocationProblem, maxFixAgeMs } from '../../lib/geo/fix';
 import { isRecent } from '../../lib/time/span';
-import type { Whereabouts } from './state';
+import type { Conditions } from './state';
 
 export type Gps = {
   findFix: (mayAsk: boolean) => Promise<FoundFix | LocationProblem>;
@@ -16,8 +16,8 @@ export type Locator = {
 
 export function createLocator(
   gps: Gps,
-  get: () => Whereabouts,
-  onChange: (change: Partial<Whereabouts>, isSearchResult?: boolean) => void,
+  get: () => Conditions,
+  onChange: (change: Partial<Conditions>, isSearchResult?: boolean) => void,
 ): Locator {
   let search: Promise<void> | null = null;
   let stopWatching: (() => void) | null = null;
@@ -29,7 +29,7 @@ export function createLocator(
     return fix !== null && fix.time >= (recentHeld?.time ?? now - maxAgeMs) ? fix : recentHeld;
   }
 
-  function outcomeOf(found: FoundFix | LocationProblem): Partial<Whereabouts> {
+  function outcomeOf(found: FoundFix | LocationProblem): Partial<Conditions> {
     if (found === 'denied' || found === 'off') return { fix: null, locationProblem: found };
     const { fix: given, isCoarse } = found === 'noFix' ? { fix: null, isCoarse: get().isCoarse } : found;
     const fix = currentOf(given, isCoarse);

@@ -4,17 +4,16 @@ import * as v from 'valibot';
 import { poolAdvisories } from '../../lib/badge/feed';
 import { forecastGap, type GapFor, otherSideGap } from '../../lib/badge/outlook';
 import type { Point } from '../../lib/geo/point';
-import { newestOfEach, withinReach } from '../../lib/loading/measurements';
 import type { StationListing } from '../../lib/tides/listing';
 import { tideReportSchema } from '../../lib/tides/report';
 import { MINUTE_MS } from '../../lib/time/span';
-import { poolGauges, type WaterReport, waterReportSchema } from '../../lib/water/report';
-import { poolRivers, type River, riverSchema } from '../../lib/water/river';
-import { poolThermometers, type ThermometerReading, thermometerReadingSchema } from '../../lib/water/temperature';
+import { poolGauges, waterReportSchema } from '../../lib/water/report';
+import { poolRivers, riverSchema } from '../../lib/water/river';
+import { poolThermometers, thermometerReadingSchema } from '../../lib/water/temperature';
 import { advisoriesSchema } from '../../lib/weather/advisories';
 import { forecastSchema, otherSideSchema } from '../../lib/weather/forecast';
 import type { Site } from '../../lib/weather/site';
-import { STATION_RANGE_MI, type StationWind, stationWindSchema } from '../../lib/weather/station';
+import { poolStations, stationWindSchema } from '../../lib/weather/station';
 import type { Access } from '../../services/http';
 import { loadAdvisories } from '../../services/nws/advisories';
 import { loadForecast, loadOtherSide } from '../../services/nws/forecast';
@@ -74,23 +73,23 @@ type SourceRow<T> = Role & {
 const row = <T>(source: SourceRow<T>): SourceRow<T> => source;
 
 /** For instruments' readings, which are joined in the same way after a reply and after a move. */
-function readings<T>(join: (values: T[], here: Here) => T): Pick<SourceRow<T>, 'merge' | 'pool'> {
-  const given = (...values: (T | undefined)[]): T[] => values.filter((value) => value !== undefined);
+function readings<T>(join: (values: T[], point: Point, seaMi: number) => T): Pick<SourceRow<T>, 'merge' | 'pool'> {
   return {
-    merge: (held, reply, here) => join(given(held, reply), here),
-    pool: (own, nearby, here) => join(given(nearby, own), here),
+    merge: (held, reply, { point, seaMi }) => join(held ? [held, reply] : [reply], point, seaMi),
+    pool: (own, nearby, { point, seaMi }) => join(own ? [nearby, own] : [nearby], point, seaMi),
   };
 }
 
-// About how often gauges and thermometers report.
-const WATER_REUSE_MS = 15 * MINUTE_MS;
+// Gauges and thermometers report about this often.
+const CAUTION = { role: 'caution', reuseMs: 15 * MINUTE_MS } as const;
+const USGS = { ...CAUTION, isRationed: true };
 
 const TABLE = {
   forecast: row({
     role: 'badge',
     gap: forecastGap,
     schema: forecastSchema,
-    load: (request) => loadForecast(request, request.setSite),
+    load: loadForecast,
     merge: (held, reply, { now }) => mergeGrid(held, reply, now),
   }),
   advisories: row({
@@ -111,31 +110,26 @@ const TABLE = {
     role: 'measured',
     schema: v.array(stationWindSchema),
     load: loadStationWinds,
-    ...readings<StationWind[]>((lists, { point }) => withinReach(newestOfEach(lists.flat()), point, STATION_RANGE_MI)),
+    ...readings(poolStations),
   }),
   water: row({
-    role: 'caution',
-    reuseMs: WATER_REUSE_MS,
-    isRationed: true,
+    ...USGS,
     schema: waterReportSchema,
     load: ({ usgs, report }) => loadWater(usgs, report),
-    ...readings<WaterReport>((reports, { point }) => poolGauges(reports, point)),
+    ...readings(poolGauges),
   }),
   river: row({
-    role: 'caution',
-    reuseMs: WATER_REUSE_MS,
-    isRationed: true,
+    ...USGS,
     schema: v.array(riverSchema),
     load: ({ usgs, seaMi }) => loadRiver(usgs, seaMi),
-    ...readings<River[]>((lists, { point, seaMi }) => poolRivers(lists, point, seaMi)),
+    ...readings(poolRivers),
   }),
   thermometer: row({
-    role: 'caution',
-    reuseMs: WATER_REUSE_MS,
+    ...CAUTION,
     schema: v.array(thermometerReadingSchema),
     load: ({ access, point, now, signal, listings, report }) =>
       loadThermometers(access, point, now, signal, listings.thermometers, report),
-    ...readings<ThermometerReading[]>((lists, { point }) => poolThermometers(lists, point)),
+    ...readings(poolThermometers),
   }),
   tides: row({
     role: 'card',

@@ -1,7 +1,7 @@
 import type { Fix, LocationProblem } from '../../lib/geo/fix';
 import { isSamePoint, milesBetween, type Point, SAME_PLACE_MI } from '../../lib/geo/point';
 import { EMPTY_SLOT, type Slot } from '../../lib/loading/slot';
-import type { Site } from '../../lib/weather/site';
+import type { PlaceFacts, Site } from '../../lib/weather/site';
 import { type Here, type Source, SOURCE_NAMES, SOURCES, sourcesWithRole, type ValueOf } from './sources';
 
 /** Where the app looks. It has a name if a subscriber chose it, and none if it is where the phone is. */
@@ -14,12 +14,18 @@ export type Slots = { [S in Source]: Slot<ValueOf<S>> };
 export type Loaded = {
   /** Where the sources are asked about. The user may drift up to a mile from it. */
   anchor: Point;
+  /** As the subscriber chose it; null for a place found by GPS. */
+  name: string | null;
   site: Site | null;
+  /** Filled in as NWS answers. */
+  facts: PlaceFacts;
   slots: Slots;
 };
 
-/** What is known of where the phone is. */
-export type Whereabouts = {
+export type Conditions = {
+  /** The present. It moves on once a minute, so that every part of a screen shows the same moment. */
+  now: number;
+  chosen: NamedPlace | null;
   fix: Fix | null;
   /** The user allows only an approximate location. */
   isCoarse: boolean;
@@ -27,12 +33,6 @@ export type Whereabouts = {
   isFixInDoubt: boolean;
   isLocating: boolean;
   locationProblem: LocationProblem | null;
-};
-
-export type Conditions = Whereabouts & {
-  /** The present. It moves on once a minute, so that every part of a screen shows the same moment. */
-  now: number;
-  chosen: NamedPlace | null;
   /** What the phone says. */
   isOnline: boolean;
   /** Every request of the last reload failed to connect. */
@@ -82,6 +82,12 @@ export function activePlace({ chosen, fix }: Conditions): Place | null {
 /** The same, but null while the phone may have moved since its last fix. */
 export function trustedPlace(state: Conditions): Place | null {
   return state.chosen === null && state.isFixInDoubt ? null : activePlace(state);
+}
+
+/** What has been loaded for that place, if anything has. */
+export function loadedFor(state: Conditions): Loaded | null {
+  const [place, { loaded }] = [trustedPlace(state), state];
+  return place && loaded && isAnchorFor(loaded.anchor, place) ? loaded : null;
 }
 
 export function isOffline({ isOnline, isUnreachable }: Conditions): boolean {

@@ -1,8 +1,6 @@
 // What the screens show: one pure step from the controller's state, and what is on show, to what is shown next.
-import { shallow } from 'zustand/shallow';
-
 import { poolAdvisories } from '../../lib/badge/feed';
-import { nextOutlook } from '../../lib/badge/nextOutlook';
+import { levelOf, nextOutlook } from '../../lib/badge/nextOutlook';
 import { type Outlook, outlookFor } from '../../lib/badge/outlook';
 import { isBetter, type PlaceGap } from '../../lib/badge/rules';
 import { isSamePoint, milesBetween, SAME_PLACE_MI } from '../../lib/geo/point';
@@ -15,18 +13,8 @@ import type { Site } from '../../lib/weather/site';
 import { type StationWind, worstStation } from '../../lib/weather/station';
 import { loadedFrom, savesToJudge, type Snapshot } from './snapshots';
 import { type Source, SOURCE_NAMES, SOURCES, type ValueOf } from './sources';
-import {
-  activePlace,
-  type Conditions,
-  isAnchorFor,
-  isOffline,
-  isReloading,
-  type Loaded,
-  type Place,
-  pooledSlots,
-  slotsFrom,
-  trustedPlace,
-} from './state';
+import { activePlace, isOffline, isReloading, loadedFor, pooledSlots, slotsFrom, trustedPlace } from './state';
+import type { Conditions, Loaded, Place } from './state';
 
 export type Statuses = { [S in Source]: Status<ValueOf<S>> & { pending: boolean } };
 
@@ -55,14 +43,6 @@ export type ControllerState = Conditions & {
 
 const SAVED_ADVISORIES_MI = 5;
 
-/** Gives the last result again while the input's fields are unchanged. */
-function keepingLast<I, R>(compute: (input: I) => R): (input: I) => R {
-  let last: { input: I; result: R } | undefined;
-  return (input) => (last && shallow(last.input, input) ? last : (last = { input, result: compute(input) })).result;
-}
-
-const offshoreWind = keepingLast(offshoreWindAt);
-
 function placeGapOf({ chosen, fix, isCoarse }: Conditions, standIn: ConditionsView['standIn']): PlaceGap | null {
   if (standIn?.miles === null) return 'noFix';
   if (standIn !== null && standIn.miles > SAME_PLACE_MI) return 'elsewhere';
@@ -71,7 +51,7 @@ function placeGapOf({ chosen, fix, isCoarse }: Conditions, standIn: ConditionsVi
 
 function judgedView(
   state: ControllerState,
-  { anchor, site, slots }: Loaded,
+  { anchor, site, slots }: Pick<Loaded, 'anchor' | 'site' | 'slots'>,
   { place, standIn }: Pick<ConditionsView, 'place' | 'standIn'>,
 ): ConditionsView {
   const { now } = state;
@@ -84,11 +64,8 @@ function judgedView(
 
   // Where nothing is fresh, saved readings stay on show however old, each with its age.
   const asOf = (status: Status<unknown>): number => (status.state === 'saved' ? status.loadedAt : now);
-  const [gauges, thermometers, rivers] = [
-    slots.water.value ?? null,
-    slots.thermometer.value ?? [],
-    slots.river.value ?? [],
-  ];
+  const [gauges, thermometers] = [slots.water.value ?? null, slots.thermometer.value ?? []];
+  const rivers = slots.river.value ?? [];
   const gauge = gauges && (nearestGauge(gauges, now) ?? nearestGauge(gauges, asOf(sources.water)));
   const waterTemp =
     waterTemperature(gauges, thermometers, now, now) ??
@@ -103,7 +80,7 @@ function judgedView(
     }),
     coldWater: waterTemp && isCold(waterTemp) ? waterTemp : null,
     // Reading the map would delay the first requests, so it waits for the forecast.
-    isOffshoreWind: slots.forecast.value ? offshoreWind(place.point) : null,
+    isOffshoreWind: slots.forecast.value ? offshoreWindAt(place.point) : null,
     placeGap: placeGapOf(state, standIn),
   });
   const withTrend = gauge && { ...gauge, trend: trendAt(gauge.id, rivers, now) };
@@ -120,31 +97,27 @@ function savedView(state: ControllerState, save: Snapshot, here: Loaded | null):
   const known = [...nearby.map(({ sources }) => sources.advisories?.value), here?.slots.advisories.value];
   const others = known.filter((value) => value !== undefined);
   const { advisories, station } = loaded.slots;
+  const miles = trusted && milesBetween(save.anchor, trusted.point);
+  const liveOtherSide = Number(miles) <= SAME_PLACE_MI && here?.slots.otherSide.value?.forecast && here.slots.otherSide;
   const slots = {
     ...pooledSlots(loaded.slots, here?.slots, { point: save.anchor, seaMi: Infinity }),
     // What bears on the color counts however far it is from the save.
     advisories: { ...advisories, value: poolAdvisories(advisories.value, others, point, Infinity) },
     station: { ...station, value: [...(station.value ?? []), ...(here?.slots.station.value ?? [])] },
+    otherSide: liveOtherSide || loaded.slots.otherSide,
   };
-  const standIn = { miles: trusted && milesBetween(save.anchor, trusted.point) };
-  const about =
-    isOwn && trusted
-      ? { place: trusted, standIn: null }
-      : { place: { point: save.anchor, name: save.name ?? undefined }, standIn };
-  return judgedView(state, { ...loaded, slots }, about);
+  const place = isOwn && trusted ? trusted : { point: save.anchor, name: save.name ?? undefined };
+  return judgedView(state, { ...loaded, slots }, { place, standIn: isOwn ? null : { miles } });
 }
 
 function latestView(state: ControllerState, here: Loaded | null): ConditionsView | null {
   const cause = here?.slots.forecast.failure?.cause;
   const isDown = isOffline(state) || (cause !== undefined && cause !== 'outsideCoverage' && cause !== 'noGrid');
-  const saves = isDown ? savesToJudge(state.snapshots ?? [], trustedPlace(state)?.point, here?.anchor, state.now) : [];
+  const point = trustedPlace(state)?.point ?? null;
+  const saves = isDown ? savesToJudge(state.snapshots ?? [], point, here, state.now) : [];
   const [nearest, newer] = saves.map((save) => savedView(state, save, here));
-  if (nearest !== undefined) {
-    const [level, newerLevel] = [nearest, newer].map((view) =>
-      view?.outlook.state === 'judged' ? view.outlook.today.level : null,
-    );
-    return newer && newerLevel && !isBetter(newerLevel, level ?? null) ? newer : nearest;
-  }
+  const newerLevel = newer ? levelOf(newer.outlook) : null;
+  if (nearest) return newer && newerLevel && !isBetter(newerLevel, levelOf(nearest.outlook)) ? newer : nearest;
   const place = activePlace(state);
   if (place === null) return null;
   const loaded = here ?? { anchor: place.point, site: null, slots: slotsFrom(() => EMPTY_SLOT) };
@@ -152,9 +125,7 @@ function latestView(state: ControllerState, here: Loaded | null): ConditionsView
 }
 
 export function viewOf(state: ControllerState): ConditionsView | null {
-  const { loaded, view: shown } = state;
-  const place = trustedPlace(state);
-  const here = place && loaded && isAnchorFor(loaded.anchor, place) ? loaded : null;
+  const [shown, here] = [state.view, loadedFor(state)];
   const latest = latestView(state, here);
   if (latest === null) return null;
   const outlook = nextOutlook(shown?.outlook, latest.outlook, isReloading(here) && !isOffline(state));

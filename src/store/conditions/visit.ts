@@ -3,28 +3,20 @@ import { milesBetween } from '../../lib/geo/point';
 import { type Failure, isLoadedWithin, type Slot } from '../../lib/loading/slot';
 import { surveyPlan } from '../../lib/shore/plan';
 import { DAY_MS, isRecent, SECOND_MS } from '../../lib/time/span';
-import { noFacts, type PlaceFacts } from '../../lib/weather/site';
+import { noFacts } from '../../lib/weather/site';
 import { waitAtMost } from '../../services/deadline';
 import { failureOf, withSourceLimit } from '../../services/http';
 import type { AskNws } from '../../services/nws/ask';
 import { nwsSession } from '../../services/nws/session';
 import type { WaterQuota } from '../../services/water/quota';
 import { usgsSession } from '../../services/water/session';
-import { loadedFrom, type Snapshot } from './snapshots';
 import { type Round, type Source, SOURCE_NAMES, SOURCES, sourcesWithRole, type ValueOf } from './sources';
 import { isReloading, type Loaded, type Place, pooledSlots } from './state';
 
 export type Clients = Pick<Round, 'access' | 'listings'> & { askNws: AskNws; quota: WaterQuota };
 
-export type Arrival = {
-  place: Place;
-  /** The place's own snapshot. */
-  saved: Snapshot | undefined;
-  /** The last place, whose advisories and readings may still hold here. */
-  from: Loaded | null;
-  /** The phone is on the move, so rationed sources wait until it has stopped. */
-  isPassing: boolean;
-};
+/** `saved` is the place's own snapshot, and `from` the last place, whose advisories and readings may still hold here. */
+type Arrival = { place: Place; saved: Loaded | undefined; from: Loaded | undefined; isPassingThrough: boolean };
 
 export type Visit = {
   /** Asks again for every source that is due. While one reload is in flight, at most one more waits. */
@@ -36,7 +28,6 @@ export type Visit = {
   /** Aborts its requests. No badge is live again until a later reload has passed. */
   interrupt: (failure?: Failure) => void;
   leave: () => void;
-  facts: () => PlaceFacts;
 };
 
 // NOAA's 2 MB list of tide stations would slow the badge, so cards wait this long at most for its verdict.
@@ -51,12 +42,12 @@ export function startVisit(arrival: Arrival, clients: Clients, onChange: (loaded
   let [askedAt, stoppedAt] = [point, point];
   const plan = surveyPlan(saved?.anchor ?? point);
   const { seaMi } = plan;
-  let facts = saved ? { ...saved.facts, sites: { ...saved.facts.sites } } : noFacts(Date.now());
-  const slots = pooledSlots(saved && loadedFrom(saved).slots, from?.slots, { point, seaMi });
-  let loaded: Loaded = { anchor: saved?.anchor ?? point, site: saved?.site ?? null, slots };
+  const start = saved ?? { anchor: point, name: null, site: null, facts: noFacts(Date.now()) };
+  const slots = pooledSlots(saved?.slots, from?.slots, { point, seaMi });
+  let loaded: Loaded = { ...start, name: arrival.place.name ?? start.name, slots };
   let requests = new AbortController();
   let isAnotherWaiting = false;
-  /** Runs for as long as the phone counts as passing through. */
+  /** While this runs the phone is only passing through, and rationed sources wait. */
   let stopTimer: ReturnType<typeof setTimeout> | undefined;
 
   function update(sources: Source[], change: Partial<Slot<unknown>>): void {
@@ -87,10 +78,10 @@ export function startVisit(arrival: Arrival, clients: Clients, onChange: (loaded
     const sources = wanted.filter((source) => !loaded.slots[source].pending);
     const [now, { signal }] = [Date.now(), requests];
     // Grid cells and marine zones are redrawn from time to time.
-    if (!isRecent(facts.learnedAt, now, DAY_MS)) facts = noFacts(now);
+    if (!isRecent(loaded.facts.learnedAt, now, DAY_MS)) loaded = { ...loaded, facts: noFacts(now) };
     const round: Round = {
       ...{ ...clients, now, point, seaMi },
-      nws: nwsSession(clients.askNws, { anchor: loaded.anchor, plan, facts }, signal),
+      nws: nwsSession(clients.askNws, { anchor: loaded.anchor, plan, facts: loaded.facts }, signal),
       usgs: usgsSession({ ...clients, point, now, limit: (work) => withSourceLimit(work, signal) }),
       setSite: (site) => void (loaded = { ...loaded, site }),
       cellElevationKm: async () => {
@@ -98,18 +89,18 @@ export function startVisit(arrival: Arrival, clients: Clients, onChange: (loaded
         return loaded.slots.forecast.value?.elevationKm ?? null;
       },
     };
-    const start = (...roles: Parameters<typeof sourcesWithRole>): Promise<unknown> =>
+    const begin = (...roles: Parameters<typeof sourcesWithRole>): Promise<unknown> =>
       Promise.all(sourcesWithRole(...roles).map((source) => sources.includes(source) && load(source, round, signal)));
-    const verdict = waitAtMost(HEAD_START_MS, start('badge'));
-    void start('measured', 'caution');
-    void verdict.then(() => start('card'));
+    const verdict = waitAtMost(HEAD_START_MS, begin('badge'));
+    void begin('measured', 'caution');
+    void verdict.then(() => begin('card'));
     update(sources, { pending: true });
   }
 
   function isDue(source: Source): boolean {
-    const [{ failure, loadedAt }, { reuseMs = 0, isRationed }] = [loaded.slots[source], SOURCES[source]];
+    const [{ failure, loadedAt, needsCheck }, { reuseMs = 0, isRationed }] = [loaded.slots[source], SOURCES[source]];
     if (isRationed && stopTimer !== undefined) return false;
-    return failure !== null || !isLoadedWithin(loadedAt, Date.now(), reuseMs);
+    return needsCheck || failure !== null || !isLoadedWithin(loadedAt, Date.now(), reuseMs);
   }
 
   function stopPassing(): void {
@@ -133,12 +124,12 @@ export function startVisit(arrival: Arrival, clients: Clients, onChange: (loaded
     if (!isAnotherWaiting) ask(SOURCE_NAMES.filter(isDue));
   }
 
-  if (arrival.isPassing) waitForStop();
+  if (arrival.isPassingThrough) waitForStop();
   return {
     reload,
     ask,
     driftTo: (place) => {
-      point = place.point;
+      [point, loaded] = [place.point, { ...loaded, name: place.name ?? loaded.name }];
       if (stopTimer !== undefined && milesBetween(stoppedAt, point) > STOPPED.withinMi) waitForStop();
       return milesBetween(askedAt, point) >= NOTABLE_MOVE_MI;
     },
@@ -153,6 +144,5 @@ export function startVisit(arrival: Arrival, clients: Clients, onChange: (loaded
       requests.abort();
       stopPassing();
     },
-    facts: () => facts,
   };
 }

@@ -1,8 +1,9 @@
+// Opens a snapshot file of any earlier version.
 import * as v from 'valibot';
 
-import { pointSchema } from '../../lib/geo/point';
-import { noFacts, siteSchema } from '../../lib/weather/site';
-import { type Snapshot, snapshotSchema } from './snapshots';
+import { pointSchema } from '../lib/geo/point';
+import { noFacts, siteSchema } from '../lib/weather/site';
+import { type Snapshot, snapshotSchema } from './conditions/snapshots';
 
 function slotSchema<T>(
   value: v.GenericSchema<unknown, T>,
@@ -27,16 +28,8 @@ const version1Schema = v.object({
   ...v.entriesFromList(['forecast', 'station', 'tides', 'water'], slotSchema(v.unknown())),
 });
 
-function fromVersion1({
-  name,
-  anchor,
-  savedAt,
-  site,
-  facts,
-  advisories,
-  ...rest
-}: v.InferOutput<typeof version1Schema>): unknown {
-  const { forecast, station, tides, water } = rest;
+function fromVersion1(file: v.InferOutput<typeof version1Schema>): unknown {
+  const { name, anchor, savedAt, site, facts, advisories, forecast, station, tides, water } = file;
   const listedAt = advisories.loadedAt ?? savedAt;
   const listings = Object.entries(advisories.value?.feeds ?? {}).flatMap(([feed, { water: waterName, seen }]) =>
     seen.map((each) => ({ ...each, feed, water: waterName, listedAt, listedNear: anchor })),
