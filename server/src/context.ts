@@ -8,7 +8,7 @@ import type { Clock } from './time';
 export type Mail = { to: string; subject: string; text: string };
 export type SendMail = (mail: Mail) => Promise<void>;
 
-/** All that the server's rules use of the outside world. */
+/** The dependencies that route handlers and housekeeping are given. */
 export type Context = {
   settings: Settings;
   db: Db;

@@ -1,6 +1,6 @@
 import { open } from 'node:fs/promises';
 
-/** Waits until a file, or a folder's list of names, would outlast a power cut. */
+/** Flushes a file or a directory to disk with fsync. */
 export async function syncToDisk(path: string): Promise<void> {
   // Windows can sync neither a folder nor a file that is open only for reading.
   if (process.platform === 'win32') return;

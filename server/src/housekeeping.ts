@@ -38,7 +38,7 @@ async function sweep(context: Context, intervalMs: number): Promise<void> {
   }
 }
 
-/** Deletes what has outlived its use, now and at every interval, and retries mail to moderators. Returns a function that stops it. */
+/** Deletes expired data now and at every interval, and retries mail to moderators. Returns a function that stops it. */
 export async function startHousekeeping(context: Context, intervalMs: number): Promise<() => Promise<void>> {
   await upgradeMailboxHashes(context);
   await sweep(context, intervalMs);

@@ -8,11 +8,12 @@ import { after, before, describe, it } from 'node:test';
 import { sql } from 'drizzle-orm';
 
 import { backUp, restore } from '../src/db/backup';
+import { startPglite } from '../src/db/embedded';
 import { lockFolder } from '../src/db/folderLock';
 import { openDatabase } from '../src/db/open';
 import { copyBlankDatabase } from './support/blankDatabase';
 import { runCli } from './support/cli';
-import { makeTempDir, SERVER_DIR } from './support/server';
+import { makeTempDir, QUICK_WASM, SERVER_DIR } from './support/server';
 import { dumpTables, skipUnless } from './support/suite';
 
 const IN_USE = /Another process is using the database/;
@@ -150,7 +151,10 @@ describe('the embedded database', () => {
     await assert.rejects(backUp(elsewhere, file), /There is no database/);
     await writeFile(`${file}.cut`, text.slice(0, -100));
     await assert.rejects(restore(elsewhere, `${file}.cut`), /not a whole backup/);
-    await restore(elsewhere, file);
+    // manual.test.ts runs `restore` itself, which first spends seconds on creating a database.
+    await copyBlankDatabase(SERVER_DIR, join(elsewhere, 'database'));
+    const client = await startPglite(join(elsewhere, 'database'));
+    await client.exec(text).finally(() => client.close());
     assert.deepEqual(await withDatabase(elsewhere, (query) => dumpTables({ query })), stored);
   });
 
@@ -165,7 +169,7 @@ describe('the embedded database', () => {
       await client.exec('create table saved ()');
       console.log('acknowledged');`;
     const node = {
-      command: [process.execPath, '--liftoff-only', '--import', 'tsx', '--input-type=module', '--eval'],
+      command: [process.execPath, QUICK_WASM, '--import', 'tsx', '--input-type=module', '--eval'],
       cwd: SERVER_DIR,
     };
     const { status, stdout, stderr } = await runCli([script], { DATA_DIR: dataDir }, node);

@@ -115,8 +115,8 @@ describe('place suggestions', () => {
   });
 
   it('give every town a label of its own', () => {
-    const labelled = new Set(data.towns.map(({ name, state, area }) => `${name} ${state} ${area}`));
-    assert.equal(labelled.size, data.towns.length);
+    const labeled = new Set(data.towns.map(({ name, state, area }) => `${name} ${state} ${area}`));
+    assert.equal(labeled.size, data.towns.length);
   });
 
   it('find any town or zip code again from its own label', () => {

@@ -7,6 +7,9 @@ import { it } from 'node:test';
 import { PGlite } from '@electric-sql/pglite';
 import pg from 'pg';
 
+import { keyedHash } from '../src/hashing';
+import { readSettings } from '../src/settings';
+import { copyBlankDatabase } from './support/blankDatabase';
 import { clientFor } from './support/client';
 import { signInAsModerator } from './support/moderator';
 import { makeTempDir, SERVER_DIR, startTestServer } from './support/server';
@@ -15,13 +18,20 @@ import { ENGINES, jpeg } from './support/suite';
 // A PGlite that is built on a later PostgreSQL cannot open the release's folder.
 const EMBEDDED_POSTGRES_VERSION = '19';
 
-async function restore(release, dataDir, url) {
+const mailboxHash = (email) => keyedHash(readSettings({}).secret)('mailbox', email);
+// Version 0.2.0 took me.com and icloud.com for two mailboxes.
+const BAN_OF_AN_ALIAS = `
+  insert into public.users (email, created_at) values ('sam@me.com', now());
+  insert into public.bans (mailbox_hash, device_hashes, created_at) values ('${mailboxHash('sam@me.com')}', '{}', now());`;
+
+async function restore(release, dataDir, url, extraRows) {
   await cp(join(release, 'photos'), join(dataDir, 'photos'), { recursive: true });
-  const dump = await readFile(join(release, 'database.sql'), 'utf8');
+  const dump = (await readFile(join(release, 'database.sql'), 'utf8')) + extraRows;
   if (url) {
     const pool = new pg.Pool({ connectionString: url });
     return pool.query(dump).finally(() => pool.end());
   }
+  await copyBlankDatabase(SERVER_DIR, join(dataDir, 'database'));
   const embedded = await PGlite.create(join(dataDir, 'database'));
   await embedded.exec(dump).finally(() => embedded.close());
   assert.equal((await readFile(join(dataDir, 'database/PG_VERSION'), 'utf8')).trim(), EMBEDDED_POSTGRES_VERSION);
@@ -46,10 +56,13 @@ for (const [version, engine] of ['0.1.0', '0.2.0'].flatMap((each) => ENGINES.map
         await server?.stop();
         await Promise.all([database.stop(), rm(DATA_DIR, { recursive: true })]);
       });
-      await restore(release, DATA_DIR, database.url);
+      await restore(release, DATA_DIR, database.url, version === '0.2.0' ? BAN_OF_AN_ALIAS : '');
       const CLOCK_AHEAD_MS = `${Date.parse(replies.recordedAt) - Date.now()}`;
       server = await startTestServer({ DATA_DIR, DATABASE_URL: database.url, CLOCK_AHEAD_MS });
       const owner = clientFor(server.url, replies.session);
+
+      const bans = await server.query('select mailbox_hash from bans');
+      assert.deepEqual(bans, version === '0.2.0' ? [{ mailbox_hash: mailboxHash('sam@icloud.com') }] : []);
 
       const { launches, hazards } = (await owner.contributions()).body;
       assertStillSays(launches, replies.contributions.launches);

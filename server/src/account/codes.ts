@@ -12,7 +12,7 @@ import { sendCodeMail } from './mail';
 const GUESSES_PER_CODE = 5;
 const MAILS_PER_HOUR = 5;
 
-/** Takes one of the hour's mails, in one statement so that parallel requests cannot pass the limit. */
+/** Counts a mail against the hourly limit, in one statement so that parallel requests cannot pass the limit. */
 async function reserveMail({ db, now }: Context, emailHash: string): Promise<void> {
   const time = now();
   const hourIsOver = lte(signInCodes.firstMailAt, before(time, HOUR_MS));
@@ -37,7 +37,7 @@ async function reserveMail({ db, now }: Context, emailHash: string): Promise<voi
   throw new Refusal('rate_limited', message, { retryAfterMs });
 }
 
-/** A mail that fails costs nothing: it is not counted, and the last code still works. */
+/** A mail that fails is not counted, and the last code still works. */
 export async function mailCode(context: Context, email: string): Promise<void> {
   const { db, hash, now } = context;
   const emailHash = hash('email', email);

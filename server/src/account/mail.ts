@@ -26,7 +26,7 @@ export function createMailer({ smtpUrl, mailFrom }: Settings, terminal: Output):
   };
 }
 
-// A lasting refusal of the recipient. Status 5.7.x is left out: it means that our own server may not send.
+// A permanent SMTP rejection of the recipient. Status 5.7.x is left out: it means that our own server may not send.
 const badRecipientSchema = v.object({
   command: v.literal('RCPT TO'),
   response: v.pipe(v.string(), v.regex(/^(501|55[0-3])(?![ -]5\.7\.)/)),

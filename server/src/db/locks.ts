@@ -10,14 +10,14 @@ function locked<Result>(db: Db, lockFunction: string, work: (tx: Db) => Promise<
 }
 
 /**
- * Changes to community data run one at a time across all instances. They are few and short, and taking turns is what
- * keeps limits, flag counts, retries and the search cache right. Do slow work, such as encoding photos, beforehand.
+ * Changes to community data run one at a time across all instances. That keeps limits, flag counts, retries and the
+ * search cache free of races. Do slow work, such as encoding photos, beforehand.
  */
 export function withWriteLock<Result>(db: Db, work: (tx: Db) => Promise<Result>): Promise<Result> {
   return locked(db, 'pg_advisory_xact_lock', work);
 }
 
-/** Runs alongside others of its kind but never alongside a change, so what it reads is still true when it commits. */
+/** A shared lock: it excludes only writers, so what it reads is still true when it commits. */
 export function withReadLock<Result>(db: Db, work: (tx: Db) => Promise<Result>): Promise<Result> {
   return locked(db, 'pg_advisory_xact_lock_shared', work);
 }

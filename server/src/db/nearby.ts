@@ -18,9 +18,9 @@ export function inBoxAround(position: SQL, { lat, lon }: Point, reachMi: number)
   const coversPole = Math.abs(lat) + latSpan >= 90;
   const lonSpan = coversPole ? 180 : degrees(Math.asin(Math.sin(angle) / Math.cos(radians(lat))));
   // The Aleutians cross the 180th meridian, where a box continues on the other side.
-  const centres = [lon - 360, lon, lon + 360].filter((centre) => Math.abs(centre) - lonSpan <= 180);
-  const boxes = centres.map(
-    (centre) => `(${lat - latSpan},${centre - lonSpan}),(${lat + latSpan},${centre + lonSpan})`,
+  const centers = [lon - 360, lon, lon + 360].filter((center) => Math.abs(center) - lonSpan <= 180);
+  const boxes = centers.map(
+    (center) => `(${lat - latSpan},${center - lonSpan}),(${lat + latSpan},${center + lonSpan})`,
   );
   return sql`(${sql.join(
     boxes.map((box) => sql`${position} <@ ${box}::box`),

@@ -15,7 +15,7 @@ const CONNECT_TIMEOUT_MS = 10 * SECOND_MS;
 // PostgreSQL ends a statement or an idle transaction after this long, so a lost instance cannot keep a lock.
 const WORK_TIMEOUT_MS = 6 * SECOND_MS;
 const IDLE_CONNECTION_MS = 5 * SECOND_MS;
-// Longer than both, so a connection that says nothing for this long is lost, as after a failover.
+// Longer than both, so a connection that is silent for this long is dead, as after a failover.
 const SILENCE_TIMEOUT_MS = 7 * SECOND_MS;
 
 /** On a connection of its own with no time limits, since a migration may be slow. */
@@ -41,7 +41,7 @@ function dropWhenSilent({ connection: { stream } }: pg.Client): void {
   );
 }
 
-/** Drizzle's own never gives a connection back when `begin` fails, so ten lost ones would use up the pool for good. */
+/** Replaces Drizzle's `transaction`, which leaks its connection when `begin` fails and so would exhaust the pool. */
 function transactionsOn(pool: pg.Pool, config: DrizzleConfig): NodePgDatabase['transaction'] {
   const databases = new WeakMap<pg.PoolClient, NodePgDatabase>();
   return async (work, transactionConfig) => {

@@ -17,7 +17,7 @@ export function html(strings: TemplateStringsArray, ...pieces: Piece[]): Html {
   return new Html(String.raw({ raw: strings }, ...pieces.map(render)));
 }
 
-// The app's colours.
+// The app's colors.
 const STYLE = html`<style>
   :root {
     color-scheme: light dark;

@@ -19,7 +19,7 @@ function describeError(error: unknown): LoggedError {
 }
 
 class RouteLog extends LogController {
-  // The route's pattern stands in for the URL: even a launch's ID says where someone is.
+  // Logs the route's pattern instead of the URL, because even a launch's ID says where someone is.
   override requestCompleted(_error: unknown, request: FastifyRequest, reply: FastifyReply): void {
     const { method, routeOptions } = request;
     const ms = Math.round(reply.elapsedTime);

@@ -8,7 +8,7 @@ import { HOUR_MS, MINUTE_MS } from '../time';
 // A mobile carrier puts many people behind one address.
 const PEOPLE_AT_AN_ADDRESS = 200;
 
-// For each of those people, counted in each instance's memory. Each route of a named group has a count of its own.
+// Per person. Each instance counts in its own memory, and separately for each route.
 const RATE_LIMITS = {
   // A place is searched for as it is typed.
   search: { max: 20, timeWindow: MINUTE_MS },

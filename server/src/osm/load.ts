@@ -6,7 +6,7 @@ import { launches } from '../db/schema';
 import { forgetAllSearches } from '../launches/cache';
 import type { OsmLaunch, Plan } from './plan';
 
-// Small enough that a running server's requests wait only briefly for their turn.
+// Small enough that a running server's requests wait only briefly for the write lock.
 const BATCH_SIZE = 2000;
 
 type Loaded = { added: number; updated: number; withdrawn: number };

@@ -14,17 +14,26 @@ const LOUISIANA = /^22/;
 // Alaska, DC, the territories, and the independent cities of Maryland, Missouri, Nevada and Virginia.
 const NOT_CALLED_A_COUNTY = /^(02|11|[67]\d|(24|29|32|51)[5-9])/;
 
-// Bundled data, whose literal types TypeScript widens.
-const outlines = atlas as unknown as Topology<{ counties: GeometryCollection<{ name: string }> }>;
-const counties = (feature(outlines, outlines.objects.counties).features as County[]).map((county) => {
-  const corners = county.geometry.type === 'Polygon' ? county.geometry.coordinates : county.geometry.coordinates.flat();
-  const [lons, lats] = [0, 1].map((axis) => corners.flat().map((corner) => corner[axis] ?? NaN)) as [
-    number[],
-    number[],
-  ];
-  const box = { west: Math.min(...lons), south: Math.min(...lats), east: Math.max(...lons), north: Math.max(...lats) };
-  return { county, corners: corners.flat(), box };
-});
+type Outline = { county: County; corners: number[][]; box: Record<'west' | 'south' | 'east' | 'north', number> };
+
+function readOutlines(): Outline[] {
+  // Bundled data, whose literal types TypeScript widens.
+  const topology = atlas as unknown as Topology<{ counties: GeometryCollection<{ name: string }> }>;
+  return (feature(topology, topology.objects.counties).features as County[]).map((county) => {
+    const { geometry } = county;
+    const corners = geometry.type === 'Polygon' ? geometry.coordinates.flat() : geometry.coordinates.flat(2);
+    const [lons, lats] = [corners.map(([lon = NaN]) => lon), corners.map(([, lat = NaN]) => lat)];
+    const box = {
+      west: Math.min(...lons),
+      south: Math.min(...lats),
+      east: Math.max(...lons),
+      north: Math.max(...lats),
+    };
+    return { county, corners, box };
+  });
+}
+
+let outlines: Outline[] | undefined;
 
 export function milesBetween(a: Position, b: Position): number {
   return distance([a.lon, a.lat], [b.lon, b.lat], { units: 'miles' });
@@ -37,10 +46,10 @@ function fullName({ id, properties: { name } }: County): string {
 
 /** "Suffolk County". The outlines are coarse, so a waterfront town outside them all takes the nearest. */
 export function countyAt({ lat, lon }: Position): string {
-  const near = counties.filter(
+  const near = (outlines ??= readOutlines()).filter(
     ({ box }) => lon > box.west - 1 && lon < box.east + 1 && lat > box.south - 1 && lat < box.north + 1,
   );
-  const milesTo = ({ corners }: (typeof near)[number]): number =>
+  const milesTo = ({ corners }: Outline): number =>
     Math.min(...corners.map((corner) => distance([lon, lat], corner, { units: 'miles' })));
   const found =
     near.find(({ county }) => booleanPointInPolygon([lon, lat], county)) ??

@@ -19,7 +19,9 @@ export async function copyBlankDatabase(serverDir, destination) {
     // Made aside, since several test processes may get here at once. The first to finish wins.
     await mkdir(dirname(blank), { recursive: true });
     const draft = await mkdtemp(`${blank}-draft-`);
-    await promisify(execFile)(process.execPath, ['--input-type=module', '--eval', CREATE, draft], { cwd: serverDir });
+    await promisify(execFile)(process.execPath, ['--liftoff-only', '--input-type=module', '--eval', CREATE, draft], {
+      cwd: serverDir,
+    });
     await rename(draft, blank).catch(() => rm(draft, { recursive: true }));
   }
   await cp(blank, destination, { recursive: true });

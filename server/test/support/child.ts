@@ -1,10 +1,15 @@
 // The real server in a process of its own, with a channel through which a test reads its tables and moves its clock.
 import { sql } from 'drizzle-orm';
 
+import { withWriteLock } from '../../src/db/locks';
 import { buildGazetteer } from '../../src/places/gazetteer';
 import { readPlaceData } from '../../src/places/source';
 import { startServer } from '../../src/server';
 import { readSettings } from '../../src/settings';
+
+const EMPTY_TABLES = sql.raw(`do $$ declare name text; begin
+  for name in select tablename from pg_tables where schemaname = 'public' loop execute 'delete from ' || name; end loop;
+end $$`);
 
 let aheadMs = Number(process.env.CLOCK_AHEAD_MS ?? 0);
 let gazetteer;
@@ -18,9 +23,11 @@ const server = await startServer(readSettings(process.env), {
   sweepIntervalMs: Number(process.env.SWEEP_INTERVAL_MS) || undefined,
 });
 
-process.on('message', async ({ id, query, advanceMs }) => {
-  aheadMs += advanceMs ?? 0;
+process.on('message', async ({ id, query, advanceMs = 0, reset }) => {
+  aheadMs = reset ? 0 : aheadMs + advanceMs;
   try {
+    // Under the write lock, so that it cannot deadlock with a sweep.
+    if (reset) await withWriteLock(server.db, (tx) => tx.execute(EMPTY_TABLES));
     process.send({ id, rows: query ? (await server.db.execute(sql.raw(query))).rows : [] });
   } catch (error) {
     process.send({ id, error: String(error.cause ?? error) });

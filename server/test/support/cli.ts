@@ -2,9 +2,12 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
 import { clientFor } from './client';
-import { BARE_ENV, SERVER_DIR } from './server';
+import { BARE_ENV, QUICK_WASM, SERVER_DIR } from './server';
 
-export const FROM_SOURCE = { command: [process.execPath, '--import', 'tsx', 'src/cli.ts'], cwd: SERVER_DIR };
+export const FROM_SOURCE = {
+  command: [process.execPath, QUICK_WASM, '--import', 'tsx', 'src/cli.ts'],
+  cwd: SERVER_DIR,
+};
 
 function launch(args, settings, { command: [program, ...before], cwd }) {
   const child = spawn(program, [...before, ...args], { cwd, env: { ...BARE_ENV, ...settings } });

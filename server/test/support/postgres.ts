@@ -1,8 +1,8 @@
 import { execFile, execFileSync, spawn, spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { existsSync, readdirSync } from 'node:fs';
-import { chown, rm } from 'node:fs/promises';
+import { existsSync, readdirSync, rmSync } from 'node:fs';
+import { chown } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { delimiter, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -36,6 +36,7 @@ export async function freePort() {
   return port;
 }
 
+/** Runs on loopback until this process ends. Resolves to its URL. */
 async function startCluster() {
   const dir = await makeTempDir();
   // PostgreSQL refuses to run as root.
@@ -51,8 +52,11 @@ async function startCluster() {
     ...options,
     stdio: 'ignore',
   });
-  const exited = once(server, 'exit');
-  process.once('exit', () => server.kill('SIGQUIT'));
+  server.unref();
+  process.once('exit', () => {
+    server.kill('SIGQUIT');
+    rmSync(dir, { recursive: true, force: true, maxRetries: 5 });
+  });
 
   const url = `postgres://postgres@127.0.0.1:${port}/postgres`;
   const isUp = () =>
@@ -64,22 +68,15 @@ async function startCluster() {
     if (server.exitCode !== null) throw new Error(`PostgreSQL ended with status ${server.exitCode}`);
     await sleep(50);
   }
-  return {
-    url,
-    async stop() {
-      server.kill('SIGQUIT');
-      await exited;
-      await rm(dir, { recursive: true, force: true });
-    },
-  };
+  return url;
 }
 
-/** An empty database: a new one on the server at TEST_DATABASE_URL, or else in a throwaway cluster on loopback. */
+let cluster;
+
+/** A new, empty database, on the server at TEST_DATABASE_URL or else in a throwaway cluster. */
 export async function startPostgres() {
   if (!hasPostgres) throw new Error('PostgreSQL was not found. Install it, or set TEST_DATABASE_URL.');
-  const adminUrl = process.env.TEST_DATABASE_URL;
-  if (!adminUrl) return startCluster();
-
+  const adminUrl = process.env.TEST_DATABASE_URL || (await (cluster ??= startCluster()));
   const name = `paddling_test_${randomUUID().replaceAll('-', '')}`;
   await run(adminUrl, `create database ${name}`);
   return {

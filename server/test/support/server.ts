@@ -8,6 +8,7 @@ import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 
 import { copyBlankDatabase } from './blankDatabase';
+import { bundleServer } from './bundle';
 import { clientFor, signIn } from './client';
 import { startMailbox } from './mailbox';
 
@@ -16,6 +17,11 @@ export const MODERATOR = 'moderator@example.com';
 
 /** None of the developer's own settings, such as DATABASE_URL or SMTP_URL, reach a server under test. */
 export const BARE_ENV = { PATH: process.env.PATH, TMPDIR: tmpdir(), HOST: '127.0.0.1', PORT: '0' };
+
+// Skips optimizing PGlite's WebAssembly, which costs more processor time than a test gains from it.
+export const QUICK_WASM = '--liftoff-only';
+
+let bundle;
 
 export const makeTempDir = () => mkdtemp(join(tmpdir(), 'paddling-'));
 
@@ -29,9 +35,9 @@ export async function startTestServer(settings = {}) {
   if (ownDir && !settings.DATABASE_URL) await copyBlankDatabase(SERVER_DIR, join(ownDir, 'database'));
   const mailbox = await startMailbox();
   const defaults = { SMTP_URL: mailbox.url, MODERATOR_EMAILS: MODERATOR, RATE_LIMIT_FACTOR: '100000' };
-  const child = fork(join(SERVER_DIR, 'test/support/child.ts'), {
+  const child = fork(await (bundle ??= bundleServer(SERVER_DIR)), {
     cwd: SERVER_DIR,
-    execArgv: ['--import', 'tsx'],
+    execArgv: [QUICK_WASM],
     env: { ...BARE_ENV, ...defaults, ...settings, DATA_DIR: dataDir },
     silent: true,
   });
@@ -73,10 +79,9 @@ export async function startTestServer(settings = {}) {
     searchCache: () => ask({ query: 'select * from launch_search_cache' }),
     query: (query) => ask({ query }),
     advanceClock: (advanceMs) => ask({ advanceMs }),
-    /** Empties every table and the photo folder. */
+    /** Empties every table and the photo folder, and puts the clock back. */
     async reset() {
-      const tables = await ask({ query: `select tablename from pg_tables where schemaname = 'public'` });
-      for (const { tablename } of tables) await ask({ query: `delete from ${tablename}` });
+      await ask({ reset: true });
       for (const name of await readdir(join(dataDir, 'photos')))
         await rm(join(dataDir, 'photos', name), { force: true });
       mailbox.mails.length = 0;

@@ -23,34 +23,46 @@ export const ENGINES = [
   { name: 'PostgreSQL', options: needsPostgres, start: startPostgres },
 ];
 
+/** PostgreSQL where it is installed, because PGlite runs one transaction at a time and so hides races. */
+export const MAIN_ENGINE = ENGINES[needsPostgres.skip ? 0 : 1];
+
+const world = {
+  instances: () => [...new Set([world.b, world.a])],
+  /** Alternates between the instances. */
+  either: (index) => (index % 2 === 0 ? world.a : world.b),
+  advanceClock: (ms) => Promise.all(world.instances().map((server) => server.advanceClock(ms))),
+};
+let database;
+let suitesLeft = 0;
+
 /**
- * Runs the tests on each database, emptied before each one. On PostgreSQL `a` and `b` are two processes that share it
- * and a photo folder. PGlite has one process, so there they are the same.
+ * A suite that starts each test with empty tables. All such suites share their servers: `a` and `b` are two processes
+ * with one database and one photo folder. PGlite takes one process, so there they are the same.
  */
-export function onEachDatabase(title, define, settings = {}) {
-  for (const engine of ENGINES) {
-    describe(`${title} (${engine.name})`, engine.options, () => {
-      const world = {
-        instances: () => [...new Set([world.a, world.b])].filter(Boolean),
-        /** Alternates between the instances. */
-        either: (index) => (index % 2 === 0 ? world.a : world.b),
-        advanceClock: (ms) => Promise.all(world.instances().map((server) => server.advanceClock(ms))),
-      };
-      let database;
-      before(async () => {
-        database = await engine.start();
-        const shared = { ...settings, DATABASE_URL: database.url };
-        world.a = await startTestServer(shared);
-        world.b = database.url ? await startTestServer({ ...shared, DATA_DIR: world.a.dataDir }) : world.a;
-      });
-      beforeEach(() => world.a.reset());
-      after(async () => {
-        for (const server of world.instances().reverse()) await server.stop();
-        await database?.stop();
-      });
-      define(world, engine);
+export function describeApi(title, define) {
+  suitesLeft += 1;
+  describe(title, () => {
+    before(async () => {
+      if (database) return;
+      database = await MAIN_ENGINE.start();
+      world.a = await startTestServer({ DATABASE_URL: database.url, SWEEP_INTERVAL_MS: '300' });
+      world.b = database.url
+        ? await startTestServer({ DATABASE_URL: database.url, DATA_DIR: world.a.dataDir })
+        : world.a;
     });
-  }
+    beforeEach(async () => {
+      for (const server of world.instances()) await server.reset();
+    });
+    after(async () => {
+      suitesLeft -= 1;
+      if (suitesLeft > 0) return;
+      const finished = database;
+      database = undefined;
+      for (const server of world.instances()) await server.stop();
+      await finished.stop();
+    });
+    define(world);
+  });
 }
 
 export function assertRefused(response, code) {

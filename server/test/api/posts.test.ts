@@ -5,16 +5,16 @@ import { it } from 'node:test';
 import { contributionsSchema, hazardSchema, launchSchema, ROUTES } from '@paddling/contract';
 import * as v from 'valibot';
 
-import { DAY_MS, HOUR_MS } from '../src/time';
-import { SEATTLE } from './support/client';
-import { assertRefused, countStatus, dumpTables, hide, jpeg, onEachDatabase, times } from './support/suite';
+import { DAY_MS, HOUR_MS } from '../../src/time';
+import { SEATTLE } from '../support/client';
+import { assertRefused, countStatus, describeApi, dumpTables, hide, jpeg, times } from '../support/suite';
 
 const KINDS = [
   { kind: 'launches', schema: launchSchema, textField: 'notes' },
   { kind: 'hazards', schema: hazardSchema, textField: 'description' },
 ];
 
-onEachDatabase('launches and hazards', (world) => {
+describeApi('launches and hazards', (world) => {
   for (const { kind, schema, textField } of KINDS) {
     const found = async () => (await world.b.guest[kind].search()).body[kind].map(({ id }) => id);
 

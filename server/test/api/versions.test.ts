@@ -1,14 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { request } from 'node:http';
 import { it } from 'node:test';
 
-import { pathTo, ROUTES } from '@paddling/contract';
+import { ROUTES } from '@paddling/contract';
 
-import { LAUNCH, multipart } from './support/client';
-import { signInAsModerator } from './support/moderator';
-import { assertRefused, jpeg, onEachDatabase, picture } from './support/suite';
+import { signInAsModerator } from '../support/moderator';
+import { assertRefused, describeApi, jpeg } from '../support/suite';
 
 /** Stamps saves as one run of the app does. */
 function phone() {
@@ -25,7 +22,7 @@ const ORDERS = [
   [3, 2, 1],
 ];
 
-onEachDatabase('versions', (world) => {
+describeApi('versions', (world) => {
   it("keeps a phone's last save, in whatever order its saves arrive", async () => {
     const [owner, photo] = [await world.a.signIn(), await jpeg()];
     // The first and the last have the same text, so that content alone cannot tell them apart.
@@ -88,41 +85,5 @@ onEachDatabase('versions', (world) => {
     assert.deepEqual((await owner.contributions()).body.hazards, []);
     await owner.send(ROUTES.deleteAccount);
     assert.deepEqual(await world.a.query('select from deleted_posts'), []);
-  });
-
-  it('drops a save whose client hangs up after sending it', async () => {
-    const [owner, other] = [await world.a.signIn(), await world.a.signIn()];
-    const { body: before } = await owner.launches.create();
-    const photo = await picture('teal', 1600, 1200).jpeg().toBuffer();
-    const data = {
-      ...LAUNCH,
-      name: 'Canceled',
-      idempotencyKey: randomUUID(),
-      keepPhotoUrls: [],
-      deviceId: owner.deviceId,
-    };
-
-    for (const [route, photos] of [
-      [ROUTES.createLaunch, [photo]],
-      [ROUTES.editLaunch, [photo]],
-      [ROUTES.createLaunch, []],
-    ]) {
-      const encoded = new Response(multipart(data, photos));
-      const headers = { authorization: `Bearer ${owner.token}`, 'content-type': encoded.headers.get('content-type') };
-      const body = Buffer.from(await encoded.arrayBuffer());
-      // The server is paused until the client has gone, so it cannot win a race with the hang-up.
-      process.kill(world.a.pid, 'SIGSTOP');
-      try {
-        const upload = request(world.a.url + pathTo(route, before.id), { method: route.method, headers, agent: false });
-        await once(upload.on('error', () => {}).end(body), 'finish');
-        upload.destroy();
-      } finally {
-        process.kill(world.a.pid, 'SIGCONT');
-      }
-      // Photos are encoded in turn, so this save ends after that one.
-      await other.launches.create({}, [photo, photo]);
-    }
-    assert.deepEqual((await owner.contributions()).body.launches, [before]);
-    assert.equal((await world.a.photoFiles()).length, 6);
   });
 });
