@@ -24,10 +24,10 @@ async function findLaunches(db: Db, search: LaunchSearchRequest): Promise<Omit<L
 
 export async function searchLaunches(context: Context, search: LaunchSearchRequest): Promise<LaunchSearchReply> {
   const { db, now, log } = context;
-  const recalled = await recallSearch(db, search, now());
-  if (recalled) return { ...recalled, cached: true };
-
   try {
+    const recalled = await recallSearch(db, search, now());
+    if (recalled) return { ...recalled, cached: true };
+
     // Without the lock, a launch saved between the read and the write would be missing from this cell for a day.
     return await withReadLock(db, async (tx) => {
       const results = await findLaunches(tx, search);
@@ -35,7 +35,7 @@ export async function searchLaunches(context: Context, search: LaunchSearchReque
       return { ...results, cached: false };
     });
   } catch (error) {
-    // A database that cannot be written to, as on a full disk, can still be read.
+    // On a full disk the cache fails, but the launches can still be read.
     log.error({ err: error }, 'search not cached');
     return { ...(await findLaunches(db, search)), cached: false };
   }

@@ -52,7 +52,7 @@ const SECTIONS: [heading: string, points: string[]][] = [
   [
     'Deleting your data',
     [
-      'Deleting a launch or hazard deletes its photos too.',
+      'Deleting a launch or hazard deletes its photos too. A random key of the post stays with your account, so that a delayed save cannot bring it back.',
       'Deleting your account, in Settings, removes your email address, sessions, launches, hazards and photos at once, and withdraws your unreviewed flags on visible posts. The confirmation totals on other people’s hazards do not go down.',
       `So that deleting an account cannot be used to dodge limits or to hide a warning again, some records stay. They name you only by the hashes of your email address and device ID. Your count of sign-in emails stays for about an hour, and your daily counts and confirmations for 24 hours. Flags that a moderator reviewed, or that are on a hidden post, stay for ${FLAG_RETENTION_DAYS} days with their reason and date. A ban stays until it is lifted.`,
       'If the operator keeps backups, deleted data stays in them until they are replaced.',
