@@ -11,6 +11,8 @@ import * as SecureStore from 'expo-secure-store';
 import { AppState, Linking, Platform, RefreshControl } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { hazardStanding } from '../../src/features/hazards/hazardFacts';
+import { DAY_MS } from '../../src/lib/time/span';
 import { STACK_SCREENS, TAB_SCREENS } from '../../src/navigation/screens';
 import { queryClient } from '../../src/services/backend/queryClient';
 import { conditions } from '../../src/store/conditions';
@@ -30,7 +32,7 @@ jest.mock('expo-secure-store', () => ({
 }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 jest.mock('expo-image-picker', () => ({
   PermissionStatus: { DENIED: 'denied' },
@@ -54,6 +56,7 @@ const LAUNCH = {
   notes: '',
   photoUrls: [`/photos/${ID}.jpg`],
   updatedAt: WHEN,
+  version: 1,
 };
 const HAZARD = {
   ...POST,
@@ -62,6 +65,7 @@ const HAZARD = {
   photoUrl: null,
   confirmations: 0,
   lastConfirmedAt: WHEN,
+  lastCountedAt: WHEN,
   flags: 0,
 };
 
@@ -94,6 +98,23 @@ function cachedFile(name, contents) {
   file.write(contents);
   return file;
 }
+
+/** Has the picker return a file of 3,024 by 4,032 px, and the manipulator save it as `clean.<format>`. */
+function offerPhoto(name, asset) {
+  const original = cachedFile(name, 'pixels with GPS');
+  const saveAsync = async ({ format }) => ({ uri: cachedFile(`clean.${format}`, 'pixels alone').uri });
+  let size = { width: 3024, height: 4032 };
+  const context = {
+    resize: jest.fn(({ height }) => (size = { width: height * 0.75, height })),
+    renderAsync: async () => ({ ...size, saveAsync, release() {} }),
+    release: jest.fn(),
+  };
+  ImageManipulator.manipulate.mockReturnValue(context);
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: original.uri, ...size, ...asset }] });
+  return { original, context };
+}
+
+const sentData = (route) => backend.sent(route).map(({ body }) => JSON.parse(/\{.*\}/.exec(body)[0]));
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -198,15 +219,23 @@ test("Directions opens the phone's maps app, and says so if there is none", asyn
   expect(await screen.findByText('No maps app could be opened.')).toBeOnTheScreen();
 });
 
+test.each([
+  ['renewed by its owner', 3, 79, 0, ' · Confirmed 3 times, last 79 days ago · Renewed just now'],
+  ['confirmed by someone else', 3, 0, 0, ' · Confirmed 3 times, last just now'],
+  ['renewed and never confirmed', 0, 80, 2, ' · Renewed 2 days ago'],
+  ['moved since it was confirmed', 0, 5, 5, ''],
+])('the age of a hazard %s', (_, confirmations, countedDays, confirmedDays, expected) => {
+  const now = Date.parse(WHEN) + 80 * DAY_MS;
+  const [lastCountedAt, lastConfirmedAt] = [countedDays, confirmedDays].map((days) =>
+    new Date(now - days * DAY_MS).toISOString(),
+  );
+  const standing = hazardStanding({ ...HAZARD, confirmations, lastCountedAt, lastConfirmedAt }, now);
+  expect(standing).toBe(`Unverified · Reported 80 days ago${expected}`);
+});
+
 describe('the forms', () => {
   test("a launch is sent with the dragged pin and the re-encoded photo, never the picker's", async () => {
-    const original = cachedFile('picked.jpg', 'pixels with GPS');
-    const saveAsync = jest.fn(async () => ({ uri: cachedFile('clean.jpg', 'pixels alone').uri }));
-    const context = { resize: jest.fn(), renderAsync: async () => ({ saveAsync, release() {} }), release: jest.fn() };
-    ImageManipulator.manipulate.mockReturnValue(context);
-    ImagePicker.launchImageLibraryAsync.mockResolvedValue({
-      assets: [{ uri: original.uri, width: 3024, height: 4032 }],
-    });
+    const { original, context } = offerPhoto('picked.jpg', { mimeType: 'image/jpeg' });
     backend.answer(ROUTES.createLaunch, LAUNCH, 201);
     await open('LaunchForm');
 
@@ -227,9 +256,69 @@ describe('the forms', () => {
     await screen.findByRole('heading', { name: 'Mill race' });
     const [{ headers, body }] = backend.sent(ROUTES.createLaunch);
     expect(headers.Authorization).toBe('Bearer secret');
-    expect(JSON.parse(/\{.*\}/.exec(body)[0])).toMatchObject({ lat: 39.8, lon: -86.2, deviceId: 'hashed-id' });
-    expect(body).toMatch(/name="photo"; filename="clean.jpg"\r\n.*\r\npixels alone\r\n/s);
+    expect(sentData(ROUTES.createLaunch)).toMatchObject([{ lat: 39.8, lon: -86.2, deviceId: 'hashed-id' }]);
+    expect(body).toMatch(/name="photo"; filename="clean.jpeg"\r\n.*\r\npixels alone\r\n/s);
     expect(body).not.toMatch(/GPS|raw-id/);
+  });
+
+  test.each([
+    ['a HEIC photo', 'IMG_0042.heic', { mimeType: 'image/heic' }, 'jpeg'],
+    ['a HEIC photo of unreported size', 'IMG_0043.heif', { mimeType: 'image/heif', width: 0, height: 0 }, 'jpeg'],
+    ['a picture that may be transparent', 'sketch.webp', { mimeType: 'image/webp' }, 'png'],
+  ])('%s is shrunk, and sent in a format that the server reads', async (_, name, asset, format) => {
+    const { original, context } = offerPhoto(name, asset);
+    await open('HazardForm', { hazard: HAZARD });
+    await press('button', 'Add photo');
+    await screen.findByLabelText('Photo 1');
+    await press('button', 'Save hazard');
+    await screen.findByTestId('form.problem');
+    expect(ImageManipulator.manipulate).toHaveBeenCalledWith(original.uri);
+    expect(context.resize.mock.calls).toEqual([[{ height: 1600 }]]);
+    expect(backend.calls[0].body).toMatch(new RegExp(`filename="clean.${format}"\r\n.*\r\npixels alone\r\n`, 's'));
+    expect(original.exists).toBe(false);
+  });
+
+  test('a refused edit takes in the newer version, and keeps what the user changed', async () => {
+    const conflict = { error: { code: 'conflict', message: 'Changed elsewhere.' } };
+    const newer = { ...LAUNCH, lon: -86.3, amenities: ['fee'], version: 2 };
+    backend.answer(ROUTES.editLaunch, conflict, 409);
+    backend.replies.delete(ROUTES.contributions);
+    await open('LaunchForm', { launch: LAUNCH });
+    await type('Coordinates', '39.9, -86.2');
+    await press('button', 'Save launch');
+    await screen.findByText(/Not saved. Changed elsewhere. Your changes are still here/);
+
+    backend.answer(ROUTES.contributions, { launches: [newer], hazards: [] });
+    await press('button', 'Save launch');
+    await screen.findByText(/The form now shows those changes/);
+    await press('button', 'Save launch');
+    await waitFor(() => expect(backend.sent(ROUTES.editLaunch)).toHaveLength(3));
+    const [first, , last] = sentData(ROUTES.editLaunch);
+    expect(first).toMatchObject({ version: 1, amenities: ['ramp'] });
+    expect(last).toMatchObject({ version: 2, amenities: ['fee'], lat: 39.9, lon: -86.2 });
+    expect(last.stamp).toEqual({ writer: first.stamp.writer, sequence: first.stamp.sequence + 2 });
+  });
+
+  test('a form whose post was saved and then deleted can add it anew', async () => {
+    backend.answer(ROUTES.createHazard, { error: { code: 'not_found', message: 'Since deleted.' } }, 404);
+    await open('HazardForm');
+    await press('radio', 'Dam');
+    await type('Description', 'Portage river left');
+    await press('button', 'Save hazard');
+    await screen.findByText(/Not saved. Since deleted/);
+    backend.answer(ROUTES.createHazard, HAZARD, 201);
+    await press('button', 'Save hazard');
+    await screen.findByRole('heading', { name: 'Dam' });
+    const [refused, added] = sentData(ROUTES.createHazard);
+    expect(added.idempotencyKey).not.toBe(refused.idempotencyKey);
+  });
+
+  test("a hidden post's photo offers no Retry, and can still be removed", async () => {
+    await open('LaunchForm', { launch: { ...LAUNCH, status: 'hidden' } });
+    expect(screen.getByText('Photo 1 is hidden until a moderator reviews it.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Retry/ })).toBeNull();
+    await press('button', 'Remove photo 1');
+    expect(screen.queryByText(/Photo 1 is hidden/)).toBeNull();
   });
 
   test('tapping the map moves the pin, and a picker that is closed or fails adds no photo', async () => {

@@ -16,7 +16,7 @@ const countSchema = v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(2 
 /** A post starts at version 1, and each save adds one. Earlier releases have no versions. */
 export const versionSchema = v.optional(countSchema);
 
-/** Orders one client's saves. `writer` is a UUID made when the app starts, and `sequence` rises with each save. */
+/** Orders one client's saves. `writer` is a UUID that the client makes, and `sequence` rises with each save. */
 const saveStampSchema = v.object({ writer: v.pipe(idSchema, v.toLowerCase()), sequence: countSchema });
 export type SaveStamp = v.InferOutput<typeof saveStampSchema>;
 

@@ -9,7 +9,7 @@ import { asUser, useSession } from '../store/session';
 
 const postKey = (id: string): string[] => ['post', id];
 
-/** Also how the app learns what the user owns, since no public reply says. */
+/** Also how the app learns what the user owns, since public replies name no owner. */
 export function useContributions(): UseQueryResult<Contributions> {
   const session = useSession();
   return useQuery({

@@ -3,7 +3,7 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react';
 
 import { ConfirmButton } from '../features/hazards/ConfirmButton';
-import { HazardCaveat, hazardName, hazardPhotoUrls, hazardStanding } from '../features/hazards/hazardFacts';
+import { HazardCaveat, hazardName, hazardStanding } from '../features/hazards/hazardFacts';
 import { SpotMap } from '../features/map/PinMap';
 import { RefreshButton } from '../features/nearby/loading';
 import { PostPhotos } from '../features/posting/Photo';
@@ -35,7 +35,7 @@ export function HazardDetailScreen({ route }: Props): ReactElement {
           <SpotMap label={t('map.satellite')} icon="map-marker-alert" point={hazard} />
           <HazardCaveat />
           {hazard.status !== 'hidden' && <ConfirmButton id={hazard.id} />}
-          <PostPhotos photoUrls={hazardPhotoUrls(hazard)} isHidden={hazard.status === 'hidden'} />
+          <PostPhotos post={hazard} />
           <PostActions kind={HAZARDS} id={hazard.id} onEdit={() => navigation.navigate('HazardForm', { hazard })} />
         </>
       )}

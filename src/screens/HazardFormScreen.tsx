@@ -4,7 +4,6 @@ import { StackActions, type StaticScreenProps, useNavigation } from '@react-navi
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
-import { hazardPhotoUrls } from '../features/hazards/hazardFacts';
 import { OneOf } from '../features/forms/Choices';
 import { FormText } from '../features/forms/FormText';
 import { startingPoint } from '../features/posting/PinField';
@@ -24,7 +23,7 @@ export function HazardFormScreen({ route }: Props): ReactElement {
   const showDetail = (saved: Hazard): void =>
     navigation.dispatch(StackActions.popTo('HazardDetail', { hazard: saved }));
   return (
-    <PostForm kind={HAZARDS} form={form} id={hazard?.id} photoUrls={hazardPhotoUrls(hazard)} onSaved={showDetail}>
+    <PostForm kind={HAZARDS} form={form} post={hazard} onSaved={showDetail}>
       <Controller
         control={form.control}
         name="type"

@@ -23,7 +23,7 @@ export function LaunchDetailScreen({ route }: Props): ReactElement {
           <LaunchFacts launch={launch} />
           <HazardsNearLaunch launch={launch} />
           {launch.status === 'active' && launch.photoUrls.length > 0 && <SectionTitle title={t('photos.title')} />}
-          <PostPhotos photoUrls={launch.photoUrls} isHidden={launch.status === 'hidden'} />
+          <PostPhotos post={launch} />
           <PostActions kind={LAUNCHES} id={launch.id} onEdit={() => navigation.navigate('LaunchForm', { launch })} />
         </>
       )}

@@ -23,7 +23,7 @@ export function LaunchFormScreen({ route }: Props): ReactElement {
   });
   const showDetail = (saved: Launch): void => navigation.dispatch(StackActions.popTo('LaunchDetail', { id: saved.id }));
   return (
-    <PostForm kind={LAUNCHES} form={form} id={launch?.id} photoUrls={launch?.photoUrls ?? []} onSaved={showDetail}>
+    <PostForm kind={LAUNCHES} form={form} post={launch} onSaved={showDetail}>
       <FormText
         control={form.control}
         name="name"

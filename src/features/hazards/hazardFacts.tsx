@@ -13,22 +13,16 @@ export function hazardName({ type }: Hazard): string {
 /** "Unverified · Reported 3 days ago · Confirmed 2 h ago". */
 export function hazardStanding(hazard: Hazard, now: number): string {
   const age = (instant: string): string => formatAge(Date.parse(instant), now);
+  const { confirmations, lastConfirmedAt, lastCountedAt = lastConfirmedAt } = hazard;
   return factLine(
     t('hazards.unverified'),
     t('hazards.reported', { age: age(hazard.createdAt) }),
-    hazard.confirmations > 0 &&
-      t('hazards.confirmed', { count: hazard.confirmations, age: age(hazard.lastConfirmedAt) }),
-    // By its owner, or before an edit cleared the count.
-    hazard.confirmations === 0 &&
-      hazard.lastConfirmedAt !== hazard.createdAt &&
-      t('hazards.renewed', { age: age(hazard.lastConfirmedAt) }),
+    confirmations > 0 && t('hazards.confirmed', { count: confirmations, age: age(lastCountedAt) }),
+    // The latest "still there" was the owner's, which is not counted.
+    lastConfirmedAt !== lastCountedAt && t('hazards.renewed', { age: age(lastConfirmedAt) }),
     hazard.status === 'hidden' && t('posting.hidden'),
     hazard.status === 'expired' && t('hazards.expired', { days: HAZARD_LIFE_DAYS }),
   );
-}
-
-export function hazardPhotoUrls(hazard: Hazard | undefined): string[] {
-  return hazard?.photoUrl ? [hazard.photoUrl] : [];
 }
 
 export function HazardCaveat(): ReactElement {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
-import { reloadLists } from '../../hooks/usePosts';
+import { reloadLists, reloadPost } from '../../hooks/usePosts';
 import { t } from '../../i18n';
 import { deletePost, type PostKind } from '../../services/backend/posts';
 import { explain, mayHaveWorked } from '../../services/backend/request';
@@ -29,13 +29,17 @@ export function DeleteButton({ kind, id }: Props): ReactElement {
       reloadLists(kind);
     },
   });
-  const ask = (): void => {
+  const close = (): void => {
+    setAsking(false);
     deletion.reset();
-    setAsking(true);
+    if (!mayHaveWorked(deletion.error)) return;
+    // Only now, because reloading takes this button and its dialog off the screen.
+    reloadPost(id);
+    reloadLists(kind);
   };
   return (
     <>
-      <ActionButton look="outlined" label={t('posting.delete')} onPress={ask} />
+      <ActionButton look="outlined" label={t('posting.delete')} onPress={() => setAsking(true)} />
       {isAsking && (
         <ConfirmDialog
           title={t(`${kind.name}.deleteTitle`)}
@@ -44,7 +48,7 @@ export function DeleteButton({ kind, id }: Props): ReactElement {
           busy={deletion.isPending}
           error={deletion.isError ? explainFailure(deletion.error) : undefined}
           onConfirm={() => deletion.mutate()}
-          onCancel={() => setAsking(false)}
+          onCancel={close}
         />
       )}
     </>

@@ -30,7 +30,7 @@ export function FlagSheet({ kind, id, onClose }: Props): ReactElement {
     },
     onError: (error) => {
       if (failedWith(error, 'not_found')) reloadPost(id);
-      // Closed, so that the user can sign in again.
+      // The sheet would cover the sign-in screen.
       if (failedWith(error, 'signed_out')) onClose();
     },
   });

@@ -1,31 +1,45 @@
 import { type ReactElement, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
+import { reloadPost } from '../../hooks/usePosts';
 import { t } from '../../i18n';
 import { photoAddress } from '../../services/backend/browse';
+import { type KindName, photoUrlsOf, type PostOf } from '../../services/backend/posts';
 import { RADIUS, SPACE, TOUCH_SIZE } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { ActionButton } from '../../ui/ActionButton';
 import { AppText } from '../../ui/AppText';
 
-type Props = { uri: string; number: number };
+type Props = {
+  uri: string;
+  number: number;
+  /** The server withholds a hidden post's photos, even from its owner. */
+  isWithheld?: boolean;
+  onRetry?: () => void;
+};
 
-/** Shown whole, since a crop could cut off the very thing it was taken for. */
-export function Photo({ uri, number }: Props): ReactElement {
+/** Shown whole, since a crop could cut off what the photo is meant to show. */
+export function Photo({ uri, number, isWithheld, onRetry }: Props): ReactElement {
   const palette = usePalette();
   const [hasFailed, setFailed] = useState(false);
-  if (hasFailed) {
+  const retry = (): void => {
+    setFailed(false);
+    onRetry?.();
+  };
+  if (isWithheld || hasFailed) {
     return (
-      <View style={[styles.failed, { backgroundColor: palette.neutral.tint }]}>
+      <View style={[styles.missing, { backgroundColor: palette.neutral.tint }]}>
         <AppText kind="caption" centered>
-          {t('photos.failed')}
+          {isWithheld ? t('photos.withheld', { number }) : t('photos.failed')}
         </AppText>
-        <ActionButton
-          look="outlined"
-          label={t('common.retry')}
-          spokenLabel={t('photos.retry', { number })}
-          onPress={() => setFailed(false)}
-        />
+        {!isWithheld && (
+          <ActionButton
+            look="outlined"
+            label={t('common.retry')}
+            spokenLabel={t('photos.retry', { number })}
+            onPress={retry}
+          />
+        )}
       </View>
     );
   }
@@ -42,15 +56,15 @@ export function Photo({ uri, number }: Props): ReactElement {
   );
 }
 
-/** The server withholds a hidden post's photos, even from its owner. */
-export function PostPhotos({ photoUrls, isHidden }: { photoUrls: string[]; isHidden: boolean }): ReactElement[] {
-  return (isHidden ? [] : photoUrls).map((url, index) => (
-    <Photo key={url} uri={photoAddress(url)} number={index + 1} />
+/** Retry loads the post again too: a photo also fails when its post has been hidden or edited meanwhile. */
+export function PostPhotos({ post }: { post: PostOf<KindName> }): ReactElement[] {
+  return (post.status === 'hidden' ? [] : photoUrlsOf(post)).map((url, index) => (
+    <Photo key={url} uri={photoAddress(url)} number={index + 1} onRetry={() => reloadPost(post.id)} />
   ));
 }
 
 const styles = StyleSheet.create({
   photo: { width: '100%', aspectRatio: 4 / 3, borderRadius: RADIUS.control },
   // The top is kept clear for a form's remove button.
-  failed: { gap: SPACE.sm, padding: SPACE.xs, paddingTop: TOUCH_SIZE, borderRadius: RADIUS.control },
+  missing: { gap: SPACE.sm, padding: SPACE.xs, paddingTop: TOUCH_SIZE, borderRadius: RADIUS.control },
 });

@@ -10,13 +10,13 @@ import { IconButton } from '../../ui/IconButton';
 import { Photo } from './Photo';
 import type { PhotoDraft } from './usePhotoDraft';
 
-type Props = { draft: PhotoDraft };
+type Props = { draft: PhotoDraft; isPostHidden: boolean };
 
-export function PhotosField({ draft }: Props): ReactElement {
+export function PhotosField({ draft, isPostHidden }: Props): ReactElement {
   const { photos, max, room, isRefused, isPicking, problem, pick, remove } = draft;
   const shown = [
-    ...photos.kept.map((address) => ({ address, uri: photoAddress(address) })),
-    ...photos.added.map((address) => ({ address, uri: address })),
+    ...photos.kept.map((address) => ({ address, uri: photoAddress(address), isWithheld: isPostHidden })),
+    ...photos.added.map((address) => ({ address, uri: address, isWithheld: false })),
   ];
   return (
     <Field
@@ -26,9 +26,9 @@ export function PhotosField({ draft }: Props): ReactElement {
     >
       {shown.length > 0 && (
         <View style={styles.grid}>
-          {shown.map(({ address, uri }, index) => (
+          {shown.map(({ address, ...photo }, index) => (
             <View key={address} style={styles.tile}>
-              <Photo uri={uri} number={index + 1} />
+              <Photo {...photo} number={index + 1} />
               <View style={styles.corner}>
                 <IconButton
                   icon="close"

@@ -16,7 +16,7 @@ type Props = { kind: PostKind; id: string; onEdit: () => void };
 export function PostActions({ kind, id, onEdit }: Props): ReactElement {
   const session = useSession();
   const query = useContributions();
-  // Held here, since this component stays mounted while a guest signs in and the buttons do not.
+  // The gate lives here because the buttons unmount while a guest signs in.
   const { run } = useSignInGate();
   const [isFlagging, setFlagging] = useState(false);
   if (session && query.data === undefined) return <Pending query={query} failed={t('posting.ownerUnknown')} />;

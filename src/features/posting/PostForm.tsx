@@ -1,10 +1,10 @@
 import { type PropsWithChildren, type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
-import { type FieldError, FormProvider, type Path, useFormState, type UseFormReturn } from 'react-hook-form';
+import { type FieldError, FormProvider, useFormState, type UseFormReturn } from 'react-hook-form';
 import { Keyboard, type ScrollView, StyleSheet } from 'react-native';
 
 import { useSignInGate } from '../../hooks/useSignInGate';
 import { t } from '../../i18n';
-import type { FormOf, KindName, PostKind, PostOf } from '../../services/backend/posts';
+import { type FormOf, type KindName, photoUrlsOf, type PostKind, type PostOf } from '../../services/backend/posts';
 import { useSession } from '../../store/session';
 import { SPACE } from '../../theme/tokens';
 import { ActionButton } from '../../ui/ActionButton';
@@ -21,24 +21,18 @@ type Props<Name extends KindName> = PropsWithChildren<{
   kind: PostKind<Name>;
   form: UseFormReturn<FormOf<Name>>;
   /** Set for an edit. */
-  id?: string;
-  photoUrls: string[];
+  post: PostOf<Name> | undefined;
   onSaved: (post: PostOf<Name>) => void;
 }>;
 
 /** What the launch and hazard forms share: the pin, the photos and saving. Its children are the other fields. */
 export function PostForm<Name extends KindName>(props: Props<Name>): ReactElement {
-  const { kind, form, id, photoUrls, onSaved, children } = props;
+  const { kind, form, post, onSaved, children } = props;
   const { isDirty, errors } = useFormState({ control: form.control });
   const isSignedOut = useSession() === null;
   const { run } = useSignInGate();
-  const draft = usePhotoDraft(photoUrls, kind.photosMax);
-  const { save, cancel, isPending, saved, mayBeSaved, failure } = useSavePost({
-    kind,
-    id,
-    onBadField: (name, message) =>
-      form.setError(name as Path<FormOf<Name>>, { type: 'server', message }, { shouldFocus: true }),
-  });
+  const { base, save, cancel, isPending, saved, mayBeSaved, failure } = useSavePost(kind, form, post);
+  const draft = usePhotoDraft(base ? photoUrlsOf(base) : [], kind.photosMax);
 
   // A message above Save, or Cancel below it, makes the page longer. Scrolling keeps all of them in view.
   const scrollRef = useRef<ScrollView>(null);
@@ -72,10 +66,11 @@ export function PostForm<Name extends KindName>(props: Props<Name>): ReactElemen
     <Page scrollRef={scrollRef} testID={`${kind.name}.form`}>
       <Panel style={[styles.fields, isPending && styles.frozen]}>
         <FormProvider {...form}>
-          <PinField isNew={id === undefined} />
+          {/* It keeps its own text, so a newer version of the post needs a new one. */}
+          <PinField key={base?.version} isNew={base === undefined} />
           {children}
         </FormProvider>
-        <PhotosField draft={draft} />
+        <PhotosField draft={draft} isPostHidden={base?.status === 'hidden'} />
       </Panel>
       {message !== undefined && <ErrorMessage message={message} testID="form.problem" />}
       <ActionButton

@@ -24,12 +24,15 @@ function problemWith(picked: Picked | undefined): string | undefined {
 
 /** A form's photos. Each is stripped as it is picked, so that a retry sends the same bytes. */
 export function usePhotoDraft(savedUrls: string[], max: number): PhotoDraft {
-  const [photos, setPhotos] = useState<DraftPhotos>({ kept: savedUrls, added: [] });
+  const [removed, setRemoved] = useState<string[]>([]);
+  const [picked, setPicked] = useState<string[]>([]);
+  const remaining = (addresses: string[]): string[] => addresses.filter((address) => !removed.includes(address));
+  const photos = { kept: remaining(savedUrls), added: remaining(picked) };
   const room = max - photos.kept.length - photos.added.length;
   const refusal = useQuery({ queryKey: ['photoAccessRefused'], queryFn: isPhotoAccessRefused, gcTime: 0 });
   const picking = useMutation({
     mutationFn: pickPhotos,
-    onSuccess: ({ uris }) => setPhotos(({ kept, added }) => ({ kept, added: [...added, ...uris] })),
+    onSuccess: ({ uris }) => setPicked((earlier) => [...earlier, ...uris]),
     onSettled: () => refusal.refetch(),
   });
   return {
@@ -41,9 +44,6 @@ export function usePhotoDraft(savedUrls: string[], max: number): PhotoDraft {
     isPicking: picking.isPending,
     problem: picking.isError ? t('photos.unreadable', { count: 1 }) : problemWith(picking.data),
     pick: () => picking.mutate(room),
-    remove: (address) => {
-      const without = (list: string[]): string[] => list.filter((other) => other !== address);
-      setPhotos(({ kept, added }) => ({ kept: without(kept), added: without(added) }));
-    },
+    remove: (address) => setRemoved((earlier) => [...earlier, address]),
   };
 }

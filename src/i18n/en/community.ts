@@ -37,6 +37,10 @@ export const communityStrings = {
     maybeSaved: 'This may have been saved. %{reason} Saving again here will not post it twice.',
     maybeSavedEarlier: 'This try was not saved, but an earlier one may have been. %{reason}',
     checkContributions: 'Your post may have been saved. Check My Contributions before you enter it again.',
+    merged: 'The form now shows those changes, with yours kept. Check it, then save again.',
+    replaces: 'Your text would replace this: “%{text}”',
+    notMerged: 'Your changes are still here. Save again to load the newer version.',
+    editInstead: 'It was saved earlier, so edit it from My Contributions.',
     stop: 'Cancel saving',
     signInToSave: 'Sign in to save',
     discardTitle: 'Discard your changes?',
@@ -71,6 +75,7 @@ export const communityStrings = {
     tooMany: 'There was no room for all of those, so the last were left out.',
     refused: 'Photo access is off. Allow it in Settings to add photos.',
     failed: 'This photo could not be loaded.',
+    withheld: 'Photo %{number} is hidden until a moderator reviews it.',
     retry: 'Retry photo %{number}',
   },
   launches: {

@@ -6,7 +6,7 @@ export const queryClient = new QueryClient({
   defaultOptions: { queries: { retry: false, networkMode: 'always' }, mutations: { networkMode: 'always' } },
 });
 
-// What is on screen is loaded again on return to the app, which on a phone the library cannot see for itself.
+// Reloads what is on screen when the app returns to the foreground. React Query detects that only in a browser.
 focusManager.setEventListener((setFocused) => {
   const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
   return () => subscription.remove();

@@ -90,7 +90,6 @@ export function askBackend<R extends JsonRoute>(
   cancel?: AbortSignal,
 ): Promise<OutputOf<R, 'reply'>> {
   const { id = '', token, body, upload } = request as AnyRequest;
-  const controller = new AbortController();
   const init: RequestInit = {
     method: route.method,
     cache: 'no-store',
@@ -101,22 +100,20 @@ export function askBackend<R extends JsonRoute>(
       ...(body !== undefined && { 'Content-Type': 'application/json' }),
     },
     body: upload ? toFormData(upload) : JSON.stringify(body),
-    signal: controller.signal,
   };
   const cutOff = (): never => {
-    throw noAnswer(cancel?.aborted ? 'canceled' : 'unreachable');
+    throw noAnswer('unreachable');
   };
   return withDeadline(
     upload?.photos.length ? UPLOAD_LIMIT_MS : REQUEST_LIMIT_MS,
-    () => noAnswer('timeout'),
-    async (deadline) => {
-      if (cancel?.aborted) cutOff();
-      for (const signal of [deadline, cancel]) signal?.addEventListener('abort', () => controller.abort());
-      const response = await fetch(BACKEND_URL + pathTo(route, id), init).catch(cutOff);
+    () => noAnswer(cancel?.aborted ? 'canceled' : 'timeout'),
+    async (signal) => {
+      const response = await fetch(BACKEND_URL + pathTo(route, id), { ...init, signal }).catch(cutOff);
       const text = await response.text().catch(cutOff);
       if (response.ok) return read(route.reply, text);
       const { error } = read(errorReplySchema, text);
       throw new BackendError(error.code, error.message, error.fields);
     },
+    cancel,
   );
 }
