@@ -5,9 +5,10 @@ import { EMAIL, madeUpPhoto, milesAway, test } from './support/paddler';
 
 const LONG_NAME = 'Wapahani Nature Preserve canoe and kayak access, north bank';
 const PHONES = [
-  { name: '390', viewport: { width: 390, height: 844 }, textScale: 1 },
   { name: '320', viewport: { width: 320, height: 568 }, textScale: 1 },
   { name: '320-large', viewport: { width: 320, height: 568 }, textScale: 2 },
+  // What fits the small phone fits this one, so it runs only for its pictures.
+  ...(process.env.SCREENSHOTS === '1' ? [{ name: '390', viewport: { width: 390, height: 844 }, textScale: 1 }] : []),
 ];
 
 for (const { name, viewport, textScale } of PHONES) {
@@ -85,7 +86,7 @@ for (const { name, viewport, textScale } of PHONES) {
       await paddler.tap('Add launch');
       await look('launch-form', page.getByRole('img', { name: 'Position' }));
       await paddler.describeLaunch('Mill race');
-      await paddler.addPhotos(await Promise.all(['teal', 'olive', 'grey'].map(madeUpPhoto)));
+      await paddler.addPhotos(await Promise.all(['teal', 'olive', 'gray'].map(madeUpPhoto)));
       await context.setOffline(true);
       await paddler.tap('Save launch');
       await look('launch-form-offline', page.getByTestId('form.problem'));
