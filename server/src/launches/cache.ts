@@ -11,7 +11,7 @@ import { after, DAY_MS } from '../time';
 type Results = typeof cache.$inferSelect.results;
 
 const CACHE_LIFE_MS = DAY_MS;
-// A generous count of what a row costs besides its results, so that empty searches add up too.
+// An upper estimate of a row's overhead, so that empty results count toward the cap too.
 const ROW_BYTES = 2048;
 const LONGEST_REACH_MI = Math.max(...SEARCH_RADII_MI) + CELL_MARGIN_MI;
 

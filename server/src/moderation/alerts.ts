@@ -26,7 +26,7 @@ async function sendAlerts({ db, now, sendMail, settings }: Context): Promise<voi
     ].join('\n');
     const mails = settings.moderatorEmails.map((to) => sendMail({ to, subject, text }));
     await Promise.allSettled(mails);
-    // Reaching one moderator is enough. Otherwise one dead address would have the rest mailed forever.
+    // Reaching one moderator is enough. Otherwise one dead address would make the mail to the others repeat forever.
     await Promise.any(mails);
   }
   await db

@@ -1,4 +1,4 @@
-// Uploaded photos wait for their turn on disk, so that neither many uploads nor slow ones hold memory.
+// Uploaded photos wait for their turn on disk, so that many or slow uploads do not fill memory.
 import { randomUUID } from 'node:crypto';
 import { open, unlink } from 'node:fs/promises';
 import { join } from 'node:path';

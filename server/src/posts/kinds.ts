@@ -1,4 +1,4 @@
-// A post is a launch or a hazard. Saving, deleting and flagging are written once, over this description of each.
+// A post is a launch or a hazard. A `PostKind` holds what differs, so that both share the code to save, delete and flag.
 import { HAZARD_PHOTOS_MAX, LAUNCH_PHOTOS_MAX, type Point } from '@paddling/contract';
 import { eq, sql, type SQL } from 'drizzle-orm';
 

@@ -48,7 +48,7 @@ function readData({ value, valueTruncated }: MultipartValue): unknown {
   }
 }
 
-/** Receives the body of a create or an edit and passes it to `save`. The photos, not yet decoded, last until that ends. */
+/** Receives the body of a create or an edit and passes it to `save`. The photos are not yet decoded, and are discarded after it. */
 export async function withUpload<Result>(
   request: FastifyRequest,
   kind: PostKind,
