@@ -17,7 +17,7 @@ import { runCli, serveCli } from './support/cli';
 import { signIn } from './support/client';
 import { startMailbox } from './support/mailbox';
 import { COMMANDS, runBlock } from './support/manual';
-import { makeTempDir, MODERATOR, SERVER_DIR } from './support/server';
+import { makeTempDir, MODERATOR, QUICK_WASM, SERVER_DIR } from './support/server';
 import { ENGINES, jpeg, skipUnless } from './support/suite';
 
 const needsOsmium = skipUnless(spawnSync('osmium', ['--version']).status === 0, 'osmium is not installed');
@@ -87,6 +87,8 @@ describe("the operator's manual", () => {
     await runBlock(pack, join(SERVER_DIR, '..'), npm);
     await pinVersions(folder);
     await runBlock(install, folder, npm);
+    // The installed command finds `node` on the PATH, which is the only way to give it this flag.
+    await writeFile(join(folder, 'node'), `#!/bin/sh\nexec '${process.execPath}' ${QUICK_WASM} "$@"`, { mode: 0o755 });
   });
   after(() => Promise.all([mailbox.stop(), rm(folder, { recursive: true, force: true })]));
 
@@ -113,7 +115,7 @@ describe("the operator's manual", () => {
     it(`imports, serves, backs up and restores with default folders (${engine.name})`, engine.options, async (t) => {
       const [first, second] = [await engine.start(), await engine.start()];
       const [backUp, restore] = first.url ? postgresBackup : [backUpEmbedded, restoreEmbedded];
-      const on = ({ url }) => ({ ...required, DATABASE_URL: url });
+      const on = ({ url }) => ({ ...required, DATABASE_URL: url, PATH: `${folder}:${process.env.PATH}` });
       const loseData = () => rm(join(folder, '.data'), { recursive: true, force: true });
       let server;
       t.after(async () => {

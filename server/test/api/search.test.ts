@@ -15,10 +15,12 @@ import { distance } from '@turf/distance';
 import fc from 'fast-check';
 import * as v from 'valibot';
 
+import { startServer } from '../../src/server';
+import { readSettings } from '../../src/settings';
 import { HOUR_MS } from '../../src/time';
-import { SEATTLE } from '../support/client';
+import { clientFor, SEATTLE } from '../support/client';
 import { startPostgres } from '../support/postgres';
-import { makeTempDir, startTestServer } from '../support/server';
+import { BARE_ENV, makeTempDir } from '../support/server';
 import { assertRefused, describeApi, eventually, hide, needsPostgres, times } from '../support/suite';
 
 const milesBetween = (one, other) => distance([one.lon, one.lat], [other.lon, other.lat], { units: 'miles' });
@@ -194,26 +196,31 @@ it(
   'keeps the cache under its cap in bytes, both between sweeps and after one, and keeps the newest',
   needsPostgres,
   async (t) => {
-    const database = await startPostgres();
-    const settings = { DATABASE_URL: database.url, DATA_DIR: await makeTempDir(), SEARCH_CACHE_MB: '1' };
+    const [database, DATA_DIR] = [await startPostgres(), await makeTempDir()];
+    const settings = { ...BARE_ENV, DATABASE_URL: database.url, DATA_DIR, SEARCH_CACHE_MB: '1', LOG_LEVEL: 'error' };
     let server;
-    t.after(() =>
-      server
-        .stop()
-        .then(database.stop)
-        .then(() => rm(settings.DATA_DIR, { recursive: true })),
-    );
+    t.after(async () => {
+      await server.stop();
+      await Promise.all([database.stop(), rm(DATA_DIR, { recursive: true })]);
+    });
+    const query = async (text) => (await server.db.execute(text)).rows;
     const stored = async () =>
-      Number((await server.query('select sum(pg_column_size(results)) as bytes from launch_search_cache'))[0].bytes);
-    const search = async (round, step) =>
-      (await server.guest.launches.search({ lat: 47 + step / 100, lon: -122 + round / 100 }, 25)).body;
+      Number((await query('select sum(pg_column_size(results)) as bytes from launch_search_cache'))[0].bytes);
+    const search = async (round, step) => {
+      const guest = clientFor(`http://127.0.0.1:${server.port}`);
+      return (await guest.launches.search({ lat: 47 + step / 100, lon: -122 + round / 100 }, 25)).body;
+    };
 
     // Each start sweeps once, and no other sweep falls within the test.
     for (let round = 0; round < 5; round += 1) {
       await server?.stop();
-      server = await startTestServer({ ...settings, SWEEP_INTERVAL_MS: `${HOUR_MS}` });
+      server = await startServer(readSettings(settings), {
+        now: () => new Date(),
+        log: process.stderr,
+        sweepIntervalMs: HOUR_MS,
+      });
       if (round === 0) {
-        await server.query(`insert into launches (lat, lon, updated_at, created_at, name, water_type, amenities, notes)
+        await query(`insert into launches (lat, lon, updated_at, created_at, name, water_type, amenities, notes)
         select 47.1, -122, now(), now(), (select string_agg(md5(n || ' ' || m), '') from generate_series(1, 30) m), 'lake', '{}', ''
         from generate_series(1, 100) n`);
       }

@@ -2,10 +2,10 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
 import { clientFor } from './client';
-import { BARE_ENV, QUICK_WASM, SERVER_DIR } from './server';
+import { BARE_ENV, SERVER_DIR } from './server';
 
 export const FROM_SOURCE = {
-  command: [process.execPath, QUICK_WASM, '--import', 'tsx', 'src/cli.ts'],
+  command: [process.execPath, '--import', 'tsx', 'src/cli.ts'],
   cwd: SERVER_DIR,
 };
 
