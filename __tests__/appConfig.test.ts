@@ -84,7 +84,12 @@ describe('the generated iOS project', () => {
   });
 
   test('embeds the four fonts, and shows a splash', () => {
-    expect(generated('Info.plist').match(/\w+(?=\.ttf)/g)).toEqual(['Inter_400Regular', 'Inter_600SemiBold', 'Inter_700Bold', 'MaterialCommunityIcons']);
+    expect(generated('Info.plist').match(/\w+(?=\.ttf)/g)).toEqual([
+      'Inter_400Regular',
+      'Inter_600SemiBold',
+      'Inter_700Bold',
+      'MaterialCommunityIcons',
+    ]);
     expect(generated('SplashScreen.storyboard')).toContain('image="SplashScreenLogo"');
   });
 

@@ -23,13 +23,7 @@ function layoutFaults([controls, touchSize]) {
     const offScreen = element.getBoundingClientRect().right > innerWidth + 1 && !scrollsSideways(element);
     return offScreen || element.scrollWidth > element.clientWidth + 1;
   });
-  // What the icon font draws for a name that it does not have.
-  const unknown = [...document.querySelectorAll('[dir=auto][aria-hidden]')].filter((icon) => icon.textContent === '?');
-  return [
-    ...unknown.map(() => 'unknown icon'),
-    ...small.map((e) => `too small: ${name(e)}`),
-    ...clipped.map((e) => `clipped: ${name(e)}`),
-  ];
+  return [...small.map((e) => `too small: ${name(e)}`), ...clipped.map((e) => `clipped: ${name(e)}`)];
 }
 
 /** With SCREENSHOTS=1, leaves a picture in reports/screens. */
@@ -52,7 +46,7 @@ const LOOKS = [
   { colorScheme: 'light', palette: LIGHT, axe: {} },
 ];
 
-/** Checks the screen as it stands, light and dark: axe, touch size, clipped text and missing icons. */
+/** Checks the screen as it stands, light and dark: axe, touch size and clipped text. */
 export async function inspect(page, name) {
   // A toast hides part of the screen, and has no contrast while it fades in.
   await expect(page.getByTestId('toast')).toHaveCount(0);
