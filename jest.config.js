@@ -17,7 +17,7 @@ module.exports = {
   projects: [
     {
       displayName: 'logic',
-      // Looked up through the sandbox, Math makes the geometry tests three times as slow.
+      // Without this, each use of Math goes through Jest's sandbox, and the geometry tests take three times as long.
       sandboxInjectedGlobals: ['Math'],
       roots: ['<rootDir>/__tests__', '<rootDir>/src'],
       testMatch: ['**/*.test.ts', '!**/*.phone.test.ts'],

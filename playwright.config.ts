@@ -7,7 +7,7 @@ import { chromiumOptions } from './scripts/lib/browser';
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  // One a core. Each may start a server whose database takes 800 MB, hence the cap.
+  // One worker per core. Each may start a server whose database takes 800 MB, hence the cap.
   workers: Math.min(availableParallelism(), 6),
   forbidOnly: process.env.CI === 'true',
   reporter: 'list',

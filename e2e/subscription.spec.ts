@@ -109,7 +109,7 @@ test('acceptance 7: ads are on Home and Launch Points only, and nowhere after a 
   }
 });
 
-test('a cancelled or failed purchase changes nothing, and says so', async ({ page, app }) => {
+test('a canceled or failed purchase changes nothing, and says so', async ({ page, app }) => {
   await app.open();
   await app.tab('Settings');
   await page.getByTestId('settings.subscription').click();

@@ -1,4 +1,4 @@
-// A phone's own names, and the computer as Android's emulator sees it.
+// Loopback addresses, and the Android emulator's address for its host.
 const LOCAL_HOST = /^(.*\.)?localhost\.?$|^127\.\d+\.\d+\.\d+$|^(0\.0\.0\.0|\[::1?\]|10\.0\.2\.2)$/;
 
 /**

@@ -1,5 +1,5 @@
 // Metro inlines EXPO_PUBLIC_* values but leaves them out of its cache key, so a release could keep the demo's addresses.
-// Here the few files that name one are never cached, and builds with different values share everything else.
+// This transformer skips the cache for the few files that use one, so builds with different values share the rest.
 const { unstable_transformerPath } = require('expo/metro-config');
 
 const expoWorker = require(unstable_transformerPath);

@@ -3,7 +3,7 @@ import { availableParallelism } from 'node:os';
 
 import { runSteps, type Step } from './lib/steps';
 
-// The two longest start first. The quick checks follow, so that a slip shows early.
+// The two longest start first. The quick checks follow, so that a mistake shows early.
 const STEPS: Step[] = [
   { name: 'e2e', command: ['npm', 'run', 'e2e'] },
   { name: 'server', command: ['npm', 'test', '--workspace', 'server'] },
@@ -17,7 +17,7 @@ const STEPS: Step[] = [
 void runSteps(STEPS, {
   atOnce: availableParallelism() < 4 ? 2 : 3,
   logFolder: 'reports/logs',
-  // The other cores are busy, and each more Metro worker pays to warm up Babel again.
+  // The other cores are busy, and each extra Metro worker has to load Babel again.
   settings: { BUILD_WORKERS: '1' },
   print: console.log,
 }).then((hasPassed) => (process.exitCode = hasPassed ? 0 : 1));

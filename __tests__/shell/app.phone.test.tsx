@@ -54,7 +54,7 @@ test('a fix under two minutes old is taken without waiting for a new one', async
   expect(Location.getCurrentPositionAsync).not.toHaveBeenCalled();
 });
 
-test('pulling down reloads, and a screen reader is told only when the colour changes', async () => {
+test('pulling down reloads, and a screen reader is told only when the color changes', async () => {
   const pull = async () => {
     act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
     await pass();

@@ -14,7 +14,7 @@ function onPath(names: string[]): string[] {
     .flatMap((dir) => names.map((name) => path.join(dir, name)));
 }
 
-/** A headless shell has no window to build for each test, which saves over a third of the processor time. */
+/** A headless shell opens no window for each test, which saves over a third of the CPU time. */
 function findChromium(prefersShell = false): string | undefined {
   const [full, shells] = [[...onPath(FULL_BROWSERS), chromium.executablePath()], onPath(HEADLESS_SHELLS)];
   const candidates = prefersShell ? [...shells, ...full] : [...full, ...shells];

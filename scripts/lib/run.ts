@@ -3,7 +3,7 @@ import { once } from 'node:events';
 
 export type Settings = Record<string, string>;
 
-/** No telemetry, and no look-ups of Expo's own. */
+/** Stops Expo's CLI from sending telemetry or using the network. */
 export const QUIET_EXPO: Settings = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 export function launch(command: string, args: string[], settings: Settings = {}): ChildProcess {

@@ -22,7 +22,7 @@ function frameOf(west: number, south: number, east: number, north: number, lonSt
   };
 }
 
-// A place belongs to the first that holds it.
+// A place belongs to the first region that contains it.
 const FRAMES = {
   'Lower 48': frameOf(-127, 23, -65, 50),
   // A degree of longitude is half as long there.

@@ -9,7 +9,7 @@ import type { Found, Search } from '../services/backend/browse';
 import type { PostKind } from '../services/backend/posts';
 import { useIsOnline } from '../store/conditions';
 
-/** `found` is null while loading and after a failure, so that old results never pass for current ones. */
+/** `found` is null while loading and after a failure, so that old results are never shown as current. */
 type Nearby<T> = { query: UseQueryResult<unknown>; found: Found<T & { miles: number }> | null };
 
 /** Searches while its screen is in front, and again on each return to it. */
@@ -20,7 +20,7 @@ export function useNearby<T extends Point, Radius extends number>(
   radiusMi: Radius,
 ): Nearby<T> {
   const query = useQuery({
-    // With the connection in the key, losing it brings the error and regaining it brings the results.
+    // The connection is part of the key, so that the search runs again when it is lost or regained.
     queryKey: ['nearby', name, roundToCell(center), radiusMi, useIsOnline()],
     queryFn: () => search(center, radiusMi),
     enabled: useIsFocused(),

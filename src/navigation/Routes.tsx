@@ -27,7 +27,7 @@ const stack = createNativeStackNavigator({
 
 export const Routes = createStaticNavigation(stack);
 
-// Types `useNavigation()` in the layers below without their importing this one.
+// Gives `useNavigation()` its types, so that screens need not import this file.
 declare global {
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type

@@ -24,7 +24,7 @@ import { useStartUp } from './useStartUp';
 
 const Frame = IS_SAMPLE_DATA ? SampleDataMark : Fragment;
 
-/** A component of its own, so that a new fix does not draw the whole app again. */
+/** A separate component, so that a new location fix does not re-render the whole app. */
 function RememberState(): null {
   useRememberState();
   return null;

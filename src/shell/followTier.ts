@@ -35,7 +35,7 @@ export function followTier(): () => void {
       if (standing !== before.standing) onStanding(standing, before.standing);
     }),
     conditions.store.subscribe(({ now, isOnline }, before) => {
-      // The expiry's own timer stands still while a phone sleeps.
+      // Timers pause while a phone sleeps, so the expiry is also checked whenever the clock moves on.
       if (now !== before.now) watchExpiry();
       if (isOnline && !before.isOnline) void checkEntitlement();
     }),

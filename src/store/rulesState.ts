@@ -70,7 +70,7 @@ export function undoPick(kind: PlaceKind, here: Whereabouts | null): void {
   save({ last, picks: pickAt(rest, kind, here) === null ? rest : NO_PICKS });
 }
 
-/** Notes the phone's state, and forgets a pick that the place has left behind. */
+/** Records the phone's state, and forgets a pick that no longer holds at `here`. */
 export function notePlace(kind: PlaceKind, here: Whereabouts | null): void {
   if (!isReady()) return;
   const before = useKnownStates.getState();

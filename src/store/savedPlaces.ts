@@ -12,7 +12,7 @@ import { isSubscriber } from './tier';
 // Lets the badge be drawn first, and batches replies that arrive together into one write.
 const SAVE_DELAY_MS = 100;
 
-/** Files are numbered in the order written, so that a name tells nothing of a place. */
+/** Files are numbered in the order written, so that a file's name reveals no location. */
 const fileNames = new WeakMap<Snapshot, string>();
 const numberOf = (name: string): number => Number(/^(\d+)\.json$/.exec(name)?.[1] ?? 0);
 
@@ -26,7 +26,7 @@ function reportOnce(): void {
   hasReportedFailure = true;
 }
 
-/** A file that is damaged or unreadable costs only its own place. */
+/** Skips a file that is damaged or unreadable, and returns the rest. */
 async function readSnapshots(): Promise<Snapshot[]> {
   unreadFiles = null;
   const names = listFiles()

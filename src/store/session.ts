@@ -45,7 +45,7 @@ export async function forgetSession(): Promise<void> {
   await storedSession.remove().catch(() => reportFailure(t('account.notForgotten')));
 }
 
-/** Runs a request with the token, and forgets a token that the server no longer takes. */
+/** Runs a request with the token, and forgets a token that the server no longer accepts. */
 export async function asUser<T>(request: (token: string) => Promise<T>): Promise<T> {
   const session = await currentSession();
   const signedOut = new BackendError('signed_out', t('backend.signedOut'));

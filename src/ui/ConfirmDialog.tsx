@@ -17,7 +17,7 @@ type Props = {
   error?: string;
 };
 
-/** Confirms a destructive action. Once that is under way it cannot be called back, so the sheet stays for the result. */
+/** Confirms a destructive action. It cannot be canceled once started, so the sheet stays open for the result. */
 export function ConfirmDialog({ title, body, confirmLabel, onConfirm, onCancel, busy, error }: Props): ReactElement {
   return (
     <Sheet title={title} onClose={() => busy || onCancel()} testID="confirm.sheet">

@@ -36,7 +36,7 @@ type Props = PropsWithChildren<{
 // A title that cannot scroll away keeps to one line on a small phone.
 const MAX_PINNED_TITLE_SCALE = 1.15;
 
-/** How far down the window a view starts, which the keyboard's avoidance must be told. */
+/** The view's distance from the top of the window, which KeyboardAvoidingView needs as its offset. */
 function useTopOnScreen(): { top: number; ref: RefObject<View | null>; onLayout: () => void } {
   const ref = useRef<View>(null);
   const [top, setTop] = useState(0);
@@ -91,7 +91,7 @@ export function Page(props: Props): ReactElement {
             ref={scrollRef}
             contentContainerStyle={column}
             keyboardShouldPersistTaps="handled"
-            // A keyboard can only scroll what it can focus.
+            // In a browser, the arrow keys scroll only an element that can take focus.
             tabIndex={Platform.OS === 'web' ? 0 : undefined}
             refreshControl={pull && <RefreshControl {...pull} tintColor={palette.primary} colors={[palette.primary]} />}
           >
@@ -131,7 +131,7 @@ export function PageTitle({ title, subtitle, caption, action, maxScale }: TitleP
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  // A list pads its own end, or its rows would be cut off short of the page's.
+  // A list has its own bottom padding. Padding here would clip its rows above the page's edge.
   toTheEdge: { paddingBottom: 0 },
   column: { width: '100%', maxWidth: PAGE_MAX_WIDTH, alignSelf: 'center', padding: SPACE.lg, gap: SPACE.lg },
   dense: { paddingTop: SPACE.sm, gap: SPACE.md },

@@ -25,7 +25,7 @@ export function RowList({ children, testID }: PropsWithChildren<{ testID?: strin
 
 type Props = {
   label: string;
-  /** Someone's own words, cut short to keep the row small. */
+  /** A user's text, truncated to keep the row small. */
   excerpt?: string;
   hint?: string;
   icon?: IconName;
@@ -35,7 +35,7 @@ type Props = {
 };
 
 const EXCERPT_LINES = 3;
-// Above this, the words need the icon's room.
+// Above this text scale, the icon is hidden to make room for the label.
 const ICON_MAX_SCALE = 1.5;
 
 export function LinkRow({ label, excerpt, hint, icon, trailing = 'chevron-right', ...rest }: Props): ReactElement {

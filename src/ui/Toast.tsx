@@ -25,7 +25,7 @@ export function ToastOutlet(): ReactElement | null {
       key={text}
       visible
       elevation={0}
-      // As a prop, to replace Paper's own, with which the words would swallow a tap on the button beneath.
+      // Overrides Paper's default, with which the toast would block taps on what is beneath it.
       pointerEvents="none"
       duration={SHOWN_MS}
       onDismiss={() => useToast.setState({ text: null })}

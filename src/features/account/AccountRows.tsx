@@ -48,7 +48,7 @@ export function SignOutRow({ session }: { session: Session }): ReactElement {
 export function DeleteAccountRow(): ReactElement {
   const session = useSession();
   const { run } = useSignInGate();
-  // The question belongs to one session, so that it does not stay open for whoever signs in next.
+  // The dialog is tied to one session, so that it does not stay open for whoever signs in next.
   const [askedOf, setAskedOf] = useState<typeof session>(null);
   const deletion = useMutation({
     mutationFn: () => asUser(deleteAccount),

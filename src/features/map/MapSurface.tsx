@@ -19,7 +19,7 @@ const toLatLng = ({ lat, lon }: Point): LatLng => ({ latitude: lat, longitude: l
 
 const isSystemPin = ({ tag, count }: Pin): boolean => tag === undefined && count === undefined;
 
-// A marker's event has no position in the window.
+// A marker's press event has no window coordinates, so the whole window is shielded.
 const withoutEvent = (onPress: () => void) => (): void => onPress();
 
 export function MapSurface(props: SurfaceProps): ReactElement {
@@ -38,7 +38,7 @@ export function MapSurface(props: SurfaceProps): ReactElement {
       style={StyleSheet.absoluteFill}
       initialRegion={{ ...toLatLng(center), latitudeDelta: latDeg, longitudeDelta: lonDeg }}
       mapType={look === 'spot' ? 'hybrid' : 'standard'}
-      // A map that is only looked at must not catch the swipe that scrolls its page.
+      // A read-only map must not capture the swipe that scrolls its page.
       scrollEnabled={look === 'search' || onMove !== undefined}
       rotateEnabled={false}
       pitchEnabled={false}

@@ -14,7 +14,7 @@ import { PinFace } from './PinFace';
 // Any larger, and the caption takes the pins' room.
 const MAX_CAPTION_SCALE = 1.2;
 
-/** react-native-maps has no web version, so a browser gets the pins in their places and nothing under them. */
+/** react-native-maps has no web version, so a browser shows the pins on a blank background. */
 export function MapSurface(props: SurfaceProps): ReactElement {
   const { label, center, radiusMi, look, onMove } = props;
   const palette = usePalette();

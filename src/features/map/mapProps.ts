@@ -16,7 +16,7 @@ export type Pin = {
 
 export type MapProps = {
   label: string;
-  /** The first view shows this much. Give the map a new `key` to move it. */
+  /** With `radiusMi`, the area shown at first. Give the map a new `key` to move it. */
   center: Point;
   radiusMi: number;
   /** `search` rings the area searched, since nothing is known beyond it. `spot` is a close satellite view. */

@@ -38,7 +38,7 @@ type Props<T> = {
 
 const VIEWS = ['map', 'list'] as const;
 
-// Small batches and a short window keep each task brief while a long list scrolls.
+// Renders few rows at a time, so that a long list scrolls smoothly.
 const PACING = { initialNumToRender: 8, maxToRenderPerBatch: 4, updateCellsBatchingPeriod: 16, windowSize: 5 };
 
 /** Search results as a map or a list. The controls scroll with them, so that large text leaves room. */

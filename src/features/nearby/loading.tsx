@@ -15,11 +15,11 @@ import { AppText } from '../../ui/AppText';
 type Props = {
   query: UseQueryResult<unknown>;
   loading?: string;
-  /** What the failure means, ahead of its cause. */
+  /** What the failure means for the user. It is shown before the cause. */
   failed?: string;
 };
 
-/** Stands in for server data that is not here: a spinner, or the error with its retry. */
+/** Shown in place of server data: a spinner while it loads, or the error with a retry. */
 export function Pending({ query, loading, failed = '' }: Props): ReactElement {
   if (!query.isError || query.isFetching) return <Spinner label={loading} />;
   return <ErrorMessage message={`${failed} ${explain(query.error)}`.trim()} onRetry={() => void query.refetch()} />;
@@ -37,7 +37,7 @@ export function usePullToRefresh(): { refreshing: boolean; onRefresh: () => void
   return { refreshing, onRefresh };
 }
 
-/** For those who cannot pull: in a browser, over a map, or with a screen reader. */
+/** For where pull-to-refresh is not available: in a browser, over a map, or with a screen reader. */
 export function RefreshButton(): ReactElement {
   const isBusy = useIsFetching({ type: 'active' }) > 0;
   return <IconButton icon="refresh" label={t('nearby.refresh')} busy={isBusy} onPress={() => void reloadScreen()} />;

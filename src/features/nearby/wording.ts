@@ -17,7 +17,7 @@ export function withinText(radiusMi: number, units: Units, place?: string): stri
   return place === undefined ? t('nearby.within', { radius }) : t('nearby.withinOf', { radius, place });
 }
 
-/** Short facts on one line, less any that are absent. */
+/** Joins short facts into one line, skipping the absent ones. */
 export function factLine(...facts: (string | false | undefined)[]): string {
   return facts.filter(Boolean).join(' · ');
 }

@@ -28,7 +28,7 @@ function isSecondary({ basis }: Source): boolean {
   return basis !== 'law' && basis !== 'agency';
 }
 
-/** How far a rule rests on pages other than the law's or the agency's: in its main source, in another, or not at all. */
+/** Whether a rule relies on a page that is neither the law's nor the agency's: as its main source, as another, or not. */
 export function secondaryMark(rule: Rule): 'secondary' | 'partlySecondary' | null {
   if (isSecondary(rule)) return 'secondary';
   return rule.moreSources?.some(isSecondary) ? 'partlySecondary' : null;

@@ -26,7 +26,7 @@ function decode(): Outline[] {
   });
 }
 
-// Decoded on first use, so that start-up does not pay for it.
+// Decoded on first use, to keep start-up fast.
 let outlines: Outline[] | undefined;
 
 function milesTo(point: Point, { polygons }: Outline): number {

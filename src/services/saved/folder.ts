@@ -16,7 +16,7 @@ export function readFile(name: string): Promise<string> {
   return new File(folder(), name).text();
 }
 
-/** Whole or not at all: the file takes its name only once it is written. */
+/** Atomic: it writes a draft, then renames it. */
 export function writeNewFile(name: string, text: string): void {
   folder().create({ idempotent: true });
   const draft = new File(folder(), 'draft');

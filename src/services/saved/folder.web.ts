@@ -1,4 +1,4 @@
-// A browser has no expo-file-system. Each write to its own storage is whole or not at all.
+// A browser has no expo-file-system. A write to localStorage is atomic.
 const PREFIX = 'saved-places/';
 
 export function listFiles(): string[] {

@@ -32,7 +32,7 @@ async function download(
   const url = `${access.urls.tides}/mdapi/prod/webapi/stations.json?type=${type}`;
   const rows = readRows(rowSchema, readReply(replySchema, await getJson(access, url, signal)).stations);
   const stations = rows.map(({ id, name, lat, lng }) => ({ id, name: name.trim(), lat, lon: lng }));
-  // A full disk costs only another download next time.
+  // If this fails, the list is downloaded again next time.
   stored.write({ loadedAt: now, stations }).catch(() => null);
   return stations;
 }
@@ -49,7 +49,7 @@ export async function loadStations(
   const kept = await stored.read().catch(() => null);
   if (kept === null) return download(access, type, now, signal, stored);
   if (!isRecent(kept.loadedAt, now, LISTING_FRESH_MS)) {
-    // Stations hardly change, so the old copy serves meanwhile, and goes on serving if this fails.
+    // Stations hardly change, so the old copy is used while a new one downloads, and if that fails.
     withSourceLimit((ownSignal) => download(access, type, now, ownSignal, stored)).catch(() => null);
   }
   return kept.stations;

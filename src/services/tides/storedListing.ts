@@ -2,7 +2,7 @@ import { type StationListing, stationListingSchema } from '../../lib/tides/listi
 import { SOURCE_URLS } from '../addresses';
 import { type StoredValue, storedValue } from '../storedValue';
 
-// Keyed by its source, so that a stand-in's few stations never pass for NOAA's.
+// The key includes the source's URL, so that sample stations are never mistaken for NOAA's.
 function listingNamed(name: string): StoredValue<StationListing> {
   return storedValue(`${name} ${SOURCE_URLS.tides}`, 1, stationListingSchema);
 }
