@@ -1,8 +1,7 @@
 import { ROUTES } from '@paddling/contract';
 
 import { MINUTE_MS } from '../src/lib/time/span';
-import { HOME_POINT } from './support/app';
-import { EMAIL, expect, madeUpPhoto, milesAway, test } from './support/paddler';
+import { expect, madeUpPhoto, openOwnPosts, test } from './support/paddler';
 
 /** Taps a control twice, or `spot` if given, with the clock stopped, so that it is a double tap on any machine. */
 async function doubleTap(page, control, spot) {
@@ -21,13 +20,7 @@ test('the second half of a double tap presses nothing that the first put under t
   paddler,
 }) => {
   await page.clock.install();
-  const owner = await backend.signIn(EMAIL);
-  await owner.launches.create({ ...HOME_POINT, name: 'Mill race' });
-  await owner.hazards.create(milesAway(3));
-  await app.open();
-  await app.tab('Launches');
-  await paddler.tap(/^Sign in/);
-  await paddler.signIn();
+  await openOwnPosts({ app, backend, paddler });
 
   await test.step('a sheet that opens', async () => {
     await doubleTap(page, paddler.button(/^Delete account/));

@@ -6,7 +6,7 @@ import { BACKEND_URL } from '../src/services/addresses';
 import { HOME_POINT } from './support/app';
 import { MORNING } from './support/badge';
 import { inspect } from './support/inspect';
-import { EMAIL, expect, milesAway, test } from './support/paddler';
+import { expect, openOwnPosts, test } from './support/paddler';
 import { gate } from './support/sources';
 import { searchFor, subscribe } from './support/subscriber';
 
@@ -18,16 +18,6 @@ async function holdWrites(context) {
     await route.fallback();
   });
   return held;
-}
-
-async function openOwnPosts({ app, backend, paddler }) {
-  const owner = await backend.signIn(EMAIL);
-  await owner.launches.create({ ...HOME_POINT, name: 'Mill race' });
-  await owner.hazards.create(milesAway(3));
-  await app.open();
-  await app.tab('Launches');
-  await paddler.tap(/^Sign in/);
-  await paddler.signIn();
 }
 
 test('a deletion cannot be canceled, shows its failure, and is found to have worked after a lost reply', async ({

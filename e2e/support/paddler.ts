@@ -52,6 +52,17 @@ export function paddlerOn(page, backend) {
   };
 }
 
+/** Opens My Contributions, signed in as the owner of a launch and a hazard. */
+export async function openOwnPosts({ app, backend, paddler }) {
+  const owner = await backend.signIn(EMAIL);
+  await owner.launches.create({ ...HOME_POINT, name: 'Mill race' });
+  await owner.hazards.create(milesAway(3));
+  await app.open();
+  await app.tab('Launches');
+  await paddler.tap(/^Sign in/);
+  await paddler.signIn();
+}
+
 export const test = base.extend({
   paddler: ({ page, backend }, provide) => provide(paddlerOn(page, backend)),
   /** Another user, who posts straight to the server. */
