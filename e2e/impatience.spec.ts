@@ -3,7 +3,6 @@ import { pathTo, ROUTES } from '@paddling/contract';
 import { RAMP } from '../fixtures/scenarios';
 import { DAY_MS } from '../src/lib/time/span';
 import { BACKEND_URL } from '../src/services/addresses';
-import { HOME_POINT } from './support/app';
 import { MORNING } from './support/badge';
 import { inspect } from './support/inspect';
 import { expect, openOwnPosts, test } from './support/paddler';
