@@ -3,7 +3,8 @@ import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/gl
 import { RAMP, SCENARIOS } from '../fixtures/scenarios';
 import { expect, test } from './support/app';
 import { expectBadge, MORNING } from './support/badge';
-import { inspect } from './support/inspect';
+import { inspect, screenshot } from './support/inspect';
+import { expectSaved, subscribe } from './support/subscriber';
 
 const [TICK, BOLT] = ['check-circle', 'flash'].map((name) => String.fromCodePoint(glyphs[name]));
 
@@ -67,7 +68,7 @@ test('a calm morning before a windy afternoon is Red, and says when and why', as
     'Wind 14 mphPast the Yellow limit from 1 pm',
   ]);
   await expect(page.getByTestId('why.passed')).toContainText('No advisories · Air 68°F');
-  await expect(page.getByTestId('why.unchecked').last()).toHaveText('Current and river level');
+  await expect(page.getByTestId('why.unchecked').last()).toHaveText('Currents');
   await inspect(page, 'why');
   await page.getByRole('button', { name: 'Close' }).click();
   await expect(page.getByTestId('why.sheet')).toHaveCount(0);
@@ -127,6 +128,46 @@ test('a statement without an end has the same one on the card and in its detail,
   await expect(page.getByTestId('badge.advisory')).toContainText('Until 9:45 am');
   await page.getByTestId('badge.advisory').click();
   await expect(page.getByTestId('advisory.ends')).toHaveText('Until 9:45 am');
+});
+
+test("a flood still to come is Red now, with NWS's own start in its detail, and a far marine warning is elsewhere", async ({
+  page,
+  app,
+}) => {
+  const outline = [
+    [48.2, -122.6],
+    [48.3, -122.6],
+    [48.3, -122.5],
+  ].map(([lat, lon]) => ({ lat, lon }));
+  const alerts = [
+    { event: 'Flood Warning', on: 'land', from: 9, until: 30 },
+    { event: 'Special Marine Warning', on: 'water', until: 2, outline },
+  ];
+  await app.open({ scene: { ...RAMP, alerts }, time: MORNING });
+  await expectBadge(page, 'Red', 'Flood Warning');
+  await expect(page.getByTestId('badge.advisory')).toContainText([
+    'Read the advisoryUntil 3 pm tomorrow',
+    'Special Marine WarningElsewhere on this water',
+  ]);
+  await screenshot(page, 'home-flood.light');
+  await page.getByTestId('badge.advisory').first().click();
+  await expect(page.getByTestId('advisory.starts')).toHaveText('From 6 pm');
+  await expect(page.getByTestId('advisory.counts')).toContainText('It counts already');
+  await screenshot(page, 'advisory-flood.light');
+  await app.back();
+  await page.getByTestId('badge.advisory').last().click();
+  await expect(page.getByTestId('advisory.where')).toHaveText('Elsewhere on this water, so it is Yellow here');
+});
+
+test('reopened offline after its saved advisory has ended, Home says so', async ({ page, app }) => {
+  await app.open({ scene: { ...RAMP, alerts: [{ event: 'Gale Warning', on: 'water', until: 2 }] }, time: MORNING });
+  await subscribe(page);
+  await expectSaved(page);
+  await page.clock.setSystemTime('2027-05-12T13:00-07:00');
+  await app.reopenOffline();
+  await expect(page.getByTestId('advisories.card')).toContainText('The saved advisories have ended');
+  await page.getByTestId('advisories.card').scrollIntoViewIfNeeded();
+  await screenshot(page, 'home-saved-ended.light');
 });
 
 test('in the evening tomorrow shows beside today, and left open overnight it becomes today', async ({

@@ -10,19 +10,22 @@ test.skip(!hasShared, 'The recordings are not beside this clone');
 // Every place is far from the phone's own zone.
 test.use({ timezoneId: 'Pacific/Guam' });
 
-async function openRecording({ app, sources }, folder, { hoursLater = 0, changes = {} } = {}) {
+async function openRecording({ app, sources }, folder, { hoursLater = 0, changes = {}, gauge, textScale } = {}) {
   const { time, place } = RECORDED[folder];
   const replies = { ...repliesOf(folder), ...changes };
   sources.override = (url) => (url.hostname === 'api.weather.gov' ? replay(replies, url) : undefined);
-  await app.open({ scene: { place: { city: 'Sample', state: 'US', ...place } }, time: time + hoursLater * HOUR_MS });
+  const now = time + hoursLater * HOUR_MS;
+  // A grid's later days are read as if it had just been issued.
+  if (hoursLater > 16) replies.grid.properties.updateTime = new Date(now - HOUR_MS).toISOString();
+  await app.open({ scene: { place: { city: 'Sample', state: 'US', ...place }, gauge }, time: now, textScale });
 }
 
 // The raw figures behind these are beside the same cases in __tests__/services/nws/recordings.test.ts.
 const AT_RECORDED_TIME = [
-  ['tuscaloosa-2024-02-23', 'Red', 'Gusts 21 mph', /^Near Tuscaloosa, AL · Checked 1(:\d\d)? pm$/],
-  ['cedar-rapids-2024-05-21', 'Red', 'Gusts 38 mph', /^Near Cedar Rapids, IA · Checked 2(:\d\d)? pm$/],
-  ['taunton-2026-07-15', 'Red', 'Gusts 21 mph', /^Near Norton Center, MA · Checked 4(:\d\d)? pm$/],
-  ['seattle-2026-03-04', 'Yellow', 'Precipitation 91%', /^Near Seattle, WA · Checked 2(:\d\d)? pm$/],
+  ['tuscaloosa-2024-02-23', 'Red', 'Gusts 21 mph', /^Near Tuscaloosa, AL · Checked 1(:\d\d)?\spm$/],
+  ['cedar-rapids-2024-05-21', 'Red', 'Gusts 38 mph', /^Near Cedar Rapids, IA · Checked 2(:\d\d)?\spm$/],
+  ['taunton-2026-07-15', 'Red', 'Gusts 21 mph', /^Near Norton Center, MA · Checked 4(:\d\d)?\spm$/],
+  ['seattle-2026-03-04', 'Yellow', 'Precipitation 91%', /^Near Seattle, WA · Checked 2(:\d\d)?\spm$/],
 ];
 
 for (const [folder, level, reason, footer] of AT_RECORDED_TIME) {
@@ -52,7 +55,7 @@ test('Cedar Rapids shows its Tornado Watch, its thunder and the next two days', 
 test("Taunton's evening is Green on its grid alone, with a Red tomorrow", async ({ page, app, sources }) => {
   await openRecording({ app, sources }, 'taunton-2026-07-15', { hoursLater: 6, changes: { alerts: { features: [] } } });
   await expectBadge(page, 'Green', 'Wind up to 3 mph');
-  await expect(page.getByTestId('tomorrow.card')).toContainText(/Red: Gusts 23\smph.*Green 5:2\d to 11\sam/);
+  await expect(page.getByTestId('tomorrow.card')).toContainText(/Red: Gusts 23\smph.*Green 5:2\d\sto\s11\sam/);
   await expect(page.getByTestId('hours.card')).toHaveCount(0);
   await inspect(page, 'home-recorded-taunton-night');
   await page.getByTestId('tomorrow.card').click();
@@ -89,3 +92,39 @@ test("Seattle's impossible 200 °C is a missing temperature", async ({ page, app
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   await inspect(page, 'home-recorded-seattle');
 });
+
+/** How many lines a word of some text is drawn on. */
+const lineCountOf = (text, word) =>
+  text.evaluate(({ firstChild }, word) => {
+    const [range, start] = [new Range(), firstChild.data.indexOf(word)];
+    range.setStart(firstChild, start);
+    range.setEnd(firstChild, start + word.length);
+    return range.getClientRects().length;
+  }, word);
+
+const NO_ALERTS = { alerts: { features: [] } };
+const COLD_AND_UP = { tempC: 9, upFt: 3, trend: 'rising' };
+
+for (const [name, size, textScale] of [
+  ['small', { width: 320, height: 568 }, 1],
+  ['large-text', { width: 390, height: 844 }, 2],
+]) {
+  test(`Cedar Rapids before dawn is Green with four cautions, and the gravest is in view: ${name}`, async ({
+    page,
+    app,
+    sources,
+  }) => {
+    await page.setViewportSize(size);
+    await openRecording({ app, sources }, 'cedar-rapids-2024-05-21', {
+      hoursLater: 86,
+      changes: NO_ALERTS,
+      gauge: COLD_AND_UP,
+      textScale,
+    });
+    await expect(page.getByTestId('badge.count')).toHaveText('4 cautions');
+    await expect(page.getByTestId('badge.caution')).toContainText(['thunderstorms', 'River up', 'Water 48°F', 'Dark']);
+    await expect(page.getByTestId('badge.caution').first()).toBeInViewport({ ratio: 1 });
+    expect(await lineCountOf(page.getByTestId('badge.caution').first(), 'thunderstorms')).toBe(1);
+    await inspect(page, `home-recorded-four-cautions-${name}`);
+  });
+}

@@ -49,7 +49,7 @@ test('acceptance 4: a searched zip code applies on Home, Forecast and Tides, wit
   await page.getByTestId('search.suggestion').first().click();
 
   await expectBadge(page, 'Yellow', 'Wind 11 mph');
-  await expect(page.getByTestId('page.caption')).toHaveText(/^Seattle, WA 98101 · Checked 9:1\d am$/);
+  await expect(page.getByTestId('page.caption')).toHaveText(/^Seattle, WA 98101 · Checked 9:1\d\sam$/);
   expect(sources.requests.findLast(({ searchParams }) => searchParams.has('point')).search).toMatch(/47\.6\d*,-122\.3/);
   await inspect(page, 'home-subscriber');
   await page.getByTestId('weather.card').click();

@@ -1,12 +1,12 @@
 import { RAMP, SCENARIOS } from '../fixtures/scenarios';
 import { expect, test } from './support/app';
-import { expectBadge, MORNING } from './support/badge';
+import { expectBadge, holdClock, MORNING } from './support/badge';
 import { inspect, screenshot } from './support/inspect';
 
 test('the gauge shows its name, distance, age and readings', async ({ page, app }) => {
   await app.open({ scene: RAMP, time: MORNING });
   const card = page.getByTestId('water.card');
-  await expect(card).toContainText('Temp 65°F · Level 4.37 ft · pH 7.8 · Oxygen 9.4 mg/L · Turbidity 3.1 FNU');
+  await expect(card).toContainText('Temp 65°F · Level 4.37 ft, steady · pH 7.8 · Oxygen 9.4 mg/L · Turbidity 3.1 FNU');
   await expect(card).toContainText('SAMPLE RIVER AT SEATTLE, WA, 2 mi away, 25 min ago. Provisional');
   await expect(page.getByTestId('badge.card')).not.toContainText('cold shock');
 });
@@ -34,10 +34,47 @@ test("USGS's limit fails the water card alone, and its retry recovers", async ({
   await app.open({ scene: SCENARIOS['water-limited'], time: MORNING });
   await expect(page.getByTestId('water.card')).toContainText('Unavailable, retry');
   await expectBadge(page, 'Green', 'Wind up to 6 mph');
+  await expect(page.getByTestId('badge.gap')).toHaveText([
+    'The river could not be checked',
+    'Water temperature could not be checked',
+  ]);
   await expect(page.getByTestId('tides.row')).toHaveCount(2);
   sources.scene = RAMP;
   await page.getByTestId('water.retry').click();
   await expect(page.getByTestId('water.readings')).toContainText('Temp 65°F');
+});
+
+test('a river that could not be checked is said to be so, and one retry finds that it is up', async ({
+  page,
+  app,
+  sources,
+}) => {
+  await page.setViewportSize({ width: 390, height: 1400 });
+  await app.open({ scene: { ...SCENARIOS['river-up'], ...SCENARIOS['river-unchecked'] }, time: MORNING });
+  await expect(page.getByTestId('badge.gap')).toHaveText('The river could not be checked');
+  await expect(page.getByTestId('water.readings')).toContainText(/Level [\d.]+\sft ·/);
+  await holdClock(page);
+  await screenshot(page, 'home-river-unchecked.light');
+  sources.scene = SCENARIOS['river-up'];
+  await page.getByTestId('water.card').getByText('Unavailable, retry').click();
+  await page.clock.resume();
+  await expect(page.getByTestId('badge.caution')).toHaveText('River up 3 ft and rising: expect fast water and debris');
+  await expect(page.getByTestId('water.readings')).toContainText(/Level [\d.]+\sft, rising/);
+  await expect(page.getByTestId('badge.gap')).toHaveCount(0);
+});
+
+test('failed names, stations and thermometers each keep a row with its retry, and the gauge its readings', async ({
+  page,
+  app,
+}) => {
+  await page.setViewportSize({ width: 390, height: 1500 });
+  const faults = { gaugeNames: 'down', stations: 'down', thermometer: 'down' };
+  await app.open({ scene: { ...RAMP, faults }, time: MORNING });
+  await expect(page.getByTestId('water.readings')).toContainText('Temp 65°F');
+  for (const row of ['water.card', 'weather.measured', 'thermometer.card']) {
+    await expect(page.getByTestId(row)).toContainText('Unavailable, retry');
+  }
+  await screenshot(page, 'home-readings-failed.light');
 });
 
 test('metric units and knots reach the badge, the weather, tides and water', async ({ page, app }) => {

@@ -1,9 +1,10 @@
 // Prints the badge for a point, through the app's own controller and rules.
 import { summarizeCard } from '../src/features/badge/cardSummary';
 import { explain } from '../src/features/badge/explanation';
-import { noticeDetail, placeLabel, waveText } from '../src/features/badge/phrases';
+import { noticeDetail, placeLabel, heightText } from '../src/features/badge/phrases';
+import { judgedRiver } from '../src/features/badge/unchecked';
 import { comingTideText, stationText, tideHeightText } from '../src/features/tides/wording';
-import { gaugeText, readingText } from '../src/features/water/wording';
+import { gaugeText, readingTexts } from '../src/features/water/wording';
 import { t } from '../src/i18n';
 import { formatDistance, formatTemperature, type Local } from '../src/i18n/format';
 import { readCoordinates } from '../src/lib/geo/coordinateText';
@@ -21,7 +22,7 @@ function section(title: string, lines: string[]): string[] {
 }
 
 function badgeLines(view: ConditionsView, local: Local): string[] {
-  const { outlook, site, waterTemp } = view;
+  const { outlook, site } = view;
   const summary = summarizeCard(view, local);
   if (summary === null) return [t('badge.offline')];
   const { word, reason, timing, window, measured, gaps, cautions } = summary;
@@ -37,7 +38,7 @@ function badgeLines(view: ConditionsView, local: Local): string[] {
     site && `${placeLabel(null, site) ?? '?'} (${site.zone})`,
   ].filter((line) => typeof line === 'string');
   if (outlook.state !== 'judged') return card;
-  const { fired, passed, sources, unchecked } = explain(outlook, waterTemp, local);
+  const { fired, passed, sources, unchecked } = explain(outlook, view, local);
   return [
     ...card,
     ...section(
@@ -60,15 +61,24 @@ function tideLines({ sources: { tides }, site }: ConditionsView, local: Local): 
   ];
 }
 
-function waterLines({ outlook, gauge, waterTemp }: ConditionsView, local: Local): string[] {
+function riverLine(view: ConditionsView, { units }: Local): string {
+  const river = judgedRiver(view);
+  if (river === null) return view.sources.river.state === 'live' ? 'River not judged here' : 'River not checked';
+  const rise = river.upFt === null ? 'not up on its past week' : `up ${heightText(river.upFt, units)}`;
+  return `River ${rise}, at ${river.name}`;
+}
+
+function waterLines(view: ConditionsView, local: Local): string[] {
+  const { outlook, gauge, waterTemp } = view;
   const { units } = local;
   const waveFt = (outlook.state === 'judged' ? outlook.today.hours[0]?.waveFt : null) ?? null;
   const temp =
     waterTemp && `${formatTemperature(waterTemp.tempF, units)}, ${formatDistance(waterTemp.miles, units)} away`;
   return [
     `Temperature ${temp ?? 'unknown'}`,
-    `Waves ${waveFt === null ? 'unknown' : waveText(waveFt, units)}`,
-    ...(gauge ? [gaugeText(gauge, local), ...gauge.readings.map((reading) => readingText(reading, units))] : []),
+    `Waves ${waveFt === null ? 'unknown' : heightText(waveFt, units)}`,
+    riverLine(view, local),
+    ...(gauge ? [gaugeText(gauge, local), ...readingTexts(gauge, units)] : []),
   ];
 }
 

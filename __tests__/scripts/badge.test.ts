@@ -50,6 +50,7 @@ test.concurrent.each([
   ['waves', /Waves up to 4 ft.*Waves 4 ft/s],
   ['cautions', /Water 45°F: cold shock .*\nWest wind can push you away from the shore.*Water temperature from NOAA/s],
   ['iced-lake-gauge', /Surface elevation \(ice\)/],
+  ['river-up', /River up 3 ft and rising: expect.*River level from USGS.*River up 3 ft, at.*Level [\d.]+ ft, rising/s],
   ['no-gauge', /Temperature unknown/],
 ])('it reports the scenario %s', async (name, expected) => {
   const { lat, lon } = SCENARIOS[name].place;

@@ -17,9 +17,7 @@ export function formatNumber(value: number): string {
   return String(value).replace('-', '−');
 }
 
-/** Rounded to a whole °F first, as it is judged, so that one reading gives one figure wherever it is shown. */
-export const formatTemperature = (tempF: number, units: Units): string =>
-  formatAmount(temperatureIn(Math.round(tempF), units));
+export const formatTemperature = (tempF: number, units: Units): string => formatAmount(temperatureIn(tempF, units));
 export const formatDistance = (miles: number, units: Units): string => formatAmount(distanceIn(miles, units));
 
 /** "3 pm" or "3:05 pm". */
@@ -85,10 +83,14 @@ export function formatAge(instant: number, now: number): string {
   return t('time.daysAgo', { count: Math.floor(age / DAY_MS) });
 }
 
-const FIGURE_AND_UNIT = /(\d) (?=(?:[ap]m|mph|km\/h|kn|mi|km|ft|m|h|min|mg\/L|FNU)\b)/g;
-const DATE = /\b([A-Z][a-z]{2},) ([A-Z][a-z]{2}) (?=\d)/g;
+const FIGURE_AND_UNIT = /\d (?=(?:[ap]m|mph|km\/h|kn|mi|km|ft|m|h|min|mg\/L|FNU)\b)/g;
+const HOUR_RANGE = /\d to \d/g;
+const DATE = /\b[A-Z][a-z]{2}, [A-Z][a-z]{2} \d/g;
 
 /** For drawing: no time, date or figure in the text can break across lines. */
 export function unbroken(text: string): string {
-  return text.replace(FIGURE_AND_UNIT, '$1\u00a0').replace(DATE, '$1\u00a0$2\u00a0');
+  return [FIGURE_AND_UNIT, HOUR_RANGE, DATE].reduce(
+    (joined, pattern) => joined.replace(pattern, (match) => match.replace(/ /g, '\u00a0')),
+    text,
+  );
 }

@@ -5,7 +5,7 @@ import { AdvisoryDetail } from '../features/advisories/AdvisoryDetail';
 import { WithView } from '../features/sources/SourceStates';
 import { Page } from '../ui/Page';
 
-type Props = StaticScreenProps<{ event: string; start: number }>;
+type Props = StaticScreenProps<{ event: string; start: number; isElsewhere: boolean }>;
 
 export function AdvisoryScreen({ route }: Props): ReactElement {
   return (

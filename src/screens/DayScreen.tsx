@@ -1,6 +1,8 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useLayoutEffect } from 'react';
 
+import { summarizeCard } from '../features/badge/cardSummary';
+import { noticeKey } from '../features/badge/phrases';
 import { summarizeDay } from '../features/badge/summary';
 import { AdvisoryLink, DayLines } from '../features/badge/SummaryLines';
 import { HourTable } from '../features/forecast/HourTable';
@@ -31,16 +33,17 @@ export function DayScreen({ route }: Props): ReactElement {
         <LockedDaysRow />
       ) : (
         <WithForecast>
-          {(evidence) => {
+          {(evidence, view) => {
             const day = judgeDay(evidence, daysAhead);
+            const summary = (daysAhead === 0 && summarizeCard(view, local)) || summarizeDay(day, evidence, local);
             const notices = evidence.notices.filter((notice) => overlaps(notice, day.span));
             return (
               <>
                 <Panel>
-                  <DayLines summary={summarizeDay(day, evidence, local)} id="day" />
+                  <DayLines summary={summary} id="day" />
                   {notices.map((notice) => (
                     <AdvisoryLink
-                      key={`${notice.event} ${notice.start}`}
+                      key={noticeKey(notice)}
                       notice={notice}
                       local={local}
                       isReason={day.reason?.kind === 'advisory' && day.reason.notice === notice}

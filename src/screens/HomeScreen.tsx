@@ -7,7 +7,7 @@ import { PlaceChip } from '../features/search/PlaceChip';
 import { WithView } from '../features/sources/SourceStates';
 import { useLocalTime } from '../hooks/useLocalTime';
 import { t } from '../i18n';
-import { formatClockAndDay } from '../i18n/format';
+import { formatClockAndDay, unbroken } from '../i18n/format';
 import { sunOn } from '../lib/sun/daylight';
 import { localDay } from '../lib/time/zone';
 import { conditions, type ConditionsView, reloadByUser, useIsBusy, useView } from '../store/conditions';
@@ -19,7 +19,7 @@ function subtitleOf(view: ConditionsView | null): string {
   const { outlook, place, site, now } = view;
   const checked =
     outlook.state === 'judged' &&
-    t('badge.checked', { time: formatClockAndDay(outlook.checkedAt, now, outlook.evidence.zone) });
+    t('badge.checked', { time: unbroken(formatClockAndDay(outlook.checkedAt, now, outlook.evidence.zone)) });
   return [placeLabel(place.name, site), checked].filter(Boolean).join(' · ');
 }
 

@@ -4,7 +4,20 @@ import { spoken, spokenInFull, summarize, summarizeDay } from '../../../src/feat
 import { readingText } from '../../../src/features/water/wording';
 import { judgeDay } from '../../../src/lib/badge/day';
 import { viewOf } from '../../../src/store/conditions/view';
-import { advisory, at, card, failed, inWords, localOf, NOW, outlook, spell, stateOf } from '../../support/badge';
+import {
+  advisory,
+  at,
+  AWAITED,
+  card,
+  failed,
+  inWords,
+  localOf,
+  NOW,
+  outlook,
+  REFUSED,
+  spell,
+  stateOf,
+} from '../../support/badge';
 
 const UTQIAGVIK = { point: { lat: 71.29, lon: -156.79 }, zone: 'America/Anchorage' };
 const INDIANAPOLIS = { point: { lat: 39.77, lon: -86.16 }, zone: 'America/Los_Angeles' };
@@ -118,7 +131,8 @@ describe('cautions', () => {
   });
 
   function withRiver(river, given = {}, daysAhead = 0) {
-    const evidence = { ...outlook(given).evidence, river: { ...RIVER, ...river } };
+    const slots = { ...given.slots, river: { value: [{ ...RIVER, time: given.now ?? NOW, ...river }] } };
+    const { evidence } = outlook({ ...given, slots });
     return summarizeDay(judgeDay(evidence, daysAhead), evidence, localOf(given));
   }
 
@@ -157,10 +171,16 @@ describe('cautions', () => {
 
   test('that need no forecast show without one', () => {
     const given = { now: at(19), listed: [advisory('Dense Fog Advisory', { ends: at(21) })] };
-    const view = viewOf(stateOf({ ...given, slots: { ...COLD_AT_DUSK, forecast: failed('refused') } }));
+    const view = viewOf(
+      stateOf({
+        ...given,
+        slots: { ...COLD_AT_DUSK, river: { value: [{ ...RIVER, time: at(19) }] }, forecast: failed('refused') },
+      }),
+    );
     expect(inWords(summarizeCard(view, localOf(given)))).toMatchObject({
       word: 'Insufficient data',
       cautions: [
+        'River up 3 ft and rising: expect fast water and debris',
         COLD_WATER,
         'Fog or low visibility, now until at least 9 pm',
         'Dark after 8:36 pm: show a white light',
@@ -198,7 +218,7 @@ test("the card says when only the land's wind is judged", () => {
 describe('Why', () => {
   function why(given) {
     const view = viewOf(stateOf(given));
-    return explain(view.outlook, view.waterTemp, localOf(given));
+    return explain(view.outlook, view, localOf(given));
   }
 
   test('gives the rules that fired first, the worst leading, each with its value, hours and limit', () => {
@@ -242,16 +262,84 @@ describe('Why', () => {
       'Gusts unavailable',
       'Precipitation chance unavailable',
       'Cloud cover unavailable, so UV assumes a clear sky',
-      'No current wind reading within 10 mi',
+      'Measured wind: no station within 10 mi reports it',
       'Waves: there is no forecast of them here',
       'Wind off the shore: the map shows no open water within 1 mi',
       'Water temperature: nothing nearby reports it',
-      'Current and river level',
+      'The river: no stream gauge nearby has a week of readings',
+      'Currents',
     ]);
   });
 
-  test('with everything checked, still says what is never judged', () => {
-    const { passed, unchecked } = why({ across: {}, station: { windMph: 3 }, slots: COLD });
-    expect([passed[0], unchecked]).toEqual(['No advisories', ['Current and river level']]);
+  test('with everything checked, names the river and still says what is never judged', () => {
+    const slots = { ...COLD, river: { value: [{ ...RIVER, upFt: null }] } };
+    const { passed, sources, unchecked } = why({ across: { waveFt: 1 }, station: { windMph: 3 }, slots });
+    expect(sources).toContain('River level from USGS at Green River, 4 mi away, just now');
+    expect([passed[0], unchecked]).toEqual([
+      'No advisories',
+      ['A river that has been high all week, and routine dam releases', 'Currents'],
+    ]);
+  });
+
+  test.each([
+    ['failed', failed('refused'), false, 'could not be checked'],
+    ['failed, for a subscriber', REFUSED, true, 'could not be checked'],
+    ['is awaited', AWAITED, false, 'not checked yet'],
+  ])('never says "none here" of a source that %s', (_name, slot, isSubscriber, words) => {
+    const slots = Object.fromEntries(
+      ['station', 'otherSide', 'water', 'thermometer', 'river'].map((name) => [name, slot]),
+    );
+    const { unchecked } = why({ weather: { gustMph: 30 }, slots, isSubscriber });
+    const subjects = [
+      'Measured wind',
+      'Waves',
+      'Water temperature from USGS',
+      'Water temperature from NOAA',
+      'The river',
+    ];
+    expect(unchecked.slice(-6, -1)).toEqual(subjects.map((subject) => `${subject} ${words}`));
+  });
+
+  test('says why a warning is only Yellow when it is drawn elsewhere on this water', () => {
+    const outline = [
+      [
+        [-122.6, 48.2],
+        [-122.6, 48.3],
+        [-122.5, 48.3],
+      ],
+    ];
+    const [rule] = why({ listed: [advisory('Special Marine Warning', { ends: at(11), outline })] }).fired;
+    expect(rule).toMatchObject({
+      when: 'Elsewhere on this water · Until 11 am',
+      limit: 'Yellow, since it is drawn for another part of this water.',
+    });
+  });
+});
+
+describe('a Green card says what could not be checked', () => {
+  const DOWN = failed('refused');
+  const WARM = { value: { gauges: [{ ...gauge, readings: [{ parameter: 'temp', value: 70, time: NOW }] }] } };
+  const [NO_RIVER, NO_TEMP] = ['The river could not be checked', 'Water temperature could not be checked'];
+
+  test.each([
+    ['nothing reports', {}, []],
+    ['USGS is down', { water: DOWN, river: DOWN }, [NO_RIVER, NO_TEMP]],
+    ["only the river's week failed", { water: WARM, river: DOWN }, [NO_RIVER]],
+    ['a warm reading is held through a failure', { water: { ...WARM, ...REFUSED } }, [NO_TEMP]],
+    [
+      'a warm gauge, and NOAA down',
+      { water: WARM, thermometer: DOWN },
+      ['Water temperature could only partly be checked'],
+    ],
+    ['the cautions are held', { water: { ...COLD.water, ...REFUSED }, river: { value: [RIVER], ...REFUSED } }, []],
+    ['the replies are on their way', { water: AWAITED, river: AWAITED }, []],
+    ['USGS waits for a drive to stop', { river: { ...AWAITED, pending: false } }, ['The river not checked yet']],
+  ])('when %s', (_name, slots, gaps) => {
+    expect(summarizeCard(viewOf(stateOf({ slots })), localOf())).toMatchObject({ level: 'green', gaps });
+  });
+
+  test('and a Yellow one leaves it to Why', () => {
+    const view = viewOf(stateOf({ weather: { windMph: 12 }, slots: { water: DOWN, river: DOWN } }));
+    expect(summarizeCard(view, localOf()).gaps).toEqual([]);
   });
 });

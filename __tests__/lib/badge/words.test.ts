@@ -205,6 +205,6 @@ test('the tallest bar has its figure, and no figure touches another or a taller 
 
 test('no time, date or figure can break across lines', () => {
   expect(unbroken('Gusts 35 km/h from 5 to 7 pm on Fri, Jan 8, 2 mi away').replaceAll('\u00a0', '~')).toBe(
-    'Gusts 35~km/h from 5 to 7~pm on Fri,~Jan~8, 2~mi away',
+    'Gusts 35~km/h from 5~to~7~pm on Fri,~Jan~8, 2~mi away',
   );
 });

@@ -192,7 +192,7 @@ describe('the order in which replies arrive', () => {
           const [shown, local] = [world.outlook(), localOf({ now: Date.now(), place })];
           const words = [
             summarize(shown, local),
-            shown.state === 'judged' && explain(shown, null, local),
+            shown.state === 'judged' && explain(shown, world.view(), local),
             shown.notices.map((notice) => noticeDetail(notice, local)),
           ];
           world.stop();

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useLocalTime } from '../../hooks/useLocalTime';
 import { t } from '../../i18n';
-import { formatClockAndDay } from '../../i18n/format';
+import { formatClockAndDay, unbroken } from '../../i18n/format';
 import type { ConditionsView } from '../../store/conditions';
 import { EmptyView } from '../../ui/EmptyView';
 import { Panel } from '../../ui/Panel';
@@ -11,44 +11,61 @@ import { Spinner } from '../../ui/Spinner';
 import { AppText } from '../../ui/AppText';
 import { LevelShape, toneOf } from '../badge/LevelShape';
 import { SourceNote } from '../sources/SourceStates';
-import { StaleBanner } from '../sources/StaleBanner';
+import { isUnderBanner, StaleBanner } from '../sources/StaleBanner';
 
-type Props = { view: ConditionsView; event: string; start: number };
+type Props = { view: ConditionsView; event: string; start: number; isElsewhere: boolean };
 
 /** NWS wraps its text for a teleprinter. Paragraphs and list items keep their own lines. */
 function unwrap(text: string): string {
   return text.trim().replace(/(?<!\n)\n(?![\n*-])/g, ' ');
 }
 
-export function AdvisoryDetail({ view, event, start }: Props): ReactElement {
+export function AdvisoryDetail({ view, event, start, isElsewhere }: Props): ReactElement {
   const local = useLocalTime();
   const { state, notices } = view.outlook;
+  const clock = (instant: number): string => formatClockAndDay(instant, local.now, local.zone);
   const status = view.sources.advisories;
   // Each update has a new id and may have a new start, so follow the event itself.
   const [notice] = notices
     .filter((candidate) => candidate.event === event)
-    .sort((a, b) => Math.abs(a.start - start) - Math.abs(b.start - start));
+    .sort(
+      (a, b) =>
+        Number(a.isElsewhere !== isElsewhere) - Number(b.isElsewhere !== isElsewhere) ||
+        Math.abs(a.start - start) - Math.abs(b.start - start),
+    );
   if (notice === undefined && state === 'checking') return <Spinner />;
+  const note = (
+    <SourceNote view={view} source="advisories" title={t('advisories.title')} loading={t('advisories.checking')} />
+  );
   if (notice === undefined) {
-    return <EmptyView icon="bell-off-outline" title={t('advisories.gone')} body={t('advisories.goneBody')} />;
+    const isListed = 'value' in status && status.value.listings.some(({ advisory }) => advisory.event === event);
+    const title = t(isListed ? 'advisories.ended' : 'advisories.gone');
+    return (
+      <>
+        {note}
+        <EmptyView icon="bell-off-outline" title={title} body={t('advisories.goneBody')} />
+      </>
+    );
   }
 
+  // A flood counts from when it was sent, which can be long before the start that NWS gives it.
+  const givenStart = Math.min(...notice.messages.map((message) => message.start));
   const facts = [
     { id: 'severity', value: notice.severity },
-    { id: 'starts', value: t('advisories.from', { from: formatClockAndDay(notice.start, local.now, local.zone) }) },
+    { id: 'starts', value: t('advisories.from', { from: clock(givenStart) }) },
     {
       id: 'ends',
-      value: notice.isEndKnown
-        ? t('advisories.until', { until: formatClockAndDay(notice.end, local.now, local.zone) })
-        : t('advisories.untilNotice'),
+      value: notice.isEndKnown ? t('advisories.until', { until: clock(notice.end) }) : t('advisories.untilNotice'),
     },
+    { id: 'counts', value: givenStart > local.now && notice.start < givenStart ? t('advisories.countsNow') : '' },
     { id: 'water', value: notice.waters.join('; ') },
+    { id: 'where', value: notice.isElsewhere ? t('advisories.elsewhereInFull') : '' },
   ] as const;
   const texts = new Map(notice.messages.map((message) => [`${message.description} ${message.instruction}`, message]));
   return (
     <>
-      {status.state === 'saved' && status.because === 'offline' && <StaleBanner view={view} saved={status} />}
-      <SourceNote view={view} source="advisories" title={t('advisories.title')} loading={t('advisories.checking')} />
+      {status.state === 'saved' && isUnderBanner(view, status) && <StaleBanner view={view} saved={status} />}
+      {note}
       <Panel tone={toneOf(notice.level)}>
         <LevelShape level={notice.level} size={32} />
         <AppText kind="value" role="heading" aria-level={2}>
@@ -62,7 +79,7 @@ export function AdvisoryDetail({ view, event, start }: Props): ReactElement {
                 {t(`advisories.${id}`)}
               </AppText>
               <AppText kind="strong" testID={`advisory.${id}`}>
-                {value}
+                {unbroken(value)}
               </AppText>
             </View>
           ))}

@@ -1,4 +1,3 @@
-import isEqual from 'fast-deep-equal';
 import { type ReactElement, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
@@ -6,6 +5,7 @@ import { useLocalTime } from '../../hooks/useLocalTime';
 import { t } from '../../i18n';
 import { unbroken } from '../../i18n/format';
 import { type ConditionsView, reloadByUser, useIsBusy } from '../../store/conditions';
+import { useTextScale } from '../../theme/textScale';
 import { RADIUS, SPACE } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { ActionButton } from '../../ui/ActionButton';
@@ -17,11 +17,13 @@ import { AppText } from '../../ui/AppText';
 import { showLocationSettings } from '../location/LocationPrompt';
 import { summarizeCard } from './cardSummary';
 import { LevelShape, toneOf } from './LevelShape';
+import { noticeKey } from './phrases';
 import { canRetry, leadingCautions, noticesOnCard, spoken, type Summary, trailingCautions } from './summary';
 import { AdvisoryLink, CautionLines, GapLines, WindowLines } from './SummaryLines';
 import { WhySheet } from './WhySheet';
 
 const SHAPE_SIZE = 40;
+const COUNT_BESIDE_MAX_SCALE = 1.3;
 // Phones are told by an announcement, which a browser does not have.
 const LIVE = Platform.OS === 'web' ? 'polite' : undefined;
 
@@ -32,6 +34,7 @@ function Verdict({ summary, onWhy }: { summary: Summary; onWhy?: () => void }): 
   const { solid, onSolid } = palette[toneOf(level)];
   const cautions = leadingCautions(summary);
   const hasCautions = cautions.length > 0;
+  const isTextLarge = useTextScale().wanted > COUNT_BESIDE_MAX_SCALE;
   const face = (
     <>
       <View style={[styles.band, { backgroundColor: solid }]}>
@@ -41,7 +44,7 @@ function Verdict({ summary, onWhy }: { summary: Summary; onWhy?: () => void }): 
             {word}
           </AppText>
         </View>
-        <View style={styles.aside}>
+        <View style={hasCautions && isTextLarge ? styles.below : styles.aside}>
           {hasCautions && (
             <AppText kind="bold" color={onSolid} testID="badge.count">
               {t('badge.cautions', { count: cautions.length })}
@@ -93,7 +96,7 @@ function RetryButton(): ReactElement {
 }
 
 export function BadgeCard({ view }: { view: ConditionsView }): ReactElement {
-  const { outlook, waterTemp } = view;
+  const { outlook } = view;
   const palette = usePalette();
   const local = useLocalTime();
   const [isWhyOpen, setWhyOpen] = useState(false);
@@ -123,10 +126,10 @@ export function BadgeCard({ view }: { view: ConditionsView }): ReactElement {
           {summary && <WindowLines summary={summary} id="badge" />}
           {notices.map((notice) => (
             <AdvisoryLink
-              key={`${notice.event} ${notice.start}`}
+              key={noticeKey(notice)}
               notice={notice}
               local={local}
-              isReason={reason?.kind === 'advisory' && isEqual(reason.notice, notice)}
+              isReason={reason?.kind === 'advisory' && noticeKey(reason.notice) === noticeKey(notice)}
               testID="badge.advisory"
             />
           ))}
@@ -152,9 +155,7 @@ export function BadgeCard({ view }: { view: ConditionsView }): ReactElement {
           <CautionLines cautions={cautions} id="badge" />
         </View>
       )}
-      {isWhyOpen && (
-        <WhySheet outlook={outlook} waterTemp={waterTemp} summary={summary} onClose={() => setWhyOpen(false)} />
-      )}
+      {isWhyOpen && <WhySheet view={view} summary={summary} onClose={() => setWhyOpen(false)} />}
     </View>
   );
 }
@@ -172,7 +173,14 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm + 2,
   },
   verdict: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', flexShrink: 1, columnGap: SPACE.sm },
-  aside: { alignItems: 'flex-end' },
+  aside: { alignItems: 'flex-end', marginLeft: 'auto' },
+  below: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   reason: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
   details: { marginHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: SPACE.sm, borderTopWidth: 1 },
   cautions: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: SPACE.sm },

@@ -1,13 +1,14 @@
 // The lines that the card, tomorrow and a day's hours have in common.
 import { useNavigation } from '@react-navigation/native';
-import isEqual from 'fast-deep-equal';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { t } from '../../i18n';
 import { type Local, unbroken } from '../../i18n/format';
 import type { Notice } from '../../lib/badge/notices';
-import { SPACE } from '../../theme/tokens';
+import { useTextScale } from '../../theme/textScale';
+import { SPACE, TYPE } from '../../theme/tokens';
+import { useContentWidth } from '../../theme/useContentWidth';
 import { usePalette } from '../../theme/usePalette';
 import { Icon } from '../../ui/Icon';
 import { IconLine } from '../../ui/IconLine';
@@ -22,6 +23,9 @@ import { leadingCautions, type Summary, trailingCautions } from './summary';
 type Props = { summary: Summary; id: string };
 
 const SHAPE_SIZE = 22;
+// The first caution is only as large as lets "thunderstorms," fit on a line.
+const LONGEST_WORD_EMS = 7.6;
+const CAUTION_INSET = 2 * SPACE.lg + SHAPE_SIZE + SPACE.sm;
 
 export const CAUTION_ICONS = {
   thunder: 'flash',
@@ -71,11 +75,14 @@ type CautionProps = { cautions: CautionLine[]; id: string; isFirstLarge?: boolea
 
 export function CautionLines({ cautions, id, isFirstLarge }: CautionProps): ReactElement[] {
   const palette = usePalette();
+  const scale = useTextScale().wanted;
+  const room = useContentWidth() - CAUTION_INSET;
+  const large = (['value', 'heading'] as const).find((kind) => TYPE[kind].fontSize * scale * LONGEST_WORD_EMS <= room);
   return cautions.map(({ kind, text, note }, index) => (
     <IconLine
       key={kind}
       icon={<Icon name={CAUTION_ICONS[kind]} size={SHAPE_SIZE} color={palette.text} />}
-      kind={isFirstLarge && index === 0 ? 'value' : 'bold'}
+      kind={(isFirstLarge && index === 0 && large) || 'bold'}
       text={unbroken(text)}
       testID={`${id}.caution`}
     >
@@ -119,16 +126,15 @@ type AdvisoryProps = {
 };
 
 /** An advisory by name, with its own hours. It opens the whole text. */
-export const AdvisoryLink = memo(function AdvisoryLink(props: AdvisoryProps): ReactElement {
-  const { notice, local, isReason, testID } = props;
+export function AdvisoryLink({ notice, local, isReason, testID }: AdvisoryProps): ReactElement {
   const navigation = useNavigation();
   const { danger, text } = usePalette();
-  const { event, level, start } = notice;
+  const { event, level, start, isElsewhere } = notice;
   const detail = noticeDetail(notice, local);
   return (
     <Tappable
       aria-label={`${event}, ${levelWord(level)}. ${detail}`}
-      onPress={() => navigation.navigate('Advisory', { event, start })}
+      onPress={() => navigation.navigate('Advisory', { event, start, isElsewhere })}
       style={styles.link}
       testID={testID}
     >
@@ -145,7 +151,7 @@ export const AdvisoryLink = memo(function AdvisoryLink(props: AdvisoryProps): Re
       <Icon name="chevron-right" />
     </Tappable>
   );
-}, isEqual);
+}
 
 const styles = StyleSheet.create({
   lines: { gap: SPACE.sm },

@@ -5,7 +5,6 @@ import { useLocalTime } from '../../hooks/useLocalTime';
 import { t } from '../../i18n';
 import { formatClockInWords, unbroken } from '../../i18n/format';
 import type { Judged } from '../../lib/badge/outlook';
-import type { WaterTemp } from '../../lib/water/temperature';
 import type { ConditionsView } from '../../store/conditions';
 import { IconLine } from '../../ui/IconLine';
 import { SectionTitle } from '../../ui/SectionTitle';
@@ -20,11 +19,11 @@ import { CautionLines } from './SummaryLines';
 
 const SHAPE_SIZE = 22;
 
-type ReasonsProps = { judged: Judged; summary: Summary; waterTemp: WaterTemp | null };
+type ReasonsProps = { judged: Judged; summary: Summary; view: ConditionsView };
 
-function Reasons({ judged, summary, waterTemp }: ReasonsProps): ReactElement {
+function Reasons({ judged, summary, view }: ReasonsProps): ReactElement {
   const local = useLocalTime();
-  const { fired, passed, sources, unchecked } = explain(judged, waterTemp, local);
+  const { fired, passed, sources, unchecked } = explain(judged, view, local);
   return (
     <>
       <AppText muted>
@@ -75,10 +74,11 @@ function Reasons({ judged, summary, waterTemp }: ReasonsProps): ReactElement {
   );
 }
 
-type Props = Pick<ConditionsView, 'outlook' | 'waterTemp'> & { summary: Summary | null; onClose: () => void };
+type Props = { view: ConditionsView; summary: Summary | null; onClose: () => void };
 
 /** It stays open while the badge reloads under it. */
-export function WhySheet({ outlook, waterTemp, summary, onClose }: Props): ReactElement {
+export function WhySheet({ view, summary, onClose }: Props): ReactElement {
+  const { outlook } = view;
   return (
     <Sheet title={t('why.title')} onClose={onClose} testID="why.sheet">
       {(['green', 'yellow', 'red'] as const).map((level) => (
@@ -91,9 +91,7 @@ export function WhySheet({ outlook, waterTemp, summary, onClose }: Props): React
       ))}
       {summary === null && <Spinner label={t('badge.checking')} />}
       {summary !== null && outlook.state !== 'judged' && <AppText kind="bold">{summary.reason}</AppText>}
-      {summary !== null && outlook.state === 'judged' && (
-        <Reasons judged={outlook} summary={summary} waterTemp={waterTemp} />
-      )}
+      {summary !== null && outlook.state === 'judged' && <Reasons judged={outlook} summary={summary} view={view} />}
     </Sheet>
   );
 }

@@ -1,11 +1,10 @@
 // Cautions in words. Free of React Native, so that the command line says the same.
 import { t } from '../../i18n';
-import { formatAmount, formatClockInWords, formatDistance, formatTemperature, type Local } from '../../i18n/format';
+import { formatClockInWords, formatDistance, formatTemperature, type Local } from '../../i18n/format';
 import { type Caution, isCounted } from '../../lib/badge/cautions';
 import type { Day } from '../../lib/badge/day';
 import type { Spell } from '../../lib/badge/spells';
-import { heightIn } from '../../lib/units/convert';
-import { compassPoint, waveText } from './phrases';
+import { compassPoint, heightText } from './phrases';
 import { spellsText } from './timingText';
 
 export type CautionLine = { kind: Caution['kind']; text: string; note: string | null; isCounted: boolean };
@@ -25,7 +24,7 @@ function cautionText(caution: Caution, day: Day, { zone, units }: Local): string
       return during(t(`caution.thunder.${caution.chance}`), caution.spells);
     case 'river': {
       const { trend } = caution.river;
-      const height = formatAmount(heightIn(caution.upFt, units, 0));
+      const height = heightText(caution.upFt, units);
       if (trend === null || trend === 'steady') return t('caution.river', { height });
       return t('caution.riverMoving', { height, trend: t(`water.trend.${trend}`) });
     }
@@ -36,7 +35,7 @@ function cautionText(caution: Caution, day: Day, { zone, units }: Local): string
     case 'fog':
       return during(t('caution.fog'), caution.spells);
     case 'waves':
-      return during(t('caution.waves', { height: waveText(caution.waveFt, units) }), caution.spells);
+      return during(t('caution.waves', { height: heightText(caution.waveFt, units) }), caution.spells);
     case 'dark': {
       const { from, until } = caution;
       if (from !== null) return t('caution.darkAfter', { time: formatClockInWords(from, zone) });

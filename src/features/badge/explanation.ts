@@ -5,17 +5,14 @@ import { type MeasureFinding, worstOf } from '../../lib/badge/hour';
 import type { Judged } from '../../lib/badge/outlook';
 import { isBetter, type Level, type Measure, MEASURES, RULES } from '../../lib/badge/rules';
 import { overlaps } from '../../lib/time/span';
-import type { WaterTemp } from '../../lib/water/temperature';
-import { UNCHECKED_SEA_MI } from '../../lib/weather/advisories';
-import { STATION_RANGE_MI } from '../../lib/weather/station';
-import { gapText, measureText, noticeDetail } from './phrases';
+import type { ConditionsView } from '../../store/conditions/view';
+import { measureText, noticeDetail, noticeKey } from './phrases';
 import { ruleTimingText } from './timingText';
+import { judgedRiver, uncheckedInWhy } from './unchecked';
 
 export type FiredRule = { id: string; level: Level; title: string; when: string; limit: string };
 
 export type Explanation = { fired: FiredRule[]; passed: string[]; sources: string[]; unchecked: string[] };
-
-const OPEN_WATER_MI = 1;
 
 function limitText(measure: Measure, { units }: Local): string {
   const { worse, yellow, red } = RULES[measure];
@@ -31,11 +28,11 @@ function firedRules({ today, evidence }: Judged, worst: MeasureFinding[], local:
   const advisories = evidence.notices
     .filter((notice) => overlaps(notice, today.span))
     .map((notice) => ({
-      id: `advisory ${notice.event} ${notice.start}`,
+      id: noticeKey(notice),
       level: notice.level,
       title: notice.event,
       when: noticeDetail(notice, local),
-      limit: t(`why.advisoryLimit.${notice.level}`),
+      limit: t(`why.advisoryLimit.${notice.isElsewhere ? 'elsewhere' : notice.level}`),
     }));
   const measures = worst
     .filter(({ level }) => level !== 'green')
@@ -50,46 +47,28 @@ function firedRules({ today, evidence }: Judged, worst: MeasureFinding[], local:
   );
 }
 
-function sourceTexts(
-  { evidence, advisoriesCheckedAt }: Judged,
-  waterTemp: WaterTemp | null,
-  { now, units }: Local,
-): string[] {
-  const { own, otherSide, station, coldWater } = evidence;
-  const reading = (name: string | null, miles: number, time: number): Record<string, string> => ({
-    name: name ?? '',
-    distance: formatDistance(miles, units),
-    age: formatAge(time, now),
+function sourceTexts({ evidence, advisoriesCheckedAt }: Judged, view: ConditionsView, { now, units }: Local): string[] {
+  const { own, otherSide, station } = evidence;
+  const { waterTemp } = view;
+  const river = judgedRiver(view);
+  const reading = (each: { name: string | null; miles: number; time: number }): Record<string, string> => ({
+    name: each.name ?? '',
+    distance: formatDistance(each.miles, units),
+    age: formatAge(each.time, now),
   });
-  const temps = [...new Set([waterTemp, coldWater])].filter((temp) => temp !== null);
   return [
     ...[own, ...(otherSide ? [otherSide] : [])].map(({ side, forecast }) =>
       t(`why.source.${side}`, { age: formatAge(forecast.issuedAt, now) }),
     ),
     advisoriesCheckedAt !== null && t('why.source.advisories', { age: formatAge(advisoriesCheckedAt, now) }),
-    station !== null && t('why.source.station', reading(station.name, station.miles, station.time)),
-    ...temps.map(({ source, name, miles, time }) => t(`why.source.${source}`, reading(name, miles, time))),
+    station !== null && t('why.source.station', reading(station)),
+    waterTemp !== null && t(`why.source.${waterTemp.source}`, reading(waterTemp)),
+    river !== null && t('why.source.river', reading(river)),
     t('why.source.uv'),
   ].filter((line) => line !== false);
 }
 
-function uncheckedTexts(judged: Judged, waterTemp: WaterTemp | null, { units }: Local): string[] {
-  const { today, evidence } = judged;
-  return [
-    ...[...new Set([...today.gaps, ...today.missing])].map(gapText),
-    judged.lacksMarineZone && t('badge.noMarineZone'),
-    judged.isSeaUnchecked && t('why.seaUnchecked', { distance: formatDistance(UNCHECKED_SEA_MI.from, units) }),
-    judged.lacksWaterWind && t('why.noWaterWind'),
-    today.hours.some(({ skyPct }) => skyPct === null) && t('why.noSky'),
-    evidence.station === null && t('why.noStation', { range: formatDistance(STATION_RANGE_MI, units) }),
-    today.hours.some(({ waveFt }) => waveFt === null) && t('why.noWaves'),
-    evidence.isOffshoreWind === null && t('why.noOffshoreWind', { distance: formatDistance(OPEN_WATER_MI, units) }),
-    waterTemp === null && t('why.noWaterTemp'),
-    t('why.never'),
-  ].filter((line) => line !== false);
-}
-
-export function explain(judged: Judged, waterTemp: WaterTemp | null, local: Local): Explanation {
+export function explain(judged: Judged, view: ConditionsView, local: Local): Explanation {
   const { findings, missing, gaps } = judged.today;
   const worst = MEASURES.flatMap((measure) => worstOf(findings, measure) ?? []);
   const hasNoAdvisories =
@@ -102,7 +81,7 @@ export function explain(judged: Judged, waterTemp: WaterTemp | null, local: Loca
         .filter(({ level, measure }) => level === 'green' && !missing.includes(measure))
         .map((each) => valueText(each, local)),
     ],
-    sources: sourceTexts(judged, waterTemp, local),
-    unchecked: uncheckedTexts(judged, waterTemp, local),
+    sources: sourceTexts(judged, view, local),
+    unchecked: uncheckedInWhy(judged, view, local.units),
   };
 }

@@ -35,7 +35,7 @@ export function bareText(measure: Measure, value: number | null, units: Units): 
 }
 
 export const windUnitText = (units: Units): string => t(`unit.${windIn(0, units).unit}`);
-export const waveText = (waveFt: number, units: Units): string => formatAmount(heightIn(waveFt, units, 0));
+export const heightText = (feet: number, units: Units): string => formatAmount(heightIn(feet, units, 0));
 
 /** "SW", or in full "Southwest". */
 export function compassPoint(degrees: number, form: 'short' | 'full' = 'short'): string {
@@ -69,12 +69,17 @@ export function stationWindText({ windMph, gustMph }: StationWind, units: Units)
     .join(', ');
 }
 
+/** Tells one advisory from the others in a list. */
+export const noticeKey = ({ event, start, level, isElsewhere }: Notice): string =>
+  [event, start, level, isElsewhere].join(' ');
+
 /** An advisory's own hours, after the waters that it is for. */
-export function noticeDetail({ start, end, isEndKnown, waters }: Notice, { now, zone }: Local): string {
+export function noticeDetail({ start, end, isEndKnown, waters, isElsewhere }: Notice, { now, zone }: Local): string {
   const times = {
     from: formatClockAndDay(start, now, zone),
     until: isEndKnown ? formatClockAndDay(end, now, zone) : '',
   };
   const [known, open] = start > now ? (['between', 'from'] as const) : (['until', 'untilNotice'] as const);
-  return [...waters, t(`advisories.${isEndKnown ? known : open}`, times)].join(' · ');
+  const where = isElsewhere ? [t('advisories.elsewhere'), ...waters] : waters;
+  return [...where, t(`advisories.${isEndKnown ? known : open}`, times)].join(' · ');
 }

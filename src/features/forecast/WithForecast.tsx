@@ -13,7 +13,7 @@ import { canRetry } from '../badge/summary';
 import { PlaceName, SourceNote, WithView } from '../sources/SourceStates';
 import { StaleBanner } from '../sources/StaleBanner';
 
-type Props = { children: (evidence: Evidence) => ReactNode };
+type Props = { children: (evidence: Evidence, view: ConditionsView) => ReactNode };
 
 const FREE_DAYS = 3;
 const SUBSCRIBER_DAYS = 7;
@@ -39,7 +39,7 @@ function Forecast({ view, children }: Props & { view: ConditionsView }): ReactEl
   return (
     <>
       {outlook.saved && <StaleBanner view={view} saved={outlook.saved} />}
-      {children(outlook.evidence)}
+      {children(outlook.evidence, view)}
       {canRetry(outlook) && (
         <ActionButton
           look="outlined"

@@ -14,7 +14,7 @@ import { isOutsideCoverage } from '../badge/summary';
 import { useForecastDays } from '../forecast/WithForecast';
 import { SourceNote } from '../sources/SourceStates';
 import { GaugeRow, ThermometerRow } from '../water/WaterRows';
-import { DetailRow, RowNote } from './DetailRow';
+import { DetailRow, hasNote, RowNote } from './DetailRow';
 import { SunRow } from './SunRow';
 import { TideRow } from './TideRow';
 
@@ -34,16 +34,27 @@ function ForecastRow({ view }: Props): ReactElement {
   );
 }
 
-function MeasuredWindRow({ view: { station } }: Props): ReactElement | null {
+/** Nothing where no station reports. */
+function MeasuredWindRow({ view }: Props): ReactElement | null {
   const { now, units } = useLocalTime();
-  if (station === null) return null;
-  const { name, miles, time } = station;
-  const title = t('weather.measured', { readings: stationWindText(station, units) });
+  const { station, sources, outlook } = view;
+  const subject = t('unchecked.subject.station');
+  // With no forecast the stations are not found either, and the badge's own retry asks for both.
+  const hasFailed = outlook.state === 'judged' && hasNote(view, 'station') && sources.station.state !== 'loading';
+  if (station === null && !hasFailed) return null;
+  const title = station ? t('weather.measured', { readings: stationWindText(station, units) }) : subject;
+  const footer = hasFailed && <SourceNote view={view} source="station" title={subject} loading={t('common.loading')} />;
   return (
-    <DetailRow icon="windsock" title={title} testID="weather.measured">
-      <RowNote>
-        {t('weather.station', { name, distance: formatDistance(miles, units), age: formatAge(time, now) })}
-      </RowNote>
+    <DetailRow icon="windsock" title={title} footer={footer} testID="weather.measured">
+      {station && (
+        <RowNote>
+          {t('weather.station', {
+            name: station.name,
+            distance: formatDistance(station.miles, units),
+            age: formatAge(station.time, now),
+          })}
+        </RowNote>
+      )}
     </DetailRow>
   );
 }

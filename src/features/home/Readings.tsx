@@ -16,7 +16,7 @@ import { usePalette } from '../../theme/usePalette';
 import { Panel } from '../../ui/Panel';
 import { Tappable } from '../../ui/Tappable';
 import { AppText } from '../../ui/AppText';
-import { compassPoint, figureText, waveText } from '../badge/phrases';
+import { compassPoint, figureText, heightText } from '../badge/phrases';
 import { WindArrow } from '../forecast/HourBars';
 
 type Props = { hour: Hour | undefined; waterTemp: WaterTemp | null; isWaterLoading: boolean };
@@ -70,7 +70,7 @@ function readingsOf({ hour, waterTemp, isWaterLoading }: Props, units: Units): R
       instead: t(isWaterLoading ? 'weather.checking' : 'weather.unknown'),
       notes: [
         waterTemp ? t('weather.away', { distance: formatDistance(waterTemp.miles, units) }) : t('weather.mayBeCold'),
-        waveFt !== null && t('weather.waves', { height: waveText(waveFt, units) }),
+        waveFt !== null && t('weather.waves', { height: heightText(waveFt, units) }),
       ],
     },
   ];

@@ -10,6 +10,7 @@ import {
 } from '../../i18n/format';
 import { heightIn, roundTo, type Units } from '../../lib/units/convert';
 import type { Gauge, WaterReading } from '../../lib/water/report';
+import type { River } from '../../lib/water/river';
 
 const GAGE_FEET_DECIMALS = 2;
 
@@ -23,6 +24,14 @@ export function readingText({ parameter, value, isIceAffected }: WaterReading, u
   }
   const unit = parameter === 'ph' ? '' : ` ${t(`water.unit.${parameter}`)}`;
   return `${label} ${formatNumber(roundTo(value, 1))}${unit}`;
+}
+
+/** Each of a gauge's readings, with the trend beside the level: "Level 4.37 ft, rising". */
+export function readingTexts({ readings, trend }: Gauge & Pick<River, 'trend'>, units: Units): string[] {
+  return readings.map((reading) => {
+    const text = readingText(reading, units);
+    return reading.parameter === 'gage' && trend !== null ? `${text}, ${t(`water.trend.${trend}`)}` : text;
+  });
 }
 
 export function gaugeText({ id, name, miles, readings }: Gauge, { now, units }: Local): string {

@@ -7,7 +7,7 @@ import { type Gauge, isFreshReading, readingOf, type WaterReport } from './repor
 export const THERMOMETER_REACH_MI = 15;
 // Less than NOAA's, since a river changes over a shorter way than the sea.
 export const GAUGE_TEMP_REACH_MI = 10;
-export const COLD_BELOW_F = 60;
+const COLD_BELOW_F = 60;
 
 /** The latest reading of a NOAA station, as it was sent. */
 export const thermometerReadingSchema = v.object({
