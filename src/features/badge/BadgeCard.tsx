@@ -183,6 +183,6 @@ const styles = StyleSheet.create({
   },
   reason: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
   details: { marginHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: SPACE.sm, borderTopWidth: 1 },
-  cautions: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: SPACE.sm },
+  cautions: { paddingLeft: SPACE.lg, paddingRight: SPACE.sm, paddingVertical: SPACE.md, gap: SPACE.sm },
   ruled: { borderTopWidth: 1 },
 });
