@@ -128,7 +128,7 @@ test('with the forecast down, Tides shows the same saved place as Home, under th
   const station = /.*(?=,)/.exec(
     await page
       .getByTestId('tides.card')
-      .getByText(/ mi away$/)
+      .getByText(/\smi away$/)
       .textContent(),
   )[0];
   await page.getByTestId('tides.card').click();

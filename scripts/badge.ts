@@ -1,7 +1,7 @@
 // Prints the badge for a point, through the app's own controller and rules.
 import { summarizeCard } from '../src/features/badge/cardSummary';
 import { explain } from '../src/features/badge/explanation';
-import { noticeDetail, placeLabel, heightText } from '../src/features/badge/phrases';
+import { heightText, noticeDetail, placeLabel } from '../src/features/badge/phrases';
 import { judgedRiver } from '../src/features/badge/unchecked';
 import { comingTideText, stationText, tideHeightText } from '../src/features/tides/wording';
 import { gaugeText, readingTexts } from '../src/features/water/wording';
