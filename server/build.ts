@@ -7,10 +7,10 @@ import { build, type Plugin } from 'esbuild';
 import manifest from './package.json';
 import { readPlaceData } from './src/places/source';
 
-// Left to itself, glibc keeps the memory of decoded photos instead of returning it, which costs about 250 MB. Only the
-// environment can change that, so a shell starts the command. Node reads the second line as a string and a comment.
+// By default glibc and V8 hold on to freed memory, which after many uploads costs about 300 MB. Both are tuned only at
+// start, so a shell starts the command. Node reads the second line as a string and a comment.
 const LAUNCHER = `#!/bin/sh
-':' //; export MALLOC_MMAP_THRESHOLD_=131072; exec node "$0" "$@"`;
+':' //; export MALLOC_MMAP_THRESHOLD_=131072 MALLOC_ARENA_MAX=2; exec node --heap-growing-percent=30 "$0" "$@"`;
 
 const placeData: Plugin = {
   name: 'place-data',

@@ -121,7 +121,7 @@ describe('over HTTP, on the embedded database', () => {
       } finally {
         process.kill(server.pid, 'SIGCONT');
       }
-      // Photos are encoded in turn, so this save ends after that one.
+      // This save starts later and has more to encode, so it ends after that one.
       await other.launches.create({}, [photo, photo]);
     }
     assert.deepEqual((await owner.contributions()).body.launches, [before]);

@@ -1,4 +1,4 @@
-import { PHOTO_BYTES_MAX, PHOTO_SIDE_PX, PHOTO_UPLOAD_SIDE_MAX_PX, type ErrorCode } from '@paddling/contract';
+import { PHOTO_SIDE_PX, PHOTO_UPLOAD_SIDE_MAX_PX, type ErrorCode } from '@paddling/contract';
 import PQueue from 'p-queue';
 import sharp from 'sharp';
 
@@ -14,9 +14,8 @@ sharp.unblock({ operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuff
 sharp.cache(false);
 sharp.concurrency(1);
 
-const oneAtATime = new PQueue({ concurrency: 1 });
-// Reused, because a buffer for each photo would pile up until the next garbage collection.
-const uploadBuffer = Buffer.allocUnsafeSlow(PHOTO_BYTES_MAX);
+// Two, so that one photo is being encoded while the other waits for the main thread.
+const encoders = new PQueue({ concurrency: 2 });
 
 export function photoRefusal(code: ErrorCode, message: string): Refusal {
   return new Refusal(code, message, { fields: { photos: message } });
@@ -48,14 +47,14 @@ async function encode(upload: Buffer): Promise<Buffer> {
     .catch(refuseUnreadable);
 }
 
-/** The JPEGs to store, each made when it is asked for. Only one photo is being decoded, however many saves arrive. */
+/** The JPEGs to store, each made when it is asked for. */
 export async function* encodePhotos(originals: Original[], throwIfAborted: () => Promise<void>): AsyncIterable<Buffer> {
   for (const [index, original] of originals.entries()) {
     const encodeNext = async (): Promise<Buffer> => {
       await throwIfAborted();
-      return encode(await original.readInto(uploadBuffer));
+      return encode(await original.read());
     };
     // The priority lets a save that has begun finish before others begin.
-    yield oneAtATime.add(encodeNext, { priority: index, throwOnTimeout: true });
+    yield encoders.add(encodeNext, { priority: index, throwOnTimeout: true });
   }
 }

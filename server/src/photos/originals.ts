@@ -8,8 +8,7 @@ import { MINUTE_MS } from '../time';
 
 export type Original = {
   append: (chunk: Buffer) => Promise<void>;
-  /** Returns the part of `buffer` that it filled. */
-  readInto: (buffer: Buffer) => Promise<Buffer>;
+  read: () => Promise<Buffer>;
   discard: () => Promise<void>;
 };
 
@@ -32,8 +31,8 @@ export async function openOriginal(photoDir: string): Promise<Original> {
       waitingBytes += chunk.length;
       await file.appendFile(chunk);
     },
-    async readInto(buffer) {
-      const { bytesRead } = await file.read(buffer, 0, size, 0);
+    async read() {
+      const { buffer, bytesRead } = await file.read(Buffer.allocUnsafe(size), 0, size, 0);
       return buffer.subarray(0, bytesRead);
     },
     discard() {
