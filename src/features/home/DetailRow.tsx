@@ -2,21 +2,12 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { unbroken } from '../../i18n/format';
-import type { ConditionsView } from '../../store/conditions';
-import type { Source } from '../../store/conditions/sources';
 import { SPACE } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { AppText } from '../../ui/AppText';
 import { Icon, type IconName } from '../../ui/Icon';
 import { IconLine } from '../../ui/IconLine';
 import { Tappable } from '../../ui/Tappable';
-import { isUnderBanner } from '../sources/StaleBanner';
-
-/** Whether a source has a spinner or a retry to show: it is neither live nor dated by the page's banner. */
-export function hasNote(view: ConditionsView, source: Source): boolean {
-  const status = view.sources[source];
-  return status.state !== 'live' && !(status.state === 'saved' && isUnderBanner(view, status));
-}
 
 type Props = PropsWithChildren<{
   icon: IconName;

@@ -8,15 +8,15 @@ import { t } from '../../i18n';
 import { formatAge, formatDistance } from '../../i18n/format';
 import type { ConditionsView } from '../../store/conditions';
 import { Panel } from '../../ui/Panel';
-import { AdvisoriesRow } from '../advisories/AdvisoriesRow';
 import { stationWindText } from '../badge/phrases';
 import { isOutsideCoverage } from '../badge/summary';
 import { useForecastDays } from '../forecast/WithForecast';
-import { SourceNote } from '../sources/SourceStates';
-import { GaugeRow, ThermometerRow } from '../water/WaterRows';
-import { DetailRow, hasNote, RowNote } from './DetailRow';
+import { hasNote, SourceNote } from '../sources/SourceStates';
+import { AdvisoriesRow } from './AdvisoriesRow';
+import { DetailRow, RowNote } from './DetailRow';
 import { SunRow } from './SunRow';
 import { TideRow } from './TideRow';
+import { GaugeRow, ThermometerRow } from './WaterRows';
 
 type Props = { view: ConditionsView };
 

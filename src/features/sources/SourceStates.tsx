@@ -37,16 +37,19 @@ export function PlaceName({ view: { place, standIn } }: { view: ConditionsView }
   return <IconLine icon="map-marker-outline" kind="strong" text={place.name} testID="place.name" />;
 }
 
+/** Whether a source has a spinner or a retry to show: it is neither live nor dated by the page's banner. */
+export function hasNote(view: ConditionsView, source: Source): boolean {
+  const status = view.sources[source];
+  return status.state !== 'live' && !(status.state === 'saved' && isUnderBanner(view, status));
+}
+
 type NoteProps = { view: ConditionsView; source: Source; title: string; loading: string };
 
-/**
- * A source's spinner or retry, and the date of its saved value while the source is down.
- * Nothing while it is live, or while the page's banner dates it.
- */
+/** A source's spinner or retry, and the date of its saved value while the source is down. */
 export function SourceNote({ view, source, title, loading }: NoteProps): ReactElement | null {
   const local = useLocalTime();
   const status = view.sources[source];
-  if (status.state === 'live' || (status.state === 'saved' && isUnderBanner(view, status))) return null;
+  if (!hasNote(view, source)) return null;
   return (
     <>
       {status.state === 'saved' && (

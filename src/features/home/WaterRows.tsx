@@ -5,9 +5,9 @@ import { t } from '../../i18n';
 import { unbroken } from '../../i18n/format';
 import type { ConditionsView } from '../../store/conditions';
 import { AppText } from '../../ui/AppText';
-import { DetailRow, hasNote, RowNote } from '../home/DetailRow';
-import { SourceNote } from '../sources/SourceStates';
-import { gaugeText, readingTexts } from './wording';
+import { DetailRow, RowNote } from './DetailRow';
+import { hasNote, SourceNote } from '../sources/SourceStates';
+import { gaugeText, readingTexts } from '../water/wording';
 
 type Props = { view: ConditionsView };
 

@@ -7,8 +7,8 @@ import type { ConditionsView } from '../../store/conditions';
 import { noticeKey } from '../badge/phrases';
 import { noticesOnCard } from '../badge/summary';
 import { AdvisoryLink } from '../badge/SummaryLines';
-import { DetailRow, hasNote } from '../home/DetailRow';
-import { SourceNote } from '../sources/SourceStates';
+import { DetailRow } from './DetailRow';
+import { hasNote, SourceNote } from '../sources/SourceStates';
 
 /** What to say when no advisory is in force or to come, or null if that is not known. */
 function noneText({ outlook, sources: { advisories } }: ConditionsView): string | null {
