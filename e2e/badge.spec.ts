@@ -205,7 +205,7 @@ test('after sunset it warns of the dark and gives tomorrow', async ({ page, app 
 });
 
 test('polar night has words in place of sun times', async ({ page, app }) => {
-  const place = { lat: 71.29, lon: -156.79, city: 'Utqiagvik', state: 'AK', zone: 'America/Anchorage' };
+  const place = { lat: 71.29, lon: -156.79, city: 'Utqiagvik', state: 'AK', timeZone: 'America/Anchorage' };
   await app.open({ scene: { place, weather: () => ({ tempF: -12 }) }, time: '2027-01-06T21:00:00Z' });
   await expectBadge(page, 'Red', 'Air −12°F');
   await expect(page.getByTestId('sun.card')).toContainText(/The sun does not rise today.*Daylight remaining: 0 min/);

@@ -5,7 +5,7 @@ import { expectBadge, holdClock, MORNING, settled, watchBadge } from './support/
 import { inspect, screenshot } from './support/inspect';
 import { gate } from './support/sources';
 
-const GREY = 'Insufficient data';
+const GRAY = 'Insufficient data';
 const SMALL_CRAFT = SCENARIOS['small-craft'];
 
 const holdBack = (part, held) => (url) => (nwsPart(url) === part ? held.opened : undefined);
@@ -93,15 +93,15 @@ test('what was not checked shows even when another reason leads', async ({ page,
   await inspect(page, 'why-gaps');
 });
 
-test('no wind is grey', async ({ page, app }) => {
+test('no wind is gray', async ({ page, app }) => {
   await app.open({ scene: SCENARIOS['no-wind'], time: MORNING });
-  await expectBadge(page, GREY, 'No wind forecast for some or all hours');
+  await expectBadge(page, GRAY, 'No wind forecast for some or all hours');
   await inspect(page, 'home-no-wind');
 });
 
-test('a forecast that is down is grey, names a Red advisory, and recovers on retry', async ({ page, app, sources }) => {
+test('a forecast that is down is gray, names a Red advisory, and recovers on retry', async ({ page, app, sources }) => {
   await app.open({ scene: { ...SMALL_CRAFT, faults: { grid: 'down' } }, time: MORNING });
-  await expectBadge(page, GREY, 'The National Weather Service forecast is down');
+  await expectBadge(page, GRAY, 'The National Weather Service forecast is down');
   await expect(page.getByTestId('badge.advisory')).toContainText(/Small Craft Advisory.*Until 3\spm tomorrow/);
   await inspect(page, 'home-forecast-down');
 
@@ -115,7 +115,7 @@ test('a place abroad is outside coverage', async ({ page, app, sources }) => {
   const outOfBounds = problem(400, 'InvalidParameter', 'Parameter "point" is invalid: out of bounds');
   sources.override = (url) => ({ points: problem(404, 'InvalidPoint'), alerts: outOfBounds })[nwsPart(url)];
   await app.open({ at: { lat: 51.5, lon: -0.13 } });
-  await expectBadge(page, GREY, 'Outside National Weather Service coverage');
+  await expectBadge(page, GRAY, 'Outside National Weather Service coverage');
   await expect(page.getByTestId('sun.card')).toContainText("your phone's time zone");
   await inspect(page, 'home-abroad');
 });

@@ -6,7 +6,7 @@ import { expectBadge, MORNING, settled } from './support/badge';
 import { inspect, screenshot } from './support/inspect';
 
 const SMALL = { width: 320, height: 568 };
-const UTQIAGVIK = { lat: 71.29, lon: -156.79, city: 'Utqiagvik', state: 'AK', zone: 'America/Anchorage' };
+const UTQIAGVIK = { lat: 71.29, lon: -156.79, city: 'Utqiagvik', state: 'AK', timeZone: 'America/Anchorage' };
 const breezy = (ahead) => ({
   windMph: Math.round(8 - 6 * Math.cos(ahead / 4)),
   gustMph: Math.round(14 - 9 * Math.cos(ahead / 4)),
@@ -70,7 +70,7 @@ test('washed out as by sunlight, each verdict keeps a contrast of 3', async ({ p
     const pixels = await sharp(await page.getByTestId('badge.level').screenshot())
       .greyscale()
       .toBuffer()
-      .then((grey) => sharp(grey).stats());
+      .then((gray) => sharp(gray).stats());
     const { min, max } = pixels.channels[0];
     expect(((max / 255) ** 2.2 + 0.05) / ((min / 255) ** 2.2 + 0.05), level).toBeGreaterThanOrEqual(3);
     await screenshot(page, `home-glare-${level}.light`);

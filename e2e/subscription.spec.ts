@@ -229,7 +229,7 @@ test('search works with location refused, and has empty and offline states', asy
   await page.context().route('**/v1/places/search', (route) => route.abort(), { times: 1 });
   await field.fill('Mayagüez');
   await page.getByRole('button', { name: 'Retry' }).click();
-  sources.scene = { place: { lat: 18.2, lon: -67.14, city: 'Mayagüez', state: 'PR', zone: 'America/Puerto_Rico' } };
+  sources.scene = { place: { lat: 18.2, lon: -67.14, city: 'Mayagüez', state: 'PR', timeZone: 'America/Puerto_Rico' } };
   await page.getByTestId('search.suggestion').first().click();
   await expectBadge(page, ...CALM);
 });

@@ -7,7 +7,7 @@ import { gate } from './support/sources';
 const NEXT_TIDES = ['High 1 pm · 11.2 ft', 'Low 7:12 pm · −1.4 ft'];
 
 const rowsIn = (page, testId) => page.getByTestId(testId).getByTestId('tides.row');
-const isListing = (url) => url.searchParams.get('type') === 'tidepredictions';
+const isStationList = (url) => url.searchParams.get('type') === 'tidepredictions';
 const isNoaa = (url) => url.hostname.includes('noaa');
 
 test('acceptance 1: a fresh install shows a badge with its reason, and the tide, sun and UV cards', async ({
@@ -90,7 +90,7 @@ test('the station listing waits for the badge, and is fetched once', async ({ pa
   await page.clock.resume();
   await page.reload();
   await expect(rowsIn(page, 'tides.card')).toHaveText(NEXT_TIDES);
-  expect(sources.requests.filter(isListing)).toHaveLength(1);
+  expect(sources.requests.filter(isStationList)).toHaveLength(1);
 });
 
 test('slow tides and water hold nothing up, and give up after 10 s', async ({ page, app, sources }) => {
@@ -100,7 +100,7 @@ test('slow tides and water hold nothing up, and give up after 10 s', async ({ pa
   await expectBadge(page, ...CALM);
   await expect(page.getByTestId('tides.card')).toContainText('Loading tides');
   await expect(page.getByTestId('water.card')).toContainText('Looking for a gauge');
-  await expect.poll(() => sources.requests.some(isListing)).toBe(true);
+  await expect.poll(() => sources.requests.some(isStationList)).toBe(true);
   await page.getByTestId('water.card').scrollIntoViewIfNeeded();
   await screenshot(page, 'home-tides-loading.light');
   await page.clock.fastForward(10_000);

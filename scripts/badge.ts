@@ -1,7 +1,7 @@
 // Prints the badge for a point, through the app's own controller and rules.
 import { summarizeCard } from '../src/features/badge/cardSummary';
 import { explain } from '../src/features/badge/explanation';
-import { heightText, noticeDetail, placeLabel } from '../src/features/badge/phrases';
+import { heightText, advisoryHours, placeLabel } from '../src/features/badge/phrases';
 import { judgedRiver } from '../src/features/badge/unchecked';
 import { comingTideText, stationText, tideHeightText } from '../src/features/tides/wording';
 import { gaugeText, readingTexts } from '../src/features/water/wording';
@@ -9,13 +9,14 @@ import { t } from '../src/i18n';
 import { formatDistance, formatTemperature, type Local } from '../src/i18n/format';
 import { readCoordinates } from '../src/lib/geo/coordinateText';
 import { nextTides } from '../src/lib/tides/report';
-import { phoneZone } from '../src/lib/time/zone';
+import { phoneTimeZone } from '../src/lib/time/timeZone';
 import { US_UNITS } from '../src/lib/units/convert';
 import { IS_SAMPLE_DATA } from '../src/services/addresses';
 import type { ConditionsView } from '../src/store/conditions/view';
 import { conditionsAt } from './lib/conditionsAt';
 
-const USAGE = 'Usage: npm run badge -- <lat> <lon>, in decimal degrees with west negative, such as 47.603 -122.33';
+const USAGE =
+  'Usage: npm run badge -- <lat> <lon>, or paddling-conditions <lat> <lon>, in decimal degrees with west negative, such as 47.603 -122.33';
 
 function section(title: string, lines: string[]): string[] {
   return lines.length === 0 ? [] : [`\n${title}`, ...lines.map((line) => `  ${line}`)];
@@ -32,10 +33,10 @@ function badgeLines(view: ConditionsView, local: Local): string[] {
     window?.text,
     window?.ashore,
     measured,
-    ...outlook.notices.map((notice) => `Advisory: ${notice.event} · ${noticeDetail(notice, local)}`),
+    ...outlook.advisories.map((advisory) => `Advisory: ${advisory.event} · ${advisoryHours(advisory, local)}`),
     ...gaps,
     ...cautions.flatMap(({ text, note }) => [text, note && `  ${note}`]),
-    site && `${placeLabel(null, site) ?? '?'} (${site.zone})`,
+    site && `${placeLabel(null, site) ?? '?'} (${site.timeZone})`,
   ].filter((line) => typeof line === 'string');
   if (outlook.state !== 'judged') return card;
   const { fired, passed, sources, unchecked } = explain(outlook, view, local);
@@ -57,7 +58,7 @@ function tideLines({ sources: { tides }, site }: ConditionsView, local: Local): 
   return [
     stationText(tides.value, local.units),
     ...coming.map((tide) => `${comingTideText(tide, local)}, ${tideHeightText(tide, local.units)}`),
-    ...(site === null && coming.length > 0 ? [`Times are in ${local.zone}.`] : []),
+    ...(site === null && coming.length > 0 ? [`Times are in ${local.timeZone}.`] : []),
   ];
 }
 
@@ -89,7 +90,7 @@ async function main(): Promise<void> {
     process.exit(2);
   }
   const view = await conditionsAt(point);
-  const local = { now: view.now, zone: view.site?.zone ?? phoneZone(), units: US_UNITS };
+  const local = { now: view.now, timeZone: view.site?.timeZone ?? phoneTimeZone(), units: US_UNITS };
   const statuses = Object.entries(view.sources);
   const outcomes = statuses.map(
     ([name, status]) => name.padEnd(13) + ('failure' in status ? status.failure.cause : 'ok'),

@@ -6,7 +6,7 @@ import { formatAge } from '../src/i18n/format';
 import { milesToOutline } from '../src/lib/geo/lines';
 import type { Point } from '../src/lib/geo/point';
 import { US_UNITS } from '../src/lib/units/convert';
-import type { Advisory } from '../src/lib/weather/advisories';
+import type { Alert } from '../src/lib/weather/alerts';
 import type { LayerName } from '../src/lib/weather/forecast';
 import { IS_SAMPLE_DATA } from '../src/services/addresses';
 import { SourceError, withSourceLimit } from '../src/services/http';
@@ -83,12 +83,12 @@ function checkReadings({ sources, station, gauge, now }: ConditionsView): void {
     holds: station !== null,
     got: station ? `${station.name}, ${station.windMph} mph, ${formatAge(station.time, now)}` : 'none',
   });
-  print("A station's listing gives its elevation", {
+  print("NWS's station list gives elevations", {
     holds: station && station.elevationKm !== null,
     got: `${station?.elevationKm ?? 'no'} km`,
   });
   const tides = 'value' in sources.tides ? sources.tides.value : null;
-  print("NOAA's listing gives a tide station with highs and lows", {
+  print("NOAA's list gives a tide station with highs and lows", {
     holds: !!tides?.tides.length,
     got: tides?.station ? `${tides.station.name}, ${tides.tides.length} tides` : 'none',
   });
@@ -129,9 +129,9 @@ async function checkPlace(place: Place): Promise<void> {
   });
   print(`${place.name}: /points calls it ${place.isAfloat ? 'marine' : 'land'}, and names its zone`, {
     holds: site?.isMarine === !!place.isAfloat && site.areaIds.length > 0,
-    got: site ? `${site.isMarine ? 'marine' : 'land'}, ${site.areaIds.join(' ')}, ${site.zone}` : 'no reply',
+    got: site ? `${site.isMarine ? 'marine' : 'land'}, ${site.areaIds.join(' ')}, ${site.timeZone}` : 'no reply',
   });
-  const summary = summarize(outlook, { now, zone: site?.zone ?? 'UTC', units: US_UNITS });
+  const summary = summarize(outlook, { now, timeZone: site?.timeZone ?? 'UTC', units: US_UNITS });
   print(`${place.name}: the grid is under 18 hours old, with wind, gusts and air`, {
     holds:
       outlook.state === 'judged' &&
@@ -150,9 +150,9 @@ async function checkPlace(place: Place): Promise<void> {
   });
 }
 
-const named = (alerts: Advisory[], name: string): Advisory[] => alerts.filter(({ event }) => event === name);
+const named = (alerts: Alert[], name: string): Alert[] => alerts.filter(({ event }) => event === name);
 
-function printForEach(assumption: string, alerts: Advisory[], test: (alert: Advisory) => boolean): void {
+function printForEach(assumption: string, alerts: Alert[], test: (alert: Alert) => boolean): void {
   const passed = alerts.filter(test).length;
   print(assumption, {
     holds: alerts.length === 0 ? null : passed === alerts.length,
@@ -161,7 +161,7 @@ function printForEach(assumption: string, alerts: Advisory[], test: (alert: Advi
 }
 
 async function checkAlerts(): Promise<void> {
-  let marine: Advisory[] = [];
+  let marine: Alert[] = [];
   await check('Marine alerts are readable, and their areas line up with their zones', async () => {
     const { live, isWhole } = parseAlerts(await askNws(`/alerts/active?area=${MARINE_AREAS}`));
     marine = live;

@@ -7,14 +7,14 @@ import { levelFor, MEASURES, RULES, shownAmount } from '../../src/lib/badge/rule
 import { windowOf } from '../../src/lib/badge/timing';
 import { HOUR_MS, MINUTE_MS, nextHour, overlaps } from '../../src/lib/time/span';
 import { SYSTEMS } from '../../src/lib/units/convert';
-import { advisory, AWAITED, localOf, outlook, SEATTLE } from '../support/badge';
+import { alertOf, AWAITED, localOf, outlook, SEATTLE } from '../support/badge';
 
 const RANK = { green: 0, yellow: 1, red: 2 };
 const PLACES = [
   SEATTLE,
-  { point: { lat: 25.82, lon: -80.28 }, zone: 'America/New_York' },
-  { point: { lat: 13.45, lon: 144.75 }, zone: 'Pacific/Guam' },
-  { point: { lat: 71.29, lon: -156.79 }, zone: 'America/Anchorage' },
+  { point: { lat: 25.82, lon: -80.28 }, timeZone: 'America/New_York' },
+  { point: { lat: 13.45, lon: 144.75 }, timeZone: 'Pacific/Guam' },
+  { point: { lat: 71.29, lon: -156.79 }, timeZone: 'America/Anchorage' },
 ];
 const EVENTS = ['Small Craft Advisory', 'Gale Warning', 'Heat Advisory', 'Freeze Warning', 'Blue Alert', 'New Name'];
 
@@ -48,12 +48,12 @@ function spanOf(now, { from, length }) {
 function given({ place, now, spells, alerts }) {
   const listed = alerts.map((each, index) => {
     const { start, end } = spanOf(now, each.hours);
-    return advisory(each.event, { id: String(index), start, ends: each.hasEnd ? end : null, expires: start });
+    return alertOf(each.event, { id: String(index), start, ends: each.hasEnd ? end : null, expires: start });
   });
   return { place, now, listed, weather: spells.map((each) => ({ ...each.values, ...spanOf(now, each.hours) })) };
 }
 
-/** Today's colour and tomorrow's. */
+/** Today's color and tomorrow's. */
 function levels(inputs) {
   const { state, today, evidence } = outlook(inputs);
   return state === 'judged' ? [today.level, judgeDay(evidence, 1).level] : [null, null];
@@ -66,12 +66,12 @@ function expectNoBetter(after, before) {
 
 const check = (...property) => fc.assert(fc.property(...property), { seed: 3, numRuns: 200 });
 
-test('the days drawn for these properties are of every colour', () => {
+test('the days drawn for these properties are of every color', () => {
   const drawn = fc.sample(day, { seed: 3, numRuns: 200 }).map((each) => levels(given(each))[0]);
   for (const level of Object.keys(RANK)) expect(drawn.filter((each) => each === level).length).toBeGreaterThan(30);
 });
 
-test('worse weather never improves the colour', () => {
+test('worse weather never improves the color', () => {
   const WORSE = { windMph: 1, gustMph: 1, precipPct: 1, tempF: -1, skyPct: -1 };
   check(day, hours, fc.constantFrom(...Object.keys(WORSE)), whole(1, 10), (drawn, when, name, step) => {
     const before = given(drawn);
@@ -83,13 +83,13 @@ test('worse weather never improves the colour', () => {
   });
 });
 
-test('one more advisory never improves the colour', () => {
+test('one more advisory never improves the color', () => {
   check(day, alert, (drawn, extra) =>
     expectNoBetter(given({ ...drawn, alerts: [extra, ...drawn.alerts] }), given(drawn)),
   );
 });
 
-test('measured wind never improves the colour', () => {
+test('measured wind never improves the color', () => {
   check(day, whole(0, 20), whole(0, 25), (drawn, windMph, gustMph) =>
     expectNoBetter({ ...given(drawn), station: { windMph, gustMph } }, given(drawn)),
   );
@@ -101,7 +101,7 @@ describe('removing data never turns Yellow or Red to Green', () => {
     expect(levels(after).filter((level, index) => level === 'green' && was[index] !== 'green')).toEqual([]);
   }
 
-  // Precipitation is left out: without it, the colour stands on the other rules.
+  // Precipitation is left out: without it, the color stands on the other rules.
   test.each(['windMph', 'gustMph', 'tempF', 'skyPct'])('from some or all hours of %s', (name) => {
     check(day, fc.oneof(hours, fc.constant({ from: -3, length: 72 })), (drawn, when) => {
       const removed = { hours: when, values: { [name]: null } };
@@ -114,13 +114,15 @@ describe('removing data never turns Yellow or Red to Green', () => {
     const source = fc.constantFrom('forecast', 'advisories', 'otherSide');
     check(day, source, missing, fc.tuple(fc.boolean(), fc.boolean()), (drawn, name, slot, [isSubscriber, isOnline]) => {
       const slots = { [name]: { ...AWAITED, ...slot } };
-      expect(levels({ ...given(drawn), across: {}, isSubscriber, state: { isOnline }, slots })).not.toContain('green');
+      expect(levels({ ...given(drawn), otherSide: {}, isSubscriber, state: { isOnline }, slots })).not.toContain(
+        'green',
+      );
     });
   });
 });
 
 describe('with a cell across the shoreline', () => {
-  const withWater = (drawn, spells) => ({ ...given(drawn), across: given({ ...drawn, spells }).weather });
+  const withWater = (drawn, spells) => ({ ...given(drawn), otherSide: given({ ...drawn, spells }).weather });
   const spells = fc.array(fc.record({ hours, values }), { maxLength: 2 });
 
   test('it never improves the color, nor does a worse forecast for it', () => {

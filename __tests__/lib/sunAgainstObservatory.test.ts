@@ -1,15 +1,15 @@
 import { daylightLeftMs, goldenHours, sunOn } from '../../src/lib/sun/daylight';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/lib/time/span';
-import { localDay, wallClock } from '../../src/lib/time/zone';
+import { localDay, wallClock } from '../../src/lib/time/timeZone';
 import { hasShared, sharedJson, sharedText } from '../support/shared';
 
-const sunAt = (iso, point, zone) => sunOn(localDay(Date.parse(iso), zone), point);
+const sunAt = (iso, point, timeZone) => sunOn(localDay(Date.parse(iso), timeZone), point);
 
 test("just after local midnight, the times are the new day's", () => {
-  const zone = 'America/Los_Angeles';
-  const { sunrise, sunset } = sunAt('2027-06-21T07:30Z', { lat: 47.6, lon: -122.3 }, zone);
-  expect(wallClock(sunrise, zone)).toMatchObject({ day: 21, hour: 5, minute: 11 });
-  expect(wallClock(sunset, zone)).toMatchObject({ day: 21, hour: 21 });
+  const timeZone = 'America/Los_Angeles';
+  const { sunrise, sunset } = sunAt('2027-06-21T07:30Z', { lat: 47.6, lon: -122.3 }, timeZone);
+  expect(wallClock(sunrise, timeZone)).toMatchObject({ day: 21, hour: 5, minute: 11 });
+  expect(wallClock(sunset, timeZone)).toMatchObject({ day: 21, hour: 21 });
 });
 
 test('polar night has no times, no golden hour and no daylight left', () => {

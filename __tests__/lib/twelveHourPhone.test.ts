@@ -12,7 +12,7 @@ function zoneModuleWith(hourCycle, reword = (text) => text) {
     return { formatToParts: (instant) => real.formatToParts(instant).map(reworded) };
   });
   jest.resetModules();
-  return jest.requireActual('../../src/lib/time/zone');
+  return jest.requireActual('../../src/lib/time/timeZone');
 }
 
 afterEach(() => jest.restoreAllMocks());

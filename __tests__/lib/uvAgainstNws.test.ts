@@ -16,7 +16,7 @@ const SKIES = [
 
 function cityDays(code) {
   const place = new RegExp(`([\\d.]+) +([\\d.]+) +(\\d+) ${code}`);
-  const [, east, fromSouthPole, metres] = sharedText('recordings/uv/nws-cities.lst').match(place);
+  const [, east, fromSouthPole, meters] = sharedText('recordings/uv/nws-cities.lst').match(place);
   const point = { lat: fromSouthPole - 90, lon: east - 360 };
   const rows = sharedText(`recordings/uv/nws-${code}-2007.dat`).matchAll(/ (\d{4})(\d\d)(\d\d).{6}(.{6})(.{6})/g);
   return [...rows].map(([, year, month, day, issued, passesPct]) => {
@@ -25,7 +25,7 @@ function cityDays(code) {
       (a, b) => Math.abs(a.passesPct - passesPct) - Math.abs(b.passesPct - passesPct),
     );
     const noon = sunOn({ start, end: start + DAY_MS }, point).solarNoon;
-    return { point, noon, skyPct, elevationKm: metres / 1000, issued: Number(issued) };
+    return { point, noon, skyPct, elevationKm: meters / 1000, issued: Number(issued) };
   });
 }
 

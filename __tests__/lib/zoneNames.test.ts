@@ -1,4 +1,4 @@
-import { foreignZoneLabel } from '../../src/lib/time/zone';
+import { foreignZoneLabel } from '../../src/lib/time/timeZone';
 
 const { formatToParts } = Intl.DateTimeFormat.prototype;
 
@@ -12,6 +12,6 @@ test.each([
   ['Pacific/Pago_Pago', 'GMT-11'],
   ['Pacific/Marquesas', 'GMT-9:30'],
   ['Pacific/Honolulu', 'HST'],
-])('%s is %s on an iPhone', (zone, label) => {
-  expect(foreignZoneLabel(Date.parse('2027-05-12T16:00:00Z'), zone)).toBe(label);
+])('%s is %s on an iPhone', (timeZone, label) => {
+  expect(foreignZoneLabel(Date.parse('2027-05-12T16:00:00Z'), timeZone)).toBe(label);
 });

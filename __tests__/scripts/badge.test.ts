@@ -63,7 +63,7 @@ test.concurrent('a source that fails is named, and fails the command', async () 
   expect(code).toBe(1);
 });
 
-test.concurrent("the machine's time zone changes neither the colour nor the times", async () => {
+test.concurrent("the machine's time zone changes neither the color nor the times", async () => {
   const zones = ['Pacific/Guam', 'Asia/Kolkata'];
   const runs = await Promise.all(zones.map((TZ) => badge(SCENARIOS['windy-afternoon'], HERE, { TZ })));
   const [guam, india] = runs.map(({ stdout }) => stdout.split('\n').slice(1, 3));

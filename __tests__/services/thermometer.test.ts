@@ -16,9 +16,9 @@ const NO_SENSOR = { error: { message: 'No data was found. This product may not b
 
 const noaa = loopbackSource();
 let kept;
-const listing = { read: async () => kept, write: async (value) => void (kept = value), remove: async () => {} };
+const stationList = { read: async () => kept, write: async (value) => void (kept = value), remove: async () => {} };
 const load = ({ access = noaa.access, now = NOW, signal = new AbortController().signal, report = () => {} } = {}) =>
-  loadThermometers(access, BEACH, now, signal, listing, report);
+  loadThermometers(access, BEACH, now, signal, stationList, report);
 const latest = (row) => ({ body: { data: [{ t: '2027-05-07 23:54', v: '45.3', f: '0,0,0', ...row }] } });
 
 /** `replies` is keyed by a station's distance in miles, which is also its id. */

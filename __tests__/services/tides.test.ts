@@ -5,7 +5,7 @@ import { nearestFirst } from '../../src/lib/geo/nearest';
 import { milesBetween, pointAt } from '../../src/lib/geo/point';
 import { nextTides, tideDays, tideReportSchema } from '../../src/lib/tides/report';
 import { DAY_MS } from '../../src/lib/time/span';
-import { localDay, wallClock } from '../../src/lib/time/zone';
+import { localDay, wallClock } from '../../src/lib/time/timeZone';
 import { loadTides } from '../../src/services/tides/loadTides';
 import { predictionSpan } from '../../src/services/tides/predictions';
 import { loopbackSource } from '../support/loopback';
@@ -28,10 +28,10 @@ const PREDICTIONS = [
 
 const noaa = loopbackSource();
 let kept;
-const listing = { read: async () => kept, write: async (value) => void (kept = value), remove: async () => {} };
-const isListing = (url) => url.pathname.endsWith('/stations.json');
+const stationList = { read: async () => kept, write: async (value) => void (kept = value), remove: async () => {} };
+const isStationList = (url) => url.pathname.endsWith('/stations.json');
 const stationsAsked = () => noaa.asked.flatMap((url) => url.searchParams.get('station') ?? []);
-const load = (point = CRISSY_FIELD, now = NOW, stored = listing) =>
+const load = (point = CRISSY_FIELD, now = NOW, stored = stationList) =>
   loadTides(noaa.access, point, now, new AbortController().signal, stored);
 
 function serve({
@@ -39,7 +39,7 @@ function serve({
   list = { body: { stations } },
   predict = () => ({ body: { predictions: PREDICTIONS } }),
 } = {}) {
-  noaa.answer = (url) => (isListing(url) ? list : predict(url.searchParams));
+  noaa.answer = (url) => (isStationList(url) ? list : predict(url.searchParams));
 }
 
 beforeEach(() => {
@@ -85,9 +85,9 @@ test("days are the place's own, and a saved report says where it runs out", asyn
 test('the hours asked for hold all of today and tomorrow in every US zone', () => {
   const zones = fc.constantFrom('Pacific/Guam', 'Pacific/Pago_Pago', 'America/Adak', PACIFIC, 'America/Puerto_Rico');
   fc.assert(
-    fc.property(fc.integer({ min: NOW, max: NOW + 400 * DAY_MS }), zones, (now, zone) => {
+    fc.property(fc.integer({ min: NOW, max: NOW + 400 * DAY_MS }), zones, (now, timeZone) => {
       const { start, end } = predictionSpan(now);
-      return start <= localDay(now, zone).start && end >= localDay(now, zone, 1).end;
+      return start <= localDay(now, timeZone).start && end >= localDay(now, timeZone, 1).end;
     }),
     { seed: 1, numRuns: 300 },
   );
@@ -148,14 +148,14 @@ describe('the station listing', () => {
     await load();
     expect(kept.stations.map(({ id }) => id)).toEqual([FAR.id, GATE.id]);
     await load(CRISSY_FIELD, NOW + 29 * DAY_MS);
-    expect(noaa.asked.filter(isListing)).toHaveLength(1);
+    expect(noaa.asked.filter(isStationList)).toHaveLength(1);
   });
 
   test('is renewed after that', async () => {
     await load();
     serve({ stations: [FAR, GATE] });
     const renewed = await new Promise((write) => {
-      void load(CRISSY_FIELD, NOW + 31 * DAY_MS, { ...listing, write: async (value) => write(value) });
+      void load(CRISSY_FIELD, NOW + 31 * DAY_MS, { ...stationList, write: async (value) => write(value) });
     });
     expect(renewed).toMatchObject({ loadedAt: NOW + 31 * DAY_MS, stations: [{ id: FAR.id }, { id: GATE.id }] });
   });
@@ -168,7 +168,7 @@ describe('the station listing', () => {
   });
 
   test('need not be storable', async () => {
-    const full = { ...listing, write: () => Promise.reject(new Error('Disk full')) };
+    const full = { ...stationList, write: () => Promise.reject(new Error('Disk full')) };
     expect((await load(CRISSY_FIELD, NOW, full)).station.id).toBe(GATE.id);
   });
 

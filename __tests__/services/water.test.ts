@@ -15,7 +15,7 @@ import { CODES, collection, isNames, NOW, RAMP, sensor, sessionOn, site } from '
 const usgs = loopbackSource();
 const load = (point = RAMP, now = NOW, report = () => {}) => loadWater(sessionOn(usgs, { point, now }), report);
 const tempOf = (report, now = NOW) => waterTemperature(report, [], now, now);
-const captionOf = (gauge, now = NOW) => gaugeText(gauge, { now, zone: 'America/Chicago', units: US_UNITS });
+const captionOf = (gauge, now = NOW) => gaugeText(gauge, { now, timeZone: 'America/Chicago', units: US_UNITS });
 const valuesOf = (gauge) => Object.fromEntries(gauge.readings.map(({ parameter, value }) => [parameter, value]));
 
 function serve(readings, names = collection([site('USGS-1', 'WHITE RIVER')])) {

@@ -2,9 +2,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getItemAsync } from 'expo-secure-store';
 
-import { whereaboutsOf } from '../../src/lib/rules/settleState';
+import { whereaboutsOf } from '../../src/lib/boatingRules/settleState';
 import { deviceId } from '../../src/services/deviceId';
-import { storedListing } from '../../src/services/tides/storedListing';
+import { storedTideStations } from '../../src/services/tides/storedStationLists';
 import { restoreChosenPlace } from '../../src/store/chosenPlace';
 import { conditions } from '../../src/store/conditions';
 import { restorePreferences, usePreferences } from '../../src/store/preferences';
@@ -82,7 +82,7 @@ describe('what release 0.1.0 stored opens:', () => {
   test('the tide listing', async () => {
     const { value } = JSON.parse(release.asyncStorage['tideStations https://api.tidesandcurrents.noaa.gov']);
     expect(value.stations).toHaveLength(5);
-    expect(await storedListing.read()).toEqual(value);
+    expect(await storedTideStations.read()).toEqual(value);
   });
 });
 

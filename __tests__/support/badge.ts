@@ -2,7 +2,7 @@ import { summarize } from '../../src/features/badge/summary';
 import { pointAt } from '../../src/lib/geo/point';
 import { HOUR_MS } from '../../src/lib/time/span';
 import { US_UNITS } from '../../src/lib/units/convert';
-import { NO_ADVISORIES } from '../../src/lib/weather/advisories';
+import { NO_ALERTS } from '../../src/lib/weather/alerts';
 import { initialConditions, slotsFrom } from '../../src/store/conditions/state';
 import { viewOf } from '../../src/store/conditions/view';
 
@@ -10,7 +10,7 @@ import { viewOf } from '../../src/store/conditions/view';
 export const at = (hour, minute = 0) => Date.parse('2027-05-12T00:00-07:00') + (hour * 60 + minute) * 60_000;
 
 export const NOW = at(9, 10);
-export const SEATTLE = { point: { lat: 47.603, lon: -122.33 }, zone: 'America/Los_Angeles' };
+export const SEATTLE = { point: { lat: 47.603, lon: -122.33 }, timeZone: 'America/Los_Angeles' };
 
 const CALM = {
   windMph: 6,
@@ -51,7 +51,7 @@ export function forecastOf(weather = {}, now = NOW, overrides = {}) {
   };
 }
 
-export const advisory = (event, overrides = {}) => ({
+export const alertOf = (event, overrides = {}) => ({
   id: `${event} ${overrides.start ?? ''}`,
   hazardIds: [],
   codes: [],
@@ -70,8 +70,8 @@ export const advisory = (event, overrides = {}) => ({
   ...overrides,
 });
 
-export const listing = (each, overrides = {}) => ({
-  advisory: each,
+export const heldAlert = (each, overrides = {}) => ({
+  alert: each,
   feed: 'here',
   water: null,
   listedAt: NOW,
@@ -88,9 +88,9 @@ export const loaded = (value, loadedAt = NOW) => ({
   needsCheck: false,
 });
 
-export const advisoriesOf = (listed = [], listedAt = NOW) => ({
-  ...NO_ADVISORIES,
-  listings: listed.map((each) => listing(each, { listedAt })),
+export const alertReportOf = (listed = [], listedAt = NOW) => ({
+  ...NO_ALERTS,
+  heldAlerts: listed.map((each) => heldAlert(each, { listedAt })),
 });
 
 const PIER = { id: 'PIER', name: 'Pier', miles: 2, point: null, elevationKm: null, windMph: null, gustMph: null };
@@ -107,12 +107,12 @@ export const otherSideOf = (forecast, shoreMi = 0.2) => ({
  * The controller's state with everything just loaded. `across` is the weather across the shoreline, if there is one.
  * `slots` overrides fields of the slots, and `state` fields of the state. `shown` describes what was on show before.
  */
-export function stateOf({ now = NOW, place = SEATTLE, weather, grid, listed, station, across, ...given } = {}) {
+export function stateOf({ now = NOW, place = SEATTLE, weather, grid, listed, station, otherSide, ...given } = {}) {
   const { slots = {}, state, shoreMi, isAfloat = false, shown, isSubscriber } = given;
   const values = {
     forecast: forecastOf(weather, now, grid),
-    otherSide: across === undefined ? null : otherSideOf(across && forecastOf(across, now), shoreMi),
-    advisories: advisoriesOf(listed, now),
+    otherSide: otherSide === undefined ? null : otherSideOf(otherSide && forecastOf(otherSide, now), shoreMi),
+    advisories: alertReportOf(listed, now),
     station: station ? [{ ...PIER, time: now, ...station }] : [],
     tides: { station: null, tides: [], until: now },
     water: { gauges: [] },
@@ -127,7 +127,7 @@ export function stateOf({ now = NOW, place = SEATTLE, weather, grid, listed, sta
       anchor: place.point,
       name: null,
       facts: { learnedAt: now, sites: {}, stations: null },
-      site: { name: null, zone: place.zone, gridPath: '/gridpoints/TST/1,1', isMarine: isAfloat, areaIds: [] },
+      site: { name: null, timeZone: place.timeZone, gridPath: '/gridpoints/TST/1,1', isMarine: isAfloat, areaIds: [] },
       slots: slotsFrom((name) => ({ ...loaded(name in values ? values[name] : [], now), ...slots[name] })),
     },
     ...state,
@@ -136,7 +136,11 @@ export function stateOf({ now = NOW, place = SEATTLE, weather, grid, listed, sta
 
 export const outlook = (given) => viewOf(stateOf(given)).outlook;
 
-export const localOf = ({ now = NOW, place = SEATTLE, units = US_UNITS } = {}) => ({ now, zone: place.zone, units });
+export const localOf = ({ now = NOW, place = SEATTLE, units = US_UNITS } = {}) => ({
+  now,
+  timeZone: place.timeZone,
+  units,
+});
 
 /** A summary with its window and cautions as plain text. */
 export const inWords = (summary) =>

@@ -5,7 +5,7 @@ import { wireTime } from '../../fixtures/nws/grid';
 import { json } from '../../fixtures/reply';
 import { sharedPath, sharedText } from './shared';
 
-const set = (time, lat, lon, zone, alerts) => ({ time: Date.parse(time), place: { lat, lon, zone }, alerts });
+const set = (time, lat, lon, timeZone, alerts) => ({ time: Date.parse(time), place: { lat, lon, timeZone }, alerts });
 const NATIONAL_TIME = '2026-07-15T20:00:45Z';
 export const NATIONAL = { file: 'national-2026-07-15/alerts.json', time: Date.parse(NATIONAL_TIME) };
 
@@ -45,7 +45,7 @@ export function repliesOf(folder) {
   const read = (file) =>
     existsSync(sharedPath(`recordings/nws/${folder}/${file}`)) && recording(`${folder}/${file}`, time);
   const none = { features: [] };
-  const madeUp = { type: 'land', timeZone: place.zone, forecastGridData: '/gridpoints/MPX/108,72' };
+  const madeUp = { type: 'land', timeZone: place.timeZone, forecastGridData: '/gridpoints/MPX/108,72' };
   return {
     points: read('points.json') || { properties: madeUp },
     grid: read('gridpoint.json'),

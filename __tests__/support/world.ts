@@ -2,7 +2,7 @@ import { setMaxListeners } from 'node:events';
 
 import { answer } from '../../fixtures/answer';
 import { nwsPart } from '../../fixtures/nws';
-import { UNSTORED_LISTING } from '../../src/services/tides/stations';
+import { UNSTORED_LIST } from '../../src/services/tides/stations';
 import { createController } from '../../src/store/conditions/controller';
 import { headline, localOf, NOW } from './badge';
 
@@ -56,7 +56,7 @@ export function worldOf(scene, { perHost = Infinity, isSubscriber = false, watch
   const watchers = new Set();
   const controller = createController({
     access: { urls: { nws: NWS, tides: OTHERS, water: OTHERS }, fetch, headers: {}, perHost },
-    listings: { tides: UNSTORED_LISTING, thermometers: UNSTORED_LISTING },
+    stationLists: { tides: UNSTORED_LIST, thermometers: UNSTORED_LIST },
     isOfflineCertain: settings.isOfflineCertain ?? false,
     findFix: async (isByUser) => {
       world.searches.push(isByUser);

@@ -1,7 +1,7 @@
 import type { Point } from '../../src/lib/geo/point';
 import { PHONE_HEADERS, SOURCE_URLS } from '../../src/services/addresses';
 import type { Access } from '../../src/services/http';
-import { UNSTORED_LISTING } from '../../src/services/tides/stations';
+import { UNSTORED_LIST } from '../../src/services/tides/stations';
 import { createController } from '../../src/store/conditions/controller';
 import type { ConditionsView } from '../../src/store/conditions/view';
 
@@ -20,7 +20,7 @@ export function conditionsAt(
 ): Promise<ConditionsView> {
   const controller = createController({
     access,
-    listings: { tides: UNSTORED_LISTING, thermometers: UNSTORED_LISTING },
+    stationLists: { tides: UNSTORED_LIST, thermometers: UNSTORED_LIST },
     isOfflineCertain: false,
     findFix: async () => ({ fix: { point, isVague: false, time: Date.now() }, isCoarse: false }),
     watchFixes: () => () => {},

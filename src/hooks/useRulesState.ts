@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import type { StateCode } from '../lib/rules/book';
-import { type SettledState, settleState, whereaboutsOf } from '../lib/rules/settleState';
+import type { StateCode } from '../lib/boatingRules/book';
+import { type SettledState, settleState, whereaboutsOf } from '../lib/boatingRules/settleState';
 import { type Place, useActivePlace } from '../store/conditions';
 import {
   notePlace,

@@ -7,12 +7,12 @@ type Paths<T> = { [K in keyof T & string]: T[K] extends Leaf ? K : `${K}.${Paths
 
 export type TextKey = Paths<typeof en>;
 
-const catalogue = new I18n({ en }, { defaultLocale: 'en', enableFallback: true });
+const catalog = new I18n({ en }, { defaultLocale: 'en', enableFallback: true });
 
 export function setLanguage(tag: string): void {
-  catalogue.locale = tag;
+  catalog.locale = tag;
 }
 
 export function t(key: TextKey, values?: Record<string, string | number>): string {
-  return catalogue.t(key, values);
+  return catalog.t(key, values);
 }

@@ -2,7 +2,7 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import { type ReactElement, useLayoutEffect } from 'react';
 
 import { summarizeCard } from '../features/badge/cardSummary';
-import { noticeKey } from '../features/badge/phrases';
+import { advisoryKey } from '../features/badge/phrases';
 import { summarizeDay } from '../features/badge/summary';
 import { AdvisoryLink, DayLines } from '../features/badge/SummaryLines';
 import { HourTable } from '../features/forecast/HourTable';
@@ -12,7 +12,7 @@ import { useLocalTime } from '../hooks/useLocalTime';
 import { formatDay } from '../i18n/format';
 import { judgeDay } from '../lib/badge/day';
 import { overlaps } from '../lib/time/span';
-import { daysBetween } from '../lib/time/zone';
+import { daysBetween } from '../lib/time/timeZone';
 import { Page } from '../ui/Page';
 import { Panel } from '../ui/Panel';
 
@@ -23,9 +23,9 @@ export function DayScreen({ route }: Props): ReactElement {
   const navigation = useNavigation();
   const local = useLocalTime();
   const date = Math.max(route.params.date, local.now);
-  const daysAhead = daysBetween(local.now, date, local.zone);
+  const daysAhead = daysBetween(local.now, date, local.timeZone);
   const isLocked = daysAhead >= useForecastDays();
-  const title = formatDay(date, local.now, local.zone);
+  const title = formatDay(date, local.now, local.timeZone);
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
   return (
     <Page testID="day.screen">
@@ -36,17 +36,17 @@ export function DayScreen({ route }: Props): ReactElement {
           {(evidence, view) => {
             const day = judgeDay(evidence, daysAhead);
             const summary = (daysAhead === 0 && summarizeCard(view, local)) || summarizeDay(day, evidence, local);
-            const notices = evidence.notices.filter((notice) => overlaps(notice, day.span));
+            const advisories = evidence.advisories.filter((advisory) => overlaps(advisory, day.span));
             return (
               <>
                 <Panel>
                   <DayLines summary={summary} id="day" />
-                  {notices.map((notice) => (
+                  {advisories.map((advisory) => (
                     <AdvisoryLink
-                      key={noticeKey(notice)}
-                      notice={notice}
+                      key={advisoryKey(advisory)}
+                      advisory={advisory}
                       local={local}
-                      isReason={day.reason?.kind === 'advisory' && day.reason.notice === notice}
+                      isReason={day.reason?.kind === 'advisory' && day.reason.advisory === advisory}
                       testID="day.advisory"
                     />
                   ))}

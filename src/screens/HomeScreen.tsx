@@ -9,7 +9,7 @@ import { useLocalTime } from '../hooks/useLocalTime';
 import { t } from '../i18n';
 import { formatClockAndDay, unbroken } from '../i18n/format';
 import { sunOn } from '../lib/sun/daylight';
-import { localDay } from '../lib/time/zone';
+import { localDay } from '../lib/time/timeZone';
 import { conditions, type ConditionsView, reloadByUser, useIsBusy, useView } from '../store/conditions';
 import { IconButton } from '../ui/IconButton';
 import { Page } from '../ui/Page';
@@ -19,7 +19,7 @@ function subtitleOf(view: ConditionsView | null): string {
   const { outlook, place, site, now } = view;
   const checked =
     outlook.state === 'judged' &&
-    t('badge.checked', { time: unbroken(formatClockAndDay(outlook.checkedAt, now, outlook.evidence.zone)) });
+    t('badge.checked', { time: unbroken(formatClockAndDay(outlook.checkedAt, now, outlook.evidence.timeZone)) });
   return [placeLabel(place.name, site), checked].filter(Boolean).join(' · ');
 }
 
@@ -32,8 +32,8 @@ function RefreshButton(): ReactElement {
 
 export function HomeScreen(): ReactElement {
   const view = useView();
-  const { now, zone } = useLocalTime();
-  const sunset = view && sunOn(localDay(now, zone), view.place.point).sunset;
+  const { now, timeZone } = useLocalTime();
+  const sunset = view && sunOn(localDay(now, timeZone), view.place.point).sunset;
   // The pull's own spinner moves the page, so a timed reload must not raise it.
   const [isPulled, setPulled] = useState(false);
   const onPull = (): void => {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { RuleCard } from '../features/rules/RuleCard';
-import { StateCard } from '../features/rules/StateCard';
-import { StateSection } from '../features/rules/StateSection';
+import { BoatingRuleCard } from '../features/boatingRules/BoatingRuleCard';
+import { StateCard } from '../features/boatingRules/StateCard';
+import { StateSection } from '../features/boatingRules/StateSection';
 import { useRulesState } from '../hooks/useRulesState';
 import { t } from '../i18n';
-import { FEDERAL_RULES } from '../lib/rules/book';
+import { FEDERAL_RULES } from '../lib/boatingRules/book';
 import { IconLine } from '../ui/IconLine';
 import { Page } from '../ui/Page';
 import { SectionTitle } from '../ui/SectionTitle';
@@ -20,7 +20,7 @@ export function RulesScreen(): ReactElement {
       {state !== null && <StateSection code={state.code} />}
       <SectionTitle title={t('rules.federalTitle')} />
       {FEDERAL_RULES.map((rule) => (
-        <RuleCard key={rule.topic} title={rule.topic} rule={rule} />
+        <BoatingRuleCard key={rule.topic} title={rule.topic} rule={rule} />
       ))}
     </Page>
   );

@@ -15,7 +15,7 @@ export type Access = {
 };
 
 const SOURCE_LIMIT_MS = 10 * SECOND_MS;
-// Five times the largest real reply, NOAA's station listing.
+// Five times the largest real reply, NOAA's station list.
 const MAX_REPLY_CHARS = 10_000_000;
 
 /** Its message is the failure alone, since an address or a body could hold a coordinate. */

@@ -2,8 +2,8 @@ import * as v from 'valibot';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
-import { STATE_CODES, type StateCode } from '../lib/rules/book';
-import { pickAfterMove, type StatePick, type Whereabouts } from '../lib/rules/settleState';
+import { STATE_CODES, type StateCode } from '../lib/boatingRules/book';
+import { pickAfterMove, type StatePick, type Whereabouts } from '../lib/boatingRules/settleState';
 import { storedValue } from '../services/storedValue';
 import { reportReadFailure, reportWriteFailure } from './failures';
 

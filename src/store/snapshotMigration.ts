@@ -2,7 +2,7 @@
 import * as v from 'valibot';
 
 import { pointSchema } from '../lib/geo/point';
-import { noFacts, siteSchema } from '../lib/weather/site';
+import { noFacts } from '../lib/weather/site';
 import { type Snapshot, snapshotSchema } from './conditions/snapshots';
 
 function slotSchema<T>(
@@ -65,9 +65,23 @@ const listOfOneSchema = v.pipe(
   v.transform((reading) => (reading === null ? [] : [{ id: reading.name, time: reading.measuredAt, ...reading }])),
 );
 
-const listingSchema = v.pipe(
-  v.looseObject({ wasAbsent: v.boolean(), listedAt: v.number() }),
-  v.transform((listing) => ({ ...listing, absentSince: listing.wasAbsent ? listing.listedAt : null })),
+const alertReportSchema = v.pipe(
+  v.looseObject({
+    listings: v.array(v.looseObject({ advisory: v.unknown(), wasAbsent: v.boolean(), listedAt: v.number() })),
+  }),
+  v.transform((report) => ({
+    ...report,
+    heldAlerts: report.listings.map((each) => ({
+      ...each,
+      alert: each.advisory,
+      absentSince: each.wasAbsent ? each.listedAt : null,
+    })),
+  })),
+);
+
+const siteSchema = v.pipe(
+  v.looseObject({ zone: v.string(), gridPath: v.nullable(v.string()) }),
+  v.transform((site) => ({ ...site, timeZone: site.zone })),
 );
 
 const otherSideSchema = v.pipe(
@@ -78,12 +92,13 @@ const otherSideSchema = v.pipe(
 const fromVersion2Schema = v.pipe(
   v.looseObject({
     version: v.literal(2),
+    site: siteSchema,
     facts: v.looseObject({ sites: v.record(v.string(), v.nullable(siteSchema)) }),
     sources: v.looseObject({
       station: sourceSchema(listOfOneSchema),
       thermometer: sourceSchema(listOfOneSchema),
       otherSide: sourceSchema(v.nullable(otherSideSchema)),
-      advisories: sourceSchema(v.looseObject({ listings: v.array(listingSchema) })),
+      advisories: sourceSchema(alertReportSchema),
     }),
   }),
   v.transform(({ facts, ...snapshot }): unknown => {

@@ -1,15 +1,15 @@
-import { noticeDetail } from '../../../src/features/badge/phrases';
-import { noticesOnCard } from '../../../src/features/badge/summary';
-import { noteReply, noteWholeCheck, poolAdvisories } from '../../../src/lib/badge/feed';
-import { advisoryLevel, noticesFrom } from '../../../src/lib/badge/notices';
+import { advisoryHours } from '../../../src/features/badge/phrases';
+import { advisoriesOnCard } from '../../../src/features/badge/summary';
+import { noteReply, noteWholeCheck, poolAlerts } from '../../../src/lib/badge/feed';
+import { alertLevel, advisoriesFrom } from '../../../src/lib/badge/advisories';
 import { pointAt } from '../../../src/lib/geo/point';
-import { advisory, at, badge, card, GREEN, listing, localOf, NOW, outlook, SEATTLE } from '../../support/badge';
+import { alertOf, at, badge, card, GREEN, heldAlert, localOf, NOW, outlook, SEATTLE } from '../../support/badge';
 
-const feed = (listed, water = null) => listed.map((each) => listing(each, { water }));
+const feed = (listed, water = null) => listed.map((each) => heldAlert(each, { water }));
 const SMALL_CRAFT = 'Small Craft Advisory';
-const chips = (...listed) => noticesFrom(feed(listed), SEATTLE.point, NOW);
-const details = (...listed) => chips(...listed).map((notice) => noticeDetail(notice, localOf()));
-const window = (from, until, overrides) => advisory(SMALL_CRAFT, { start: at(from), ends: at(until), ...overrides });
+const chips = (...listed) => advisoriesFrom(feed(listed), SEATTLE.point, NOW);
+const details = (...listed) => chips(...listed).map((advisory) => advisoryHours(advisory, localOf()));
+const window = (from, until, overrides) => alertOf(SMALL_CRAFT, { start: at(from), ends: at(until), ...overrides });
 
 describe('by name', () => {
   test.each([
@@ -29,12 +29,12 @@ describe('by name', () => {
     ['yellow', ['Tornado Watch', 'Wind Advisory', 'Never Heard Of', 'Warning Siren Outage', 'Test Of Nerve']],
     [null, ['Child Abduction Emergency', 'Blue Alert', '911 Telephone Outage', 'Administrative Message', 'Test']],
   ])('%s: %j', (level, events) => {
-    expect(events.map((event) => advisoryLevel(advisory(event)))).toEqual(events.map(() => level));
+    expect(events.map((event) => alertLevel(alertOf(event)))).toEqual(events.map(() => level));
   });
 
-  test('an ignored one has no chip and no colour', () => {
-    expect(chips(advisory('Blue Alert'))).toEqual([]);
-    expect(badge({ listed: [advisory('Blue Alert')] })).toBe(GREEN);
+  test('an ignored one has no chip and no color', () => {
+    expect(chips(alertOf('Blue Alert'))).toEqual([]);
+    expect(badge({ listed: [alertOf('Blue Alert')] })).toBe(GREEN);
   });
 });
 
@@ -47,7 +47,7 @@ describe('by time', () => {
     ['starts in the last judged hour', { start: at(20, 59) }, `Red: ${SMALL_CRAFT}`],
     ['starts after it', { start: at(21) }, GREEN],
   ])('one that %s', (_name, times, expected) => {
-    expect(badge({ listed: [advisory(SMALL_CRAFT, times)] })).toBe(expected);
+    expect(badge({ listed: [alertOf(SMALL_CRAFT, times)] })).toBe(expected);
   });
 
   test.each([
@@ -56,10 +56,10 @@ describe('by time', () => {
     ['Coastal Flood Warning', GREEN],
     ['Flood Watch', GREEN],
   ])('a %s whose onset is tomorrow gives %s', (event, expected) => {
-    expect(badge({ listed: [advisory(event, { start: at(30) })] })).toBe(expected);
+    expect(badge({ listed: [alertOf(event, { start: at(30) })] })).toBe(expected);
   });
 
-  test('it colours only the hours that it overlaps', () => {
+  test('it colors only the hours that it overlaps', () => {
     const { today } = outlook({ listed: [window(10.5, 12)] });
     expect(today.hours.slice(0, 4).map(({ level }) => level)).toEqual(['green', 'red', 'red', 'green']);
   });
@@ -71,7 +71,7 @@ describe('by time', () => {
     ['Yellow, and without `expires`', 'Air Quality Alert', { expires: null }, at(10, 10), false],
     ['Yellow, and expires before it starts', 'Air Quality Alert', { start: at(15), expires: at(12) }, at(16), false],
   ])('with no end: %s', (_name, event, times, end, isEndKnown) => {
-    expect(chips(advisory(event, { ends: null, ...times }))).toMatchObject([{ end, isEndKnown }]);
+    expect(chips(alertOf(event, { ends: null, ...times }))).toMatchObject([{ end, isEndKnown }]);
   });
 
   test('each has its own hours, and goes when it ends', () => {
@@ -84,8 +84,8 @@ describe('by time', () => {
       'From noon tomorrow until midnight tomorrow night',
     ]);
     expect(details(window(60, 0, { ends: null }))).toEqual(['From noon on Fri, May 14']);
-    expect(details(advisory('Flood Warning', { ends: null }))).toEqual(['Until further notice']);
-    expect(details(advisory(SMALL_CRAFT, { ends: NOW }))).toEqual([]);
+    expect(details(alertOf('Flood Warning', { ends: null }))).toEqual(['Until further notice']);
+    expect(details(alertOf(SMALL_CRAFT, { ends: NOW }))).toEqual([]);
   });
 
   test.each([
@@ -96,24 +96,26 @@ describe('by time', () => {
     ['expiring as it starts', { start: at(15), expires: at(15) }, { absentSince: NOW }, [at(16)]],
     ['absent, and without `expires`', { expires: null }, { absentSince: NOW, listedAt: at(9) }, [at(10)]],
   ])('a Yellow one with no end that is %s', (_name, times, seen, ends) => {
-    const listed = listing(advisory('Air Quality Alert', { ends: null, ...times }), seen);
-    expect(noticesFrom([listed], SEATTLE.point, NOW).map(({ end }) => end)).toEqual(ends);
+    const listed = heldAlert(alertOf('Air Quality Alert', { ends: null, ...times }), seen);
+    expect(advisoriesFrom([listed], SEATTLE.point, NOW).map(({ end }) => end)).toEqual(ends);
   });
 
   test('a statement ends when it expires, and its gusts are Red in its hours alone', () => {
-    const statement = advisory('Special Weather Statement', { ends: null, expires: at(13, 45), gustMph: 50 });
-    const longer = advisory('Special Weather Statement', { id: 'longer', start: at(5), ends: at(17) });
-    expect(noticeDetail(outlook({ now: at(13, 10), listed: [statement] }).notices[0], localOf())).toBe('Until 1:45 pm');
+    const statement = alertOf('Special Weather Statement', { ends: null, expires: at(13, 45), gustMph: 50 });
+    const longer = alertOf('Special Weather Statement', { id: 'longer', start: at(5), ends: at(17) });
+    expect(advisoryHours(outlook({ now: at(13, 10), listed: [statement] }).advisories[0], localOf())).toBe(
+      'Until 1:45 pm',
+    );
     expect(card({ now: at(13, 10), listed: [statement, longer] })).toMatchObject({
       reason: 'Gusts 50 mph',
       timing: 'Red now until 2 pm',
     });
   });
 
-  test('the card names those in force or due in 12 hours, those that color today, and when grey every Red one', () => {
-    const later = (event, hour, minute) => advisory(event, { start: at(hour, minute) });
+  test('the card names those in force or due in 12 hours, those that color today, and when gray every Red one', () => {
+    const later = (event, hour, minute) => alertOf(event, { start: at(hour, minute) });
     const listed = [later('A Watch', 21, 10), later('B Watch', 21, 11), later('C Warning', 40)];
-    const named = (given) => noticesOnCard(outlook(given), given.now ?? NOW).map(({ event }) => event);
+    const named = (given) => advisoriesOnCard(outlook(given), given.now ?? NOW).map(({ event }) => event);
     expect(named({ listed })).toEqual(['A Watch']);
     expect(named({ listed, weather: { windMph: null } })).toEqual(['C Warning', 'A Watch']);
     expect(named({ listed: [later('D Watch', 19)], now: at(2) })).toEqual(['D Watch']);
@@ -125,23 +127,23 @@ describe('among several', () => {
 
   test('Red leads, then the highest severity, then the earliest, then the name', () => {
     const listed = [
-      advisory('Z Warning', { severity: 'Extreme', start: at(8) }),
-      advisory('Y Warning', { severity: 'Severe' }),
-      advisory('X Warning', { severity: 'Moderate' }),
-      advisory('W Warning', { start: at(5) }),
-      advisory('U Warning', { id: 'b' }),
-      advisory('V Warning', { id: 'a' }),
-      advisory('T Warning', { severity: 'Unknown', start: at(1) }),
-      advisory('Tornado Watch', { severity: 'Extreme', start: at(0) }),
+      alertOf('Z Warning', { severity: 'Extreme', start: at(8) }),
+      alertOf('Y Warning', { severity: 'Severe' }),
+      alertOf('X Warning', { severity: 'Moderate' }),
+      alertOf('W Warning', { start: at(5) }),
+      alertOf('U Warning', { id: 'b' }),
+      alertOf('V Warning', { id: 'a' }),
+      alertOf('T Warning', { severity: 'Unknown', start: at(1) }),
+      alertOf('Tornado Watch', { severity: 'Extreme', start: at(0) }),
     ];
     const expected = listed.map(({ event }) => event);
     expect([events(...listed), events(...listed.toReversed())]).toEqual([expected, expected]);
   });
 
   test('the reason is the leading one of the judged hours, though it starts later', () => {
-    const gale = advisory('Gale Warning', { severity: 'Moderate', start: at(15) });
-    const storm = advisory('Storm Warning', { severity: 'Severe', start: at(40) });
-    expect(badge({ listed: [advisory(SMALL_CRAFT), gale, storm] })).toBe('Red: Gale Warning');
+    const gale = alertOf('Gale Warning', { severity: 'Moderate', start: at(15) });
+    const storm = alertOf('Storm Warning', { severity: 'Severe', start: at(40) });
+    expect(badge({ listed: [alertOf(SMALL_CRAFT), gale, storm] })).toBe('Red: Gale Warning');
   });
 
   test('overlapping messages make one chip, with the whole time and the highest severity', () => {
@@ -149,7 +151,7 @@ describe('among several', () => {
     const [chip, ...others] = chips(...listed);
     expect(others).toEqual([]);
     expect(chip).toMatchObject({ start: at(6), end: at(18), isEndKnown: true, severity: 'Severe', waters: [] });
-    expect(chip.messages.map(({ start }) => start)).toEqual([at(6), at(8), at(13), at(15)]);
+    expect(chip.alerts.map(({ start }) => start)).toEqual([at(6), at(8), at(13), at(15)]);
   });
 
   test('a chip has no known end if the message that runs longest has none', () => {
@@ -157,7 +159,7 @@ describe('among several', () => {
   });
 
   test('a separate time or another event keeps its own chip', () => {
-    expect(events(window(6, 12), window(12, 18), advisory('Heat Advisory'))).toEqual([
+    expect(events(window(6, 12), window(12, 18), alertOf('Heat Advisory'))).toEqual([
       SMALL_CRAFT,
       SMALL_CRAFT,
       'Heat Advisory',
@@ -167,11 +169,11 @@ describe('among several', () => {
   test('one message in several feeds is one chip that names each water, in any order of arrival', () => {
     const [a, b] = [window(6, 20, { id: 'a' }), window(6, 20, { id: 'b' })];
     const feeds = [feed([b, a], 'Sandy Hook'), feed([b]), feed([a], 'New York Harbor'), feed([b], 'Sandy Hook')].flat();
-    const notices = noticesFrom(feeds, SEATTLE.point, NOW);
-    expect(notices).toMatchObject([{ messages: [a, b] }]);
-    expect(noticeDetail(notices[0], localOf())).toBe('New York Harbor · Sandy Hook · Until 8 pm');
-    expect(noticesFrom(feeds.toReversed(), SEATTLE.point, NOW)).toEqual(notices);
-    expect(noticesFrom([...feed([a], 'Sandy Hook'), ...feed([b], 'Hudson')], SEATTLE.point, NOW)[0].waters).toEqual([
+    const advisories = advisoriesFrom(feeds, SEATTLE.point, NOW);
+    expect(advisories).toMatchObject([{ alerts: [a, b] }]);
+    expect(advisoryHours(advisories[0], localOf())).toBe('New York Harbor · Sandy Hook · Until 8 pm');
+    expect(advisoriesFrom(feeds.toReversed(), SEATTLE.point, NOW)).toEqual(advisories);
+    expect(advisoriesFrom([...feed([a], 'Sandy Hook'), ...feed([b], 'Hudson')], SEATTLE.point, NOW)[0].waters).toEqual([
       'Hudson',
       'Sandy Hook',
     ]);
@@ -180,20 +182,20 @@ describe('among several', () => {
 
 describe('a feed that flickers', () => {
   const message = (id, overrides) => ({
-    ...advisory('Gale Warning', { id, hazardIds: ['GL.1', 'GL.2'], areaIds: ['A', 'B'], ...overrides }),
+    ...alertOf('Gale Warning', { id, hazardIds: ['GL.1', 'GL.2'], areaIds: ['A', 'B'], ...overrides }),
     areaNames: [],
   });
   const gale = message('gale');
   const reply = (overrides) => ({ live: [], replacedIds: [], cancellations: [], isWhole: true, ...overrides });
-  const cancel = (overrides) => ({ messageIds: [], hazardIds: ['GL.2'], areaIds: ['A'], sentAt: at(4), ...overrides });
+  const cancel = (overrides) => ({ alertIds: [], hazardIds: ['GL.2'], areaIds: ['A'], sentAt: at(4), ...overrides });
   const FEED = { name: 'A', areaIds: ['A'], marineZone: 'A' };
-  const note = (listings, each, feedOverrides, listedAt = NOW) =>
-    noteReply(listings, { ...FEED, ...feedOverrides }, each, { listedAt, listedNear: SEATTLE.point });
-  const ids = (listings) => listings.map((each) => each.advisory.id);
+  const note = (heldAlerts, each, feedOverrides, listedAt = NOW) =>
+    noteReply(heldAlerts, { ...FEED, ...feedOverrides }, each, { listedAt, listedNear: SEATTLE.point });
+  const ids = (heldAlerts) => heldAlerts.map((each) => each.alert.id);
   const seen = note([], reply({ live: [gale] }));
 
   test('drops an advisory that is absent from two whole checks five minutes apart', () => {
-    const absent = (listings, minutes = 0) => noteWholeCheck(listings, () => true, at(9, 10 + minutes));
+    const absent = (heldAlerts, minutes = 0) => noteWholeCheck(heldAlerts, () => true, at(9, 10 + minutes));
     expect([4.99, 5].map((minutes) => ids(absent(absent(absent(seen), 3), minutes)))).toEqual([['gale'], []]);
     expect(ids(absent(note(absent(seen), reply({ live: [gale] })), 9))).toEqual(['gale']);
     expect(noteWholeCheck(seen, () => false, NOW)).toEqual(seen);
@@ -216,19 +218,19 @@ describe('a feed that flickers', () => {
       ['gale', 'old'],
     ],
     ['absent from a stale list with an earlier cancellation', { cancellations: [cancel({ sentAt: at(2) })] }, ['gale']],
-    ['cancelled by its hazard', { cancellations: [cancel({ sentAt: null })] }, []],
-    ['cancelled, and still listed', { live: [gale], cancellations: [cancel()] }, []],
+    ['canceled by its hazard', { cancellations: [cancel({ sentAt: null })] }, []],
+    ['canceled, and still listed', { live: [gale], cancellations: [cancel()] }, []],
     [
-      'cancelled by id, and still listed',
-      { live: [gale], cancellations: [cancel({ hazardIds: [], messageIds: ['gale'] })] },
+      'canceled by id, and still listed',
+      { live: [gale], cancellations: [cancel({ hazardIds: [], alertIds: ['gale'] })] },
       [],
     ],
     [
-      'cancelled with no zones named',
+      'canceled with no zones named',
       { live: [gale], cancellations: [cancel({ areaIds: [] }), cancel({ areaIds: ['B'] })] },
       [],
     ],
-    ['cancelled for the next zone only', { live: [gale], cancellations: [cancel({ areaIds: ['B'] })] }, ['gale']],
+    ['canceled for the next zone only', { live: [gale], cancellations: [cancel({ areaIds: ['B'] })] }, ['gale']],
     [
       'listed beside the cancellation of another hazard',
       { live: [gale], cancellations: [cancel({ hazardIds: ['SC.1'] })] },
@@ -258,13 +260,13 @@ describe('a feed that flickers', () => {
     ['are both its own', ['A', 'B'], ['A'], ['A', 'B'], ['gale']],
   ])(
     "where the feed's areas %s (%j), a cancellation for %j of a message for %j leaves %j",
-    (_name, asked, cancelled, areaIds, expected) => {
-      const both = reply({ live: [message('gale', { areaIds })], cancellations: [cancel({ areaIds: cancelled })] });
+    (_name, asked, canceled, areaIds, expected) => {
+      const both = reply({ live: [message('gale', { areaIds })], cancellations: [cancel({ areaIds: canceled })] });
       expect(ids(note([], both, { areaIds: asked }))).toEqual(expected);
     },
   );
 
-  test("another feed's reply takes it down only by cancelling all of it", () => {
+  test("another feed's reply takes it down only by canceling all of it", () => {
     const after = (next) => note(seen, reply(next), { name: 'B', areaIds: ['B'] }).map((each) => each.feed);
     expect(after({ live: [gale] })).toEqual(['A', 'B']);
     expect(after({ replacedIds: ['gale'], cancellations: [cancel({ areaIds: ['B'] })] })).toEqual(['A']);
@@ -291,7 +293,7 @@ describe('a feed that flickers', () => {
 
   test('carries it 3 mi from where it was last listed', () => {
     const carried = (miles) =>
-      poolAdvisories({ listings: seen }, [{ listings: seen }], pointAt(SEATTLE.point, miles, 0));
-    expect([2.99, 3.01].map((miles) => ids(carried(miles).listings))).toEqual([['gale'], []]);
+      poolAlerts({ heldAlerts: seen }, [{ heldAlerts: seen }], pointAt(SEATTLE.point, miles, 0));
+    expect([2.99, 3.01].map((miles) => ids(carried(miles).heldAlerts))).toEqual([['gale'], []]);
   });
 });

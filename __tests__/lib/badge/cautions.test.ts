@@ -5,7 +5,7 @@ import { readingText } from '../../../src/features/water/wording';
 import { judgeDay } from '../../../src/lib/badge/day';
 import { viewOf } from '../../../src/store/conditions/view';
 import {
-  advisory,
+  alertOf,
   at,
   AWAITED,
   card,
@@ -19,8 +19,8 @@ import {
   stateOf,
 } from '../../support/badge';
 
-const UTQIAGVIK = { point: { lat: 71.29, lon: -156.79 }, zone: 'America/Anchorage' };
-const INDIANAPOLIS = { point: { lat: 39.77, lon: -86.16 }, zone: 'America/Los_Angeles' };
+const UTQIAGVIK = { point: { lat: 71.29, lon: -156.79 }, timeZone: 'America/Anchorage' };
+const INDIANAPOLIS = { point: { lat: 39.77, lon: -86.16 }, timeZone: 'America/Los_Angeles' };
 // Elliott Bay lies to the west.
 const OFFSHORE = { windFromDeg: 90 };
 const gauge = { id: 'A', name: 'Creek', miles: 4, readings: [{ parameter: 'temp', value: 48, time: NOW }] };
@@ -60,16 +60,16 @@ describe('cautions', () => {
     ['thunder after the judged hours', { weather: spell(21, 30, { thunder: 'likely' }) }, []],
     [
       'thunder over the water',
-      { across: spell(11, 14, { thunder: 'isolated' }) },
+      { otherSide: spell(11, 14, { thunder: 'isolated' }) },
       ['Isolated thunderstorms, 11 am to 2 pm'],
     ],
-    ['thunder over water 2 mi off', { across: { thunder: 'isolated' }, shoreMi: 2 }, []],
+    ['thunder over water 2 mi off', { otherSide: { thunder: 'isolated' }, shoreMi: 2 }, []],
     [
       'fog',
       { weather: [spell(2, 3, { fog: true }), spell(7, 10, { fog: true })] },
       ['Fog or low visibility, now until 10 am'],
     ],
-    ['fog on the water alone', { across: spell(7, 10, { fog: true }) }, ['Fog or low visibility, now until 10 am']],
+    ['fog on the water alone', { otherSide: spell(7, 10, { fog: true }) }, ['Fog or low visibility, now until 10 am']],
     ['fog that has lifted', { weather: spell(7, 9, { fog: true }) }, []],
     [
       'visibility under a mile',
@@ -91,17 +91,17 @@ describe('cautions', () => {
     ['a breath off the shore', { weather: { ...OFFSHORE, windMph: 4 } }, []],
     [
       "the water's stronger wind off the shore",
-      { across: { ...OFFSHORE, windMph: 8 } },
+      { otherSide: { ...OFFSHORE, windMph: 8 } },
       ['East wind can push you away from the shore, rest of today'],
     ],
     ['wind of no known direction', { weather: { windFromDeg: null } }, []],
     ['that wind far from any water', { place: INDIANAPOLIS, weather: OFFSHORE }, []],
     [
       'waves',
-      { across: [spell(12, 15, { waveFt: 3 }), spell(13, 14, { waveFt: 5 })] },
+      { otherSide: [spell(12, 15, { waveFt: 3 }), spell(13, 14, { waveFt: 5 })] },
       ['Waves up to 5 ft, noon to 3 pm'],
     ],
-    ['waves under 3 ft', { across: { waveFt: 2 } }, []],
+    ['waves under 3 ft', { otherSide: { waveFt: 2 } }, []],
     ['waves under the boat', { isAfloat: true, weather: { waveFt: 3 } }, ['Waves up to 3 ft, rest of today']],
     ["a land cell's waves", { weather: { waveFt: 9 } }, []],
     ['a minute before sunrise', { now: at(5, 35) }, ['Dark until 5:36 am: show a white light']],
@@ -125,7 +125,7 @@ describe('cautions', () => {
   });
 
   test.each(['Dense Fog Advisory', 'Dense Smoke Advisory'])('a %s is one', (event) => {
-    expect(card({ listed: [advisory(event, { ends: at(13) })] }).cautions).toEqual([
+    expect(card({ listed: [alertOf(event, { ends: at(13) })] }).cautions).toEqual([
       'Fog or low visibility, now until 1 pm',
     ]);
   });
@@ -153,7 +153,7 @@ describe('cautions', () => {
 
   test('come gravest first', () => {
     const weather = { ...OFFSHORE, thunder: 'chance', fog: true };
-    const { cautions } = withRiver({}, { now: at(19), weather, across: { waveFt: 4 }, slots: COLD_AT_DUSK });
+    const { cautions } = withRiver({}, { now: at(19), weather, otherSide: { waveFt: 4 }, slots: COLD_AT_DUSK });
     expect(cautions.map(({ kind }) => kind).join()).toBe('thunder,river,coldWater,offshoreWind,fog,waves,dark');
   });
 
@@ -170,7 +170,7 @@ describe('cautions', () => {
   });
 
   test('that need no forecast show without one', () => {
-    const given = { now: at(19), listed: [advisory('Dense Fog Advisory', { ends: at(21) })] };
+    const given = { now: at(19), listed: [alertOf('Dense Fog Advisory', { ends: at(21) })] };
     const view = viewOf(
       stateOf({
         ...given,
@@ -209,7 +209,7 @@ describe('cautions', () => {
 });
 
 test("the card says when only the land's wind is judged", () => {
-  expect([card({ across: null }).gaps, card({ across: {} }).gaps]).toEqual([
+  expect([card({ otherSide: null }).gaps, card({ otherSide: {} }).gaps]).toEqual([
     ['Only the wind on land is judged here'],
     [],
   ]);
@@ -223,7 +223,7 @@ describe('Why', () => {
 
   test('gives the rules that fired first, the worst leading, each with its value, hours and limit', () => {
     const weather = [spell(13, 30, { gustMph: 25 }), spell(0, 11, { tempF: 50 })];
-    const { fired, passed } = why({ weather, listed: [advisory('Heat Advisory', { start: at(12), ends: at(19) })] });
+    const { fired, passed } = why({ weather, listed: [alertOf('Heat Advisory', { start: at(12), ends: at(19) })] });
     expect(fired.map(({ title, when, limit }) => [title, when, limit])).toEqual([
       ['Gusts 25 mph', 'Past the Red limit from 1 pm', 'Yellow from 15 mph, Red from 20 mph.'],
       ['Heat Advisory', 'From noon until 7 pm', expect.stringMatching(/^Yellow/)],
@@ -233,7 +233,7 @@ describe('Why', () => {
   });
 
   test("says when a wind is the water's, or was measured, and names each source once", () => {
-    const { fired, sources } = why({ across: { windMph: 16 }, station: { gustMph: 16 }, slots: COLD });
+    const { fired, sources } = why({ otherSide: { windMph: 16 }, station: { gustMph: 16 }, slots: COLD });
     expect(fired.map(({ when }) => when)).toEqual([
       'Past the Red limit now, for the rest of today, on the water',
       'Past the Yellow limit now, as measured at Pier',
@@ -273,7 +273,7 @@ describe('Why', () => {
 
   test('with everything checked, names the river and still says what is never judged', () => {
     const slots = { ...COLD, river: { value: [{ ...RIVER, upFt: null }] } };
-    const { passed, sources, unchecked } = why({ across: { waveFt: 1 }, station: { windMph: 3 }, slots });
+    const { passed, sources, unchecked } = why({ otherSide: { waveFt: 1 }, station: { windMph: 3 }, slots });
     expect(sources).toContain('River level from USGS at Green River, 4 mi away, just now');
     expect([passed[0], unchecked]).toEqual([
       'No advisories',
@@ -308,7 +308,7 @@ describe('Why', () => {
         [-122.5, 48.3],
       ],
     ];
-    const [rule] = why({ listed: [advisory('Special Marine Warning', { ends: at(11), outline })] }).fired;
+    const [rule] = why({ listed: [alertOf('Special Marine Warning', { ends: at(11), outline })] }).fired;
     expect(rule).toMatchObject({
       when: 'Elsewhere on this water · Until 11 am',
       limit: 'Yellow, since it is drawn for another part of this water.',

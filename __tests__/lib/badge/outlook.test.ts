@@ -1,11 +1,11 @@
-import { canRetry, noticesOnCard } from '../../../src/features/badge/summary';
+import { canRetry, advisoriesOnCard } from '../../../src/features/badge/summary';
 import { judgeDay } from '../../../src/lib/badge/day';
 import { pointAt } from '../../../src/lib/geo/point';
 import { statusOf } from '../../../src/lib/loading/slot';
 import { MINUTE_MS } from '../../../src/lib/time/span';
 import {
-  advisoriesOf,
-  advisory,
+  alertReportOf,
+  alertOf,
   at,
   AWAITED,
   badge,
@@ -28,7 +28,7 @@ import {
 const YELLOW = { windMph: 12 };
 const RED = { gustMph: 25 };
 const NO_WATER_WIND = 'Yellow: Wind on the water unavailable';
-const smallCraft = [advisory('Small Craft Advisory')];
+const smallCraft = [alertOf('Small Craft Advisory')];
 const ago = (minutes, ms = 0) => NOW - minutes * MINUTE_MS - ms;
 const all = (slot) => ({ forecast: slot, otherSide: slot, advisories: slot });
 const fixAt = (miles, bearing) => ({ fix: { point: pointAt(SEATTLE.point, miles, bearing), isVague: false } });
@@ -83,7 +83,7 @@ describe('a first load', () => {
     ['a Red advisory, before the wind', { listed: smallCraft, slots: { forecast: AWAITED } }, 'checking'],
     ['a calm grid', { slots: { advisories: AWAITED } }, 'checking'],
     ['a calm grid and no advisories', { slots: { otherSide: AWAITED } }, 'checking'],
-    ['all but a far cell', { across: {}, shoreMi: 2, slots: { otherSide: { pending: true } } }, 'checking'],
+    ['all but a far cell', { otherSide: {}, shoreMi: 2, slots: { otherSide: { pending: true } } }, 'checking'],
     ['a Yellow grid', { weather: YELLOW, slots: { advisories: AWAITED } }, 'checking'],
     ['a Red grid', { weather: RED, slots: { advisories: AWAITED, otherSide: AWAITED } }, 'Red: Gusts 25 mph'],
     ['a grid without wind', { weather: { windMph: null }, slots: { otherSide: AWAITED } }, 'checking'],
@@ -100,8 +100,8 @@ describe('a first load', () => {
   });
 
   test('advisories show while the badge waits', () => {
-    const listed = [advisory('Heat Advisory')];
-    const waiting = { state: 'checking', notices: [{ event: 'Heat Advisory' }] };
+    const listed = [alertOf('Heat Advisory')];
+    const waiting = { state: 'checking', advisories: [{ event: 'Heat Advisory' }] };
     expect(outlook({ listed, slots: { forecast: AWAITED } })).toMatchObject(waiting);
     expect(outlook({ listed, slots: { advisories: { pending: true } } })).toMatchObject(waiting);
   });
@@ -109,7 +109,7 @@ describe('a first load', () => {
   test.each(['forecast', 'advisories', 'otherSide'])(
     '"Checked" is the time of the %s when that is the oldest',
     (source) => {
-      expect(outlook({ across: {}, slots: { [source]: { loadedAt: ago(5) } } })).toMatchObject({
+      expect(outlook({ otherSide: {}, slots: { [source]: { loadedAt: ago(5) } } })).toMatchObject({
         saved: null,
         checkedAt: ago(5),
       });
@@ -123,12 +123,12 @@ describe('no forecast', () => {
     ['timeout', LATE, true],
     ['noGrid', 'Insufficient data: The National Weather Service has no forecast for this spot', true],
     ['outsideCoverage', 'Insufficient data: Outside National Weather Service coverage', false],
-  ])('%s is grey, with its cause', (cause, expected, hasRetry) => {
+  ])('%s is gray, with its cause', (cause, expected, hasRetry) => {
     const given = { slots: { forecast: failed(cause), advisories: AWAITED } };
     expect([badge(given), canRetry(outlook(given))]).toEqual([expected, hasRetry]);
   });
 
-  test('a failed reload is grey for a free user, and stays so while it is retried', () => {
+  test('a failed reload is gray for a free user, and stays so while it is retried', () => {
     expect(badge({ slots: { forecast: REFUSED } })).toBe(DOWN);
     expect(badge({ slots: { forecast: { ...REFUSED, pending: true } } })).toBe(DOWN);
   });
@@ -136,9 +136,9 @@ describe('no forecast', () => {
   test.each([
     ['down', { slots: { forecast: failed('refused') } }],
     ['without wind', { weather: { windMph: null } }],
-  ])('when the forecast is %s, the grey card names each Red advisory', (_name, given) => {
-    const shown = outlook({ ...given, listed: [...smallCraft, advisory('Gale Warning', { start: at(50) })] });
-    expect(noticesOnCard(shown, NOW).map(({ event }) => event)).toEqual(['Small Craft Advisory', 'Gale Warning']);
+  ])('when the forecast is %s, the gray card names each Red advisory', (_name, given) => {
+    const shown = outlook({ ...given, listed: [...smallCraft, alertOf('Gale Warning', { start: at(50) })] });
+    expect(advisoriesOnCard(shown, NOW).map(({ event }) => event)).toEqual(['Small Craft Advisory', 'Gale Warning']);
     expect(canRetry(shown)).toBe(true);
   });
 });
@@ -166,45 +166,50 @@ describe('the other side of the shoreline', () => {
   test.each([
     [
       'a windy lake beside a calm ramp',
-      { across: { windMph: 16 } },
+      { otherSide: { windMph: 16 } },
       'Red: Wind 16 mph',
       'Red now, for the rest of today, on the water',
     ],
-    ['its gusts', { across: spell(12, 14, RED) }, 'Red: Gusts 25 mph', 'Red from noon until 2 pm, on the water'],
-    ['a little more wind there', { across: { windMph: 9 } }, 'Green: Wind up to 9 mph', 'Rest of today, on the water'],
-    ['the same wind there', { across: {} }, GREEN, 'Rest of today'],
-    ['a calm there', { weather: YELLOW, across: {} }, 'Yellow: Wind 12 mph', 'Yellow now, for the rest of today'],
-    ['cold and rain there', { across: { tempF: 30, precipPct: 90 } }, GREEN, 'Rest of today'],
-    ['a mile from the shore', { across: RED, shoreMi: 1 }, 'Red: Gusts 25 mph', expect.any(String)],
-    ['further from it', { across: RED, shoreMi: 1.01 }, GREEN, 'Rest of today'],
+    ['its gusts', { otherSide: spell(12, 14, RED) }, 'Red: Gusts 25 mph', 'Red from noon until 2 pm, on the water'],
+    [
+      'a little more wind there',
+      { otherSide: { windMph: 9 } },
+      'Green: Wind up to 9 mph',
+      'Rest of today, on the water',
+    ],
+    ['the same wind there', { otherSide: {} }, GREEN, 'Rest of today'],
+    ['a calm there', { weather: YELLOW, otherSide: {} }, 'Yellow: Wind 12 mph', 'Yellow now, for the rest of today'],
+    ['cold and rain there', { otherSide: { tempF: 30, precipPct: 90 } }, GREEN, 'Rest of today'],
+    ['a mile from the shore', { otherSide: RED, shoreMi: 1 }, 'Red: Gusts 25 mph', expect.any(String)],
+    ['further from it', { otherSide: RED, shoreMi: 1.01 }, GREEN, 'Rest of today'],
     [
       'having walked toward it',
-      { across: RED, shoreMi: 1.5, state: fixAt(0.6, 270) },
+      { otherSide: RED, shoreMi: 1.5, state: fixAt(0.6, 270) },
       'Red: Gusts 25 mph',
       expect.any(String),
     ],
-    ['having walked along it', { across: RED, shoreMi: 1.5, state: fixAt(0.6, 0) }, GREEN, 'Rest of today'],
+    ['having walked along it', { otherSide: RED, shoreMi: 1.5, state: fixAt(0.6, 0) }, GREEN, 'Rest of today'],
     [
       'having walked away from it',
-      { across: RED, shoreMi: 0.9, state: fixAt(0.6, 90) },
+      { otherSide: RED, shoreMi: 0.9, state: fixAt(0.6, 90) },
       'Red: Gusts 25 mph',
       expect.any(String),
     ],
     [
       'afloat, with wind ashore',
-      { isAfloat: true, across: RED },
+      { isAfloat: true, otherSide: RED },
       'Red: Gusts 25 mph',
       'Red now, for the rest of today',
     ],
     [
       'afloat, with wind there',
-      { isAfloat: true, weather: RED, across: {} },
+      { isAfloat: true, weather: RED, otherSide: {} },
       'Red: Gusts 25 mph',
       'Red now, for the rest of today, on the water',
     ],
     [
       'afloat, with the air from the land',
-      { isAfloat: true, weather: { tempF: null }, across: { tempF: 38 }, shoreMi: 2 },
+      { isAfloat: true, weather: { tempF: null }, otherSide: { tempF: 38 }, shoreMi: 2 },
       'Red: Air 38°F',
       expect.any(String),
     ],
@@ -215,9 +220,13 @@ describe('the other side of the shoreline', () => {
 
   test.each([
     ['was never found', { slots: { otherSide: failed('refused') } }, NO_WATER_WIND],
-    ['fails', { across: {}, slots: { otherSide: REFUSED } }, NO_WATER_WIND],
-    ['fails after a Red', { across: RED, slots: { otherSide: REFUSED } }, 'Red: Gusts 25 mph'],
-    ['fails 2 mi off', { across: {}, shoreMi: 2, weather: { precipPct: null }, slots: { otherSide: REFUSED } }, GREEN],
+    ['fails', { otherSide: {}, slots: { otherSide: REFUSED } }, NO_WATER_WIND],
+    ['fails after a Red', { otherSide: RED, slots: { otherSide: REFUSED } }, 'Red: Gusts 25 mph'],
+    [
+      'fails 2 mi off',
+      { otherSide: {}, shoreMi: 2, weather: { precipPct: null }, slots: { otherSide: REFUSED } },
+      GREEN,
+    ],
     [
       'fails where there is none',
       { weather: { tempF: null }, slots: { otherSide: REFUSED } },
@@ -225,27 +234,27 @@ describe('the other side of the shoreline', () => {
     ],
     [
       'fails, and lent the air',
-      { isAfloat: true, weather: { tempF: null }, across: {}, shoreMi: 2, slots: { otherSide: REFUSED } },
+      { isAfloat: true, weather: { tempF: null }, otherSide: {}, shoreMi: 2, slots: { otherSide: REFUSED } },
       'Yellow: Forecast for the shore unavailable',
     ],
-    ['lacks one hour of wind', { across: spell(12, 13, { windMph: null }) }, NO_WATER_WIND],
+    ['lacks one hour of wind', { otherSide: spell(12, 13, { windMph: null }) }, NO_WATER_WIND],
     [
       'is the land, and lacks one hour of wind',
-      { isAfloat: true, across: spell(12, 13, { windMph: null }) },
+      { isAfloat: true, otherSide: spell(12, 13, { windMph: null }) },
       'Yellow: Forecast for the shore unavailable',
     ],
-    ['has the hour that this side lacks', { weather: spell(12, 13, { windMph: null }), across: {} }, NO_WIND],
+    ['has the hour that this side lacks', { weather: spell(12, 13, { windMph: null }), otherSide: {} }, NO_WIND],
   ])('when it %s', (_name, given, expected) => {
     expect(badge(given)).toBe(expected);
   });
 
   test.each([
-    ['has no grid', { across: null }, true],
-    ['has no wind in its grid', { across: { windMph: null, gustMph: null } }, true],
-    ['is under the boat, and has no wind', { isAfloat: true, weather: { windMph: null }, across: {} }, true],
-    ['has wind', { across: {} }, false],
+    ['has no grid', { otherSide: null }, true],
+    ['has no wind in its grid', { otherSide: { windMph: null, gustMph: null } }, true],
+    ['is under the boat, and has no wind', { isAfloat: true, weather: { windMph: null }, otherSide: {} }, true],
+    ['has wind', { otherSide: {} }, false],
     ['is under the boat, and has wind', { isAfloat: true }, false],
-    ['is 2 mi off', { across: null, shoreMi: 2 }, false],
+    ['is 2 mi off', { otherSide: null, shoreMi: 2 }, false],
     ['is nowhere near', {}, false],
   ])('where the water %s, the color stands', (_name, given, lacksWaterWind) => {
     expect(outlook(given)).toMatchObject({ today: { level: 'green', gaps: [] }, lacksWaterWind });
@@ -277,7 +286,7 @@ describe('the place', () => {
   test.each([fixAt(1.01, 90), { isFixInDoubt: true }, { loaded: null }])(
     'nothing from elsewhere is shown: %j',
     (state) => {
-      expect(outlook({ state, listed: smallCraft })).toEqual({ state: 'checking', notices: [] });
+      expect(outlook({ state, listed: smallCraft })).toEqual({ state: 'checking', advisories: [] });
     },
   );
 });
@@ -312,7 +321,7 @@ describe('a reload', () => {
     expect(badge(reloading(YELLOW, YELLOW, 16))).toBe('checking');
   });
 
-  test('keeps a grey card until the advisories are in, and nothing that was judged for an earlier minute', () => {
+  test('keeps a gray card until the advisories are in, and nothing that was judged for an earlier minute', () => {
     expect(badge(reloading({}, {}, 1, { forecast: failed('refused') }))).toBe(DOWN);
     expect(badge({ ...reloading(YELLOW, {}), now: at(9, 11) })).toBe('checking');
   });
@@ -324,9 +333,9 @@ describe('a reload', () => {
     ['advisories, from 16 minutes ago', { advisories: { loadedAt: ago(16) } }],
     ['water, from 16 minutes ago', { otherSide: { loadedAt: ago(16) } }],
     ['sources, dated by a clock since set back', all({ loadedAt: ago(-1) })],
-  ])('is not Green or grey on the old %s alone', (_name, slots) => {
-    expect(badge({ slots, across: {} })).toBe('checking');
-    expect(badge({ slots, across: { windMph: null }, weather: { windMph: null } })).toBe('checking');
+  ])('is not Green or gray on the old %s alone', (_name, slots) => {
+    expect(badge({ slots, otherSide: {} })).toBe('checking');
+    expect(badge({ slots, otherSide: { windMph: null }, weather: { windMph: null } })).toBe('checking');
   });
 
   test("keeps a subscriber's saved badge up, under its banner, unless the new grid is worse", () => {
@@ -339,7 +348,7 @@ describe('a reload', () => {
 });
 
 test.each([{ isOnline: false }, { isUnreachable: true }])('a free user with %j sees nothing', (state) => {
-  expect(outlook({ state, listed: smallCraft })).toEqual({ state: 'offline', notices: [] });
+  expect(outlook({ state, listed: smallCraft })).toEqual({ state: 'offline', advisories: [] });
 });
 
 describe.each([
@@ -347,7 +356,7 @@ describe.each([
   ['sourceDown', {}, REFUSED],
 ])("a subscriber's saved view: %s", (because, state, slot) => {
   const saved = (loadedAt, given = {}) => ({
-    across: {},
+    otherSide: {},
     ...given,
     state,
     isSubscriber: true,
@@ -373,9 +382,9 @@ describe.each([
   });
 
   test('is Yellow if an entry has been unreadable since', () => {
-    expect(badge(saved(ago(1), { slots: { advisories: { value: { ...advisoriesOf(), hasUnreadable: true } } } }))).toBe(
-      UNCHECKED,
-    );
+    expect(
+      badge(saved(ago(1), { slots: { advisories: { value: { ...alertReportOf(), hasUnreadable: true } } } })),
+    ).toBe(UNCHECKED);
   });
 
   test('is Yellow after that, and says so once', () => {
@@ -386,7 +395,7 @@ describe.each([
   });
 
   test('is judged again for the present, however old its forecast, and its advisories still count', () => {
-    const listed = [advisory('Gale Warning', { start: at(22) })];
+    const listed = [alertOf('Gale Warning', { start: at(22) })];
     expect(badge(saved(NOW, { listed, now: at(9, 30) }))).toBe(GREEN);
     expect(badge(saved(NOW, { listed, now: at(20, 10) }))).toBe('Red: Gale Warning');
     expect(badge(saved(at(-40), { grid: { issuedAt: at(-41) }, weather: RED }))).toBe('Red: Gusts 25 mph');

@@ -3,15 +3,15 @@ import { summarizeDay } from '../../../src/features/badge/summary';
 import { highAndLow, judgeDay } from '../../../src/lib/badge/day';
 import { judgeHour, worstOf } from '../../../src/lib/badge/hour';
 import { isBetter, MEASURES } from '../../../src/lib/badge/rules';
-import { wallClock } from '../../../src/lib/time/zone';
+import { wallClock } from '../../../src/lib/time/timeZone';
 import { US_UNITS } from '../../../src/lib/units/convert';
 import {
-  advisory,
+  alertOf,
   at,
   badge,
   card,
   GREEN,
-  advisoriesOf,
+  alertReportOf,
   localOf,
   NO_WIND,
   NOW,
@@ -20,7 +20,7 @@ import {
   spell,
 } from '../../support/badge';
 
-const place = (lat, lon, zone) => ({ point: { lat, lon }, zone });
+const place = (lat, lon, timeZone) => ({ point: { lat, lon }, timeZone });
 const MIAMI = place(25.82, -80.28, 'America/New_York');
 const GUAM = place(13.45, 144.75, 'Pacific/Guam');
 const FAIRBANKS = place(64.84, -147.72, 'America/Anchorage');
@@ -70,7 +70,7 @@ describe('thresholds', () => {
     expect(badge(given)).toBe('Yellow: UV 11');
   });
 
-  test('the units change the words and not the colour', () => {
+  test('the units change the words and not the color', () => {
     const metric = { system: 'metric', windInKnots: false };
     expect(badge({ weather: { windMph: 15 }, units: metric })).toBe('Red: Wind 24 km/h');
     expect(badge({ weather: { windMph: 15 }, units: { ...metric, windInKnots: true } })).toBe('Red: Wind 13 kn');
@@ -85,7 +85,7 @@ describe('thresholds', () => {
     expect(badge({ weather, units: { system: 'metric', windInKnots: true } })).toBe(expected);
   });
 
-  test('no verdict is neither better nor worse than a colour', () => {
+  test('no verdict is neither better nor worse than a color', () => {
     expect([isBetter(null, 'red'), isBetter('green', null), isBetter('green', 'red')]).toEqual([false, false, true]);
   });
 });
@@ -106,9 +106,9 @@ describe('the reason', () => {
     expect(badge({ weather, grid: { elevationKm: 4 } })).toBe(expected);
   });
 
-  test('is an advisory before any weather of its colour, and never one of a milder colour', () => {
-    expect(badge({ weather: GALE, listed: [advisory('Small Craft Advisory')] })).toBe('Red: Small Craft Advisory');
-    expect(badge({ weather: { tempF: 39 }, listed: [advisory('Wind Advisory')] })).toBe('Red: Air 39°F');
+  test('is an advisory before any weather of its color, and never one of a milder color', () => {
+    expect(badge({ weather: GALE, listed: [alertOf('Small Craft Advisory')] })).toBe('Red: Small Craft Advisory');
+    expect(badge({ weather: { tempF: 39 }, listed: [alertOf('Wind Advisory')] })).toBe('Red: Air 39°F');
   });
 
   test('gives the worst value of the judged hours', () => {
@@ -121,7 +121,9 @@ describe('the reason', () => {
 
 describe('the judged hours', () => {
   const hoursOf = (given, daysAhead = 0) =>
-    judgeDay(outlook(given).evidence, daysAhead).hours.map(({ start }) => wallClock(start, localOf(given).zone).hour);
+    judgeDay(outlook(given).evidence, daysAhead).hours.map(
+      ({ start }) => wallClock(start, localOf(given).timeZone).hour,
+    );
   const on = (time, where = SEATTLE) => ({ now: Date.parse(time), place: where });
 
   test.each([
@@ -180,7 +182,7 @@ describe('the judged hours', () => {
     ).toBe('Red: Gusts 35 mph');
   });
 
-  test('a later day has its own colour, reason and timing', () => {
+  test('a later day has its own color, reason and timing', () => {
     const { evidence } = outlook({ weather: spell(24, 36, { windMph: 12 }), station: { gustMph: 40 } });
     const [tomorrow, after] = [1, 2].map((ahead) => judgeDay(evidence, ahead));
     expect([tomorrow.level, reasonText(tomorrow.reason, US_UNITS)]).toEqual(['yellow', 'Wind 12 mph']);
@@ -246,13 +248,13 @@ describe('missing weather', () => {
     expect(card({ weather: { gustMph: null, tempF: null } }).gaps).toEqual(['Temperature unavailable']);
     expect(card({ weather: { windMph: 20, gustMph: null } }).gaps).toEqual(['Gusts unavailable']);
     expect(card({ weather: { windMph: null, gustMph: 30 } }).gaps).toEqual(['Wind unavailable for some hours']);
-    expect(card({ slots: { advisories: { value: { ...advisoriesOf(), lacksMarineZone: true } } } })).toMatchObject({
+    expect(card({ slots: { advisories: { value: { ...alertReportOf(), lacksMarineZone: true } } } })).toMatchObject({
       word: 'Green',
       gaps: ['No marine forecast covers the water here'],
     });
   });
 
-  test('an hour without wind has no colour of its own, and a grey day no reason', () => {
+  test('an hour without wind has no color of its own, and a gray day no reason', () => {
     const { today } = outlook({ weather: [spell(10, 11, { windMph: null }), spell(11, 12, { windMph: 12 })] });
     expect(today.hours.slice(0, 3).map(({ level }) => level)).toEqual(['green', null, 'yellow']);
     expect(today.reason).toBeUndefined();
@@ -306,7 +308,7 @@ describe('measured wind', () => {
     );
   });
 
-  test('never lowers the colour, nor stands in for the forecast', () => {
+  test('never lowers the color, nor stands in for the forecast', () => {
     const station = { windMph: 0, gustMph: 0 };
     expect(badge({ station, weather: spell(9, 10, GALE) })).toBe('Red: Gusts 45 mph');
     expect(badge({ station, weather: spell(9, 10, { windMph: null }) })).toBe(NO_WIND);

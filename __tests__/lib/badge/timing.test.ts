@@ -1,13 +1,13 @@
 import { summarize, summarizeDay } from '../../../src/features/badge/summary';
 import { isEvening, judgeDay } from '../../../src/lib/badge/day';
-import { advisory, at, AWAITED, card, failed, inWords, localOf, outlook, spell } from '../../support/badge';
+import { alertOf, at, AWAITED, card, failed, inWords, localOf, outlook, spell } from '../../support/badge';
 
 const GALE = { windMph: 30, gustMph: 45 };
 const BREEZE = { windMph: 12 };
 const COLD = { tempF: 30 };
 const GUSTS = { gustMph: 25 };
-const UTQIAGVIK = { point: { lat: 71.29, lon: -156.79 }, zone: 'America/Anchorage' };
-const smallCraft = (from, until) => advisory('Small Craft Advisory', { start: at(from), ends: at(until) });
+const UTQIAGVIK = { point: { lat: 71.29, lon: -156.79 }, timeZone: 'America/Anchorage' };
+const smallCraft = (from, until) => alertOf('Small Craft Advisory', { start: at(from), ends: at(until) });
 
 function tomorrow(given) {
   const { evidence } = outlook(given);
@@ -49,7 +49,7 @@ describe('the timing', () => {
       reason: 'Small Craft Advisory',
       timing: 'Red now, for the rest of today (gusts)',
     });
-    const gale = advisory('Gale Warning', { severity: 'Moderate', start: at(17), ends: at(40) });
+    const gale = alertOf('Gale Warning', { severity: 'Moderate', start: at(17), ends: at(40) });
     expect(card({ listed: [smallCraft(6, 12), gale] }).timing).toBe(
       'Red now until noon (another advisory), and from 5 pm (advisory)',
     );
@@ -57,16 +57,19 @@ describe('the timing', () => {
   });
 
   test.each([
-    [{ across: spell(12, 14, GUSTS) }, 'Red from noon until 2 pm, on the water'],
+    [{ otherSide: spell(12, 14, GUSTS) }, 'Red from noon until 2 pm, on the water'],
     [
-      { across: spell(12, 14, { gustMph: 30 }), weather: spell(17, 19, GUSTS) },
+      { otherSide: spell(12, 14, { gustMph: 30 }), weather: spell(17, 19, GUSTS) },
       'Red noon to 2 pm (on the water), and 5 to 7 pm',
     ],
     [
-      { across: spell(12, 30, GUSTS), weather: spell(0, 10, COLD) },
+      { otherSide: spell(12, 30, GUSTS), weather: spell(0, 10, COLD) },
       'Red now until 10 am (cold), and from noon (gusts on the water)',
     ],
-    [{ across: spell(12, 30, GUSTS), weather: spell(0, 12, COLD) }, 'Red now, for the rest of today (cold at first)'],
+    [
+      { otherSide: spell(12, 30, GUSTS), weather: spell(0, 12, COLD) },
+      'Red now, for the rest of today (cold at first)',
+    ],
   ])('says "on the water" only of a spell that is the water\'s: %#', (given, expected) => {
     expect(card(given).timing).toBe(expected);
   });
@@ -86,7 +89,7 @@ describe('the timing', () => {
     );
   });
 
-  test('is absent from a grey day', () => {
+  test('is absent from a gray day', () => {
     expect(card({ weather: spell(12, 13, { windMph: null }) })).toMatchObject({ timing: null, window: null });
   });
 });
@@ -147,7 +150,7 @@ describe('the window', () => {
   });
 
   test.each(['Dense Fog Advisory', 'Dense Smoke Advisory'])('keeps clear of a %s', (event) => {
-    const listed = [advisory(event, { ends: at(13) })];
+    const listed = [alertOf(event, { ends: at(13) })];
     expect(card({ listed, weather: [BREEZE, spell(17, 30, GALE)] }).window).toBe('Yellow 1 to 5 pm');
   });
 

@@ -5,7 +5,7 @@ import { spoken, summarizeDay } from '../../../src/features/badge/summary';
 import { barsWithFigures } from '../../../src/features/forecast/barFigures';
 import { unbroken } from '../../../src/i18n/format';
 import { judgeDay } from '../../../src/lib/badge/day';
-import { advisory, at, localOf, outlook, spell } from '../../support/badge';
+import { alertOf, at, localOf, outlook, spell } from '../../support/badge';
 
 const HOUR = 3_600_000;
 const RANK = { green: 0, yellow: 1, red: 2 };
@@ -46,8 +46,8 @@ const aDay = fc
   .map(([minute, ahead, land, water, alerts, station]) => {
     const spells = (drawn) =>
       drawn.map(([from, length, values]) => spell(from + 24 * ahead, from + length + 24 * ahead, values));
-    const listed = spells(alerts).map(({ start, end }, index) => advisory(alerts[index][2], { start, ends: end }));
-    const given = { now: at(0, minute), weather: spells(land), across: spells(water), listed, station };
+    const listed = spells(alerts).map(({ start, end }, index) => alertOf(alerts[index][2], { start, ends: end }));
+    const given = { now: at(0, minute), weather: spells(land), otherSide: spells(water), listed, station };
     const { evidence } = outlook(given);
     const day = judgeDay(evidence, ahead);
     const during = (hour, name) =>
@@ -189,11 +189,11 @@ test('the tallest bar has its figure, and no figure touches another or a taller 
   const heights = fc.array(whole(0, 12), { minLength: 3, maxLength: 24, size: 'max' });
   fc.assert(
     fc.property(heights, whole(9, 40), whole(15, 30), (tops, barWidth, figureWidth) => {
-      const labelled = barsWithFigures(tops, barWidth, figureWidth).flatMap((has, index) => (has ? index : []));
-      expect(labelled.map((index) => tops[index])).toContain(Math.max(...tops));
-      for (const index of labelled) {
+      const labeled = barsWithFigures(tops, barWidth, figureWidth).flatMap((has, index) => (has ? index : []));
+      expect(labeled.map((index) => tops[index])).toContain(Math.max(...tops));
+      for (const index of labeled) {
         const apart = (other) => Math.abs(other - index) * barWidth;
-        expect(labelled.filter((other) => other !== index && apart(other) <= figureWidth)).toEqual([]);
+        expect(labeled.filter((other) => other !== index && apart(other) <= figureWidth)).toEqual([]);
         expect(
           tops.filter((top, other) => top > tops[index] && apart(other) < (barWidth + figureWidth) / 2 - 2),
         ).toEqual([]);

@@ -7,7 +7,7 @@ import { standIn } from '../../../fixtures/standIn';
 import { conditionsAt } from '../../../scripts/lib/conditionsAt';
 import { listen } from '../../../scripts/lib/listen';
 import { explain } from '../../../src/features/badge/explanation';
-import { noticeDetail } from '../../../src/features/badge/phrases';
+import { advisoryHours } from '../../../src/features/badge/phrases';
 import { summarize } from '../../../src/features/badge/summary';
 import { HOUR_MS, MINUTE_MS } from '../../../src/lib/time/span';
 import { GREEN, headline, localOf, NOW, UNCHECKED } from '../../support/badge';
@@ -97,7 +97,7 @@ describe('the order in which replies arrive', () => {
         await world.load(each);
       }
       const { badge, shown } = { badge: world.badge(), shown: world.shown };
-      const chips = world.outlook().notices.map(({ event, waters }) => [event, waters]);
+      const chips = world.outlook().advisories.map(({ event, waters }) => [event, waters]);
       world.stop();
       return { badge, chips, shown };
     };
@@ -137,14 +137,14 @@ describe('the order in which replies arrive', () => {
   const DAMAGE = [undefined, null, '', 'text', '12', true, [], {}, [null]];
   const READ = /^(properties|features|geometry|values?|validTime|uom|\d+|wind|temperature|sky|weather|updateTime|elev)/;
 
-  /** Drops, nulls or retypes one field, reached by a walk that favours the parts that the app reads. */
+  /** Drops, nulls or retypes one field, reached by a walk that favors the parts that the app reads. */
   function damage(reply, { turns, value }) {
     let [holder, key] = [{ reply }, 'reply'];
     for (const turn of turns) {
       const inner = holder[key];
       const keys = typeof inner === 'object' && inner !== null ? Object.keys(inner) : [];
-      const favoured = keys.filter((each) => READ.test(each)).slice(0, 20);
-      const choices = favoured.length > 0 && turn % 5 > 0 ? favoured : keys;
+      const favored = keys.filter((each) => READ.test(each)).slice(0, 20);
+      const choices = favored.length > 0 && turn % 5 > 0 ? favored : keys;
       if (choices.length === 0) break;
       [holder, key] = [inner, choices[Math.floor(turn / 5) % choices.length]];
     }
@@ -193,7 +193,7 @@ describe('the order in which replies arrive', () => {
           const words = [
             summarize(shown, local),
             shown.state === 'judged' && explain(shown, world.view(), local),
-            shown.notices.map((notice) => noticeDetail(notice, local)),
+            shown.advisories.map((advisory) => advisoryHours(advisory, local)),
           ];
           world.stop();
           expect(JSON.stringify(words)).not.toMatch(/NaN|undefined|Invalid|\[missing/);

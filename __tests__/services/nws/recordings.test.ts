@@ -1,10 +1,10 @@
 import { answer } from '../../../fixtures/answer';
 import { json } from '../../../fixtures/reply';
 import { INLAND, RAMP } from '../../../fixtures/scenarios';
-import { levelWord, noticeDetail, reasonText } from '../../../src/features/badge/phrases';
+import { levelWord, advisoryHours, reasonText } from '../../../src/features/badge/phrases';
 import { summarize } from '../../../src/features/badge/summary';
 import { highAndLow, judgeDay } from '../../../src/lib/badge/day';
-import { advisoryLevel, noticesFrom } from '../../../src/lib/badge/notices';
+import { alertLevel, advisoriesFrom } from '../../../src/lib/badge/advisories';
 import { windowOf } from '../../../src/lib/badge/timing';
 import { HOUR_MS } from '../../../src/lib/time/span';
 import { US_UNITS } from '../../../src/lib/units/convert';
@@ -13,7 +13,7 @@ import { parseAlerts } from '../../../src/services/nws/parse/alerts';
 import { parseGrid } from '../../../src/services/nws/parse/grid';
 import { parseSite } from '../../../src/services/nws/parse/site';
 import { parseObservations, parseStations } from '../../../src/services/nws/parse/stations';
-import { GREEN, listing, localOf, UNCHECKED } from '../../support/badge';
+import { GREEN, heldAlert, localOf, UNCHECKED } from '../../support/badge';
 import { alertsFor, NATIONAL, RECORDED, recording, replay, repliesOf } from '../../support/recordings';
 import { hasShared } from '../../support/shared';
 import { expectedWindow } from '../../support/windowOracle';
@@ -166,7 +166,7 @@ async function replayed(folder, changes = {}, hoursLater = 0) {
 
 const localTo = (world) => localOf({ now: Date.now(), place: world.scene.place });
 const chipsOf = (world) =>
-  world.outlook().notices.map((notice) => `${notice.event}: ${noticeDetail(notice, localTo(world))}`);
+  world.outlook().advisories.map((advisory) => `${advisory.event}: ${advisoryHours(advisory, localTo(world))}`);
 
 withRecordings.each(Object.entries(EXPECTED))('the grid of %s', (folder, { days, later }) => {
   const GRID_ALONE = { alerts: { features: [] }, stations: { features: [] } };
@@ -175,7 +175,7 @@ withRecordings.each(Object.entries(EXPECTED))('the grid of %s', (folder, { days,
     expect((await replayed(folder)).badge()).toBe(days[0]);
   });
 
-  test('gives each later day its colour', async () => {
+  test('gives each later day its color', async () => {
     const { evidence } = (await replayed(folder, GRID_ALONE)).outlook();
     const judged = days.map((_, ahead) => judgeDay(evidence, ahead));
     expect(judged.map((day) => `${levelWord(day.level)}: ${reasonText(day.reason, US_UNITS)}`)).toEqual(days);
@@ -274,11 +274,13 @@ withRecordings('recorded alerts', () => {
     expect(smallCraft).toHaveLength(71);
     expect(smallCraft.some(({ expires }) => expires < NATIONAL.time)).toBe(true);
     for (const each of smallCraft) {
-      expect(noticesFrom([listing(each)], RAMP.place, NATIONAL.time)).toMatchObject([{ level: 'red', end: each.ends }]);
+      expect(advisoriesFrom([heldAlert(each)], RAMP.place, NATIONAL.time)).toMatchObject([
+        { level: 'red', end: each.ends },
+      ]);
     }
   });
 
-  test('each of the 111 event names has its colour', () => {
+  test('each of the 111 event names has its color', () => {
     const warnings = `Ashfall, Blizzard, Blowing Dust, Civil Danger, Coastal Flood, Dust Storm, Earthquake, Extreme Cold,
       Extreme Wind, Fire, Flash Flood, Flood, Gale, Hazardous Materials, Hazardous Seas, Heavy Freezing Spray, High Surf,
       High Wind, Hurricane Force Wind, Hurricane, Ice Storm, Lake Effect Snow, Lakeshore Flood, Law Enforcement,
@@ -302,7 +304,7 @@ withRecordings('recorded alerts', () => {
       'Test',
     ];
     const { eventTypes } = recording('alert-types.json');
-    const named = (level) => eventTypes.filter((event) => advisoryLevel({ event, codes: [] }) === level).sort();
+    const named = (level) => eventTypes.filter((event) => alertLevel({ event, codes: [] }) === level).sort();
     expect([eventTypes.length, named('red'), named(null), named('yellow').length]).toEqual([
       111,
       red.sort(),
@@ -340,9 +342,9 @@ withRecordings('recorded alerts', () => {
     jest.setSystemTime(NATIONAL.time);
     const world = worldOf(INLAND, { override: ({ part }) => (part === 'alerts' ? json({ features }) : undefined) });
     expect(await world.load()).toBe('Red: Flood Warning');
-    const { today, notices } = world.outlook();
+    const { today, advisories } = world.outlook();
     expect(today.hours.filter(({ level }) => level !== 'red')).toEqual([]);
-    expect(noticeDetail(notices[0], localTo(world))).toMatch(hours);
+    expect(advisoryHours(advisories[0], localTo(world))).toMatch(hours);
   });
 
   test.each([
@@ -374,7 +376,7 @@ withRecordings('recorded alerts', () => {
     listed = features.filter(
       ({ properties }) => properties.status === 'Test' || properties.geocode.UGC.includes(county),
     );
-    expect([await world.load(), world.outlook().notices.flatMap(({ messages }) => messages).length]).toEqual([
+    expect([await world.load(), world.outlook().advisories.flatMap(({ alerts }) => alerts).length]).toEqual([
       expected,
       expected === GREEN ? 0 : 1,
     ]);
@@ -384,7 +386,7 @@ withRecordings('recorded alerts', () => {
     const { live } = parseAlerts(recording(NATIONAL.file, NATIONAL.time));
     const warning = live.find(({ id }) => id.endsWith('37d9e1a424.001.1'));
     const [lon, lat] = warning.outline[0][0];
-    const levelAt = (point) => noticesFrom([listing(warning)], point, NATIONAL.time)[0].level;
+    const levelAt = (point) => advisoriesFrom([heldAlert(warning)], point, NATIONAL.time)[0].level;
     expect(
       [
         { lat, lon },
@@ -393,9 +395,9 @@ withRecordings('recorded alerts', () => {
     ).toEqual(['red', 'yellow']);
   });
 
-  const marine = (zone) => () => recording(`marine-2026-11-08/alerts-zone-${zone}.json`);
+  const marine = (timeZone) => () => recording(`marine-2026-11-08/alerts-zone-${timeZone}.json`);
   const inland = (file) => () => recording(file);
-  const national = (zone) => () => alertsFor({ ...NATIONAL, areas: [zone] });
+  const national = (timeZone) => () => alertsFor({ ...NATIONAL, areas: [timeZone] });
   const SMALL_CRAFT = 'Red: Small Craft Advisory';
 
   // Each is laid over a made-up calm day in Seattle.
@@ -430,8 +432,8 @@ withRecordings('recorded places', () => {
     ['marine-2026-11-08/points-battery.json', 'New York, NY', 'America/New_York', '/gridpoints/OKX/33,41', true],
     ['marine-cells-2026/points-lake-erie.json', 'Cleveland, OH', 'America/New_York', '/gridpoints/CLE/82,67', true],
     ['marine-2026-11-08/points-offshore.json', 'East Quogue, NY', 'America/New_York', null, true],
-  ])('%s', (file, name, zone, gridPath, isMarine) => {
-    expect(parseSite(recording(file))).toMatchObject({ name, zone, gridPath, isMarine });
+  ])('%s', (file, name, timeZone, gridPath, isMarine) => {
+    expect(parseSite(recording(file))).toMatchObject({ name, timeZone, gridPath, isMarine });
     expect(parseSite(recording(file)).areaIds).toHaveLength(isMarine ? 1 : 2);
   });
 
@@ -464,7 +466,7 @@ withRecordings('recorded places', () => {
         url.href.endsWith('40.7033,-74.017') &&
         json(recording(`marine-2026-11-08/${files[part]}.json`))) ||
       undefined;
-    const world = worldOf({ place: { lat: 40.7033, lon: -74.017, zone: 'America/New_York' } }, { override });
+    const world = worldOf({ place: { lat: 40.7033, lon: -74.017, timeZone: 'America/New_York' } }, { override });
     expect(await world.load()).toBe('Red: Small Craft Advisory');
     expect(chipsOf(world)).toEqual(['Small Craft Advisory: New York Harbor · Until 6 pm tomorrow']);
   });

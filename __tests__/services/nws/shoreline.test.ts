@@ -45,7 +45,7 @@ function print(title, visits, names) {
 (hasShared ? describe : describe.skip)("against NWS's marine zones", () => {
   const calmGrid = answer(INLAND, new URL('http://nws.invalid/gridpoints/TST/10,20'), NOW);
   // A Yellow one, since Red does not wait for the other replies.
-  const advisory = json({ features: [alertFeature({ event: 'Dense Fog Advisory', on: 'water' }, NOW)] });
+  const alert = json({ features: [alertFeature({ event: 'Dense Fog Advisory', on: 'water' }, NOW)] });
   let map;
   beforeAll(() => void (map = marineZones()));
   onFakeClock();
@@ -57,7 +57,7 @@ function print(title, visits, names) {
     const override = ({ part, url }) => {
       const { pathname, searchParams } = url;
       if (part === 'grid' || part === 'waterGrid') return calmGrid;
-      if (part === 'marineAlerts' && searchParams.get('zone') === zoneId) return advisory;
+      if (part === 'marineAlerts' && searchParams.get('zone') === zoneId) return alert;
       if (part !== 'points')
         return ['alerts', 'marineAlerts'].includes(part) ? json({ features: [] }) : { status: 404, body: '' };
       const [lat, lon] = pathname.slice('/points/'.length).split(',').map(Number);
@@ -70,7 +70,7 @@ function print(title, visits, names) {
     const world = worldOf(scene, { override, perHost: 5, latency: () => TRIP_MS });
     const startedAt = Date.now();
     await world.load();
-    const { today, notices, lacksMarineZone, lacksWaterWind, evidence } = world.outlook();
+    const { today, advisories, lacksMarineZone, lacksWaterWind, evidence } = world.outlook();
     const shownMs = world.shownAt - startedAt;
     world.stop();
     const someZone = world.asked('marineAlerts').length > 0;
@@ -79,7 +79,7 @@ function print(title, visits, names) {
       requests: world.requests.length - world.asked('stations').length,
       twoTrips: shownMs <= 2 * TRIP_MS,
       someZone,
-      nearestZone: notices.length === 1,
+      nearestZone: advisories.length === 1,
       foundOrSaid: someZone || lacksMarineZone,
       usesWaterWind: evidence.otherSide?.isNear === true,
       hasOnlyLandsCell: lacksWaterWind,

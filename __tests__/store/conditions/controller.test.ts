@@ -534,7 +534,7 @@ describe('time', () => {
     jest.setSystemTime(NOW + 5 * MINUTE_MS);
     world.controller.setActive(true);
     expect([world.outlook(), world.state().now]).toMatchObject([
-      { state: 'checking', notices: [{}] },
+      { state: 'checking', advisories: [{}] },
       NOW + 5 * MINUTE_MS,
     ]);
     expect(await world.settle()).toBe(GREEN);
@@ -553,7 +553,7 @@ describe('time', () => {
 });
 
 describe('the connection', () => {
-  test('that carries nothing is offline, is tried every 12 s, and comes back without a grey or a Green between', async () => {
+  test('that carries nothing is offline, is tried every 12 s, and comes back without a gray or a Green between', async () => {
     const world = await opened();
     world.override = () => 'abort';
     expect([await world.load(), await world.pass(10 * MINUTE_MS)]).toEqual(['offline', 'offline']);

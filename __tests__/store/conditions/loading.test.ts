@@ -87,7 +87,7 @@ describe('both sides of the shoreline', () => {
   test("a boat's own advisory names its water, which is not asked about twice", async () => {
     const world = worldOf({ ...AFLOAT, alerts: [SMALL_CRAFT] }, { latency: () => 100 });
     await world.load();
-    expect([world.outlook().notices[0].waters, world.asked('marineAlerts')]).toEqual([
+    expect([world.outlook().advisories[0].waters, world.asked('marineAlerts')]).toEqual([
       ['Puget Sound and Hood Canal'],
       [],
     ]);
@@ -151,7 +151,7 @@ describe('both sides of the shoreline', () => {
   });
 
   test('water whose zone cannot be read is not checked', async () => {
-    const nameless = json({ properties: { type: 'marine', timeZone: RAMP.place.zone, forecastGridData: null } });
+    const nameless = json({ properties: { type: 'marine', timeZone: RAMP.place.timeZone, forecastGridData: null } });
     expect(await badgeIn(RAMP, { override: firstOf('probe', 1, nameless) })).toBe(UNCHECKED);
   });
 
@@ -174,7 +174,7 @@ describe("the water's forecast", () => {
       ? json({
           properties: {
             type: 'marine',
-            timeZone: RAMP.place.zone,
+            timeZone: RAMP.place.timeZone,
             forecastZone: '/zones/forecast/PZZ135',
             ...properties,
           },
@@ -234,7 +234,7 @@ describe('faults that other clients have had', () => {
     expect(world.asked('grid').map(({ url }) => url.pathname)).toEqual(Array(2).fill('/gridpoints/TST/10,20'));
   });
 
-  test('a grid that stays 404 is grey, without a loop', async () => {
+  test('a grid that stays 404 is gray, without a loop', async () => {
     const world = worldOf(RAMP, { override: firstOf('grid', 99, problem(404, 'MarineForecastNotSupported')) });
     expect([await world.load(), world.asked('grid').length]).toEqual([DOWN, 2]);
   });
@@ -308,7 +308,7 @@ describe('faults that other clients have had', () => {
     const outline = [corner, pointAt(corner, 5, 300), pointAt(corner, 5, 240), corner];
     const alert = { event: 'Special Marine Warning', on, outline, wire: { parameters: { maxWindGust: ['40 KTS'] } } };
     const world = worldOf({ ...RAMP, alerts: [alert] });
-    expect([await world.load(), world.outlook().notices]).toMatchObject([
+    expect([await world.load(), world.outlook().advisories]).toMatchObject([
       `${word}: Special Marine Warning`,
       [{ isElsewhere }],
     ]);
@@ -331,7 +331,7 @@ describe('faults that other clients have had', () => {
   test('one advisory sent twice is one chip', async () => {
     const world = worldOf({ ...RAMP, alerts: [-1, 2].map((from) => ({ event: 'Wind Advisory', on: 'land', from })) });
     await world.load();
-    expect(world.outlook().notices).toMatchObject([{ event: 'Wind Advisory', messages: [{}, {}] }]);
+    expect(world.outlook().advisories).toMatchObject([{ event: 'Wind Advisory', alerts: [{}, {}] }]);
   });
 
   test.each([
@@ -410,30 +410,30 @@ describe('a feed over several loads', () => {
     expect(await after(failing, failing, failing, {})).toEqual(Array(4).fill(RED_AT_SEA));
   });
 
-  test('drops it at once when it is cancelled or replaced', async () => {
+  test('drops it at once when it is canceled or replaced', async () => {
     expect(await after({ alerts: [replacing({ messageType: 'Cancel' })] })).toEqual([GREEN]);
     expect(await after({ alerts: [replacing({ event: 'Gale Watch' })] })).toEqual(['Yellow: Gale Watch']);
   });
 
   test.each([RAMP, AFLOAT])(
-    'drops it when it is cancelled for our zone, though it is still listed: %#',
+    'drops it when it is canceled for our zone, though it is still listed: %#',
     async (scene) => {
       const wire = (action, UGC, hour) => ({
         parameters: { VTEC: [`/O.${action}.KSEW.SC.Y.0100.000000T0000Z-270513T0300Z/`] },
         geocode: { UGC },
         sent: hoursFromNow(NOW, hour),
       });
-      const cancelledFor = (zone) => [
+      const canceledFor = (zone) => [
         { ...SMALL_CRAFT, wire: wire('NEW', ['PZZ135', 'PZZ134'], -3) },
         { ...SMALL_CRAFT, from: -2, wire: wire('CAN', [zone], -1) },
       ];
       const latency = ({ part }) => (part === 'points' ? 300 : 100);
-      expect(await badgeIn({ ...scene, alerts: cancelledFor('PZZ135') }, { latency })).toBe(GREEN);
-      expect(await badgeIn({ ...scene, alerts: cancelledFor('PZZ134') }, { latency })).toBe(RED_AT_SEA);
+      expect(await badgeIn({ ...scene, alerts: canceledFor('PZZ135') }, { latency })).toBe(GREEN);
+      expect(await badgeIn({ ...scene, alerts: canceledFor('PZZ134') }, { latency })).toBe(RED_AT_SEA);
     },
   );
 
-  test('names a warning in the grey card when /points is down or hangs', async () => {
+  test('names a warning in the gray card when /points is down or hangs', async () => {
     for (const [reply, named] of [
       [problem(403, 'Forbidden'), [STORM, SMALL_CRAFT]],
       [{ delayMs: 60_000 }, [STORM]],
@@ -443,7 +443,7 @@ describe('a feed over several loads', () => {
         { override: firstOf('points', 9, reply), latency: ({ part }) => (part === 'points' ? 0 : 500) },
       );
       await world.load();
-      expect(world.outlook().notices.map(({ event }) => event)).toEqual(named.map(({ event }) => event));
+      expect(world.outlook().advisories.map(({ event }) => event)).toEqual(named.map(({ event }) => event));
     }
   });
 
@@ -473,7 +473,7 @@ describe('a late reply', () => {
     world.latency = () => 0;
     await world.load({ ...INLAND, alerts: [], weather: () => ({ windMph: 11 }) }, INLAND.place);
     expect(world.shown).toEqual(['checking', 'Yellow: Wind 11 mph']);
-    expect([world.view().site.name, world.outlook().notices]).toEqual(['Indianapolis, IN', []]);
+    expect([world.view().site.name, world.outlook().advisories]).toEqual(['Indianapolis, IN', []]);
   });
 
   test('from a station never delays the badge, and may raise it', async () => {
@@ -585,7 +585,7 @@ describe('what is remembered of a place', () => {
   });
 
   test('does not include that it has no grid, which may pass', async () => {
-    const gridless = json({ properties: { type: 'land', timeZone: RAMP.place.zone, forecastGridData: null } });
+    const gridless = json({ properties: { type: 'land', timeZone: RAMP.place.timeZone, forecastGridData: null } });
     const world = worldOf(RAMP, { override: firstOf('points', 1, gridless) });
     expect([await world.load(), await world.load()]).toEqual([
       expect.stringContaining('no forecast for this spot'),

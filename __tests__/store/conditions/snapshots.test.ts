@@ -14,6 +14,7 @@ import VERSION_2 from './format2.json';
 const ELSEWHERE = 'Yellow: Saved for another place';
 const north = (miles, from = INLAND.place) => pointAt(from, miles, 0);
 const reread = (saved) => v.parse(snapshotFileSchema, JSON.stringify(saved));
+const migrated = ({ zone, ...site }) => ({ ...site, timeZone: zone });
 const cutOff = () => 'abort';
 
 async function subscriberAt(scene) {
@@ -44,12 +45,12 @@ describe('a file that version 0.1.0 wrote', () => {
 
   test('opens whole', async () => {
     const { name, anchor, savedAt, site, forecast, station, tides, water, advisories } = VERSION_1;
-    const [{ advisory }] = advisories.value.feeds.PZZ135.seen;
-    const listings = [
-      { advisory, water: 'Puget Sound and Hood Canal', absentSince: null, listedAt: savedAt, listedNear: anchor },
+    const [{ advisory: alert }] = advisories.value.feeds.PZZ135.seen;
+    const heldAlerts = [
+      { alert, water: 'Puget Sound and Hood Canal', absentSince: null, listedAt: savedAt, listedNear: anchor },
     ];
     expect(reread(VERSION_1)).toMatchObject({
-      ...{ version: 3, name, anchor, savedAt, site },
+      ...{ version: 3, name, anchor, savedAt, site: migrated(site) },
       sources: {
         forecast,
         station: {
@@ -58,13 +59,13 @@ describe('a file that version 0.1.0 wrote', () => {
         },
         tides,
         water,
-        advisories: { loadedAt: savedAt, value: { listings, lacksMarineZone: false, hasUnreadable: false } },
+        advisories: { loadedAt: savedAt, value: { heldAlerts, lacksMarineZone: false, hasUnreadable: false } },
       },
     });
     const world = await reopened([VERSION_1], RAMP);
     expect(world.view()).toMatchObject({
       gauge: { id: 'USGS-00000001' },
-      outlook: { notices: [{ event: 'Small Craft Advisory' }] },
+      outlook: { advisories: [{ event: 'Small Craft Advisory' }] },
     });
   });
 
@@ -92,20 +93,23 @@ describe('a file that version 0.2.0 wrote', () => {
   test('opens whole', () => {
     const { version: _version, facts, sources, ...rest } = VERSION_2;
     const { station, thermometer, advisories, ...unchanged } = sources;
+    const { listings, ...flags } = advisories.value;
     const { measuredAt, ...wind } = station.value;
-    const listings = advisories.value.listings.map(({ wasAbsent, ...listing }) => ({
-      ...listing,
-      absentSince: wasAbsent ? listing.listedAt : null,
+    const heldAlerts = listings.map(({ advisory: alert, wasAbsent, ...heldAlert }) => ({
+      ...heldAlert,
+      alert,
+      absentSince: wasAbsent ? heldAlert.listedAt : null,
     }));
-    expect(listings.map(({ absentSince }) => absentSince === null).sort()).toEqual([false, true]);
+    expect(heldAlerts.map(({ absentSince }) => absentSince === null).sort()).toEqual([false, true]);
     expect(reread(VERSION_2)).toMatchObject({
       ...rest,
-      facts: { sites: facts.sites },
+      site: migrated(rest.site),
+      facts: { sites: Object.fromEntries(Object.entries(facts.sites).map(([key, site]) => [key, migrated(site)])) },
       sources: {
         ...unchanged,
         station: { ...station, value: [{ ...wind, time: measuredAt }] },
         thermometer: { ...thermometer, value: [thermometer.value] },
-        advisories: { ...advisories, value: { ...advisories.value, listings } },
+        advisories: { ...advisories, value: { ...flags, heldAlerts } },
       },
     });
   });
@@ -132,12 +136,12 @@ describe('a snapshot', () => {
     });
     expect(reread(saved)).toEqual(saved);
     const { evidence, today } = (await reopened([saved], RAMP)).outlook();
-    expect([today.hours[0].waveFt, evidence.coldWater.tempF, evidence.notices.length, evidence.station.name]).toEqual([
-      4,
-      45,
-      1,
-      'Sample Airport',
-    ]);
+    expect([
+      today.hours[0].waveFt,
+      evidence.coldWater.tempF,
+      evidence.advisories.length,
+      evidence.station.name,
+    ]).toEqual([4, 45, 1, 'Sample Airport']);
   });
 
   test('is never taken for a free user, and is taken at once when they subscribe', async () => {
@@ -173,7 +177,7 @@ describe('a snapshot', () => {
   test('takes new advisories beside a forecast without wind', async () => {
     const world = await subscriberAt(RAMP);
     await world.load({ ...SCENARIOS['no-wind'], alerts: SCENARIOS['small-craft'].alerts });
-    expect(world.state().snapshots[0].sources.advisories.value.listings).toHaveLength(1);
+    expect(world.state().snapshots[0].sources.advisories.value.heldAlerts).toHaveLength(1);
   });
 
   test('makes a cold start one round trip, with no saved Green meanwhile', async () => {
@@ -232,11 +236,11 @@ describe('offline', () => {
     [1.2, ELSEWHERE, { miles: expect.closeTo(1.2) }],
     [24.9, ELSEWHERE, { miles: expect.closeTo(24.9) }],
     [25.1, 'offline', null],
-  ])('%s mi from where it was saved is %s', async (miles, expected, standIn) => {
+  ])('%s mi from where it was saved is %s', async (miles, expected, savedElsewhere) => {
     const world = await subscriberAt(INLAND);
     world.override = cutOff;
     await world.load({}, north(miles));
-    expect([await world.pass(0), world.view().standIn]).toEqual([expected, standIn]);
+    expect([await world.pass(0), world.view().savedElsewhere]).toEqual([expected, savedElsewhere]);
   });
 
   test('the nearest saved place stands in, named, with its advisories, tides and gauge', async () => {
@@ -259,7 +263,7 @@ describe('offline', () => {
     const world = await reopened(saved, INLAND, { problem: 'noFix' });
     expect(world.badge()).toBe('no place');
     world.controller.setOnline(false);
-    expect([world.badge(), world.view().standIn, world.view().site.name]).toEqual([
+    expect([world.badge(), world.view().savedElsewhere, world.view().site.name]).toEqual([
       'Yellow: Location is unknown',
       { miles: null },
       'Seattle, WA',
@@ -269,7 +273,7 @@ describe('offline', () => {
   test("a chosen place under a mile from a saved one takes that one's color, and says so", async () => {
     const world = await reopened(await savedOf(INLAND), INLAND);
     world.controller.choose({ name: 'Next door', point: north(0.5) });
-    expect([await world.settle(), world.view().standIn]).toEqual([GREEN, { miles: expect.closeTo(0.5) }]);
+    expect([await world.settle(), world.view().savedElsewhere]).toEqual([GREEN, { miles: expect.closeTo(0.5) }]);
   });
 });
 
@@ -287,7 +291,7 @@ describe('choosing among the saves, offline', () => {
     }
     jest.setSystemTime(NOW);
     const world = await reopened(newestPlaces(files), INLAND);
-    return [world.badge(), world.view().standIn ? world.view().place.name : 'here'];
+    return [world.badge(), world.view().savedElsewhere ? world.view().place.name : 'here'];
   }
 
   test.each([
@@ -396,14 +400,17 @@ describe('with NWS down', () => {
     const world = await subscriberAt(RAMP);
     world.scene = { ...SCENARIOS['windy-water'], faults: { grid: 'down' } };
     world.controller.choose({ name: 'Next door', point: north(0.1, RAMP.place) });
-    expect([await world.settle(), world.view().standIn]).toEqual(['Red: Wind 16 mph', { miles: expect.closeTo(0.1) }]);
+    expect([await world.settle(), world.view().savedElsewhere]).toEqual([
+      'Red: Wind 16 mph',
+      { miles: expect.closeTo(0.1) },
+    ]);
   });
 
   test('a saved place whose advisories never loaded stands in after a move', async () => {
     const world = await subscriberAt({ ...INLAND, faults: { alerts: 'down' } });
     await world.load({ faults: { points: 'down', grid: 'down', alerts: 'down' } });
     world.moveTo(north(1.5));
-    expect([await world.settle(), world.outlook().notices]).toEqual([UNCHECKED, []]);
+    expect([await world.settle(), world.outlook().advisories]).toEqual([UNCHECKED, []]);
   });
 
   test('a saved badge stays up through a move, and gives way when NWS is back', async () => {
@@ -416,13 +423,13 @@ describe('with NWS down', () => {
     expect(world.shown.filter((badge) => badge !== 'checking')).toEqual([ELSEWHERE]);
     world.latency = () => 100;
     world.start({ faults: {} });
-    expect([await world.pass(50), await world.settle(), world.view().standIn]).toEqual([ELSEWHERE, GREEN, null]);
+    expect([await world.pass(50), await world.settle(), world.view().savedElsewhere]).toEqual([ELSEWHERE, GREEN, null]);
   });
 
   test("a saved place stands in beside this place's own live advisories, and shows its own tides", async () => {
     const world = await subscriberAt({ ...INLAND, alerts: [{ event: 'Heat Advisory', on: 'land' }] });
     await world.load({ faults: { grid: 'down' }, alerts: [{ event: 'Tornado Warning', on: 'land' }] }, north(10));
-    expect(world.outlook().notices.map(({ event }) => event)).toEqual(['Tornado Warning', 'Heat Advisory']);
+    expect(world.outlook().advisories.map(({ event }) => event)).toEqual(['Tornado Warning', 'Heat Advisory']);
     expect(world.view()).toMatchObject({
       place: { point: { lat: INLAND.place.lat } },
       sources: { tides: { state: 'saved', loadedAt: NOW } },

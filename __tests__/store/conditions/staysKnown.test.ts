@@ -84,7 +84,7 @@ describe('a grid', () => {
     expect(await world.load()).toBe(after);
   });
 
-  test('that was calm and then has no wind is grey', async () => {
+  test('that was calm and then has no wind is gray', async () => {
     expect(await (await opened(AFLOAT)).load(windless)).toBe(NO_WIND);
   });
 

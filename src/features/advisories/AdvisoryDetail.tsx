@@ -22,23 +22,23 @@ function unwrap(text: string): string {
 
 export function AdvisoryDetail({ view, event, start, isElsewhere }: Props): ReactElement {
   const local = useLocalTime();
-  const { state, notices } = view.outlook;
-  const clock = (instant: number): string => formatClockAndDay(instant, local.now, local.zone);
+  const { state, advisories } = view.outlook;
+  const clock = (instant: number): string => formatClockAndDay(instant, local.now, local.timeZone);
   const status = view.sources.advisories;
   // Each update has a new id and may have a new start, so follow the event itself.
-  const [notice] = notices
+  const [advisory] = advisories
     .filter((candidate) => candidate.event === event)
     .sort(
       (a, b) =>
         Number(a.isElsewhere !== isElsewhere) - Number(b.isElsewhere !== isElsewhere) ||
         Math.abs(a.start - start) - Math.abs(b.start - start),
     );
-  if (notice === undefined && state === 'checking') return <Spinner />;
+  if (advisory === undefined && state === 'checking') return <Spinner />;
   const note = (
     <SourceNote view={view} source="advisories" title={t('advisories.title')} loading={t('advisories.checking')} />
   );
-  if (notice === undefined) {
-    const isListed = 'value' in status && status.value.listings.some(({ advisory }) => advisory.event === event);
+  if (advisory === undefined) {
+    const isListed = 'value' in status && status.value.heldAlerts.some(({ alert }) => alert.event === event);
     const title = t(isListed ? 'advisories.ended' : 'advisories.gone');
     return (
       <>
@@ -49,27 +49,27 @@ export function AdvisoryDetail({ view, event, start, isElsewhere }: Props): Reac
   }
 
   // A flood counts from when it was sent, which can be long before the start that NWS gives it.
-  const givenStart = Math.min(...notice.messages.map((message) => message.start));
+  const givenStart = Math.min(...advisory.alerts.map((alert) => alert.start));
   const facts = [
-    { id: 'severity', value: notice.severity },
+    { id: 'severity', value: advisory.severity },
     { id: 'starts', value: t('advisories.from', { from: clock(givenStart) }) },
     {
       id: 'ends',
-      value: notice.isEndKnown ? t('advisories.until', { until: clock(notice.end) }) : t('advisories.untilNotice'),
+      value: advisory.isEndKnown ? t('advisories.until', { until: clock(advisory.end) }) : t('advisories.untilNotice'),
     },
-    { id: 'counts', value: givenStart > local.now && notice.start < givenStart ? t('advisories.countsNow') : '' },
-    { id: 'water', value: notice.waters.join('; ') },
-    { id: 'where', value: notice.isElsewhere ? t('advisories.elsewhereInFull') : '' },
+    { id: 'counts', value: givenStart > local.now && advisory.start < givenStart ? t('advisories.countsNow') : '' },
+    { id: 'water', value: advisory.waters.join('; ') },
+    { id: 'where', value: advisory.isElsewhere ? t('advisories.elsewhereInFull') : '' },
   ] as const;
-  const texts = new Map(notice.messages.map((message) => [`${message.description} ${message.instruction}`, message]));
+  const texts = new Map(advisory.alerts.map((alert) => [`${alert.description} ${alert.instruction}`, alert]));
   return (
     <>
       {status.state === 'saved' && isUnderBanner(view, status) && <StaleBanner view={view} saved={status} />}
       {note}
-      <Panel tone={toneOf(notice.level)}>
-        <LevelShape level={notice.level} size={32} />
+      <Panel tone={toneOf(advisory.level)}>
+        <LevelShape level={advisory.level} size={32} />
         <AppText kind="value" role="heading" aria-level={2}>
-          {notice.event}
+          {advisory.event}
         </AppText>
         {facts
           .filter(({ value }) => value !== '')
@@ -86,13 +86,13 @@ export function AdvisoryDetail({ view, event, start, isElsewhere }: Props): Reac
       </Panel>
       {[...texts.values()].map(({ id, headline, description, instruction }) => (
         <Panel key={id} testID="advisory.text">
-          <AppText kind="strong">{headline ?? notice.event}</AppText>
+          <AppText kind="strong">{headline ?? advisory.event}</AppText>
           {description !== null && <AppText>{unwrap(description)}</AppText>}
           {instruction !== null && <AppText>{unwrap(instruction)}</AppText>}
         </Panel>
       ))}
       <AppText kind="caption" muted>
-        {`${t('advisories.source')} ${local.isPhoneZone ? t('time.phoneZone') : ''}`.trim()}
+        {`${t('advisories.source')} ${local.isPhoneTimeZone ? t('time.phoneTimeZone') : ''}`.trim()}
       </AppText>
     </>
   );

@@ -17,8 +17,8 @@ import { AppText } from '../../ui/AppText';
 import { showLocationSettings } from '../location/LocationPrompt';
 import { summarizeCard } from './cardSummary';
 import { LevelShape, toneOf } from './LevelShape';
-import { noticeKey } from './phrases';
-import { canRetry, leadingCautions, noticesOnCard, spoken, type Summary, trailingCautions } from './summary';
+import { advisoryKey } from './phrases';
+import { canRetry, leadingCautions, advisoriesOnCard, spoken, type Summary, trailingCautions } from './summary';
 import { AdvisoryLink, CautionLines, GapLines, WindowLines } from './SummaryLines';
 import { WhySheet } from './WhySheet';
 
@@ -104,11 +104,11 @@ export function BadgeCard({ view }: { view: ConditionsView }): ReactElement {
   const news = summary ? `${summary.word} ${leadingCautions(summary).length}` : undefined;
   useAnnouncement(news, summary ? spoken(summary) : '');
 
-  const notices = noticesOnCard(outlook, local.now);
+  const advisories = advisoriesOnCard(outlook, local.now);
   const hasRetry = canRetry(outlook);
   const isApproximate = outlook.state === 'judged' && outlook.today.gaps.includes('approximate');
   const hasLines = summary !== null && (!!summary.window || !!summary.measured || summary.gaps.length > 0);
-  const hasDetails = hasLines || notices.length > 0 || hasRetry || isApproximate;
+  const hasDetails = hasLines || advisories.length > 0 || hasRetry || isApproximate;
   const reason = outlook.state === 'judged' ? outlook.today.reason : undefined;
   const cautions = summary === null ? [] : trailingCautions(summary);
   const edge = summary === null ? palette.border : palette[toneOf(summary.level)].solid;
@@ -124,12 +124,12 @@ export function BadgeCard({ view }: { view: ConditionsView }): ReactElement {
       {hasDetails && (
         <View style={[styles.details, { borderColor: palette.border }]}>
           {summary && <WindowLines summary={summary} id="badge" />}
-          {notices.map((notice) => (
+          {advisories.map((advisory) => (
             <AdvisoryLink
-              key={noticeKey(notice)}
-              notice={notice}
+              key={advisoryKey(advisory)}
+              advisory={advisory}
               local={local}
-              isReason={reason?.kind === 'advisory' && noticeKey(reason.notice) === noticeKey(notice)}
+              isReason={reason?.kind === 'advisory' && advisoryKey(reason.advisory) === advisoryKey(advisory)}
               testID="badge.advisory"
             />
           ))}

@@ -19,17 +19,17 @@ const LOOKS = {
   green: { tone: 'good', icon: 'check-circle' },
   yellow: { tone: 'caution', icon: 'alert' },
   red: { tone: 'danger', icon: 'close-octagon' },
-  grey: { tone: 'neutral', icon: 'help-box-outline' },
+  gray: { tone: 'neutral', icon: 'help-box-outline' },
 } as const;
 
 export function toneOf(level: Level | null): Tone {
-  return LOOKS[level ?? 'grey'].tone;
+  return LOOKS[level ?? 'gray'].tone;
 }
 
 /** Each verdict has a shape of its own, so that none rests on color. */
 export function LevelShape({ level, size, isOnBand, hasCautions }: Props): ReactElement {
   const tone = toneOf(level);
-  const icon = level === 'green' && hasCautions ? 'alert-circle' : LOOKS[level ?? 'grey'].icon;
+  const icon = level === 'green' && hasCautions ? 'alert-circle' : LOOKS[level ?? 'gray'].icon;
   const palette = usePalette();
   const { solid, onSolid } = palette[tone];
   if (level !== 'yellow' || isOnBand || palette.isDark)

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { t } from '../../i18n';
 import { type Local, unbroken } from '../../i18n/format';
-import type { Notice } from '../../lib/badge/notices';
+import type { Advisory } from '../../lib/badge/advisories';
 import { useTextScale } from '../../theme/textScale';
 import { SPACE, TYPE } from '../../theme/tokens';
 import { useContentWidth } from '../../theme/useContentWidth';
@@ -16,7 +16,7 @@ import { Tappable } from '../../ui/Tappable';
 import { AppText } from '../../ui/AppText';
 import type { CautionLine } from './cautionText';
 import { LevelShape } from './LevelShape';
-import { levelWord, noticeDetail } from './phrases';
+import { levelWord, advisoryHours } from './phrases';
 import { leadingCautions, type Summary, trailingCautions } from './summary';
 
 /** `id` starts each line's test ID. */
@@ -118,7 +118,7 @@ export function DayLines({ summary, id }: Props): ReactElement {
 }
 
 type AdvisoryProps = {
-  notice: Notice;
+  advisory: Advisory;
   local: Local;
   /** It is the reason just above, so its name is not printed again. */
   isReason?: boolean;
@@ -126,11 +126,11 @@ type AdvisoryProps = {
 };
 
 /** An advisory by name, with its own hours. It opens the whole text. */
-export function AdvisoryLink({ notice, local, isReason, testID }: AdvisoryProps): ReactElement {
+export function AdvisoryLink({ advisory, local, isReason, testID }: AdvisoryProps): ReactElement {
   const navigation = useNavigation();
   const { danger, text } = usePalette();
-  const { event, level, start, isElsewhere } = notice;
-  const detail = noticeDetail(notice, local);
+  const { event, level, start, isElsewhere } = advisory;
+  const detail = advisoryHours(advisory, local);
   return (
     <Tappable
       aria-label={`${event}, ${levelWord(level)}. ${detail}`}

@@ -27,7 +27,7 @@ function Reasons({ judged, summary, view }: ReasonsProps): ReactElement {
   return (
     <>
       <AppText muted>
-        {unbroken(t('why.judged', { until: formatClockInWords(judged.today.span.end, local.zone) }))}
+        {unbroken(t('why.judged', { until: formatClockInWords(judged.today.span.end, local.timeZone) }))}
       </AppText>
       {fired.length > 0 && <SectionTitle title={t('why.fired')} />}
       {fired.map(({ id, level, title, when, limit }) => (

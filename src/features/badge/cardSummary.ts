@@ -13,14 +13,17 @@ import { uncheckedOnGreen } from './unchecked';
 const EMPTY_FORECAST = v.parse(forecastSchema, { issuedAt: 0, elevationKm: null, thunder: [], fog: [] });
 
 /** What is known with no forecast: enough for the cautions that need none. */
-function evidenceWithoutForecast({ place, outlook, waterTemp, river }: ConditionsView, { now, zone }: Local): Evidence {
+function evidenceWithoutForecast(
+  { place, outlook, waterTemp, river }: ConditionsView,
+  { now, timeZone }: Local,
+): Evidence {
   return {
     now,
-    zone,
+    timeZone,
     point: place.point,
     own: { side: 'land', forecast: EMPTY_FORECAST },
     otherSide: null,
-    notices: outlook.notices,
+    advisories: outlook.advisories,
     station: null,
     coldWater: waterTemp !== null && isCold(waterTemp) ? waterTemp : null,
     river,

@@ -16,9 +16,9 @@ function offshoreText(spells: Spell[]): string {
   return direction && !other ? t('caution.offshoreWind', { direction }) : t('caution.shiftingOffshoreWind');
 }
 
-function cautionText(caution: Caution, day: Day, { zone, units }: Local): string {
+function cautionText(caution: Caution, day: Day, { timeZone, units }: Local): string {
   const during = (what: string, spells: Spell[]): string =>
-    t('caution.during', { what, when: spellsText(spells, day, zone) });
+    t('caution.during', { what, when: spellsText(spells, day, timeZone) });
   switch (caution.kind) {
     case 'thunder':
       return during(t(`caution.thunder.${caution.chance}`), caution.spells);
@@ -38,8 +38,8 @@ function cautionText(caution: Caution, day: Day, { zone, units }: Local): string
       return during(t('caution.waves', { height: heightText(caution.waveFt, units) }), caution.spells);
     case 'dark': {
       const { from, until } = caution;
-      if (from !== null) return t('caution.darkAfter', { time: formatClockInWords(from, zone) });
-      if (until !== null) return t('caution.darkUntil', { time: formatClockInWords(until, zone) });
+      if (from !== null) return t('caution.darkAfter', { time: formatClockInWords(from, timeZone) });
+      if (until !== null) return t('caution.darkUntil', { time: formatClockInWords(until, timeZone) });
       return t(day.daysAhead === 0 ? 'caution.dark' : 'caution.darkAllDay');
     }
   }

@@ -6,7 +6,7 @@ import type { Judged } from '../../lib/badge/outlook';
 import { isBetter, type Level, type Measure, MEASURES, RULES } from '../../lib/badge/rules';
 import { overlaps } from '../../lib/time/span';
 import type { ConditionsView } from '../../store/conditions/view';
-import { measureText, noticeDetail, noticeKey } from './phrases';
+import { measureText, advisoryHours, advisoryKey } from './phrases';
 import { ruleTimingText } from './timingText';
 import { judgedRiver, uncheckedInWhy } from './unchecked';
 
@@ -25,14 +25,14 @@ function valueText({ measure, value }: MeasureFinding, { units }: Local): string
 }
 
 function firedRules({ today, evidence }: Judged, worst: MeasureFinding[], local: Local): FiredRule[] {
-  const advisories = evidence.notices
-    .filter((notice) => overlaps(notice, today.span))
-    .map((notice) => ({
-      id: noticeKey(notice),
-      level: notice.level,
-      title: notice.event,
-      when: noticeDetail(notice, local),
-      limit: t(`why.advisoryLimit.${notice.isElsewhere ? 'elsewhere' : notice.level}`),
+  const advisories = evidence.advisories
+    .filter((advisory) => overlaps(advisory, today.span))
+    .map((advisory) => ({
+      id: advisoryKey(advisory),
+      level: advisory.level,
+      title: advisory.event,
+      when: advisoryHours(advisory, local),
+      limit: t(`why.advisoryLimit.${advisory.isElsewhere ? 'elsewhere' : advisory.level}`),
     }));
   const measures = worst
     .filter(({ level }) => level !== 'green')

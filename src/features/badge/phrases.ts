@@ -2,7 +2,7 @@
 import { t } from '../../i18n';
 import { formatAge, formatAmount, formatClockAndDay, formatNumber, type Local } from '../../i18n/format';
 import { type Finding, worstOf } from '../../lib/badge/hour';
-import type { Notice } from '../../lib/badge/notices';
+import type { Advisory } from '../../lib/badge/advisories';
 import { type Gap, isMeasure, type Level, type Measure, shownAmount } from '../../lib/badge/rules';
 import type { Failure } from '../../lib/loading/slot';
 import { heightIn, type Units, windIn } from '../../lib/units/convert';
@@ -10,7 +10,7 @@ import type { Site } from '../../lib/weather/site';
 import type { StationWind } from '../../lib/weather/station';
 
 export function levelWord(level: Level | null): string {
-  return t(`badge.${level ?? 'grey'}`);
+  return t(`badge.${level ?? 'gray'}`);
 }
 
 export function placeLabel(name: string | null | undefined, site: Site | null): string | null {
@@ -49,7 +49,7 @@ export function gapText(gap: Gap): string {
 
 export function reasonText(reason: Finding | undefined, units: Units): string {
   if (reason === undefined) return t('cause.noWind');
-  if (reason.kind === 'advisory') return reason.notice.event;
+  if (reason.kind === 'advisory') return reason.advisory.event;
   if (reason.kind === 'gap') return gapText(reason.gap);
   const value = measureText(reason.measure, reason.value, units);
   return t(reason.level === 'green' ? 'badge.calm' : `measure.${reason.measure}.reason`, { value });
@@ -70,14 +70,17 @@ export function stationWindText({ windMph, gustMph }: StationWind, units: Units)
 }
 
 /** Tells one advisory from the others in a list. */
-export const noticeKey = ({ event, start, level, isElsewhere }: Notice): string =>
+export const advisoryKey = ({ event, start, level, isElsewhere }: Advisory): string =>
   [event, start, level, isElsewhere].join(' ');
 
 /** An advisory's own hours, after the waters that it is for. */
-export function noticeDetail({ start, end, isEndKnown, waters, isElsewhere }: Notice, { now, zone }: Local): string {
+export function advisoryHours(
+  { start, end, isEndKnown, waters, isElsewhere }: Advisory,
+  { now, timeZone }: Local,
+): string {
   const times = {
-    from: formatClockAndDay(start, now, zone),
-    until: isEndKnown ? formatClockAndDay(end, now, zone) : '',
+    from: formatClockAndDay(start, now, timeZone),
+    until: isEndKnown ? formatClockAndDay(end, now, timeZone) : '',
   };
   const [known, open] = start > now ? (['between', 'from'] as const) : (['until', 'untilNotice'] as const);
   const where = isElsewhere ? [t('advisories.elsewhere'), ...waters] : waters;

@@ -4,7 +4,7 @@ import type { Local } from '../../i18n/format';
 import { cautionsFor } from '../../lib/badge/cautions';
 import type { Day } from '../../lib/badge/day';
 import type { Evidence } from '../../lib/badge/hour';
-import { isDueSoon, type Notice } from '../../lib/badge/notices';
+import { isDueSoon, type Advisory } from '../../lib/badge/advisories';
 import type { Outlook } from '../../lib/badge/outlook';
 import { type Gap, type Level, RULES } from '../../lib/badge/rules';
 import { windowOf } from '../../lib/badge/timing';
@@ -32,7 +32,7 @@ const NO_RETRY_GAPS: Gap[] = ['approximate', 'checking'];
 export function summarizeDay(day: Day, evidence: Evidence, local: Local): Summary {
   const { level, reason } = day;
   const window = windowOf(day, evidence);
-  const withoutWind = level === null ? [] : day.missing.filter((measure) => RULES[measure].ifMissing === 'grey');
+  const withoutWind = level === null ? [] : day.missing.filter((measure) => RULES[measure].ifMissing === 'gray');
   return {
     level,
     word: levelWord(level),
@@ -73,10 +73,11 @@ export function trailingCautions(summary: Summary): CautionLine[] {
 }
 
 /** Those in force or due soon, those that color today, and with no verdict every Red one. */
-export function noticesOnCard(outlook: Outlook, now: number): Notice[] {
+export function advisoriesOnCard(outlook: Outlook, now: number): Advisory[] {
   const today = outlook.state === 'judged' && outlook.today.level !== null ? outlook.today : null;
-  return outlook.notices.filter(
-    (notice) => isDueSoon(notice, now) || (today === null ? notice.level === 'red' : overlaps(notice, today.span)),
+  return outlook.advisories.filter(
+    (advisory) =>
+      isDueSoon(advisory, now) || (today === null ? advisory.level === 'red' : overlaps(advisory, today.span)),
   );
 }
 
@@ -88,7 +89,7 @@ export function isOutsideCoverage(outlook: Outlook): boolean {
 export function canRetry(outlook: Outlook): boolean {
   if (outlook.state !== 'judged') return outlook.state === 'noForecast' && !isOutsideCoverage(outlook);
   const { today, saved } = outlook;
-  const lacksWind = today.missing.some((measure) => RULES[measure].ifMissing === 'grey');
+  const lacksWind = today.missing.some((measure) => RULES[measure].ifMissing === 'gray');
   return lacksWind || saved?.because === 'sourceDown' || today.gaps.some((gap) => !NO_RETRY_GAPS.includes(gap));
 }
 

@@ -19,23 +19,23 @@ function toName(spells: Spell[]): Named[] {
 }
 
 /** The long form is for a spell that has a line to itself: "from 2 pm until 6 pm", where the short is "2 to 6 pm". */
-function spellText(spell: Named, day: Day, zone: string, form: 'long' | 'short'): string {
-  const [from, end] = [formatClockInWords(spell.start, zone), formatClockInWords(spell.end, zone)];
+function spellText(spell: Named, day: Day, timeZone: string, form: 'long' | 'short'): string {
+  const [from, end] = [formatClockInWords(spell.start, timeZone), formatClockInWords(spell.end, timeZone)];
   const until = spell.hasEnd ? end : t('timing.atLeast', { time: end });
   const isLast = spell.end === day.span.end;
   if (spell.isAtTimes) return t('timing.atTimes', { from });
   if (spell.start > day.span.start) {
     if (isLast && !spell.hasEnd) return t('timing.from', { from });
-    return spell.hasEnd && form === 'short' ? formatRange(spell, zone) : t('timing.between', { from, until });
+    return spell.hasEnd && form === 'short' ? formatRange(spell, timeZone) : t('timing.between', { from, until });
   }
   if (day.daysAhead > 0) return isLast ? t('timing.allDay') : t('timing.until', { until });
   return isLast && !spell.hasEnd && !day.isNight ? t(`timing.rest.${form}`) : t('timing.nowUntil', { until });
 }
 
 /** "now until 9 am, and 5 to 7 pm". */
-export function spellsText(spells: Spell[], day: Day, zone: string): string {
+export function spellsText(spells: Spell[], day: Day, timeZone: string): string {
   return toName(spells)
-    .map((spell) => spellText(spell, day, zone, 'short'))
+    .map((spell) => spellText(spell, day, timeZone, 'short'))
     .join(t('timing.and'));
 }
 
@@ -57,7 +57,7 @@ function spellsWithCauses(
   reason: Finding,
   findingsOf: (hour: Hour) => Finding[],
   day: Day,
-  { zone, station }: Evidence,
+  { timeZone, station }: Evidence,
 ): string {
   const named = toName(spells).map((spell) => {
     const causes = spell.hours.map((hour) => causesOf(reason.level, findingsOf(hour)));
@@ -73,7 +73,12 @@ function spellsWithCauses(
     const when =
       measured.length === spell.hours.length
         ? t('timing.measured', { station: station?.name ?? '' })
-        : spellText({ ...spell, hasEnd: spell.hasEnd && measured.length === 0 }, day, zone, isAlone ? 'long' : 'short');
+        : spellText(
+            { ...spell, hasEnd: spell.hasEnd && measured.length === 0 },
+            day,
+            timeZone,
+            isAlone ? 'long' : 'short',
+          );
     const where = causes.every(([first]) => isOnWater(first)) ? t('timing.onWater') : '';
     if (!needsCauses && (isAlone || where === '')) return [when, where].filter(Boolean).join(', ');
     const lasts = causes.every((inHour) => inHour.some((each) => isSameRule(each, cause)));
@@ -84,16 +89,16 @@ function spellsWithCauses(
   return parts.join(t('timing.and'));
 }
 
-function calmText({ daysAhead, isNight, span }: Day, zone: string): string {
+function calmText({ daysAhead, isNight, span }: Day, timeZone: string): string {
   if (daysAhead > 0) return t('timing.calmAllDay');
-  return isNight ? t('timing.calmUntil', { until: formatClockInWords(span.end, zone) }) : t('timing.calmRest');
+  return isNight ? t('timing.calmUntil', { until: formatClockInWords(span.end, timeZone) }) : t('timing.calmRest');
 }
 
 /** "Red now until 7 am (cold), and from noon (gusts)". `reason` is what is printed above it. */
 export function timingText(reason: Finding, day: Day, evidence: Evidence): string {
   const { level } = reason;
   if (level === 'green') {
-    return [calmText(day, evidence.zone), isOnWater(reason) && t('timing.onWater')].filter(Boolean).join(', ');
+    return [calmText(day, evidence.timeZone), isOnWater(reason) && t('timing.onWater')].filter(Boolean).join(', ');
   }
   const when = spellsWithCauses(colorSpells(day, level), reason, ({ findings }) => findings, day, evidence);
   return t('timing.line', { level: levelWord(level), when });
@@ -117,17 +122,17 @@ export function measuredText({ hours, reason, level }: Day, { station }: Evidenc
 export type WindowText = { kind: GoWindow['kind']; text: string; ashore: string | null };
 
 /** "Green now until 11 am, and from 5 pm", and "Be ashore by 11 am". */
-export function windowText({ kind, spans, ashoreBy }: GoWindow, { now, zone }: Local): WindowText {
+export function windowText({ kind, spans, ashoreBy }: GoWindow, { now, timeZone }: Local): WindowText {
   const parts = spans.map((span) => {
-    const until = span.endsAtSunset ? t('window.sunset') : formatClockInWords(span.end, zone);
+    const until = span.endsAtSunset ? t('window.sunset') : formatClockInWords(span.end, timeZone);
     if (span.start === now) return t('timing.nowUntil', { until });
     return span.endsAtSunset
-      ? t('timing.from', { from: formatClockInWords(span.start, zone) })
-      : formatRange(span, zone);
+      ? t('timing.from', { from: formatClockInWords(span.start, timeZone) })
+      : formatRange(span, timeZone);
   });
   return {
     kind,
     text: t('timing.line', { level: t(`window.${kind}`), when: parts.join(t('timing.and')) }),
-    ashore: ashoreBy === null ? null : t('window.ashore', { time: formatClockInWords(ashoreBy, zone) }),
+    ashore: ashoreBy === null ? null : t('window.ashore', { time: formatClockInWords(ashoreBy, timeZone) }),
   };
 }

@@ -6,7 +6,7 @@ import type { Units } from '../../lib/units/convert';
 import { isFreshReading } from '../../lib/water/report';
 import type { River } from '../../lib/water/river';
 import { isCold } from '../../lib/water/temperature';
-import { UNCHECKED_SEA_MI } from '../../lib/weather/advisories';
+import { UNCHECKED_SEA_MI } from '../../lib/weather/alerts';
 import { STATION_RANGE_MI } from '../../lib/weather/station';
 import type { Source } from '../../store/conditions/sources';
 import type { ConditionsView } from '../../store/conditions/view';

@@ -22,7 +22,7 @@ type Props = { evidence: Evidence; daysAhead: number };
 export function DayRow({ evidence, daysAhead }: Props): ReactElement {
   const navigation = useNavigation();
   const local = useLocalTime();
-  const { now, zone, units } = local;
+  const { now, timeZone, units } = local;
   const day = judgeDay(evidence, daysAhead);
   const summary = summarizeDay(day, evidence, local);
   const { highF, lowF } = highAndLow(day, evidence);
@@ -37,7 +37,7 @@ export function DayRow({ evidence, daysAhead }: Props): ReactElement {
   const notes = [summary.window?.ashore, ...summary.gaps, ...cautions].filter(Boolean);
   return (
     <Tappable
-      aria-label={`${formatDay(day.date.start, now, zone)}. ${spokenInFull(summary)} ${figures}`}
+      aria-label={`${formatDay(day.date.start, now, timeZone)}. ${spokenInFull(summary)} ${figures}`}
       accessibilityHint={t('hours.opens')}
       onPress={() => navigation.navigate('Day', { date: middleOf(day.date) })}
       style={styles.row}
@@ -46,7 +46,7 @@ export function DayRow({ evidence, daysAhead }: Props): ReactElement {
       <LevelShape level={day.level} size={28} hasCautions={leadingCautions(summary).length > 0} />
       <View style={styles.words}>
         <AppText>
-          <AppText kind="bold">{formatDay(day.date.start, now, zone, true)}</AppText>
+          <AppText kind="bold">{formatDay(day.date.start, now, timeZone, true)}</AppText>
           {' · '}
           <AppText testID="forecast.level">{summary.word}</AppText>
           {': '}

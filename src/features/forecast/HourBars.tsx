@@ -58,7 +58,7 @@ export function spokenBars(day: Day, local: Local): string {
     .flatMap((level) => spellsOf(day, (hour) => hour.level === level).map((spell) => ({ level, spell })))
     .sort((a, b) => a.spell.start - b.spell.start)
     .map(({ level, spell }) =>
-      t('timing.line', { level: levelWord(level), when: spellsText([spell], day, local.zone) }),
+      t('timing.line', { level: levelWord(level), when: spellsText([spell], day, local.timeZone) }),
     );
   const peak = (measure: 'wind' | 'gust'): string => {
     const worst = worstOf(day.findings, measure);
@@ -87,7 +87,7 @@ export function HourBars({ day: { hours }, evidence, local }: Props): ReactEleme
           const { solid } = palette[toneOf(hour.level)];
           const windHeight = Math.max(2, speedOf(hour, 'wind') * perMph);
           return (
-            <View key={hour.end} style={[styles.column, { width }]} testID={`hours.bar.${hour.level ?? 'grey'}`}>
+            <View key={hour.end} style={[styles.column, { width }]} testID={`hours.bar.${hour.level ?? 'gray'}`}>
               <View style={[styles.bar, { height: Math.max(...tops) * perMph + labelHeight + 2 }]}>
                 {hasFigure[index] && (
                   <AppText
@@ -119,7 +119,7 @@ export function HourBars({ day: { hours }, evidence, local }: Props): ReactEleme
             index % timeStep === 0 &&
             index * width + TIME_WIDTH * scale <= room + BARS_PADDING && (
               <AppText key={start} kind="tab" muted style={[styles.time, { left: index * width }]}>
-                {start === local.now ? t('hours.now') : formatClock(start, local.zone)}
+                {start === local.now ? t('hours.now') : formatClock(start, local.timeZone)}
               </AppText>
             ),
         )}

@@ -63,7 +63,7 @@ type RowProps = { hour: Hour; evidence: Evidence; local: Local; isTable: boolean
 function HourRow({ hour, evidence, local, isTable }: RowProps): ReactElement {
   const { text } = usePalette();
   const scale = useTextScale().wanted;
-  const time = hour.start === local.now ? t('hours.now') : formatClock(hour.start, local.zone);
+  const time = hour.start === local.now ? t('hours.now') : formatClock(hour.start, local.timeZone);
   const cause = causesText(hour, evidence, local);
   const figures = figuresInWords(hour, local);
   const label = t('hours.spokenRow', { time, level: levelWord(hour.level), cause: cause && `, ${cause}`, figures });

@@ -37,7 +37,7 @@ export function HazardSearch({ place, onAdd }: Props): ReactElement {
       onRadius={setRadiusMi}
       found={found}
       summary={t('hazards.count', { count: found?.items.length ?? 0, within })}
-      notice={<HazardCaveat />}
+      advisory={<HazardCaveat />}
       options={<SearchOptions radiusMi={radiusMi} onRadius={setRadiusMi} />}
       pending={<Pending query={query} loading={t('hazards.loading')} failed={t('hazards.failed')} />}
       empty={{

@@ -4,19 +4,19 @@ import { useLocalTime } from '../../hooks/useLocalTime';
 import { t } from '../../i18n';
 import { formatClock, formatDuration, formatRange } from '../../i18n/format';
 import { daylightLeftMs, goldenHours, sunOn } from '../../lib/sun/daylight';
-import { localDay } from '../../lib/time/zone';
+import { localDay } from '../../lib/time/timeZone';
 import type { ConditionsView } from '../../store/conditions';
 import { AppText } from '../../ui/AppText';
 import { DetailRow, RowNote } from './DetailRow';
 
 export function SunRow({ view: { place } }: { view: ConditionsView }): ReactElement {
-  const { now, zone, isPhoneZone } = useLocalTime();
-  const sun = sunOn(localDay(now, zone), place.point);
+  const { now, timeZone, isPhoneTimeZone } = useLocalTime();
+  const sun = sunOn(localDay(now, timeZone), place.point);
   const times = (['sunrise', 'sunset'] as const).flatMap((name) => {
     const instant = sun[name];
-    return instant === null ? [] : t(`sun.${name}`, { time: formatClock(instant, zone) });
+    return instant === null ? [] : t(`sun.${name}`, { time: formatClock(instant, timeZone) });
   });
-  const golden = Object.values(goldenHours(sun)).flatMap((span) => (span ? formatRange(span, zone) : []));
+  const golden = Object.values(goldenHours(sun)).flatMap((span) => (span ? formatRange(span, timeZone) : []));
   const leftMs = daylightLeftMs(sun, now);
   const left = leftMs === null ? t('sun.allDay') : formatDuration(leftMs);
   const title = times.join(' · ') || t(sun.daylight === null ? 'sun.polarNight' : 'sun.polarDay');
@@ -26,7 +26,7 @@ export function SunRow({ view: { place } }: { view: ConditionsView }): ReactElem
       {golden.length > 0 && (
         <RowNote testID="sun.golden">{t('sun.golden', { spans: golden.join(t('sun.and')) })}</RowNote>
       )}
-      {isPhoneZone && <RowNote>{t('time.phoneZone')}</RowNote>}
+      {isPhoneTimeZone && <RowNote>{t('time.phoneTimeZone')}</RowNote>}
     </DetailRow>
   );
 }

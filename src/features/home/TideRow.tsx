@@ -35,7 +35,7 @@ export function TideRow({ view }: { view: ConditionsView }): ReactElement {
         </AppText>
       ))}
       {next && <RowNote>{stationText(status.value, local.units)}</RowNote>}
-      {next && local.isPhoneZone && <RowNote>{t('time.phoneZone')}</RowNote>}
+      {next && local.isPhoneTimeZone && <RowNote>{t('time.phoneTimeZone')}</RowNote>}
     </DetailRow>
   );
 }

@@ -28,7 +28,7 @@ type Props<T> = {
   found: Found<T> | null;
   /** Says what was found, in words. */
   summary: string;
-  notice?: ReactNode;
+  advisory?: ReactNode;
   options: ReactNode;
   pending: ReactNode;
   empty: { icon: IconName; title: string; body: string; action: string; onAction: () => void };
@@ -43,7 +43,7 @@ const PACING = { initialNumToRender: 8, maxToRenderPerBatch: 4, updateCellsBatch
 
 /** Search results as a map or a list. The controls scroll with them, so that large text leaves room. */
 export function NearbyResults<T extends { id: string }>(props: Props<T>): ReactElement {
-  const { center, radiusMi, onRadius, found, summary, notice, options, pending, empty, pinFor, renderRow } = props;
+  const { center, radiusMi, onRadius, found, summary, advisory, options, pending, empty, pinFor, renderRow } = props;
   const [view, setView] = useState<(typeof VIEWS)[number]>(canShowMaps() ? 'map' : 'list');
   const pull = usePullToRefresh();
   const units = useUnits();
@@ -52,7 +52,7 @@ export function NearbyResults<T extends { id: string }>(props: Props<T>): ReactE
 
   const header = (
     <View style={styles.header}>
-      {notice}
+      {advisory}
       <View style={styles.controls}>
         {canShowMaps() && (
           <PillGroup label={t('nearby.view')}>

@@ -32,8 +32,8 @@ export function WithView({ offlineTestID, children }: WithViewProps): ReactNode 
 }
 
 /** Names a chosen place, so that a screen is not taken to be about where the phone is. */
-export function PlaceName({ view: { place, standIn } }: { view: ConditionsView }): ReactElement | null {
-  if (place.name === undefined || standIn !== null) return null;
+export function PlaceName({ view: { place, savedElsewhere } }: { view: ConditionsView }): ReactElement | null {
+  if (place.name === undefined || savedElsewhere !== null) return null;
   return <IconLine icon="map-marker-outline" kind="strong" text={place.name} testID="place.name" />;
 }
 

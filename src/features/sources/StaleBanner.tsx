@@ -13,27 +13,27 @@ import { AppText } from '../../ui/AppText';
 
 type Props = { view: ConditionsView; saved: Saved };
 
-export function savedText({ because, loadedAt }: Saved, { now, zone }: Local): string {
-  return t(`saved.${because}`, { when: formatStamp(loadedAt, now, zone) });
+export function savedText({ because, loadedAt }: Saved, { now, timeZone }: Local): string {
+  return t(`saved.${because}`, { when: formatStamp(loadedAt, now, timeZone) });
 }
 
 /** Whether all that is on the page was saved, so that one banner dates it. */
-export function isUnderBanner({ standIn }: ConditionsView, { because }: Saved): boolean {
-  return because === 'offline' || standIn !== null;
+export function isUnderBanner({ savedElsewhere }: ConditionsView, { because }: Saved): boolean {
+  return because === 'offline' || savedElsewhere !== null;
 }
 
 /** Dates the saved data on show, and names its place if that is not where the user is. */
-export function StaleBanner({ view: { standIn, place, site }, saved }: Props): ReactElement {
+export function StaleBanner({ view: { savedElsewhere, place, site }, saved }: Props): ReactElement {
   const local = useLocalTime();
   const name = place.name ?? site?.name ?? t('search.unnamed');
   return (
     <Panel tone="neutral" style={styles.banner}>
       <IconLine icon="cloud-off-outline" kind="captionStrong" text={savedText(saved, local)} testID="stale.banner">
-        {standIn !== null && (
+        {savedElsewhere !== null && (
           <AppText kind="captionStrong" testID="stale.place">
-            {standIn.miles === null
-              ? t('saved.standInNoFix', { name })
-              : t('saved.standIn', { name, distance: formatDistance(standIn.miles, local.units) })}
+            {savedElsewhere.miles === null
+              ? t('saved.elsewhereNoFix', { name })
+              : t('saved.elsewhere', { name, distance: formatDistance(savedElsewhere.miles, local.units) })}
           </AppText>
         )}
       </IconLine>

@@ -20,12 +20,12 @@ import { tideHeightText, tideText } from './wording';
 const MIN_WORDS_WIDTH = 120;
 
 function TideRow({ tide }: { tide: Tide }): ReactElement {
-  const { zone, units } = useLocalTime();
+  const { timeZone, units } = useLocalTime();
   const flexBasis = MIN_WORDS_WIDTH * useTextScale().wanted;
   return (
     <View accessible style={styles.row} testID="tides.row">
       <View style={[styles.words, { flexBasis }]}>
-        <IconLine icon={tide.type === 'H' ? 'arrow-up' : 'arrow-down'} kind="strong" text={tideText(tide, zone)} />
+        <IconLine icon={tide.type === 'H' ? 'arrow-up' : 'arrow-down'} kind="strong" text={tideText(tide, timeZone)} />
       </View>
       <AppText kind="value">{tideHeightText(tide, units)}</AppText>
     </View>
@@ -33,7 +33,7 @@ function TideRow({ tide }: { tide: Tide }): ReactElement {
 }
 
 function Tides({ view }: { view: ConditionsView }): ReactElement {
-  const { now, zone, units, isPhoneZone } = useLocalTime();
+  const { now, timeZone, units, isPhoneTimeZone } = useLocalTime();
   const { place, sources } = view;
   const status = sources.tides;
   const note = <SourceNote view={view} source="tides" title={t('tides.title')} loading={t('tides.loading')} />;
@@ -51,11 +51,11 @@ function Tides({ view }: { view: ConditionsView }): ReactElement {
         <AppText>
           {place.name === undefined ? t('tides.away', { distance }) : t('tides.from', { distance, place: place.name })}
         </AppText>
-        {isPhoneZone && <AppText kind="caption">{t('time.phoneZone')}</AppText>}
+        {isPhoneTimeZone && <AppText kind="caption">{t('time.phoneTimeZone')}</AppText>}
         {note}
       </Panel>
-      {tideDays(status.value, now, zone).map(({ start, tides, isWhole }) => (
-        <Panel key={start} title={formatDay(start, now, zone)} testID="tides.day">
+      {tideDays(status.value, now, timeZone).map(({ start, tides, isWhole }) => (
+        <Panel key={start} title={formatDay(start, now, timeZone)} testID="tides.day">
           {tides.map((tide) => (
             <TideRow key={tide.time} tide={tide} />
           ))}

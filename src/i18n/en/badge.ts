@@ -12,7 +12,7 @@ export const badgeStrings = {
     green: 'Green',
     yellow: 'Yellow',
     red: 'Red',
-    grey: 'Insufficient data',
+    gray: 'Insufficient data',
     checking: 'Checking conditions',
     offline: 'No connection',
     offlineBody: 'Conditions will load when you are back online.',

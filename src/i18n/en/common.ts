@@ -61,7 +61,7 @@ export const commonStrings = {
     minutesAgo: '%{count} min ago',
     hoursAgo: '%{count} h ago',
     daysAgo: { one: '1 day ago', other: '%{count} days ago' },
-    phoneZone: "Times are in your phone's time zone.",
+    phoneTimeZone: "Times are in your phone's time zone.",
   },
   unit: {
     mph: 'mph',

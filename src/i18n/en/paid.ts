@@ -51,8 +51,8 @@ export const paidStrings = {
   saved: {
     offline: 'Showing data from %{when} (offline)',
     sourceDown: 'Showing data from %{when} (source unavailable)',
-    standIn: 'Saved for %{name}, %{distance} away',
-    standInNoFix: 'Saved for %{name}. There is no location fix.',
+    elsewhere: 'Saved for %{name}, %{distance} away',
+    elsewhereNoFix: 'Saved for %{name}. There is no location fix.',
     failed: "Saved places could not be read or written. Check your phone's free space.",
   },
   ads: { label: 'Advertisement', placeholder: 'Space for a non-personalized ad' },

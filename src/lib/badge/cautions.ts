@@ -47,7 +47,9 @@ export function hasThunder(span: Span, evidence: Evidence): boolean {
 /** Fog, or anything else that hides a paddler from boats: low visibility, or an advisory for dense fog or smoke. */
 export function hasFog(span: Span, evidence: Evidence): boolean {
   return (
-    evidence.notices.some((each) => overlaps(each, span) && LOW_VISIBILITY_EVENTS.includes(each.event.toLowerCase())) ||
+    evidence.advisories.some(
+      (each) => overlaps(each, span) && LOW_VISIBILITY_EVENTS.includes(each.event.toLowerCase()),
+    ) ||
     nearCells(evidence).some(
       ({ forecast: { fog, visibilityMi } }) =>
         fog.some((each) => overlaps(each, span)) ||

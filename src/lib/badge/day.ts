@@ -1,10 +1,10 @@
 import type { Point } from '../geo/point';
 import { isAfterSunset, lightAround, sunOn } from '../sun/daylight';
 import { HOUR_MS, nextHour, overlaps, type Span, splitIntoHours } from '../time/span';
-import { localDay, wallClock } from '../time/zone';
+import { localDay, wallClock } from '../time/timeZone';
 import { valuesDuring } from '../weather/forecast';
 import { type Evidence, type Finding, type Hour, isSpeed, judgeHour, verdictOn, worstOf } from './hour';
-import { byPriority } from './notices';
+import { byPriority } from './advisories';
 import { cellWith } from './readers';
 import { type Gap, GAPS, type Level, type Measure, MEASURES, RULES } from './rules';
 
@@ -31,7 +31,7 @@ export type Day = {
   missing: Measure[];
 };
 
-// A trip that starts now lasts into these, light or dark.
+// A trip that starts now lasts into the next hours, so they are judged even after dark.
 const NEXT_HOURS = 2;
 
 /** Today: from now to the last daylight, or after sunset to midnight. A later day: its daylight, or all of it if it has none. */
@@ -47,7 +47,9 @@ export function judgedHours(date: Span, point: Point, now: number): Span[] {
 /** Every rule that has a color, each once and at its worst, in the order in which they are given as the reason. */
 export function causesOf(level: Level | null, findings: Finding[]): Finding[] {
   const fired = findings.filter((finding) => finding.level === level && level !== 'green');
-  const advisories = fired.filter((each) => each.kind === 'advisory').sort((a, b) => byPriority(a.notice, b.notice));
+  const advisories = fired
+    .filter((each) => each.kind === 'advisory')
+    .sort((a, b) => byPriority(a.advisory, b.advisory));
   const measures = MEASURES.flatMap((measure) => worstOf(fired, measure) ?? []);
   // Speeds go by their fraction of the Red limit. They are reversed first, so that a tie goes to the gust.
   const speeds = measures
@@ -62,7 +64,7 @@ export function causesOf(level: Level | null, findings: Finding[]): Finding[] {
 /** Whether two findings are of one measure, one kind of advisory or one gap. */
 export function isSameRule(a: Finding, b: Finding): boolean {
   if (a.kind === 'measure') return b.kind === 'measure' && a.measure === b.measure;
-  if (a.kind === 'advisory') return b.kind === 'advisory' && a.notice.event === b.notice.event;
+  if (a.kind === 'advisory') return b.kind === 'advisory' && a.advisory.event === b.advisory.event;
   return b.kind === 'gap' && a.gap === b.gap;
 }
 
@@ -73,8 +75,8 @@ export function reasonFor(level: Level | null, findings: Finding[]): Finding | u
 
 /** A day takes the color of its worst judged hour. */
 export function judgeDay(evidence: Evidence, daysAhead: number): Day {
-  const { now, zone, point } = evidence;
-  const date = localDay(now, zone, daysAhead);
+  const { now, timeZone, point } = evidence;
+  const date = localDay(now, timeZone, daysAhead);
   const light = lightAround(date, point);
   const { solarNoon } = sunOn(date, point);
   const hours = judgedHours(date, point, now).map((hour) => judgeHour(hour, evidence, solarNoon));
@@ -102,7 +104,7 @@ export function highAndLow({ date }: Day, evidence: Evidence): { highF: number |
 const EVENING = { fromHour: 18, beforeSunsetMs: 2 * HOUR_MS };
 
 /** Whether people are now planning for tomorrow: from two hours before sunset, or from 6 pm if that is earlier. */
-export function isEvening({ date }: Day, { now, zone, point }: Evidence): boolean {
+export function isEvening({ date }: Day, { now, timeZone, point }: Evidence): boolean {
   const sunset = sunOn(date, point).sunset ?? Infinity;
-  return now >= sunset - EVENING.beforeSunsetMs || wallClock(now, zone).hour >= EVENING.fromHour;
+  return now >= sunset - EVENING.beforeSunsetMs || wallClock(now, timeZone).hour >= EVENING.fromHour;
 }

@@ -1,14 +1,14 @@
 // NWS's alert feed flickers. So an alert, once seen, stays until it ends, is withdrawn, or has been absent for a while.
 import { milesBetween, type Point } from '../geo/point';
 import { MINUTE_MS } from '../time/span';
-import { type Advisories, type Advisory, type Listing, NO_ADVISORIES } from '../weather/advisories';
+import { type AlertReport, type Alert, type HeldAlert, NO_ALERTS } from '../weather/alerts';
 
-export type Cancellation = Pick<Advisory, 'hazardIds' | 'areaIds' | 'sentAt'> & { messageIds: string[] };
+export type Cancellation = Pick<Alert, 'hazardIds' | 'areaIds' | 'sentAt'> & { alertIds: string[] };
 
 export type FeedReply = {
   /** `areaNames` lines up with `areaIds`, or is empty. */
-  live: (Advisory & { areaNames: string[] })[];
-  /** Messages that a live one replaces. */
+  live: (Alert & { areaNames: string[] })[];
+  /** Alerts that a live one replaces. */
   replacedIds: string[];
   cancellations: Cancellation[];
   /** False if an entry could not be read. */
@@ -27,8 +27,8 @@ const ABSENT_FOR_MS = 5 * MINUTE_MS;
 
 const shares = (a: string[], b: string[]): boolean => a.some((each) => b.includes(each));
 
-/** A cancellation speaks only for the areas that it names, and its hazard can go on next door. */
-function coversAreas(cancellation: Cancellation, { areaIds }: Advisory, asked: string[] | null): boolean {
+/** A cancellation applies only to the areas that it names. The hazard may continue in others. */
+function coversAreas(cancellation: Cancellation, { areaIds }: Alert, asked: string[] | null): boolean {
   if (cancellation.areaIds.length === 0) return true;
   const ours = asked === null ? areaIds : areaIds.filter((id) => asked.includes(id));
   if (ours.length > 0) return ours.every((id) => cancellation.areaIds.includes(id));
@@ -36,70 +36,74 @@ function coversAreas(cancellation: Cancellation, { areaIds }: Advisory, asked: s
 }
 
 /** False unless both are dated. */
-function wasSentBefore(a: Pick<Advisory, 'sentAt'>, b: Pick<Advisory, 'sentAt'>): boolean {
+function wasSentBefore(a: Pick<Alert, 'sentAt'>, b: Pick<Alert, 'sentAt'>): boolean {
   return (a.sentAt ?? Infinity) < (b.sentAt ?? -Infinity);
 }
 
-function isAbout(cancellation: Cancellation, advisory: Advisory, isStillListed: boolean): boolean {
-  if (cancellation.messageIds.includes(advisory.id)) return true;
-  const isSuperseded = isStillListed ? wasSentBefore(advisory, cancellation) : !wasSentBefore(cancellation, advisory);
-  return shares(cancellation.hazardIds, advisory.hazardIds) && isSuperseded;
+function isAbout(cancellation: Cancellation, alert: Alert, isStillListed: boolean): boolean {
+  if (cancellation.alertIds.includes(alert.id)) return true;
+  const isSuperseded = isStillListed ? wasSentBefore(alert, cancellation) : !wasSentBefore(cancellation, alert);
+  return shares(cancellation.hazardIds, alert.hazardIds) && isSuperseded;
 }
 
 /** Adds what one feed lists, and removes what it cancels or replaces. Noting a reply twice changes nothing. */
 export function noteReply(
-  listings: Listing[],
+  heldAlerts: HeldAlert[],
   feed: Feed,
   reply: FeedReply,
-  at: Pick<Listing, 'listedAt' | 'listedNear'>,
-): Listing[] {
+  at: Pick<HeldAlert, 'listedAt' | 'listedNear'>,
+): HeldAlert[] {
   const listed = new Map(
-    reply.live.map(({ areaNames, ...advisory }): [string, Listing] => {
-      const water = areaNames[advisory.areaIds.findIndex((id) => id === feed.marineZone)] ?? null;
-      const outline = feed.marineZone === null ? null : advisory.outline;
-      return [advisory.id, { advisory: { ...advisory, outline }, feed: feed.name, water, ...at, absentSince: null }];
+    reply.live.map(({ areaNames, ...alert }): [string, HeldAlert] => {
+      const water = areaNames[alert.areaIds.findIndex((id) => id === feed.marineZone)] ?? null;
+      const outline = feed.marineZone === null ? null : alert.outline;
+      return [alert.id, { alert: { ...alert, outline }, feed: feed.name, water, ...at, absentSince: null }];
     }),
   );
-  // A stale list can hold an earlier message about the same hazard, which replaces nothing.
-  const isContinued = (held: Advisory): boolean =>
+  // A stale list can hold an earlier alert about the same hazard, which replaces nothing.
+  const isContinued = (held: Alert): boolean =>
     reply.live.some((each) => shares(each.hazardIds, held.hazardIds) && !wasSentBefore(each, held));
-  const earlier = listings.filter(
-    ({ advisory, feed: name }) => name !== feed.name || !(listed.has(advisory.id) || isContinued(advisory)),
+  const earlier = heldAlerts.filter(
+    ({ alert, feed: name }) => name !== feed.name || !(listed.has(alert.id) || isContinued(alert)),
   );
-  const isWithdrawn = ({ advisory, feed: name }: Listing): boolean => {
+  const isWithdrawn = ({ alert, feed: name }: HeldAlert): boolean => {
     const isOurs = name === feed.name;
-    if (isOurs && reply.replacedIds.includes(advisory.id)) return true;
-    const isStillListed = !isOurs || listed.has(advisory.id);
+    if (isOurs && reply.replacedIds.includes(alert.id)) return true;
+    const isStillListed = !isOurs || listed.has(alert.id);
     return reply.cancellations.some(
-      (each) => isAbout(each, advisory, isStillListed) && coversAreas(each, advisory, isOurs ? feed.areaIds : null),
+      (each) => isAbout(each, alert, isStillListed) && coversAreas(each, alert, isOurs ? feed.areaIds : null),
     );
   };
   return [...earlier, ...listed.values()].filter(
-    (listing) => !isWithdrawn(listing) && (listing.advisory.ends ?? Infinity) > at.listedAt,
+    (heldAlert) => !isWithdrawn(heldAlert) && (heldAlert.alert.ends ?? Infinity) > at.listedAt,
   );
 }
 
 /** After every feed has answered well: marks what was absent, and drops what was also absent 5 minutes ago or more. */
-export function noteWholeCheck(listings: Listing[], isAbsent: (listing: Listing) => boolean, now: number): Listing[] {
-  return listings.flatMap((listing) => {
-    if (!isAbsent(listing)) return listing;
-    const absentSince = Math.min(listing.absentSince ?? now, now);
-    return now - absentSince >= ABSENT_FOR_MS ? [] : { ...listing, absentSince };
+export function noteWholeCheck(
+  heldAlerts: HeldAlert[],
+  isAbsent: (heldAlert: HeldAlert) => boolean,
+  now: number,
+): HeldAlert[] {
+  return heldAlerts.flatMap((heldAlert) => {
+    if (!isAbsent(heldAlert)) return heldAlert;
+    const absentSince = Math.min(heldAlert.absentSince ?? now, now);
+    return now - absentSince >= ABSENT_FOR_MS ? [] : { ...heldAlert, absentSince };
   });
 }
 
 /** `own`, with the alerts of `others` too: those that were last listed within reach of `point`, each once. */
-export function poolAdvisories(
-  own: Advisories | undefined,
-  others: Advisories[],
+export function poolAlerts(
+  own: AlertReport | undefined,
+  others: AlertReport[],
   point: Point,
   reachMi = CARRIED_MI,
-): Advisories {
-  const base = own ?? NO_ADVISORIES;
+): AlertReport {
+  const base = own ?? NO_ALERTS;
   const oldestFirst = [...others, base]
-    .flatMap(({ listings }) => listings)
+    .flatMap(({ heldAlerts }) => heldAlerts)
     .filter(({ listedNear }) => milesBetween(listedNear, point) <= reachMi)
     .sort((a, b) => a.listedAt - b.listedAt);
-  const newest = new Map(oldestFirst.map((each) => [`${each.feed} ${each.advisory.id}`, each]));
-  return { ...base, listings: [...newest.values()] };
+  const newest = new Map(oldestFirst.map((each) => [`${each.feed} ${each.alert.id}`, each]));
+  return { ...base, heldAlerts: [...newest.values()] };
 }

@@ -3,7 +3,7 @@ import { HOUR_MS, nextHour, overlaps, type Span } from '../time/span';
 import type { River } from '../water/river';
 import type { WaterTemp } from '../water/temperature';
 import type { StationWind } from '../weather/station';
-import type { Notice } from './notices';
+import type { Advisory } from './advisories';
 import { type Cell, type Cells, cellWith, fromWater, readCell, skyCover } from './readers';
 import { type Gap, isWorse, type Level, levelFor, type Measure, MEASURES, RULES, worstLevel } from './rules';
 
@@ -11,8 +11,8 @@ import { type Gap, isWorse, type Level, levelFor, type Measure, MEASURES, RULES,
 export type Evidence = Cells & {
   now: number;
   point: Point;
-  zone: string;
-  notices: Notice[];
+  timeZone: string;
+  advisories: Advisory[];
   /** The station whose wind is worst. */
   station: StationWind | null;
   coldWater: WaterTemp | null;
@@ -20,7 +20,7 @@ export type Evidence = Cells & {
   river: River | null;
   /** Null where the map shows no water that is wide enough to tell. */
   isOffshoreWind: ((windFromDeg: number) => boolean) | null;
-  /** Those that hold for every hour. */
+  /** The failed or unfinished checks that apply to every hour. */
   gaps: Gap[];
 };
 
@@ -31,7 +31,7 @@ export type MeasureFinding = {
   value: number;
   origin: Cell['side'] | 'station' | 'advisory';
 };
-export type AdvisoryFinding = { kind: 'advisory'; level: Level; notice: Notice };
+export type AdvisoryFinding = { kind: 'advisory'; level: Level; advisory: Advisory };
 export type Finding = MeasureFinding | AdvisoryFinding | { kind: 'gap'; level: Level; gap: Gap };
 
 export type Hour = Span & {
@@ -65,14 +65,14 @@ function finding(measure: Measure, value: number | null, origin: MeasureFinding[
   return value === null ? [] : [{ kind: 'measure', level: levelFor(measure, value), measure, value, origin }];
 }
 
-/** Wind that is not in the grid. It can raise an hour, and never stands in for a missing forecast. */
-function reportedWind(hour: Span, { station, notices, now }: Evidence): Finding[] {
+/** Wind that is not in the grid. It can raise an hour, and never replaces a missing forecast. */
+function reportedWind(hour: Span, { station, advisories, now }: Evidence): Finding[] {
   const isSoon = hour.start < nextHour(now) + HOUR_MS;
   const measured =
     station !== null && isSoon
       ? [...finding('wind', station.windMph, 'station'), ...finding('gust', station.gustMph, 'station')]
       : [];
-  const announced = notices
+  const announced = advisories
     .flatMap(({ gusts }) => gusts.filter((gust) => overlaps(gust, hour)))
     .flatMap(({ mph }) => finding('gust', mph, 'advisory'));
   return [...measured, ...announced].filter(({ level }) => level !== 'green');
@@ -80,7 +80,7 @@ function reportedWind(hour: Span, { station, notices, now }: Evidence): Finding[
 
 /** Without the sustained wind there is no verdict, unless a wind or gust that is known is Red. */
 export function verdictOn(findings: Finding[], missing: Measure[]): Level | null {
-  if (missing.every((measure) => RULES[measure].ifMissing !== 'grey')) {
+  if (missing.every((measure) => RULES[measure].ifMissing !== 'gray')) {
     return worstLevel(findings.map(({ level }) => level));
   }
   return findings.some((each) => each.level === 'red' && isSpeed(each)) ? 'red' : null;
@@ -90,13 +90,13 @@ export function isSpeed(each: Finding): each is MeasureFinding & { measure: 'win
   return each.kind === 'measure' && RULES[each.measure].unit === 'speed';
 }
 
-/** The one judge of an hour, for every screen. */
+/** Gives an hour its color. Every screen uses this. */
 export function judgeHour(hour: Span, evidence: Evidence, solarNoon: number): Hour {
-  const { own, otherSide, point, notices } = evidence;
+  const { own, otherSide, point, advisories } = evidence;
   const place = { own, otherSide, point, solarNoon };
-  const findings: Finding[] = notices
-    .filter((notice) => overlaps(notice, hour))
-    .map((notice) => ({ kind: 'advisory', level: notice.level, notice }));
+  const findings: Finding[] = advisories
+    .filter((advisory) => overlaps(advisory, hour))
+    .map((advisory) => ({ kind: 'advisory', level: advisory.level, advisory }));
   const gaps = [...evidence.gaps];
   const missing: Measure[] = [];
   for (const measure of MEASURES) {

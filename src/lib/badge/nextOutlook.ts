@@ -20,7 +20,7 @@ function levelSoFar(outlook: Outlook): Level | null {
  * While a reload runs, the card keeps what it was showing, and can only worsen.
  */
 export function nextOutlook(shown: Outlook | undefined, latest: Outlook, isReloading: boolean): Outlook {
-  const checking: Outlook = { state: 'checking', notices: latest.notices };
+  const checking: Outlook = { state: 'checking', advisories: latest.advisories };
   const isAwaited = latest.state === 'judged' && latest.evidence.gaps.includes('checking');
   const candidate = isAwaited && levelOf(latest) !== 'red' ? checking : latest;
   if (!isReloading) return candidate;

@@ -1,12 +1,12 @@
 import { milesBetween, type Point } from '../geo/point';
 import { type Failure, isLoadedWithin, type Saved, type Slot, statusOf, type Viewer } from '../loading/slot';
 import { MINUTE_MS } from '../time/span';
-import { type Advisories, NO_ADVISORIES } from '../weather/advisories';
+import { type AlertReport, NO_ALERTS } from '../weather/alerts';
 import { type Forecast, isOutdated, NEAR_SHORE_MI, type OtherSide } from '../weather/forecast';
 import type { Site } from '../weather/site';
 import { type Day, judgeDay } from './day';
 import { type Evidence, gapOn } from './hour';
-import { type Notice, noticesFrom } from './notices';
+import { type Advisory, advisoriesFrom } from './advisories';
 import { type Gap, MEASURES, type PlaceGap, RULES } from './rules';
 
 /** The gap to show while a source has not passed, or null if the color does not rest on it here. */
@@ -16,7 +16,7 @@ export type BadgeInputs = Viewer &
   Pick<Evidence, 'point' | 'station' | 'coldWater' | 'river' | 'isOffshoreWind'> & {
     forecast: Slot<Forecast>;
     otherSide: Slot<OtherSide | null>;
-    advisories: Slot<Advisories>;
+    advisories: Slot<AlertReport>;
     /** Every source that must pass for a Green, the three above among them. */
     checks: { slot: Slot<unknown>; gap: GapFor }[];
     /** Where the sources were asked about, within a mile of `point`. */
@@ -28,9 +28,9 @@ export type BadgeInputs = Viewer &
 /** Inputs that have a grid to judge, and when that was loaded. */
 type Judgeable = BadgeInputs & { site: Site; grid: Forecast; loadedAt: number; saved: Saved | null };
 
-export type Judged = Pick<Advisories, 'lacksMarineZone' | 'isSeaUnchecked'> & {
+export type Judged = Pick<AlertReport, 'lacksMarineZone' | 'isSeaUnchecked'> & {
   state: 'judged';
-  notices: Notice[];
+  advisories: Advisory[];
   evidence: Evidence;
   today: Day;
   /** The time of the oldest reply that the color rests on. */
@@ -44,7 +44,7 @@ export type Judged = Pick<Advisories, 'lacksMarineZone' | 'isSeaUnchecked'> & {
 
 export type Outlook =
   | Judged
-  | ({ notices: Notice[] } & (
+  | ({ advisories: Advisory[] } & (
       { state: 'offline' } | { state: 'checking' } | { state: 'noForecast'; failure: Failure }
     ));
 
@@ -85,9 +85,9 @@ function outcomeOf(
 }
 
 /** Judges what is held, with every check that has not passed marked as a gap. */
-function judge(inputs: Judgeable, notices: Notice[]): Judged {
-  const { now, point, site, grid, saved, otherSide, advisories, placeGap } = inputs;
-  const { hasUnreadable, lacksMarineZone, isSeaUnchecked } = advisories.value ?? NO_ADVISORIES;
+function judge(inputs: Judgeable, advisories: Advisory[]): Judged {
+  const { now, point, site, grid, saved, otherSide, placeGap } = inputs;
+  const { hasUnreadable, lacksMarineZone, isSeaUnchecked } = inputs.advisories.value ?? NO_ALERTS;
   const gaps: Gap[] = placeGap === null ? [] : [placeGap];
   if (hasUnreadable) gaps.push('advisories');
   let checkedAt = inputs.loadedAt;
@@ -104,18 +104,18 @@ function judge(inputs: Judgeable, notices: Notice[]): Judged {
   const isNear = isOtherSideNear(inputs);
   const { station, coldWater, river, isOffshoreWind } = inputs;
   const evidence: Evidence = {
-    ...{ now, point, zone: site.zone, notices, station, coldWater, river, isOffshoreWind, gaps },
+    ...{ now, point, timeZone: site.timeZone, advisories, station, coldWater, river, isOffshoreWind, gaps },
     own: { side: site.isMarine ? 'water' : 'land', forecast: grid },
     otherSide: otherGrid && { side: site.isMarine ? 'land' : 'water', forecast: otherGrid, isNear },
   };
   const isWaterChecked = site.isMarine || (isNear && otherSide.loadedAt !== null);
   return {
     state: 'judged',
-    notices,
+    advisories,
     evidence,
     today: judgeDay(evidence, 0),
     checkedAt,
-    advisoriesCheckedAt: gaps.includes('advisories') && saved === null ? null : advisories.loadedAt,
+    advisoriesCheckedAt: gaps.includes('advisories') && saved === null ? null : inputs.advisories.loadedAt,
     lacksWaterWind: isWaterChecked && !(site.isMarine ? grid : held)?.windMph.length,
     lacksMarineZone,
     isSeaUnchecked,
@@ -128,16 +128,16 @@ export function outlookFor(inputs: BadgeInputs): Outlook {
   const { site, point, now, isOffline } = inputs;
   const { value: grid, loadedAt } = inputs.forecast;
   const status = statusOf(inputs.forecast, inputs, LIVE_TRUSTED_MS);
-  if (status.state === 'failed' && isOffline) return { state: 'offline', notices: [] };
-  const notices = noticesFrom(inputs.advisories.value?.listings ?? [], point, now);
+  if (status.state === 'failed' && isOffline) return { state: 'offline', advisories: [] };
+  const advisories = advisoriesFrom(inputs.advisories.value?.heldAlerts ?? [], point, now);
   const unjudged: Outlook =
     status.state === 'failed'
-      ? { state: 'noForecast', failure: status.failure, notices }
-      : { state: 'checking', notices };
+      ? { state: 'noForecast', failure: status.failure, advisories }
+      : { state: 'checking', advisories };
   if (status.state === 'loading' || grid === undefined || loadedAt === null || site === null) return unjudged;
 
   const saved = status.state === 'saved' ? { loadedAt, because: status.because } : null;
-  const judged = judge({ ...inputs, site, grid, loadedAt, saved }, notices);
+  const judged = judge({ ...inputs, site, grid, loadedAt, saved }, advisories);
   // After a failure the held grid can still give a Red, though nothing better.
   const holdsRed =
     !isOutdated(grid, now) && judged.today.findings.some((each) => each.kind === 'measure' && each.level === 'red');

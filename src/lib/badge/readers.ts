@@ -9,7 +9,7 @@ export type Cell = { side: 'land' | 'water'; forecast: Forecast };
 
 export type Cells = {
   own: Cell;
-  /** The cell across the shoreline. It lends any layer that `own` lacks, and when near, its wind counts too. */
+  /** The cell across the shoreline. It supplies any layer that `own` lacks, and when near, its wind counts too. */
   otherSide: (Cell & { isNear: boolean }) | null;
 };
 

@@ -20,14 +20,14 @@ type Rule = Reader & {
   yellow: number;
   red: number | null;
   /** What an hour is when its reader finds no value. */
-  ifMissing: 'grey' | 'yellow' | 'unchanged';
-  /** Speeds compete with each other to be the reason. */
+  ifMissing: 'gray' | 'yellow' | 'unchanged';
+  /** Of the speeds, the one nearest its Red limit is the reason. */
   unit: 'speed' | 'temperature' | 'percent' | 'index';
 };
 
 /** The measured rules, in the order in which they are given as the reason. Advisories come before them, and gaps after. */
 export const RULES = {
-  wind: { ...fromBothSides('windMph'), worse: 'higher', yellow: 10, red: 15, ifMissing: 'grey', unit: 'speed' },
+  wind: { ...fromBothSides('windMph'), worse: 'higher', yellow: 10, red: 15, ifMissing: 'gray', unit: 'speed' },
   gust: { ...fromBothSides('gustMph'), worse: 'higher', yellow: 15, red: 20, ifMissing: 'yellow', unit: 'speed' },
   air: { ...fromOwnCell('tempF'), worse: 'lower', yellow: 55, red: 40, ifMissing: 'yellow', unit: 'temperature' },
   precipitation: {
@@ -83,7 +83,7 @@ const CONVERSIONS = {
   index: (value) => ({ value, unit: null }),
 } satisfies Record<Rule['unit'], (value: number, units: Units) => Amount<UnitName | null>>;
 
-/** A value in the reader's units. Both 19 and 20 mph round to 17 kn, so one under a limit is kept under it. */
+/** A value in the user's units. Both 19 and 20 mph round to 17 kn, so one under a limit is kept under it. */
 export function shownAmount(measure: Measure, value: number, units: Units): Amount<UnitName | null> {
   const { unit, yellow, red } = RULES[measure];
   const convert = (each: number): Amount<UnitName | null> => CONVERSIONS[unit](each, units);

@@ -1,6 +1,6 @@
 import type { Point } from './point';
 
-// About a metre.
+// About a meter.
 const DECIMALS = 5;
 
 const DEGREES = String.raw`([+-]?\d+(?:\.\d*)?)\s?°?`;

@@ -46,7 +46,7 @@ export function isLoadedWithin(loadedAt: number | null, now: number, maxAgeMs: n
   return loadedAt !== null && loadedAt < endOfMinute && endOfMinute - loadedAt <= maxAgeMs;
 }
 
-/** How a source stands, for the badge, the banner and every card. A live value over `maxAgeMs` old counts as loading. */
+/** A source's status, for the badge, the banner and every card. A live value over `maxAgeMs` old counts as loading. */
 export function statusOf<T>(slot: Slot<T>, viewer: Viewer, maxAgeMs?: number): Status<T> {
   const { value, loadedAt, pending, needsCheck } = slot;
   const failure: Failure | null = viewer.isOffline ? { cause: 'unreachable' } : slot.failure;

@@ -17,9 +17,9 @@ export type Spot = {
 
 type Side = 'water' | 'land';
 
-/** What a probe avoids, each as the miles that it would go further to avoid it. */
+/** Penalties for choosing a cell as a probe. Each is in miles, and is added to the cell's distance. */
 export type Aim = {
-  /** The other side of the shoreline within two cells, and within four: the map's shore is not NWS's. */
+  /** Near the shoreline, within two cells and within four, where NWS may disagree with the map. */
   narrow: number;
   cramped: number;
   /** Water with no mapped way to the sea. */
@@ -38,16 +38,16 @@ export type Aim = {
 };
 
 const AROUND = 4;
-/** A patch must reach this much further than its spots. */
+/** The extra map needed around the candidate cells, to look at their neighbors. */
 export const MARGIN_MI = 0.6;
-// Beyond this, and on land, every other row and column is enough.
+// Beyond this distance, and on land, only every second row and column is a candidate.
 const EVERY_CELL_MI = 1;
 const CLOSE_MI = 0.7;
 
-/** For each cell and all those south and west of it, how many are water. It has an empty first row and column. */
+/** A summed-area table of the water cells, with an empty first row and column. */
 function waterTotals({ cells, columns, rows }: Patch): Uint16Array {
   const totals = new Uint16Array((columns + 1) * (rows + 1));
-  // In a bundle each use of an import is a call, which tells in these loops.
+  // Copied to locals: Metro turns each use of an import into a getter call, which is slow in these loops.
   const leastWater = APART;
   for (let y = 0, index = 0; y < rows; y++) {
     for (let x = 0, inRow = 0, at = (y + 1) * (columns + 1) + 1; x < columns; x++, at++) {
@@ -118,14 +118,14 @@ function costBeside(spot: Spot, earlier: Spot, aim: Aim): number {
   );
 }
 
-/** For each aim in turn the cheapest spot, while any is left. */
+/** Picks the lowest-cost spot for each aim in turn, until the spots run out. */
 export function choose(spots: Spot[], side: Side, aims: Aim[], asked: Spot[] = []): Spot[] {
   const chosen = [...asked];
   for (const aim of aims) {
     let best: Spot | undefined;
     let least = Infinity;
     spots.forEach((spot) => {
-      // No cost is less than the distance.
+      // A spot costs at least its distance, so one further than the best cost cannot win.
       if (spot.miles >= least) return;
       let cost = costAlone(spot, aim, side);
       if (cost >= least) return;

@@ -22,7 +22,7 @@ export function milesToNearest(patch: Patch, value: number): number {
   return nearest;
 }
 
-/** To the near edge of the water or land that holds a cell, by ways that lead no further off than the cell is. */
+/** Miles to the nearest edge of the body of water, or land, that holds a cell. It searches no further out than that cell. */
 export function milesToNearEdge(patch: Patch, start: number): number {
   const { cells, columns } = patch;
   const isWet = isWater(cells[start] ?? LAND);

@@ -27,7 +27,7 @@ export type Frame = { west: number; south: number; lonStep: number; latStep: num
 export type Region = Frame & {
   /** SEA wherever any fine cell is. A tile that is not stored is LAND. */
   coarse: Layer;
-  /** A tile that is not stored is all of what its first coarse cell holds. */
+  /** A tile that is not stored is filled with the value of its first coarse cell. */
   fine: Layer;
 };
 
@@ -59,7 +59,7 @@ export const tileKey = (column: number): string => ` ${column}!`;
 
 type Visit = (value: number, start: number, end: number) => void;
 
-/** Visits a tile's runs, but for those of LAND. False if the tile is not stored. */
+/** Visits each of a tile's runs that is not LAND. Returns false if the tile is not stored. */
 export function forEachRun(layer: Layer, column: number, row: number, visit: Visit): boolean {
   const text = layer[row] ?? '';
   const key = tileKey(column);

@@ -3,7 +3,7 @@ import { isWater, LAND } from './format';
 import { type Patch, patchAround } from './waterMap';
 
 const SHORE_MI = 1;
-// A mile, and half as much again because the map can put a lake's shore that far out.
+// One mile, plus half a mile for the map's error on lake shores.
 const BEHIND_MI = 1.5;
 const FETCH_MI = 2;
 // Narrower water is a river, where a bank is always close.

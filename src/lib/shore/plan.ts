@@ -1,4 +1,4 @@
-// Aims the questions that find the other side of the shoreline. NWS decides what is marine; the map only picks points.
+// Picks the probes: points to ask NWS about, to find the other side of the shoreline. NWS decides what is marine.
 import { movedBy } from '../geo/flatMap';
 import type { Point } from '../geo/point';
 import { type Aim, choose, MARGIN_MI, type Spot, spotsOf } from './aim';
@@ -7,7 +7,7 @@ import { APART, JOINED, LAND, SEA } from './format';
 import { type Patch, patchAround, roughMilesToSea, toFourDecimals } from './waterMap';
 
 export type Probe = {
-  /** To ask /points about; it has four decimals. */
+  /** Rounded to four decimals, for `/points`. */
   point: Point;
   /** From the place to the near edge of the water, or the land, that holds the point. It errs on the small side. */
   shoreMi: number;
@@ -33,11 +33,11 @@ const COASTAL_MI = 65;
 // This near the sea, water at hand may be a tidal creek that the map shows as a pond.
 const SEASIDE_MI = 5;
 const AT_HAND_MI = 1;
-// How far mapped land is tried as water, when the sea is in reach.
+// Near the sea, land within this distance is probed too, since NWS counts some tidal flats as water.
 const FLATS_MI = 1.6;
 // This near mapped water, NWS may call the place itself marine.
 const EDGE_MI = 0.05;
-// How far the map's shore is often out. Its lakes and rivers are rougher than its cells.
+// The typical error of the map's shoreline.
 const MAP_ERROR_MI = 0.25;
 
 // The weights are fitted to NWS's zone outlines; see docs/water-map.md.
@@ -76,7 +76,7 @@ const ASHORE = Array<Aim>(5).fill(LANDFALL);
 const RING_MILES = [0.5, 1.25, 2.5];
 const RING_PROBES = 6;
 
-/** Where the map shows no water, the shore could be anywhere on the way. */
+/** A probe where the map shows no water. The shore could be anywhere on the way, so it is taken as halfway. */
 const blindProbe = (point: Point, miles: number): Probe => ({ point, shoreMi: miles / 2 });
 
 function blindRings(place: Point): Probe[] {
@@ -93,7 +93,7 @@ function aimedProbe(patch: Patch, { index }: Spot): Probe {
   return { point: patch.centerOf(index), shoreMi: Math.max(0, milesToNearEdge(patch, index) - MAP_ERROR_MI) };
 }
 
-/** From the land among `spots` if there is any, which saves a second pass over the patch. */
+/** A probe on land. It looks among `spots` first, to save a second pass over the patch. */
 function landfall(spots: Spot[], allLand: () => Spot[]): Spot[] {
   const near = spots.filter(({ cell }) => cell === LAND);
   return choose(near.length > 0 ? near : allLand(), 'land', [LANDFALL]);
@@ -117,7 +117,7 @@ export function surveyPlan(place: Point): SurveyPlan {
 
   const land = (): Spot[] => spotsOf(patch, 0, REACH_MI);
   const spots = isCoastal && waterMi <= REACH_MI ? spotsOf(patch, REACH_MI, nearSeaMi <= REACH_MI ? FLATS_MI : 0) : [];
-  // On the water, or at its edge, a probe on land takes the first aim's turn.
+  // On the water, or at its edge, a probe on land replaces the first probe on water.
   const onLand = isCoastal && waterMi <= EDGE_MI ? landfall(spots, land) : [];
   const unasked = spots.filter(({ index }) => index !== onLand[0]?.index);
   const onWater = choose(unasked, 'water', FIRST.slice(onLand.length));
@@ -133,7 +133,7 @@ export function surveyPlan(place: Point): SurveyPlan {
       ).map(forWater),
     wider: () => [
       ...(hasWaterAtHand ? choose(unasked, 'water', WIDER, onWater).map(forWater) : []),
-      // The rings cannot reach a sea that is further off, only a creek of it that the map lacks.
+      // Rings of probes can find a tidal creek that the map lacks, so they are sent only near the sea.
       ...(nearSeaMi <= REACH_MI || (isSeaside && hasWaterAtHand) ? blindRings(place) : []),
     ],
     ashore: () =>

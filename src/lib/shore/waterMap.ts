@@ -39,7 +39,7 @@ function fineTile({ fine, coarse }: Region, column: number, row: number): Uint8A
   return new Uint8Array(TILE * TILE).fill(around?.[corner] ?? LAND);
 }
 
-/** At least `miles` each way. Null off the map. */
+/** The cells within at least `miles` of the place, or null if it is off the map. */
 export function patchAround(place: Point, miles: number): Patch | null {
   const position = locate(place);
   if (position === null) return null;
@@ -67,10 +67,10 @@ export function patchAround(place: Point, miles: number): Patch | null {
   return { cells, columns, rows, wideMi, tallMi, x: x - left, y: y - bottom, centerOf };
 }
 
-/** NWS takes no more. */
+/** NWS accepts at most four decimals in a coordinate. */
 export const toFourDecimals = (degrees: number): number => Math.round(degrees * 1e4) / 1e4;
 
-/** To the nearest coarse cell with any US sea or Great Lake in it, so up to 1.5 mi short. Infinity beyond `maxMiles`. */
+/** Miles to the sea or a Great Lake, by the coarse layer, so up to 1.5 mi short. Infinity beyond `maxMiles`. */
 export function roughMilesToSea(place: Point, maxMiles: number): number {
   const position = locate(place);
   if (position === null) return Infinity;

@@ -21,7 +21,7 @@ function toMinute(date: Date | null): number | null {
 
 /** The sun on a calendar day. */
 export function sunOn(day: Span, { lat, lon }: Point): SunDay {
-  // From the middle of the day, since near midnight suncalc answers for a neighbouring one.
+  // From the middle of the day, since near midnight suncalc answers for a neighboring one.
   const times = getTimes(new Date(middleOf(day)), lat, lon);
   const [sunrise, sunset, solarNoon] = [toMinute(times.sunrise), toMinute(times.sunset), times.solarNoon.getTime()];
   const isDark = sunrise === null && sunset === null && !times.alwaysUp;
@@ -31,7 +31,7 @@ export function sunOn(day: Span, { lat, lon }: Point): SunDay {
   return { sunrise, sunset, solarNoon, daylight };
 }
 
-/** All light that can fall on a day: its own, and in the far north some of its neighbours'. */
+/** All light that can fall on a day: its own, and in the far north some of its neighbors'. */
 export function lightAround(day: Span, point: Point): Span[] {
   return [-DAY_MS, 0, DAY_MS].flatMap(
     (shift) => sunOn({ start: day.start + shift, end: day.end + shift }, point).daylight ?? [],

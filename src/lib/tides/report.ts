@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { localDay } from '../time/zone';
+import { localDay } from '../time/timeZone';
 
 export const TIDE_STATION_REACH_MI = 50;
 
@@ -24,9 +24,9 @@ export function nextTides({ tides }: TideReport, now: number): Tide[] {
 }
 
 /** Today and tomorrow in `zone`. */
-export function tideDays({ tides, until }: TideReport, now: number, zone: string): TideDay[] {
+export function tideDays({ tides, until }: TideReport, now: number, timeZone: string): TideDay[] {
   return [0, 1].map((daysAhead) => {
-    const { start, end } = localDay(now, zone, daysAhead);
+    const { start, end } = localDay(now, timeZone, daysAhead);
     return { start, tides: tides.filter(({ time }) => time >= start && time < end), isWhole: end <= until };
   });
 }

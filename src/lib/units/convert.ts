@@ -8,7 +8,7 @@ export const US_UNITS: Units = { system: 'us', windInKnots: false };
 
 export const KM_PER_MILE = 1.609344;
 export const KM_PER_NAUTICAL_MILE = 1.852;
-export const METRES_PER_FOOT = 0.3048;
+export const METERS_PER_FOOT = 0.3048;
 
 export function celsiusToFahrenheit(celsius: number): number {
   return celsius * 1.8 + 32;
@@ -37,6 +37,6 @@ export function distanceIn(miles: number, units: Units): Amount {
 
 export function heightIn(feet: number, units: Units, decimals: number): Amount {
   if (units.system === 'metric')
-    return { value: roundTo(feet * METRES_PER_FOOT, Math.min(decimals + 1, 2)), unit: 'm' };
+    return { value: roundTo(feet * METERS_PER_FOOT, Math.min(decimals + 1, 2)), unit: 'm' };
   return { value: roundTo(feet, decimals), unit: 'ft' };
 }

@@ -7,7 +7,7 @@ import { stationSchema } from './station';
 export const siteSchema = v.object({
   name: v.nullable(v.string()),
   /** The time zone. */
-  zone: v.string(),
+  timeZone: v.string(),
   gridPath: v.nullable(v.string()),
   isMarine: v.boolean(),
   /** NWS's ids for the areas that hold it: its forecast zone, then on land its county. */

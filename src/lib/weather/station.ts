@@ -5,7 +5,7 @@ import { levelFor, RULES } from '../badge/rules';
 import type { Point } from '../geo/point';
 import { instrumentFields, newestOfEach, withinReach } from '../loading/measurements';
 import { MINUTE_MS } from '../time/span';
-import { METRES_PER_FOOT } from '../units/convert';
+import { METERS_PER_FOOT } from '../units/convert';
 
 export const stationSchema = v.object({
   ...instrumentFields,
@@ -25,7 +25,7 @@ export type StationWind = v.InferOutput<typeof stationWindSchema>;
 
 export const STATION_RANGE_MI = 10;
 const MAX_AGE_MS = 90 * MINUTE_MS;
-const MAX_HEIGHT_APART_KM = METRES_PER_FOOT; // 1,000 ft
+const MAX_HEIGHT_APART_KM = METERS_PER_FOOT; // 1,000 ft
 const WINDOW_MS = 20 * MINUTE_MS;
 
 /** A reading dated far ahead is not current either, or it would never grow old. */

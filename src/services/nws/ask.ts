@@ -7,7 +7,7 @@ import { type Access, getJson, SourceError } from '../http';
 // Where the platform queues requests, those that the badge waits for go first.
 const PRIORITY = { badge: 2, probe: 1, station: 0 };
 const RETRY_PAUSES_MS = [150, 600];
-// A reload asks at most 15 things of an NWS that is failing, so with these it sends at most 30 requests.
+// With at most 15 distinct requests in a failing reload, this caps it at 30.
 const RETRIES_PER_RELOAD = 15;
 
 export type Purpose = keyof typeof PRIORITY;

@@ -7,7 +7,7 @@ import { isRefusal } from './ask';
 import { isStillHeld } from './heldGrid';
 import { parseCellOutline, parseGrid } from './parse/grid';
 import type { NwsSession } from './session';
-import { type Answer, askProbe, byShoreDistance, isAcrossFrom, surveyShore } from './shore';
+import { type Answer, askProbe, byShoreDistance, isOnOtherSide, surveyShore } from './shore';
 
 const OTHER_SIDE_REACH_MI = 3;
 const MOVED_CELL_MI = 3;
@@ -17,7 +17,7 @@ type Request<T> = { nws: NwsSession; now: number; signal: AbortSignal; known: ()
 const isFailure = (error: unknown, ...causes: SourceError['failure'][]): boolean =>
   error instanceof SourceError && causes.includes(error.failure);
 
-/** NWS renumbers its cells. A 404, or a remembered cell that now lies elsewhere, has the point looked up once more. */
+/** NWS renumbers its cells. After a 404, or if a remembered cell now lies elsewhere, the point is looked up again. */
 async function loadGrid(
   { nws, signal }: Request<unknown>,
   point: Point,
@@ -41,7 +41,7 @@ async function loadGrid(
   return parseGrid(newCell === cell && reply !== undefined ? reply : await nws.ask(newCell, signal), newCell);
 }
 
-/** The grid of the place's own cell. `setSite` hears its name and time zone even if the grid then fails. */
+/** The grid of the place's own cell. `setSite` gets its name and time zone even if the grid then fails. */
 export function loadForecast(request: Request<Forecast> & { setSite: (site: Site) => void }): Promise<Forecast> {
   const { nws, known, now, setSite } = request;
   const lookUp = async (): Promise<Site> => {
@@ -59,12 +59,12 @@ async function findOtherSide({ nws, known }: Request<OtherSide | null>): Promise
   const first = byShoreDistance(nws.plan.first, nws).map((probe) => askProbe(nws, probe));
   const own = await nws.ownSite();
   const held = known();
-  // A point that gave the held grid keeps its turn through a passing fault, or a calmer cell could take its place.
+  // The probe behind the held grid is still chosen when its look-up fails, or a calmer cell could replace it.
   const hasLostItsGrid = ({ point, site }: Answer): boolean =>
     !site?.gridPath && !!held?.forecast && !!held.cellPoint && isSamePoint(point, held.cellPoint);
-  const isAcross = (answer: Answer): boolean => isAcrossFrom(own, answer) || hasLostItsGrid(answer);
+  const isOtherSide = (answer: Answer): boolean => isOnOtherSide(own, answer) || hasLostItsGrid(answer);
   const hasCellOfItsOwn = (answer: Answer): boolean =>
-    answer.site?.gridPath ? isAcross(answer) && answer.site.gridPath !== own.gridPath : hasLostItsGrid(answer);
+    answer.site?.gridPath ? isOtherSide(answer) && answer.site.gridPath !== own.gridPath : hasLostItsGrid(answer);
 
   // Nearest first, so that a further probe that hangs cannot hold the grid up.
   let answers: Answer[] = [];
@@ -72,14 +72,14 @@ async function findOtherSide({ nws, known }: Request<OtherSide | null>): Promise
   if (!answers.some(hasCellOfItsOwn)) {
     answers = (await surveyShore(nws)).filter(({ shoreMi }) => shoreMi <= OTHER_SIDE_REACH_MI);
   }
-  const [nearest, inCell] = [answers.find(isAcross), answers.find(hasCellOfItsOwn)];
+  const [nearest, inCell] = [answers.find(isOtherSide), answers.find(hasCellOfItsOwn)];
   // The user can move this much nearer to a shore without the place being loaded afresh.
   const failed = answers.find(({ errors, shoreMi }) => errors.length > 0 && shoreMi <= NEAR_SHORE_MI + SAME_PLACE_MI);
   if (inCell === undefined && failed !== undefined) throw failed.errors[0];
   return nearest ? { point: nearest.point, shoreMi: nearest.shoreMi, cellPoint: inCell?.point ?? null } : null;
 }
 
-/** Null where there is no shoreline in reach. `report` hears where it is, even if its grid then fails. */
+/** Null where there is no shoreline in reach. `report` gets its location, even if its grid then fails. */
 export async function loadOtherSide(
   request: Request<OtherSide | null> & { report: (found: OtherSide) => void },
 ): Promise<OtherSide | null> {

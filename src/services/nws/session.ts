@@ -33,7 +33,7 @@ export function nwsSession(send: AskNws, place: NwsPlace, reloadSignal: AbortSig
       if (isRefusal(error, 404, 'InvalidPoint')) return null;
       throw error;
     });
-    // Water whose zone cannot be read must not pass for water with no advisories.
+    // Without its zone, a marine point would look like water with no alerts.
     if (!isOwn && site?.isMarine && site.areaIds.length === 0) throw new SourceError('malformed');
     // "Abroad" and "no grid" may be passing faults, so neither is remembered.
     if (site?.gridPath) facts.sites[key] = site;

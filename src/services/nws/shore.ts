@@ -21,7 +21,7 @@ export function byShoreDistance<T extends Probe>(probes: T[], { anchor }: NwsSes
   );
 }
 
-export function isAcrossFrom(own: Site, { site }: Answer): boolean {
+export function isOnOtherSide(own: Site, { site }: Answer): boolean {
   return site !== null && site.isMarine !== own.isMarine;
 }
 
@@ -29,7 +29,7 @@ export function isAcrossFrom(own: Site, { site }: Answer): boolean {
 const MOST_ZONES = 3;
 
 /**
- * Every probe's answer, nearest first; `onAnswer` hears each as it comes. More probes follow only if the first all
+ * Every probe's answer, nearest first; `onAnswer` is called as each arrives. More probes follow only if the first all
  * answered. The session shares its look-ups, so a second caller sends no more requests.
  */
 export async function surveyShore(
@@ -46,7 +46,7 @@ export async function surveyShore(
   const [own] = await Promise.all([ownOrNull, ...nws.plan.first.map(hear)]);
   const hasFailed = (): boolean => answers.some(({ errors }) => errors.length > 0);
   if (own?.isMarine) {
-    const needsLand = (): boolean => !hasFailed() && !answers.some((answer) => isAcrossFrom(own, answer));
+    const needsLand = (): boolean => !hasFailed() && !answers.some((answer) => isOnOtherSide(own, answer));
     for (const probe of needsLand() ? nws.plan.ashore() : []) if (needsLand()) await hear(probe);
   } else if (own !== null && !hasFailed()) {
     const zones = new Set(answers.flatMap(({ site }) => (site?.isMarine ? site.areaIds : []))).size;

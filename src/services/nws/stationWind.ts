@@ -11,7 +11,7 @@ type Request = {
   now: number;
   signal: AbortSignal;
   cellElevationKm: () => Promise<number | null>;
-  /** Hears each station's wind as it comes, so that one that fails or hangs cannot hide another's gale. */
+  /** Called with each station's wind as it arrives, so that one that fails or hangs cannot hide another's gale. */
   report: (winds: StationWind[]) => void;
 };
 

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { nearestFirst } from '../../lib/geo/nearest';
 import type { Point } from '../../lib/geo/point';
-import type { StationListing } from '../../lib/tides/listing';
+import type { StationList } from '../../lib/tides/stationList';
 import { isFreshReading, READING_FRESH_HOURS } from '../../lib/water/report';
 import { poolThermometers, THERMOMETER_REACH_MI, type ThermometerReading } from '../../lib/water/temperature';
 import { type Access, readReply } from '../http';
@@ -51,10 +51,10 @@ export async function loadThermometers(
   point: Point,
   now: number,
   signal: AbortSignal,
-  listing: StoredValue<StationListing>,
+  stationList: StoredValue<StationList>,
   report: (partial: ThermometerReading[]) => void,
 ): Promise<ThermometerReading[]> {
-  const stations = await loadStations(access, 'watertemp', now, signal, listing);
+  const stations = await loadStations(access, 'watertemp', now, signal, stationList);
   let readings: ThermometerReading[] = [];
   const asked = nearestFirst(stations, point, THERMOMETER_REACH_MI).map(async ({ id, name, lat, lon, miles }) => {
     const rows = (await loadRows(access, id, signal)).filter((row) => isFreshReading(row, now));

@@ -1,6 +1,6 @@
 import { nearestFirst } from '../../lib/geo/nearest';
 import type { Point } from '../../lib/geo/point';
-import type { StationListing } from '../../lib/tides/listing';
+import type { StationList } from '../../lib/tides/stationList';
 import { TIDE_STATION_REACH_MI, type TideReport } from '../../lib/tides/report';
 import type { Access } from '../http';
 import type { StoredValue } from '../storedValue';
@@ -14,9 +14,9 @@ export async function loadTides(
   point: Point,
   now: number,
   signal: AbortSignal,
-  listing: StoredValue<StationListing>,
+  stationList: StoredValue<StationList>,
 ): Promise<TideReport> {
-  const stations = await loadStations(access, 'tidepredictions', now, signal, listing);
+  const stations = await loadStations(access, 'tidepredictions', now, signal, stationList);
   const [nearest, second] = nearestFirst(stations, point, TIDE_STATION_REACH_MI);
   const until = predictionSpan(now).end;
   if (nearest === undefined) return { station: null, tides: [], until };

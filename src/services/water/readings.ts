@@ -81,7 +81,7 @@ function usableReading({ geometry, properties }: v.InferOutput<typeof latestRowS
   return [{ siteId: properties.monitoring_location_id, lat, lon, reading }];
 }
 
-/** West, south, east, north, rounded so that its centre is not the user's exact position. */
+/** West, south, east, north, rounded so that its center is not the user's exact position. */
 function boxAround(point: Point): string {
   // The extra mile covers the rounding.
   const edge = (bearingDeg: number): Point => pointAt(point, GAUGE_REACH_MI + 1, bearingDeg);

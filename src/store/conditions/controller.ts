@@ -16,7 +16,7 @@ import { type Clients, startVisit, type Visit } from './visit';
 
 /** What the controller needs of the phone. The command line and the tests bring their own. */
 export type Platform = Gps &
-  Pick<Clients, 'access' | 'listings'> & {
+  Pick<Clients, 'access' | 'stationLists'> & {
     /** False where the phone can say that it is offline when it is not, so that requests are still tried. */
     isOfflineCertain: boolean;
   };
@@ -83,7 +83,7 @@ export function createController(platform: Platform): Controller {
       return response;
     },
   };
-  const clients = { access, listings: platform.listings, askNws: queuedAsker(access), quota: waterQuota() };
+  const clients = { access, stationLists: platform.stationLists, askNws: queuedAsker(access), quota: waterQuota() };
 
   function onLoaded(loaded: Loaded): void {
     const { failure, needsCheck } = loaded.slots.forecast;
@@ -188,7 +188,7 @@ export function createController(platform: Platform): Controller {
     locate: locator.find,
     retry: (source) => {
       const { role, isRationed } = SOURCES[source];
-      if (role === 'badge' || role === 'measured' || get().view?.standIn) return void reload(true);
+      if (role === 'badge' || role === 'measured' || get().view?.savedElsewhere) return void reload(true);
       if (isRationed) clients.quota.release();
       // USGS's sources share their requests, so they are retried together.
       visit?.ask(isRationed ? SOURCE_NAMES.filter((other) => SOURCES[other].isRationed) : [source]);

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { IS_OFFLINE_CERTAIN } from '../../services/connection';
 import { deviceAccess } from '../../services/deviceAccess';
 import { findFix, watchFixes } from '../../services/location/fix';
-import { storedListing, storedThermometerListing } from '../../services/tides/storedListing';
+import { storedTideStations, storedThermometers } from '../../services/tides/storedStationLists';
 import { createController } from './controller';
 import { activePlace, isBusy, type Place } from './state';
 import type { ConditionsView, ControllerState } from './view';
@@ -14,7 +14,7 @@ export type { ConditionsView } from './view';
 
 export const conditions = createController({
   access: deviceAccess,
-  listings: { tides: storedListing, thermometers: storedThermometerListing },
+  stationLists: { tides: storedTideStations, thermometers: storedThermometers },
   isOfflineCertain: IS_OFFLINE_CERTAIN,
   findFix,
   watchFixes,

@@ -1,21 +1,21 @@
 // The table of sources. Loading, retrying, saving, and what the badge waits for all follow from it.
 import * as v from 'valibot';
 
-import { poolAdvisories } from '../../lib/badge/feed';
+import { poolAlerts } from '../../lib/badge/feed';
 import { forecastGap, type GapFor, otherSideGap } from '../../lib/badge/outlook';
 import type { Point } from '../../lib/geo/point';
-import type { StationListing } from '../../lib/tides/listing';
+import type { StationList } from '../../lib/tides/stationList';
 import { tideReportSchema } from '../../lib/tides/report';
 import { MINUTE_MS } from '../../lib/time/span';
 import { poolGauges, waterReportSchema } from '../../lib/water/report';
 import { poolRivers, riverSchema } from '../../lib/water/river';
 import { poolThermometers, thermometerReadingSchema } from '../../lib/water/temperature';
-import { advisoriesSchema } from '../../lib/weather/advisories';
+import { alertReportSchema } from '../../lib/weather/alerts';
 import { forecastSchema, otherSideSchema } from '../../lib/weather/forecast';
 import type { Site } from '../../lib/weather/site';
 import { poolStations, stationWindSchema } from '../../lib/weather/station';
 import type { Access } from '../../services/http';
-import { loadAdvisories } from '../../services/nws/advisories';
+import { loadAlerts } from '../../services/nws/alerts';
 import { loadForecast, loadOtherSide } from '../../services/nws/forecast';
 import { mergeGrid, mergeOtherSide } from '../../services/nws/heldGrid';
 import type { NwsSession } from '../../services/nws/session';
@@ -34,7 +34,7 @@ export type Here = { point: Point; seaMi: number };
 export type Round = Here & {
   now: number;
   access: Access;
-  listings: Record<'tides' | 'thermometers', StoredValue<StationListing>>;
+  stationLists: Record<'tides' | 'thermometers', StoredValue<StationList>>;
   nws: NwsSession;
   usgs: UsgsSession;
   setSite: (site: Site) => void;
@@ -95,9 +95,9 @@ const TABLE = {
   advisories: row({
     role: 'badge',
     gap: () => 'advisories',
-    schema: advisoriesSchema,
-    load: loadAdvisories,
-    pool: (own, nearby, { point }) => poolAdvisories(own, [nearby], point),
+    schema: alertReportSchema,
+    load: loadAlerts,
+    pool: (own, nearby, { point }) => poolAlerts(own, [nearby], point),
   }),
   otherSide: row({
     role: 'badge',
@@ -127,14 +127,14 @@ const TABLE = {
   thermometer: row({
     ...CAUTION,
     schema: v.array(thermometerReadingSchema),
-    load: ({ access, point, now, signal, listings, report }) =>
-      loadThermometers(access, point, now, signal, listings.thermometers, report),
+    load: ({ access, point, now, signal, stationLists, report }) =>
+      loadThermometers(access, point, now, signal, stationLists.thermometers, report),
     ...readings(poolThermometers),
   }),
   tides: row({
     role: 'card',
     schema: tideReportSchema,
-    load: ({ access, point, now, signal, listings }) => loadTides(access, point, now, signal, listings.tides),
+    load: ({ access, point, now, signal, stationLists }) => loadTides(access, point, now, signal, stationLists.tides),
   }),
 };
 

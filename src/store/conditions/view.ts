@@ -1,5 +1,5 @@
 // What the screens show: one pure step from the controller's state, and what is on show, to what is shown next.
-import { poolAdvisories } from '../../lib/badge/feed';
+import { poolAlerts } from '../../lib/badge/feed';
 import { levelOf, nextOutlook } from '../../lib/badge/nextOutlook';
 import { type Outlook, outlookFor } from '../../lib/badge/outlook';
 import { isBetter, type PlaceGap } from '../../lib/badge/rules';
@@ -24,7 +24,7 @@ export type ConditionsView = {
   place: Place;
   site: Site | null;
   /** Set when the data on show was saved for another place. `miles` is null without a fix. */
-  standIn: { miles: number | null } | null;
+  savedElsewhere: { miles: number | null } | null;
   outlook: Outlook;
   sources: Statuses;
   /** These readings outlast a move and a failure of their source, while they are fresh and in reach. */
@@ -43,16 +43,19 @@ export type ControllerState = Conditions & {
 
 const SAVED_ADVISORIES_MI = 5;
 
-function placeGapOf({ chosen, fix, isCoarse }: Conditions, standIn: ConditionsView['standIn']): PlaceGap | null {
-  if (standIn?.miles === null) return 'noFix';
-  if (standIn !== null && standIn.miles > SAME_PLACE_MI) return 'elsewhere';
+function placeGapOf(
+  { chosen, fix, isCoarse }: Conditions,
+  savedElsewhere: ConditionsView['savedElsewhere'],
+): PlaceGap | null {
+  if (savedElsewhere?.miles === null) return 'noFix';
+  if (savedElsewhere !== null && savedElsewhere.miles > SAME_PLACE_MI) return 'elsewhere';
   return chosen === null && (isCoarse || fix?.isVague) ? 'approximate' : null;
 }
 
 function judgedView(
   state: ControllerState,
   { anchor, site, slots }: Pick<Loaded, 'anchor' | 'site' | 'slots'>,
-  { place, standIn }: Pick<ConditionsView, 'place' | 'standIn'>,
+  { place, savedElsewhere }: Pick<ConditionsView, 'place' | 'savedElsewhere'>,
 ): ConditionsView {
   const { now } = state;
   const viewer = { now, isOffline: isOffline(state), isSubscriber: state.snapshots !== null };
@@ -81,10 +84,10 @@ function judgedView(
     coldWater: waterTemp && isCold(waterTemp) ? waterTemp : null,
     // Reading the map would delay the first requests, so it waits for the forecast.
     isOffshoreWind: slots.forecast.value ? offshoreWindAt(place.point) : null,
-    placeGap: placeGapOf(state, standIn),
+    placeGap: placeGapOf(state, savedElsewhere),
   });
   const withTrend = gauge && { ...gauge, trend: trendAt(gauge.id, rivers, now) };
-  return { now, place, site, standIn, outlook, sources, station, gauge: withTrend, waterTemp, river };
+  return { now, place, site, savedElsewhere, outlook, sources, station, gauge: withTrend, waterTemp, river };
 }
 
 /** A save, judged beside the bad news that is known here and in the other saves nearby. */
@@ -102,12 +105,12 @@ function savedView(state: ControllerState, save: Snapshot, here: Loaded | null):
   const slots = {
     ...pooledSlots(loaded.slots, here?.slots, { point: save.anchor, seaMi: Infinity }),
     // What bears on the color counts however far it is from the save.
-    advisories: { ...advisories, value: poolAdvisories(advisories.value, others, point, Infinity) },
+    advisories: { ...advisories, value: poolAlerts(advisories.value, others, point, Infinity) },
     station: { ...station, value: [...(station.value ?? []), ...(here?.slots.station.value ?? [])] },
     otherSide: liveOtherSide || loaded.slots.otherSide,
   };
   const place = isOwn && trusted ? trusted : { point: save.anchor, name: save.name ?? undefined };
-  return judgedView(state, { ...loaded, slots }, { place, standIn: isOwn ? null : { miles } });
+  return judgedView(state, { ...loaded, slots }, { place, savedElsewhere: isOwn ? null : { miles } });
 }
 
 function latestView(state: ControllerState, here: Loaded | null): ConditionsView | null {
@@ -121,7 +124,7 @@ function latestView(state: ControllerState, here: Loaded | null): ConditionsView
   const place = activePlace(state);
   if (place === null) return null;
   const loaded = here ?? { anchor: place.point, site: null, slots: slotsFrom(() => EMPTY_SLOT) };
-  return judgedView(state, loaded, { place, standIn: null });
+  return judgedView(state, loaded, { place, savedElsewhere: null });
 }
 
 export function viewOf(state: ControllerState): ConditionsView | null {

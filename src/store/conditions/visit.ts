@@ -13,7 +13,7 @@ import { usgsSession } from '../../services/water/session';
 import { type Round, type Source, SOURCE_NAMES, SOURCES, sourcesWithRole, type ValueOf } from './sources';
 import { isReloading, type Loaded, type Place, pooledSlots } from './state';
 
-export type Clients = Pick<Round, 'access' | 'listings'> & { askNws: AskNws; quota: WaterQuota };
+export type Clients = Pick<Round, 'access' | 'stationLists'> & { askNws: AskNws; quota: WaterQuota };
 
 /** `saved` is the place's own snapshot, and `from` the last place, whose advisories and readings may still hold here. */
 type Arrival = { place: Place; saved: Loaded | undefined; from: Loaded | undefined; isPassingThrough: boolean };

@@ -34,7 +34,7 @@ test('an empty list is a whole reply with nothing in force', () => {
 });
 
 test('a message covers its onset to its end, whenever it expires', () => {
-  const advisory = {
+  const alert = {
     id: 'a',
     hazardIds: ['KOKX.SC.Y.0100'],
     codes: ['SC.Y'],
@@ -52,7 +52,7 @@ test('a message covers its onset to its end, whenever it expires', () => {
     description: 'Description',
     instruction: 'Instruction',
   };
-  expect(parse(coded('NEW'))).toEqual({ ...NOTHING, live: [advisory] });
+  expect(parse(coded('NEW'))).toEqual({ ...NOTHING, live: [alert] });
 });
 
 test.each([
@@ -125,12 +125,12 @@ test('a cancellation names its messages, hazard, zones and time, and replaces no
     ...NOTHING,
     cancellations: [
       {
-        messageIds: ['old', 'older', 'oldest'],
+        alertIds: ['old', 'older', 'oldest'],
         hazardIds: ['KOKX.SC.Y.0100'],
         areaIds: ['ANZ338'],
         sentAt: instant('04:00'),
       },
-      { messageIds: [], hazardIds: [], areaIds: [], sentAt: null },
+      { alertIds: [], hazardIds: [], areaIds: [], sentAt: null },
     ],
   });
 });

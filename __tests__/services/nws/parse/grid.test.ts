@@ -88,7 +88,7 @@ describe('intervals', () => {
     '2027-05-12T12:00:00Z\0/PT1H',
     12,
     null,
-  ])('%j is dropped, and its neighbour kept', (validTime) => {
+  ])('%j is dropped, and its neighbor kept', (validTime) => {
     expect(wind(entry(0, validTime), entry(16.668))).toMatchObject([{ value: 10 }]);
   });
 });

@@ -18,7 +18,7 @@ describe('/points', () => {
   test('gives the name, the time zone and only the path of the grid', () => {
     expect(site()).toEqual({
       name: 'Minneapolis, MN',
-      zone: 'America/Chicago',
+      timeZone: 'America/Chicago',
       gridPath: '/gridpoints/MPX/108,72',
       isMarine: false,
       areaIds: ['MNZ060', 'MNC053'],

@@ -11,7 +11,7 @@ const textSchema = orNull(v.string());
 const timeSchema = v.nullish(instantSchema, null);
 const textsSchema = v.fallback(v.array(v.string()), []);
 
-const messageSchema = v.pipe(
+const rawAlertSchema = v.pipe(
   v.object({
     geometry: outlineSchema,
     properties: v.object({
@@ -42,11 +42,11 @@ const messageSchema = v.pipe(
   })),
   v.check(({ start }) => !Number.isNaN(start)),
 );
-type Message = v.InferOutput<typeof messageSchema>;
+type RawAlert = v.InferOutput<typeof rawAlertSchema>;
 
 /** "/O.CAN.KOKX.SC.Y.0100.…/" is an action, CAN, on the hazard KOKX.SC.Y.0100, whose code is SC.Y. */
-function codesIn({ parameters, start, ends }: Message): { isEnded: boolean; hazardId: string; code: string }[] {
-  // Word that a hazard has expired can be sent after its end, and must not start it afresh.
+function codesIn({ parameters, start, ends }: RawAlert): { isEnded: boolean; hazardId: string; code: string }[] {
+  // An EXP alert can be sent after the hazard's end, and must not restart it.
   const isOver = ends !== null && ends <= start;
   return (parameters?.VTEC ?? []).flatMap((text) => {
     const [, action, hazardId, code = ''] = /\.([A-Z]{3})\.(\w{4}\.(\w\w\.\w)\.\d{4})\./.exec(text) ?? [];
@@ -55,24 +55,24 @@ function codesIn({ parameters, start, ends }: Message): { isEnded: boolean; haza
   });
 }
 
-/** Cancellations mostly come as plain alerts. The code outranks "Past", which also marks a warning's last minutes. */
-function isCancellation(message: Message): boolean {
-  if (message.messageType === 'Cancel') return true;
-  const codes = codesIn(message);
-  return codes.length > 0 ? codes.every(({ isEnded }) => isEnded) : message.urgency === 'Past';
+/** Most cancellations are told only by their VTEC action. Urgency "Past" is a fallback, as live warnings can have it. */
+function isCancellation(raw: RawAlert): boolean {
+  if (raw.messageType === 'Cancel') return true;
+  const codes = codesIn(raw);
+  return codes.length > 0 ? codes.every(({ isEnded }) => isEnded) : raw.urgency === 'Past';
 }
 
-/** Two rivers' flood (FL) messages can share a number, so theirs does not identify a hazard. */
-function hazardsIn(message: Message): string[] {
-  return codesIn(message).flatMap(({ hazardId, code }) => (code.startsWith('FL.') ? [] : hazardId));
+/** Two rivers' flood (FL) alerts can share a number, so theirs does not identify a hazard. */
+function hazardsIn(raw: RawAlert): string[] {
+  return codesIn(raw).flatMap(({ hazardId, code }) => (code.startsWith('FL.') ? [] : hazardId));
 }
 
-function referencesIn({ id, references }: Message): string[] {
+function referencesIn({ id, references }: RawAlert): string[] {
   return (references ?? []).map(({ identifier }) => identifier).filter((identifier) => identifier !== id);
 }
 
-/** The strongest of such as "50 MPH". Marine warnings give theirs in knots. */
-function gustIn({ parameters }: Message): number | null {
+/** The highest `maxWindGust`, such as "50 MPH". Marine warnings give theirs in knots. */
+function gustIn({ parameters }: RawAlert): number | null {
   const speeds = (parameters?.maxWindGust ?? []).flatMap((text) => {
     const [, value, unit] = /(\d+) ?(mph|kt)/.exec(text.toLowerCase().replace('knot', 'kt')) ?? [];
     return convert(Number(value), `wmoUnit:${unit}`, MPH) ?? [];
@@ -80,10 +80,10 @@ function gustIn({ parameters }: Message): number | null {
   return speeds.length === 0 ? null : Math.max(...speeds);
 }
 
-function toAdvisory(message: Message): FeedReply['live'][number] {
-  const { id, event, start, expires, headline, description, instruction } = message;
-  const areaIds = message.geocode?.UGC ?? [];
-  const areaNames = message.areaDesc?.split('; ') ?? [];
+function toAlert(raw: RawAlert): FeedReply['live'][number] {
+  const { id, event, start, expires, headline, description, instruction } = raw;
+  const areaIds = raw.geocode?.UGC ?? [];
+  const areaNames = raw.areaDesc?.split('; ') ?? [];
   return {
     id,
     event,
@@ -92,38 +92,38 @@ function toAdvisory(message: Message): FeedReply['live'][number] {
     headline,
     description,
     instruction,
-    sentAt: message.sent,
-    severity: message.severity ?? 'Unknown',
-    hazardIds: hazardsIn(message),
-    codes: codesIn(message).flatMap(({ isEnded, code }) => (isEnded ? [] : code)),
-    outline: message.geometry,
+    sentAt: raw.sent,
+    severity: raw.severity ?? 'Unknown',
+    hazardIds: hazardsIn(raw),
+    codes: codesIn(raw).flatMap(({ isEnded, code }) => (isEnded ? [] : code)),
+    outline: raw.geometry,
     areaIds,
     areaNames: areaNames.length === areaIds.length ? areaNames : [],
-    gustMph: gustIn(message),
-    // An end that is not after the start says nothing, and would hide the advisory.
-    ends: (message.ends ?? start) > start ? message.ends : null,
+    gustMph: gustIn(raw),
+    // An end at or before the start would hide the alert, so it counts as unknown.
+    ends: (raw.ends ?? start) > start ? raw.ends : null,
   };
 }
 
-function toCancellation(message: Message): Cancellation {
+function toCancellation(raw: RawAlert): Cancellation {
   // Each is a list of "sender,id,time", with spaces between.
-  const expired = (message.parameters?.expiredReferences ?? []).flatMap((text) => text.split(' '));
+  const expired = (raw.parameters?.expiredReferences ?? []).flatMap((text) => text.split(' '));
   return {
-    messageIds: [...referencesIn(message), ...expired.flatMap((reference) => reference.split(',')[1] ?? [])],
-    hazardIds: hazardsIn(message),
-    areaIds: message.geocode?.UGC ?? [],
-    sentAt: message.sent,
+    alertIds: [...referencesIn(raw), ...expired.flatMap((reference) => reference.split(',')[1] ?? [])],
+    hazardIds: hazardsIn(raw),
+    areaIds: raw.geocode?.UGC ?? [],
+    sentAt: raw.sent,
   };
 }
 
 export function parseAlerts(reply: unknown): FeedReply {
   const entries = readReply(featuresSchema, reply).features.filter((entry) => !v.is(drillSchema, entry));
-  const messages = readable(messageSchema, entries);
-  const live = messages.filter((message) => !isCancellation(message));
+  const alerts = readable(rawAlertSchema, entries);
+  const live = alerts.filter((raw) => !isCancellation(raw));
   return {
-    live: live.map(toAdvisory),
+    live: live.map(toAlert),
     replacedIds: live.flatMap(referencesIn),
-    cancellations: messages.filter(isCancellation).map(toCancellation),
-    isWhole: messages.length === entries.length,
+    cancellations: alerts.filter(isCancellation).map(toCancellation),
+    isWhole: alerts.length === entries.length,
   };
 }

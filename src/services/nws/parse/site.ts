@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { isTimeZone } from '../../../lib/time/zone';
+import { isTimeZone } from '../../../lib/time/timeZone';
 import type { Site } from '../../../lib/weather/site';
 import { readReply } from '../../http';
 import { nameSchema, orNull } from './values';
@@ -36,7 +36,7 @@ export function parseSite(reply: unknown): Site {
   const isMarine = type === null ? county === null : type !== 'land';
   return {
     name: relativeLocation && `${relativeLocation.properties.city}, ${relativeLocation.properties.state}`,
-    zone: timeZone,
+    timeZone,
     gridPath: forecastGridData,
     isMarine,
     areaIds: [forecastZone, county].filter((id) => id !== null),

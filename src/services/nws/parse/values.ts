@@ -4,11 +4,11 @@ import {
   celsiusToFahrenheit,
   KM_PER_MILE,
   KM_PER_NAUTICAL_MILE,
-  METRES_PER_FOOT,
+  METERS_PER_FOOT,
   roundTo,
 } from '../../../lib/units/convert';
 
-/** A time with its offset. Without one it would be read in the phone's zone. */
+/** A time with its offset. Without one it would be read in the phone's time zone. */
 export const instantSchema = v.pipe(
   v.string(),
   v.regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)$/),
@@ -22,7 +22,7 @@ export const nameSchema = v.pipe(
   v.nonEmpty(),
 );
 
-/** For what the verdict does not rest on: absent or unreadable, it is null. */
+/** For a field that the verdict does not need: null if it is absent or unreadable. */
 export function orNull<T>(schema: v.GenericSchema<unknown, T>): v.GenericSchema<unknown, T | null> {
   return v.fallback(v.nullish(schema, null), null);
 }
@@ -47,18 +47,18 @@ function quantity(
 
 export const MPH = quantity(0, 250, 0, {
   'km_h-1': (kmh) => kmh / KM_PER_MILE,
-  'm_s-1': (metresPerSecond) => (metresPerSecond * 3.6) / KM_PER_MILE,
+  'm_s-1': (metersPerSecond) => (metersPerSecond * 3.6) / KM_PER_MILE,
   mph: Number,
   kt: (knots) => (knots * KM_PER_NAUTICAL_MILE) / KM_PER_MILE,
 });
 export const FAHRENHEIT = quantity(-80, 135, 0, { degC: celsiusToFahrenheit, degF: Number });
 export const PERCENT = quantity(0, 100, 0, { percent: Number });
 export const BEARING = quantity(0, 360, 0, { 'degree_(angle)': Number });
-export const VISIBILITY_MI = quantity(0, Infinity, 2, { m: (metres) => metres / 1000 / KM_PER_MILE });
-export const WAVE_FT = quantity(0, 100, 0, { m: (metres) => metres / METRES_PER_FOOT });
-const ELEVATION_KM = quantity(-0.1, 7, 3, { m: (metres) => metres / 1000 });
+export const VISIBILITY_MI = quantity(0, Infinity, 2, { m: (meters) => meters / 1000 / KM_PER_MILE });
+export const WAVE_FT = quantity(0, 100, 0, { m: (meters) => meters / METERS_PER_FOOT });
+const ELEVATION_KM = quantity(-0.1, 7, 3, { m: (meters) => meters / 1000 });
 
-// Enough to shed floating-point dust, so that a value at the very edge of its range counts.
+// Rounds away floating-point error, so that a value at the very edge of its range counts.
 const EXACT_DECIMALS = 9;
 
 /** Converted and rounded once. An unknown unit or an impossible value is missing, never zero. */

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { t } from '../../i18n';
-import { STATE_RULES, type StateCode, TOPICS } from '../../lib/rules/book';
+import { STATE_RULES, type StateCode, TOPICS } from '../../lib/boatingRules/book';
 import { Panel } from '../../ui/Panel';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { AppText } from '../../ui/AppText';
 import { WebLink } from '../links/WebLink';
-import { RuleCard } from './RuleCard';
+import { BoatingRuleCard } from './BoatingRuleCard';
 
 type Props = { code: StateCode };
 
@@ -20,7 +20,7 @@ export function StateSection({ code }: Props): ReactElement {
       {TOPICS.map((topic) => {
         const rule = state[topic];
         const card = { title: t(`rules.topic.${topic}`), testID: `rules.${topic}` };
-        if (rule !== null) return <RuleCard key={topic} {...card} rule={rule} />;
+        if (rule !== null) return <BoatingRuleCard key={topic} {...card} rule={rule} />;
         return (
           <Panel key={topic} {...card}>
             <AppText kind="strong">{t('rules.notConfirmed')}</AppText>

@@ -3,9 +3,10 @@ import * as v from 'valibot';
 
 import { pointSchema } from '../geo/point';
 
-export const advisorySchema = v.object({
+/** One message from NWS. */
+export const alertSchema = v.object({
   id: v.string(),
-  /** Names that NWS keeps for one hazard from message to message. */
+  /** Names that NWS keeps for one hazard from one alert to the next. */
   hazardIds: v.array(v.string()),
   /** The VTEC codes of the hazards that it says are in force, such as "SC.Y". */
   codes: v.optional(v.array(v.string()), []),
@@ -23,26 +24,26 @@ export const advisorySchema = v.object({
   description: v.nullable(v.string()),
   instruction: v.nullable(v.string()),
 });
-export type Advisory = v.InferOutput<typeof advisorySchema>;
+export type Alert = v.InferOutput<typeof alertSchema>;
 
-/** An advisory as one feed last listed it. A feed is one question put to `/alerts/active`. */
-const listingSchema = v.object({
-  advisory: advisorySchema,
+/** An alert as one feed last listed it. A feed is one query of `/alerts/active`, by point or by zone. */
+const heldAlertSchema = v.object({
+  alert: alertSchema,
   feed: v.string(),
   /** The name of the marine zone that it was listed for. */
   water: v.nullable(v.string()),
   listedAt: v.number(),
   /** Where the user was then. */
   listedNear: pointSchema,
-  /** When the first whole check since then did not list it. */
+  /** The time of the first complete check since then that did not list it. */
   absentSince: v.nullable(v.number()),
 });
-export type Listing = v.InferOutput<typeof listingSchema>;
+export type HeldAlert = v.InferOutput<typeof heldAlertSchema>;
 
 export const UNCHECKED_SEA_MI = { from: 3, to: 50 };
 
-export const advisoriesSchema = v.object({
-  listings: v.array(listingSchema),
+export const alertReportSchema = v.object({
+  heldAlerts: v.array(heldAlertSchema),
   /** A reply since the last whole check held an entry that could not be read, and so could be anything. */
   hasUnreadable: v.boolean(),
   /** No marine zone was found, though the sea is within 3 mi, or water joined to it within 1. */
@@ -50,10 +51,10 @@ export const advisoriesSchema = v.object({
   /** No marine zone was found, and the sea or a Great Lake is within `UNCHECKED_SEA_MI`. */
   isSeaUnchecked: v.boolean(),
 });
-export type Advisories = v.InferOutput<typeof advisoriesSchema>;
+export type AlertReport = v.InferOutput<typeof alertReportSchema>;
 
-export const NO_ADVISORIES: Advisories = {
-  listings: [],
+export const NO_ALERTS: AlertReport = {
+  heldAlerts: [],
   hasUnreadable: false,
   lacksMarineZone: false,
   isSeaUnchecked: false,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { t } from '../../i18n';
-import { type Rule, secondaryMark, sourcesOf } from '../../lib/rules/book';
+import { type Rule, secondaryMark, sourcesOf } from '../../lib/boatingRules/book';
 import { IconLine } from '../../ui/IconLine';
 import { Panel } from '../../ui/Panel';
 import { AppText } from '../../ui/AppText';
@@ -12,7 +12,7 @@ type Props = { title: string; rule: Rule; testID?: string };
 
 const siteOf = (url: string): string => new URL(url).hostname.replace(/^www\./, '');
 
-export function RuleCard({ title, rule, testID }: Props): ReactElement {
+export function BoatingRuleCard({ title, rule, testID }: Props): ReactElement {
   const mark = secondaryMark(rule);
   return (
     <Panel title={title} testID={testID}>

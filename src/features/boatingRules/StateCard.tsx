@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
 import { t } from '../../i18n';
-import { STATE_RULES, type StateCode } from '../../lib/rules/book';
-import type { SettledState } from '../../lib/rules/settleState';
+import { STATE_RULES, type StateCode } from '../../lib/boatingRules/book';
+import type { SettledState } from '../../lib/boatingRules/settleState';
 import { useActivePlace } from '../../store/conditions';
 import { ActionButton } from '../../ui/ActionButton';
 import { EmptyView } from '../../ui/EmptyView';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { t } from '../../i18n';
-import { STATE_CODES, STATE_RULES, type StateCode } from '../../lib/rules/book';
+import { STATE_CODES, STATE_RULES, type StateCode } from '../../lib/boatingRules/book';
 import { Pill, PillGroup } from '../../ui/Pill';
 import { Sheet } from '../../ui/Sheet';
 

@@ -21,13 +21,13 @@ function formatter(style: keyof typeof STYLES, timeZone: string): Intl.DateTimeF
   return found;
 }
 
-export function phoneZone(): string {
+export function phoneTimeZone(): string {
   return new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
-export function isTimeZone(zone: string): boolean {
+export function isTimeZone(timeZone: string): boolean {
   try {
-    formatter('parts', zone);
+    formatter('parts', timeZone);
     return true;
   } catch {
     return false;
@@ -40,8 +40,8 @@ function hourOfDay(hour: number, dayPeriod: string | undefined): number {
   return (hour % 12) + (/^p/i.test(dayPeriod) ? 12 : 0);
 }
 
-function readOffset(instant: number, zone: string): number {
-  const parts = formatter('parts', zone).formatToParts(instant);
+function readOffset(instant: number, timeZone: string): number {
+  const parts = formatter('parts', timeZone).formatToParts(instant);
   const read = (type: string): number => Number(parts.find((part) => part.type === type)?.value);
   const hour = hourOfDay(read('hour'), parts.find((part) => part.type === 'dayPeriod')?.value);
   return Date.UTC(read('year'), read('month') - 1, read('day'), hour, read('minute')) - instant;
@@ -53,17 +53,17 @@ const MOST_OFFSETS = 2000;
 const offsets = new Map<string, number>();
 
 /** How far the zone's clocks are ahead of UTC. */
-function offsetAt(instant: number, zone: string): number {
+function offsetAt(instant: number, timeZone: string): number {
   const quarter = Math.floor(instant / QUARTER_HOUR_MS) * QUARTER_HOUR_MS;
-  const key = `${quarter} ${zone}`;
-  const found = offsets.get(key) ?? readOffset(quarter, zone);
+  const key = `${quarter} ${timeZone}`;
+  const found = offsets.get(key) ?? readOffset(quarter, timeZone);
   if (offsets.size >= MOST_OFFSETS) offsets.clear();
   offsets.set(key, found);
   return found;
 }
 
-export function wallClock(instant: number, zone: string): WallClock {
-  const wall = new Date(instant + offsetAt(instant, zone));
+export function wallClock(instant: number, timeZone: string): WallClock {
+  const wall = new Date(instant + offsetAt(instant, timeZone));
   return {
     year: wall.getUTCFullYear(),
     month: wall.getUTCMonth() + 1,
@@ -74,13 +74,13 @@ export function wallClock(instant: number, zone: string): WallClock {
 }
 
 /** "Fri, Jan 8". */
-export function dateLabel(instant: number, zone: string): string {
-  return formatter('date', zone).format(instant);
+export function dateLabel(instant: number, timeZone: string): string {
+  return formatter('date', timeZone).format(instant);
 }
 
 /** "Fri". */
-export function weekdayLabel(instant: number, zone: string): string {
-  return formatter('weekday', zone).format(instant);
+export function weekdayLabel(instant: number, timeZone: string): string {
+  return formatter('weekday', timeZone).format(instant);
 }
 
 /** "GMT+10", "GMT-3:30". */
@@ -91,36 +91,36 @@ function gmtLabel(offset: number): string {
 }
 
 /** "PDT", or null where the zone's clock reads the same as the phone's. */
-export function foreignZoneLabel(instant: number, zone: string): string | null {
-  const offset = offsetAt(instant, zone);
-  if (offset === offsetAt(instant, phoneZone())) return null;
-  const parts = formatter('zoneName', zone).formatToParts(instant);
+export function foreignZoneLabel(instant: number, timeZone: string): string | null {
+  const offset = offsetAt(instant, timeZone);
+  if (offset === offsetAt(instant, phoneTimeZone())) return null;
+  const parts = formatter('zoneName', timeZone).formatToParts(instant);
   const name = parts.find(({ type }) => type === 'timeZoneName')?.value ?? 'GMT';
   // On iOS, Hermes cuts a name such as "GMT+10" down to "GMT".
   return name === 'GMT' ? gmtLabel(offset) : name;
 }
 
 /** "Jan 8, 2027". */
-export function fullDateLabel(instant: number, zone: string): string {
-  return formatter('fullDate', zone).format(instant);
+export function fullDateLabel(instant: number, timeZone: string): string {
+  return formatter('fullDate', timeZone).format(instant);
 }
 
-function dayNumber(instant: number, zone: string): number {
-  return Math.floor((instant + offsetAt(instant, zone)) / DAY_MS);
+function dayNumber(instant: number, timeZone: string): number {
+  return Math.floor((instant + offsetAt(instant, timeZone)) / DAY_MS);
 }
 
-function midnight(day: number, zone: string): number {
+function midnight(day: number, timeZone: string): number {
   const wall = day * DAY_MS;
   // The offset is looked up twice, since the first guess can land on the other side of a clock change.
-  return wall - offsetAt(wall - offsetAt(wall, zone), zone);
+  return wall - offsetAt(wall - offsetAt(wall, timeZone), timeZone);
 }
 
 /** Midnight to midnight in `zone`: 23 or 25 hours when the clocks change. */
-export function localDay(instant: number, zone: string, daysAhead = 0): Span {
-  const day = dayNumber(instant, zone) + daysAhead;
-  return { start: midnight(day, zone), end: midnight(day + 1, zone) };
+export function localDay(instant: number, timeZone: string, daysAhead = 0): Span {
+  const day = dayNumber(instant, timeZone) + daysAhead;
+  return { start: midnight(day, timeZone), end: midnight(day + 1, timeZone) };
 }
 
-export function daysBetween(from: number, to: number, zone: string): number {
-  return dayNumber(to, zone) - dayNumber(from, zone);
+export function daysBetween(from: number, to: number, timeZone: string): number {
+  return dayNumber(to, timeZone) - dayNumber(from, timeZone);
 }

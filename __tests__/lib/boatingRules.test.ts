@@ -1,8 +1,15 @@
 import fc from 'fast-check';
 
-import { FEDERAL_RULES, secondaryMark, sourcesOf, STATE_CODES, STATE_RULES, TOPICS } from '../../src/lib/rules/book';
-import { pickAfterMove, settleState, whereaboutsOf } from '../../src/lib/rules/settleState';
-import { statesByDistance } from '../../src/lib/rules/stateOutlines';
+import {
+  FEDERAL_RULES,
+  secondaryMark,
+  sourcesOf,
+  STATE_CODES,
+  STATE_RULES,
+  TOPICS,
+} from '../../src/lib/boatingRules/book';
+import { pickAfterMove, settleState, whereaboutsOf } from '../../src/lib/boatingRules/settleState';
+import { statesByDistance } from '../../src/lib/boatingRules/stateOutlines';
 
 const at = (lat, lon) => ({ lat, lon });
 const CINCINNATI_BANK = at(39.11, -84.51);
@@ -11,7 +18,7 @@ const LOUISVILLE_NORTH_BANK = at(38.29, -85.74);
 const LEXINGTON = at(38.04, -84.5);
 const LONDON = at(51.5, -0.12);
 
-// Model-labelled from the addresses. Any other site is secondary.
+// Model-labeled from the addresses. Any other site is secondary.
 const LAW_SITES =
   /^https?:\/\/([\w.]+\.)?(justia\.com|casetext\.com|lexbuild\.dev|lexace\.ai|lawstack\.com|self-law\.org|courtgpt\.ai|legiplex\.com|public\.law|elaws\.us|ecolregs\.com|github\.com\/UniCourt|(flsenate|ilga|sdlegislature|delcode\.delaware|legis\.wisconsin|legislature\.maine|revisor\.mn|townhall\.virginia)\.gov|mainelegislature\.org|(rilin\.state\.ri|legis\.state\.tx)\.us)\//;
 const AGENCY_SITES =

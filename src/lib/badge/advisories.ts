@@ -1,10 +1,10 @@
 import { milesToOutline } from '../geo/lines';
 import type { Point } from '../geo/point';
 import { HOUR_MS, isRecent, type Span } from '../time/span';
-import type { Advisory, Listing } from '../weather/advisories';
+import type { Alert, HeldAlert } from '../weather/alerts';
 
-/** One advisory as the user sees it: every message about one event in one unbroken time. */
-export type Notice = Span & {
+/** What the user sees: all the alerts about one event that overlap in time. */
+export type Advisory = Span & {
   event: string;
   level: 'red' | 'yellow';
   severity: string;
@@ -13,9 +13,9 @@ export type Notice = Span & {
   waters: string[];
   /** It is for the user's marine zone, but drawn far from them, and so is only Yellow. */
   isElsewhere: boolean;
-  /** The gusts that its messages announce, each for its own message's time. */
+  /** The gusts that its alerts announce, each for its own alert's hours. */
   gusts: (Span & { mph: number })[];
-  messages: Advisory[];
+  alerts: Alert[];
 };
 
 const RED = [
@@ -36,30 +36,30 @@ const ELSEWHERE_MI = 10;
 const SEVERITIES = ['Minor', 'Moderate', 'Severe', 'Extreme'];
 const DUE_SOON_MS = 12 * HOUR_MS;
 
-/** Null for a message that has nothing to do with conditions. An unknown name always gets a color. */
-export function advisoryLevel({ event, codes }: Pick<Advisory, 'event' | 'codes'>): Notice['level'] | null {
+/** Null for an alert that has nothing to do with conditions. An unknown name always gets a color. */
+export function alertLevel({ event, codes }: Pick<Alert, 'event' | 'codes'>): Advisory['level'] | null {
   const name = event.toLowerCase();
   if (IGNORED.includes(name)) return null;
   const isSevereWarning = name.endsWith('warning') && !MILD_WARNINGS.includes(name);
   return isSevereWarning || RED.includes(name) || codes.some((code) => RED_CODES.includes(code)) ? 'red' : 'yellow';
 }
 
-/** For a Yellow message with no `ends`. Its `expires` is only when it is due to be sent again, and NWS can be late. */
-function openEnd({ advisory: { start, expires }, listedAt, absentSince }: Listing, now: number): number {
+/** The end of a Yellow alert with no `ends`. `expires` is only when NWS is due to reissue it, and NWS can be late. */
+function openEnd({ alert: { start, expires }, listedAt, absentSince }: HeldAlert, now: number): number {
   if (expires !== null && expires > Math.max(start, now)) return expires;
   const isStillListed = absentSince === null && isRecent(listedAt, now, HOUR_MS);
   if (isStillListed) return Math.max(start, now) + HOUR_MS;
   return expires !== null && expires > start ? expires : Math.max(start, listedAt) + HOUR_MS;
 }
 
-function toNotice(listing: Listing, point: Point, now: number): Notice[] {
-  const { advisory, water, listedAt } = listing;
-  const { event, severity, sentAt, ends, expires, gustMph, outline } = advisory;
-  const levelNearby = advisoryLevel(advisory);
-  const end = ends ?? (levelNearby === 'red' ? Infinity : openEnd(listing, now));
+function toAdvisory(heldAlert: HeldAlert, point: Point, now: number): Advisory[] {
+  const { alert, water, listedAt } = heldAlert;
+  const { event, severity, sentAt, ends, expires, gustMph, outline } = alert;
+  const levelNearby = alertLevel(alert);
+  const end = ends ?? (levelNearby === 'red' ? Infinity : openEnd(heldAlert, now));
   if (levelNearby === null || end <= now) return [];
   const countsFromSending = COUNTED_FROM_SENDING.includes(event.toLowerCase());
-  const start = countsFromSending ? Math.min(advisory.start, sentAt ?? listedAt, now) : advisory.start;
+  const start = countsFromSending ? Math.min(alert.start, sentAt ?? listedAt, now) : alert.start;
   const isElsewhere = outline !== null && milesToOutline(point, outline) > ELSEWHERE_MI;
   return [
     {
@@ -72,23 +72,23 @@ function toNotice(listing: Listing, point: Point, now: number): Notice[] {
       waters: water === null ? [] : [water],
       isElsewhere,
       gusts: gustMph === null || isElsewhere ? [] : [{ start, end, mph: gustMph }],
-      messages: [advisory],
+      alerts: [alert],
     },
   ];
 }
 
-const severityRank = ({ severity }: Notice): number => SEVERITIES.indexOf(severity);
+const severityRank = ({ severity }: Advisory): number => SEVERITIES.indexOf(severity);
 
-function merge(into: Notice, other: Notice): void {
+function merge(into: Advisory, other: Advisory): void {
   if (other.end > into.end) Object.assign(into, { end: other.end, isEndKnown: other.isEndKnown });
   if (severityRank(other) > severityRank(into)) into.severity = other.severity;
   into.waters = [...new Set([...into.waters, ...other.waters])].sort();
   into.gusts.push(...other.gusts);
-  into.messages.push(...other.messages.filter(({ id }) => !into.messages.some((message) => message.id === id)));
+  into.alerts.push(...other.alerts.filter(({ id }) => !into.alerts.some((alert) => alert.id === id)));
 }
 
 /** Red first, then the most severe, then the earliest. */
-export function byPriority(a: Notice, b: Notice): number {
+export function byPriority(a: Advisory, b: Advisory): number {
   return (
     a.level.localeCompare(b.level) ||
     severityRank(b) - severityRank(a) ||
@@ -98,13 +98,13 @@ export function byPriority(a: Notice, b: Notice): number {
 }
 
 /** What is in force or still to come, whatever order the feeds answered in. */
-export function noticesFrom(listings: Listing[], point: Point, now: number): Notice[] {
-  const singles = [...listings]
-    .sort((a, b) => a.advisory.id.localeCompare(b.advisory.id))
-    .flatMap((listing) => toNotice(listing, point, now))
+export function advisoriesFrom(heldAlerts: HeldAlert[], point: Point, now: number): Advisory[] {
+  const singles = [...heldAlerts]
+    .sort((a, b) => a.alert.id.localeCompare(b.alert.id))
+    .flatMap((heldAlert) => toAdvisory(heldAlert, point, now))
     .sort((a, b) => a.start - b.start);
-  const latest = new Map<string, Notice>();
-  const merged: Notice[] = [];
+  const latest = new Map<string, Advisory>();
+  const merged: Advisory[] = [];
   for (const single of singles) {
     const kind = `${single.event} ${single.level} ${single.isElsewhere}`;
     const earlier = latest.get(kind);
@@ -119,6 +119,6 @@ export function noticesFrom(listings: Listing[], point: Point, now: number): Not
 }
 
 /** In force, or starting within 12 hours. */
-export function isDueSoon({ start }: Notice, now: number): boolean {
+export function isDueSoon({ start }: Advisory, now: number): boolean {
   return start <= now + DUE_SOON_MS;
 }

@@ -1,12 +1,12 @@
 import { type Feed, noteReply, noteWholeCheck } from '../../lib/badge/feed';
 import { milesBetween, type Point } from '../../lib/geo/point';
-import { type Advisories, type Listing, NO_ADVISORIES, UNCHECKED_SEA_MI } from '../../lib/weather/advisories';
+import { type AlertReport, type HeldAlert, NO_ALERTS, UNCHECKED_SEA_MI } from '../../lib/weather/alerts';
 import type { Site } from '../../lib/weather/site';
 import { SourceError } from '../http';
 import { pointText } from './ask';
 import { parseAlerts } from './parse/alerts';
 import type { NwsSession } from './session';
-import { isAcrossFrom, surveyShore } from './shore';
+import { isOnOtherSide, surveyShore } from './shore';
 
 type Request = {
   nws: NwsSession;
@@ -14,9 +14,9 @@ type Request = {
   point: Point;
   now: number;
   signal: AbortSignal;
-  known: () => Advisories | undefined;
-  /** Hears each reply as it comes, so that one slow feed cannot hide another's warning. */
-  report: (advisories: Advisories) => void;
+  known: () => AlertReport | undefined;
+  /** Called after each reply, so that one slow feed cannot hide another's warning. */
+  report: (advisories: AlertReport) => void;
 };
 
 // A fix wanders this far while the phone lies still.
@@ -27,8 +27,8 @@ function areasOf(site: Site | null): Omit<Feed, 'name'> {
 }
 
 /** Both sides of the shoreline: a point on land gets no marine alerts, and one on water none for land. */
-export async function loadAdvisories({ nws, point, now, signal, known, report }: Request): Promise<Advisories> {
-  const current = (): Advisories => known() ?? NO_ADVISORIES;
+export async function loadAlerts({ nws, point, now, signal, known, report }: Request): Promise<AlertReport> {
+  const current = (): AlertReport => known() ?? NO_ALERTS;
   const hasMoved = milesBetween(nws.anchor, point) > JITTER_MI;
   const errors: unknown[] = [];
   const asked = new Map<string, Promise<unknown>>();
@@ -38,10 +38,10 @@ export async function loadAdvisories({ nws, point, now, signal, known, report }:
     const reply = parseAlerts(await nws.ask(`/alerts/active?${query}`, signal));
     for (const { id } of reply.live) listed.add(`${name} ${id}`);
     const note = (about: Site | null): void => {
-      const { listings, hasUnreadable, ...rest } = current();
+      const { heldAlerts, hasUnreadable, ...rest } = current();
       report({
         ...rest,
-        listings: noteReply(listings, { name, ...areasOf(about) }, reply, { listedAt: now, listedNear: point }),
+        heldAlerts: noteReply(heldAlerts, { name, ...areasOf(about) }, reply, { listedAt: now, listedNear: point }),
         hasUnreadable: hasUnreadable || !reply.isWhole,
       });
     };
@@ -70,21 +70,21 @@ export async function loadAdvisories({ nws, point, now, signal, known, report }:
   ]);
 
   const hasZone = site?.isMarine || answers.some((answer) => answer.site?.isMarine);
-  // Land and water were told apart at the anchor, and the user may have launched or landed since.
+  // The user may have launched or landed since the anchor was looked up, so it is asked about too.
   if (site && hasMoved && hasZone) ask('anchor', `point=${pointText(nws.anchor)}`, site);
-  const land = site?.isMarine ? answers.find((answer) => isAcrossFrom(site, answer)) : undefined;
+  const land = site?.isMarine ? answers.find((answer) => isOnOtherSide(site, answer)) : undefined;
   if (land?.site) ask('ashore', `point=${pointText(land.point)}`, land.site);
 
   await Promise.all(asked.values());
   errors.push(...answers.flatMap((answer) => answer.errors));
   if (errors.length > 0) throw errors[0];
   const { seaMi, expectsZone } = nws.plan;
-  // NWS sometimes calls a point abroad by mistake. A feed that went unasked for that reason has said nothing.
+  // NWS sometimes calls a point abroad by mistake. An alert is not absent from a feed skipped for that reason.
   const mayHaveMissedFeed = answers.some((answer) => answer.site === null);
-  const isAbsent = ({ feed, advisory }: Listing): boolean =>
-    asked.has(feed) ? !listed.has(`${feed} ${advisory.id}`) : !mayHaveMissedFeed;
+  const isAbsent = ({ feed, alert }: HeldAlert): boolean =>
+    asked.has(feed) ? !listed.has(`${feed} ${alert.id}`) : !mayHaveMissedFeed;
   return {
-    listings: noteWholeCheck(current().listings, isAbsent, now),
+    heldAlerts: noteWholeCheck(current().heldAlerts, isAbsent, now),
     hasUnreadable: false,
     lacksMarineZone: !hasZone && expectsZone,
     isSeaUnchecked: !hasZone && seaMi >= UNCHECKED_SEA_MI.from && seaMi <= UNCHECKED_SEA_MI.to,

@@ -3,10 +3,10 @@ import * as v from 'valibot';
 const stationSchema = v.object({ id: v.string(), name: v.string(), lat: v.number(), lon: v.number() });
 
 /** Every station that NOAA lists, so that the stored copy says nothing of where its owner is. */
-export const stationListingSchema = v.object({
+export const stationListSchema = v.object({
   loadedAt: v.number(),
   stations: v.pipe(v.array(stationSchema), v.nonEmpty()),
 });
 
 export type ListedStation = v.InferOutput<typeof stationSchema>;
-export type StationListing = v.InferOutput<typeof stationListingSchema>;
+export type StationList = v.InferOutput<typeof stationListSchema>;
