@@ -12,6 +12,7 @@ import { deleteOldActions } from './posts/allowance';
 import { deleteOldSearches } from './launches/cache';
 import { deleteOldModeratorCodes } from './moderation/access';
 import { alertModerators } from './moderation/alerts';
+import { deleteLeftoverOriginals } from './photos/originals';
 import { deleteLoosePhotos } from './photos/store';
 
 const ROW_CHORES = [
@@ -41,6 +42,7 @@ async function sweep(context: Context, intervalMs: number): Promise<void> {
 /** Deletes expired data now and at every interval, and retries mail to moderators. Returns a function that stops it. */
 export async function startHousekeeping(context: Context, intervalMs: number): Promise<() => Promise<void>> {
   await upgradeMailboxHashes(context);
+  await deleteLeftoverOriginals(context.settings.photoDir);
   await sweep(context, intervalMs);
   let running: Promise<void> | undefined;
   const timer = setInterval(() => {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { readdir, rm, utimes } from 'node:fs/promises';
+import { readdir, rm, utimes, writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { after, before, describe, it } from 'node:test';
@@ -45,6 +45,8 @@ describe('starting and stopping', () => {
       }),
     );
     assert.ok((await writers).some(({ status }) => status === 'rejected'));
+    // As if the kill had come just after an upload's file was created.
+    await writeFile(join(settings.DATA_DIR, 'photos', `${randomUUID()}.upload`), '');
 
     const revived = (servers[1] = await startTestServer(settings));
     const stored = (await times(4, (n) => owners[n].on(revived).contributions())).flatMap(({ body }) => body.launches);

@@ -1,6 +1,6 @@
 // Uploaded photos wait for their turn on disk, so that many or slow uploads do not fill memory.
 import { randomUUID } from 'node:crypto';
-import { open, unlink } from 'node:fs/promises';
+import { open, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { Refusal } from '../failures';
@@ -12,14 +12,21 @@ export type Original = {
   discard: () => Promise<void>;
 };
 
+const SUFFIX = '.upload';
 const WAITING_BYTES_MAX = 2 ** 30;
 let waitingBytes = 0;
 
+/** A crash between creating a file and unlinking it leaves it behind, empty. */
+export async function deleteLeftoverOriginals(photoDir: string): Promise<void> {
+  const names = (await readdir(photoDir)).filter((name) => name.endsWith(SUFFIX));
+  await Promise.all(names.map((name) => rm(join(photoDir, name), { force: true })));
+}
+
 export async function openOriginal(photoDir: string): Promise<Original> {
-  const path = join(photoDir, `${randomUUID()}.upload`);
+  const path = join(photoDir, `${randomUUID()}${SUFFIX}`);
   const file = await open(path, 'ax+', 0o600);
   // The original may hold a GPS position. Once unlinked it is in no backup, and disappears if the process dies.
-  await unlink(path);
+  await rm(path, { force: true });
 
   let size = 0;
   return {
