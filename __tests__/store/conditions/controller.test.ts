@@ -648,6 +648,16 @@ describe('tides and water', () => {
     },
   );
 
+  test('show while the grid hangs', async () => {
+    const world = worldOf(SCENARIOS.slow);
+    world.start();
+    expect([await world.pass(3_100), world.view().sources.tides.state, world.view().gauge.miles]).toEqual([
+      'checking',
+      'live',
+      expect.closeTo(2),
+    ]);
+  });
+
   test('do not wait for a station', async () => {
     const world = await opened({ ...RAMP, faults: { stations: 'slow' } });
     expect(asked(world, 'type=tidepredictions')[0].sentAt).toBe(NOW);

@@ -1,6 +1,6 @@
 // The lines that the card, tomorrow and a day's hours have in common.
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { t } from '../../i18n';
@@ -126,11 +126,26 @@ type AdvisoryProps = {
 };
 
 /** An advisory by name, with its own hours. It opens the whole text. */
-export function AdvisoryLink({ advisory, local, isReason, testID }: AdvisoryProps): ReactElement {
+export function AdvisoryLink({ advisory, local, ...rest }: AdvisoryProps): ReactElement {
+  const { event, level, start, isElsewhere } = advisory;
+  return <Link {...{ event, level, start, isElsewhere, ...rest }} detail={advisoryHours(advisory, local)} />;
+}
+
+type LinkProps = Omit<AdvisoryProps, 'advisory' | 'local'> &
+  Pick<Advisory, 'event' | 'level' | 'start' | 'isElsewhere'> & { detail: string };
+
+// Takes plain values, so that a reload redraws only the advisories that have changed.
+const Link = memo(function Link({
+  event,
+  level,
+  start,
+  isElsewhere,
+  detail,
+  isReason,
+  testID,
+}: LinkProps): ReactElement {
   const navigation = useNavigation();
   const { danger, text } = usePalette();
-  const { event, level, start, isElsewhere } = advisory;
-  const detail = advisoryHours(advisory, local);
   return (
     <Tappable
       aria-label={`${event}, ${levelWord(level)}. ${detail}`}
@@ -151,7 +166,7 @@ export function AdvisoryLink({ advisory, local, isReason, testID }: AdvisoryProp
       <Icon name="chevron-right" />
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   lines: { gap: SPACE.sm },

@@ -15,6 +15,18 @@ function levelSoFar(outlook: Outlook): Level | null {
   return worstLevel(news.map(({ level }) => level));
 }
 
+/** Whether `latest` has bad news that the day's color does not show: a Red advisory, a worse hour or a caution. */
+function addsBadNews(shown: Outlook, latest: Outlook): boolean {
+  const reds = ({ advisories }: Outlook): number => advisories.filter(({ level }) => level === 'red').length;
+  if (shown.state !== latest.state || reds(latest) > reds(shown)) return true;
+  if (shown.state !== 'judged' || latest.state !== 'judged') return false;
+  const hasWorseHour = latest.today.hours.some(
+    ({ level }, index) => rank(level) > rank(shown.today.hours[index]?.level ?? null),
+  );
+  const gained = (name: 'coldWater' | 'river'): boolean => !!latest.evidence[name] && !shown.evidence[name];
+  return hasWorseHour || gained('coldWater') || gained('river');
+}
+
 /**
  * Red shows as soon as it is known, and Green and Yellow wait for every check.
  * While a reload runs, the card keeps what it was showing, and can only worsen.
@@ -25,14 +37,14 @@ export function nextOutlook(shown: Outlook | undefined, latest: Outlook, isReloa
   const candidate = isAwaited && levelOf(latest) !== 'red' ? checking : latest;
   if (!isReloading) return candidate;
 
-  const before = shown === undefined || shown.state === 'checking' || shown.state === 'offline' ? checking : shown;
+  const before = shown === undefined || shown.state === 'offline' ? checking : shown;
   // A saved badge stands on its own checks, so it stays until the live one is whole, unless that is already worse.
   const isComingLive = before.state === 'judged' && before.saved !== null && latest.state === 'judged' && !latest.saved;
-  const shownRank = rank(levelOf(before));
-  const isKept = isComingLive ? rank(levelSoFar(latest)) <= shownRank : rank(levelOf(candidate)) < shownRank;
-  if (!isKept || levelOf(latest) === 'red') return candidate;
+  const change = rank(isComingLive ? levelSoFar(latest) : levelOf(candidate)) - rank(levelOf(before));
+  if (change > 0) return candidate;
   // What was judged for an earlier minute may no longer be true.
-  return before.state === 'judged' && latest.state === 'judged' && before.evidence.now !== latest.evidence.now
-    ? checking
-    : before;
+  const isExpired =
+    before.state === 'judged' && latest.state === 'judged' && before.evidence.now !== latest.evidence.now;
+  if (change === 0 && (isExpired || (!isComingLive && addsBadNews(before, candidate)))) return candidate;
+  return isExpired ? checking : before;
 }

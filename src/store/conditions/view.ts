@@ -127,11 +127,20 @@ function latestView(state: ControllerState, here: Loaded | null): ConditionsView
   return judgedView(state, loaded, { place, savedElsewhere: null });
 }
 
+/** The state of each source that has failed, or is drawn apart from the badge. */
+function cardStates({ sources }: ConditionsView): string {
+  const isDrawn = (source: Source): boolean =>
+    SOURCES[source].role === 'card' || ['failed', 'saved'].includes(sources[source].state);
+  return SOURCE_NAMES.map((source) => isDrawn(source) && `${sources[source].state} ${sources[source].pending}`).join();
+}
+
 export function viewOf(state: ControllerState): ConditionsView | null {
   const [shown, here] = [state.view, loadedFor(state)];
   const latest = latestView(state, here);
   if (latest === null) return null;
   const outlook = nextOutlook(shown?.outlook, latest.outlook, isReloading(here) && !isOffline(state));
-  // A badge that is kept keeps its whole view, so that every part of a screen shows the same moment.
-  return outlook === shown?.outlook ? shown : { ...latest, outlook };
+  if (shown === null || outlook !== shown.outlook) return { ...latest, outlook };
+  // A kept badge keeps its whole view, which spares a redraw for each reply, unless a card has something new to show.
+  const hasCardNews = !shown.savedElsewhere && !latest.savedElsewhere && cardStates(shown) !== cardStates(latest);
+  return hasCardNews ? { ...latest, outlook } : shown;
 }
