@@ -3,14 +3,14 @@ import { availableParallelism } from 'node:os';
 
 import { runSteps, type Step } from './lib/steps';
 
-// The two longest start first. The quick checks follow, so that a mistake shows early.
+// The two longest start first, beside the quick checks, so that a mistake shows early and no core is left idle.
 const STEPS: Step[] = [
   { name: 'e2e', command: ['npm', 'run', 'e2e'] },
   { name: 'server', command: ['npm', 'test', '--workspace', 'server'] },
   { name: 'types', command: ['npm', 'run', 'types'] },
   { name: 'imports', command: ['npm', 'run', 'imports'] },
-  { name: 'lint', command: ['npm', 'run', 'lint'] },
   { name: 'unit', command: ['npm', 'run', 'unit', '--', '--maxWorkers=50%'] },
+  { name: 'lint', command: ['npm', 'run', 'lint'] },
   { name: 'phones', command: ['npm', 'run', 'build:phones'] },
 ];
 
