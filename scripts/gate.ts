@@ -3,15 +3,15 @@ import { availableParallelism } from 'node:os';
 
 import { runSteps, type Step } from './lib/steps';
 
-// The two longest start first, beside the quick checks, so that a mistake shows early and no core is left idle.
+// The slow single-core checks start early, and the unit tests come last, since they can use every core that is left.
 const STEPS: Step[] = [
   { name: 'e2e', command: ['npm', 'run', 'e2e'] },
   { name: 'server', command: ['npm', 'test', '--workspace', 'server'] },
   { name: 'types', command: ['npm', 'run', 'types'] },
   { name: 'imports', command: ['npm', 'run', 'imports'] },
-  { name: 'unit', command: ['npm', 'run', 'unit', '--', '--maxWorkers=50%'] },
   { name: 'lint', command: ['npm', 'run', 'lint'] },
   { name: 'phones', command: ['npm', 'run', 'build:phones'] },
+  { name: 'unit', command: ['npm', 'run', 'unit', '--', '--maxWorkers=100%'] },
 ];
 
 void runSteps(STEPS, {

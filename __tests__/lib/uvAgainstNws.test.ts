@@ -57,7 +57,7 @@ test('Miami at noon on a clear midsummer day is 11.5', () => {
   expect(estimateUv(Date.parse('2027-06-21T17:23Z'), { lat: 25.82, lon: -80.28 }, clear)).toBeCloseTo(11.5, 1);
 });
 
-// These are the figures in docs/data-sources.md.
+// docs/measurements.md quotes the mean error with the cloud known.
 (hasShared ? test : test.skip).each([
   [true, { bias: -0.05, meanError: 0.44, worst: 2.57, otherSidePct: 3.72, missedPct: 4.37 }],
   [false, { bias: 0.51, meanError: 0.87, worst: 10.49, otherSidePct: 8.62, missedPct: 2.94 }],
