@@ -2,7 +2,7 @@
 import type { Point } from '../geo/point';
 import { estimateUv } from '../sun/uv';
 import type { Span } from '../time/span';
-import { type Forecast, type LayerName, valuesDuring } from '../weather/forecast';
+import type { Forecast, LayerName } from '../weather/forecast';
 
 /** One of NWS's grid cells. */
 export type Cell = { side: 'land' | 'water'; forecast: Forecast };
@@ -36,9 +36,11 @@ export function nearCells({ own, otherSide }: Cells): Cell[] {
 
 /** The worst value in an hour, or null unless the whole hour is forecast. */
 export function readCell({ side, forecast }: Cell, layer: LayerName, hour: Span, worse: Worse = 'higher'): Reading {
-  const isCovered = forecast[layer].some(({ start, end }) => start <= hour.start && end >= hour.end);
+  // The hottest loop in the app, so it makes one pass and calls nothing imported.
+  const entries = forecast[layer].filter(({ start, end }) => start < hour.end && end > hour.start);
+  const isCovered = entries.some(({ start, end }) => start <= hour.start && end >= hour.end);
   const worst = worse === 'higher' ? Math.max : Math.min;
-  return { side, value: isCovered ? worst(...valuesDuring(forecast[layer], hour)) : null };
+  return { side, value: isCovered ? worst(...entries.map(({ value }) => value)) : null };
 }
 
 export function fromOwnCell(layer: LayerName): Reader {
