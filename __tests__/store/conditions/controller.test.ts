@@ -658,6 +658,15 @@ describe('tides and water', () => {
     ]);
   });
 
+  test('coming in leave the outlook as it was, so that the badge is not drawn again', async () => {
+    const world = await opened(SCENARIOS['water-down']);
+    const before = world.outlook();
+    world.scene = RAMP;
+    world.controller.retry('water');
+    await world.settle();
+    expect([world.outlook() === before, world.view().gauge.id]).toEqual([true, 'USGS-00000001']);
+  });
+
   test('do not wait for a station', async () => {
     const world = await opened({ ...RAMP, faults: { stations: 'slow' } });
     expect(asked(world, 'type=tidepredictions')[0].sentAt).toBe(NOW);

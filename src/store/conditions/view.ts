@@ -1,7 +1,9 @@
 // What the screens show: one pure step from the controller's state, and what is on show, to what is shown next.
+import { shallow } from 'zustand/shallow';
+
 import { poolAlerts } from '../../lib/badge/feed';
 import { levelOf, nextOutlook } from '../../lib/badge/nextOutlook';
-import { type Outlook, outlookFor } from '../../lib/badge/outlook';
+import { type BadgeInputs, type Outlook, outlookFor } from '../../lib/badge/outlook';
 import { isBetter, type PlaceGap } from '../../lib/badge/rules';
 import { isSamePoint, milesBetween, SAME_PLACE_MI } from '../../lib/geo/point';
 import { EMPTY_SLOT, type Slot, type Status, statusOf } from '../../lib/loading/slot';
@@ -14,7 +16,7 @@ import { type StationWind, worstStation } from '../../lib/weather/station';
 import { loadedFrom, savesToJudge, type Snapshot } from './snapshots';
 import { type Source, SOURCE_NAMES, SOURCES, type ValueOf } from './sources';
 import { activePlace, isOffline, isReloading, loadedFor, pooledSlots, slotsFrom, trustedPlace } from './state';
-import type { Conditions, Loaded, Place } from './state';
+import type { Conditions, Loaded, Place, Slots } from './state';
 
 export type Statuses = { [S in Source]: Status<ValueOf<S>> & { pending: boolean } };
 
@@ -42,6 +44,23 @@ export type ControllerState = Conditions & {
 };
 
 const SAVED_ADVISORIES_MI = 5;
+
+type Inputs = Omit<BadgeInputs, keyof Slots | 'checks' | 'isOffshoreWind'> & Pick<BadgeInputs, 'station' | 'river'>;
+let last: { key: unknown[]; outlook: Outlook } | undefined;
+
+/** Memoized, since most replies that follow the verdict change nothing, and a redraw for each would delay it. */
+function outlookOf(inputs: Inputs, slots: Slots): Outlook {
+  const checks = SOURCE_NAMES.flatMap((source) => {
+    const row = SOURCES[source];
+    return row.role === 'badge' ? { slot: slots[source], gap: row.gap } : [];
+  });
+  const key = [...Object.values(inputs), ...checks.map(({ slot }) => slot)];
+  if (last !== undefined && shallow(last.key, key)) return last.outlook;
+  // Reading the map would delay the first requests, so it waits for the forecast.
+  const isOffshoreWind = slots.forecast.value ? offshoreWindAt(inputs.point) : null;
+  last = { key, outlook: outlookFor({ ...slots, ...inputs, checks, isOffshoreWind }) };
+  return last.outlook;
+}
 
 function placeGapOf(
   { chosen, fix, isCoarse }: Conditions,
@@ -75,17 +94,9 @@ function judgedView(
     waterTemperature(gauges, thermometers, asOf(sources.water), asOf(sources.thermometer));
   const station = worstStation(slots.station.value ?? [], slots.forecast.value?.elevationKm ?? null, now);
   const river = riverUp(rivers, now);
-  const outlook = outlookFor({
-    ...{ ...viewer, ...slots, point: place.point, anchor, site, station, river },
-    checks: SOURCE_NAMES.flatMap((source) => {
-      const row = SOURCES[source];
-      return row.role === 'badge' ? { slot: slots[source], gap: row.gap } : [];
-    }),
-    coldWater: waterTemp && isCold(waterTemp) ? waterTemp : null,
-    // Reading the map would delay the first requests, so it waits for the forecast.
-    isOffshoreWind: slots.forecast.value ? offshoreWindAt(place.point) : null,
-    placeGap: placeGapOf(state, savedElsewhere),
-  });
+  const coldWater = waterTemp && isCold(waterTemp) ? waterTemp : null;
+  const where = { point: place.point, anchor, site, placeGap: placeGapOf(state, savedElsewhere) };
+  const outlook = outlookOf({ ...viewer, ...where, station, river, coldWater }, slots);
   const withTrend = gauge && { ...gauge, trend: trendAt(gauge.id, rivers, now) };
   return { now, place, site, savedElsewhere, outlook, sources, station, gauge: withTrend, waterTemp, river };
 }
@@ -138,8 +149,9 @@ export function viewOf(state: ControllerState): ConditionsView | null {
   const [shown, here] = [state.view, loadedFor(state)];
   const latest = latestView(state, here);
   if (latest === null) return null;
-  const outlook = nextOutlook(shown?.outlook, latest.outlook, isReloading(here) && !isOffline(state));
-  if (shown === null || outlook !== shown.outlook) return { ...latest, outlook };
+  const isUnderWay = isReloading(here) && !isOffline(state);
+  const outlook = nextOutlook(shown?.outlook, latest.outlook, isUnderWay);
+  if (!isUnderWay || outlook !== shown?.outlook) return { ...latest, outlook };
   // A kept badge keeps its whole view, which spares a redraw for each reply, unless a card has something new to show.
   const hasCardNews = !shown.savedElsewhere && !latest.savedElsewhere && cardStates(shown) !== cardStates(latest);
   return hasCardNews ? { ...latest, outlook } : shown;
