@@ -406,6 +406,16 @@ describe('with NWS down', () => {
     ]);
   });
 
+  test.each([
+    ['older', { forecastAgeHours: 17 }],
+    ['without wind', { waterWeather: () => ({ windMph: null, gustMph: null }) }],
+  ])('a water grid that is %s does not hide the Red of a save next door', async (_name, change) => {
+    const world = await subscriberAt(SCENARIOS['windy-water']);
+    world.scene = { ...RAMP, ...change, faults: { grid: 'down' } };
+    world.controller.choose({ name: 'Next door', point: north(0.1, RAMP.place) });
+    expect(await world.settle()).toBe('Red: Wind 16 mph');
+  });
+
   test('a saved place whose advisories never loaded stands in after a move', async () => {
     const world = await subscriberAt({ ...INLAND, faults: { alerts: 'down' } });
     await world.load({ faults: { points: 'down', grid: 'down', alerts: 'down' } });

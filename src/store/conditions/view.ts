@@ -112,13 +112,14 @@ function savedView(state: ControllerState, save: Snapshot, here: Loaded | null):
   const others = known.filter((value) => value !== undefined);
   const { advisories, station } = loaded.slots;
   const miles = trusted && milesBetween(save.anchor, trusted.point);
-  const liveOtherSide = Number(miles) <= SAME_PLACE_MI && here?.slots.otherSide.value?.forecast && here.slots.otherSide;
+  const [live, saved] = [here, loaded].map((each) => each?.slots.otherSide.value?.forecast);
+  const isNewerWord = !!live?.windMph.length && live.issuedAt >= (saved?.issuedAt ?? -Infinity);
   const slots = {
     ...pooledSlots(loaded.slots, here?.slots, { point: save.anchor, seaMi: Infinity }),
     // What bears on the color counts however far it is from the save.
     advisories: { ...advisories, value: poolAlerts(advisories.value, others, point, Infinity) },
     station: { ...station, value: [...(station.value ?? []), ...(here?.slots.station.value ?? [])] },
-    otherSide: liveOtherSide || loaded.slots.otherSide,
+    otherSide: (here && isNewerWord && Number(miles) <= SAME_PLACE_MI ? here : loaded).slots.otherSide,
   };
   const place = isOwn && trusted ? trusted : { point: save.anchor, name: save.name ?? undefined };
   return judgedView(state, { ...loaded, slots }, { place, savedElsewhere: isOwn ? null : { miles } });
